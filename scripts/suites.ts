@@ -1,0 +1,49 @@
+import { availableParallelism } from 'node:os'
+import { join, resolve } from 'node:path'
+import { type Step, tool } from './steps.ts'
+import { fail, filesMatching, mobile, root } from './workspace.ts'
+
+const againstServer = ['tests/api/**/*.test.ts', 'tests/devices/**/*.test.ts']
+
+export const SUITES = {
+  node: ['{packages/*/src,apps/server/src,scripts,bench}/**/*.test.ts', 'tests/*.test.ts', ...againstServer],
+  app: ['apps/mobile/**/*.test.{ts,tsx}'],
+  browser: ['tests/browser/**/*.test.ts'],
+  postgres: ['tests/postgres/**/*.test.ts', ...againstServer],
+}
+
+/** The test files that a file, a folder or part of a name selects; all of them when there is no selector. */
+export function selectTests(patterns: string[], selectors: string[]): string[] {
+  const files = filesMatching(patterns)
+  if (selectors.length === 0) return files
+  return files.filter((file) =>
+    selectors.some((selector) => file.includes(selector) || join(root, file).startsWith(resolve(selector))),
+  )
+}
+
+export function requireTests(patterns: string[], selectors: string[]): string[] {
+  const files = selectTests(patterns, selectors)
+  return files.length > 0
+    ? files
+    : fail(`No test file matches ${(selectors.length ? selectors : patterns).join(' ')}`)
+}
+
+const halfTheCores = Math.max(2, Math.floor(availableParallelism() / 2))
+
+export const nodeTests = (name: string, files: string[], flags: string[], env?: Step['env']): Step => ({
+  name,
+  args: ['--test', `--test-concurrency=${halfTheCores}`, '--test-timeout=600000', ...flags, ...files],
+  env,
+})
+
+export const appTests = (files: string[], flags: string[]): Step => ({
+  name: 'app tests',
+  cwd: mobile,
+  args: [
+    tool('jest/bin/jest.js'),
+    `--maxWorkers=${halfTheCores}`,
+    ...flags,
+    '--runTestsByPath',
+    ...files.map((file) => join(root, file)),
+  ],
+})
