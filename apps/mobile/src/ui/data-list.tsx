@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list'
+import { Fragment, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Checkbox } from './checkbox'
+import { Loading } from './loading'
+import { Row, type RowProps } from './row'
+import { TableHead, TableRow, type Column } from './table'
+import { space } from './theme'
+import { useLayout } from './use-layout'
+
+export interface Selection {
+  keys: ReadonlySet<string>
+  onChange(keys: Set<string>): void
+}
+
+interface DataListProps<Item> {
+  /** Names the list for screen readers. */
+  label: string
+  items: readonly Item[]
+  keyOf(item: Item): string
+  /** An item on a phone. */
+  row(item: Item): RowProps
+  /** An item on a wide window. Without columns it is a row there too. */
+  columns?: Column<Item>[]
+  onPress?(item: Item): void
+  empty?: ReactNode
+  selection?: Selection
+  onEndReached?(): void
+  loadingMore?: boolean
+  /** Draws every item in place, for a short list on a screen that already scrolls. */
+  inline?: boolean
+}
+
+/** Rows on a phone, a table on a wide window. Unless `inline`, it fills a `<Screen scroll={false}>`. */
+export function DataList<Item>(props: DataListProps<Item>) {
+  const { label, items, keyOf, row, onPress, empty, selection, onEndReached, loadingMore, inline } = props
+  const columns = useLayout().wide ? props.columns : undefined
+  if (items.length === 0) return empty
+
+  function draw(item: Item): ReactElement {
+    const press = onPress && (() => onPress(item))
+    const leading = selection && <Selector label={`Select ${row(item).title}`} keys={[keyOf(item)]} selection={selection} />
+    if (columns) return <TableRow columns={columns} item={item} leading={leading} onPress={press} />
+    return (
+      <View role="listitem">
+        <Row leading={leading} onPress={press} {...row(item)} />
+      </View>
+    )
+  }
+
+  const role = columns ? 'rowgroup' : 'list'
+  const body = inline ? (
+    <View role={role} aria-label={label}>
+      {items.map((item) => <Fragment key={keyOf(item)}>{draw(item)}</Fragment>)}
+    </View>
+  ) : (
+    <FlashList
+      key={role}
+      role={role}
+      aria-label={label}
+      tabIndex={0}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => draw(item)}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // Left on, it would hide new items above the top and keep the old place in a new search.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: space.xl }}
+    />
+  )
+
+  return (
+    <View style={!inline && { flex: 1 }}>
+      {columns ? (
+        <View role="table" aria-label={label} style={!inline && { flex: 1 }}>
+          <TableHead columns={columns} leading={selection && <Selector label="Select all" keys={items.map(keyOf)} selection={selection} />} />
+          {body}
+        </View>
+      ) : (
+        body
+      )}
+      {loadingMore && <View><Loading label="Loading more" /></View>}
+    </View>
+  )
+}
+
+function Selector({ label, keys, selection }: { label: string; keys: string[]; selection: Selection }) {
+  function select(on: boolean) {
+    const next = new Set(selection.keys)
+    for (const key of keys) {
+      if (on) next.add(key)
+      else next.delete(key)
+    }
+    selection.onChange(next)
+  }
+  return <Checkbox label={label} hideLabel value={keys.every((key) => selection.keys.has(key))} onChange={select} />
+}

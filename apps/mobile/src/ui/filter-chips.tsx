@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+import type { Choice } from './option'
+import { Tappable } from './tappable'
+import { Text } from './text'
+import { radius, space, useTheme } from './theme'
+
+/** One line of filters, of which one is on. It scrolls sideways when there are many. */
+export function FilterChips<Value>({ label, options, value, onChange }: Choice<Value>) {
+  const { colors } = useTheme()
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.line}>
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const on = option.value === value
+          const paint = { backgroundColor: colors[on ? 'primary' : 'surface'], borderColor: colors[on ? 'primary' : 'outline'] }
+          return (
+            <Tappable key={option.label} role="radio" aria-checked={on} highlight={null} onPress={() => onChange(option.value)} style={styles.target}>
+              <View style={[styles.chip, paint]}>
+                <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">{option.label}</Text>
+              </View>
+            </Tappable>
+          )
+        })}
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
+  group: { flexDirection: 'row', gap: space.sm },
+  target: { justifyContent: 'center', outlineOffset: -2 },
+  chip: { paddingHorizontal: space.md, paddingVertical: 6, borderWidth: 1, borderRadius: radius },
+})

@@ -1,0 +1,16 @@
+import type { FieldValues } from 'react-hook-form'
+import { DatePicker, type DatePickerProps } from '../date-picker'
+import { useField, type Binding } from './use-field'
+
+type DateFieldProps = Omit<DatePickerProps, 'value' | 'onChange' | 'error'>
+
+/** A day as `YYYY-MM-DD`. */
+export function DateField<Values extends FieldValues, Output>({ control, name, ...props }: DateFieldProps & Binding<Values, Output>) {
+  const { value, onChange, error } = useField({ control, name })
+  return <DatePicker {...props} value={value ?? null} onChange={onChange} error={error} />
+}
+
+/** A time of day as `HH:mm`. */
+export function TimeField<Values extends FieldValues, Output>(props: Omit<DateFieldProps, 'mode' | 'min' | 'max'> & Binding<Values, Output>) {
+  return <DateField {...props} mode="time" />
+}

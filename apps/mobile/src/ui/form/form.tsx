@@ -1,0 +1,53 @@
+import { createContext, type ReactNode } from 'react'
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
+import { Banner } from '../banner'
+import { Button } from '../button'
+import { describeFailure } from '../failure'
+import { Stack } from '../stack'
+import { DiscardGuard } from './discard-guard'
+
+/** Lets Enter in a text field submit the form around it. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined)
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>
+  /** If it throws, the form stays as typed, with the server's objections beside their fields. */
+  onSubmit(values: Output): unknown
+  submitLabel: string
+  danger?: boolean
+  /** Asks before leaving the screen with unsaved changes. Turn off in a dialog, and where little is typed. */
+  guard?: boolean
+  /** Replaces the usual words for a server that cannot be reached. */
+  offlineMessage?: string
+  children: ReactNode
+}
+
+export function Form<Input extends FieldValues, Output>(props: FormProps<Input, Output>) {
+  const { form, onSubmit, submitLabel, danger, guard = true, offlineMessage, children } = props
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
+
+  function showFailure(error: unknown) {
+    const failure = describeFailure(error)
+    const ours = Object.entries(failure.fields).filter(([name]) => name in form.getValues())
+    for (const [name, message] of ours) form.setError(name as Path<Input>, { message }, { shouldFocus: true })
+    if (ours.length === 0) form.setError('root', { message: (failure.offline && offlineMessage) || failure.message })
+  }
+
+  const save = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values)
+    } catch (error) {
+      showFailure(error)
+    }
+  })
+  const submit = () => void (isSubmitting || save())
+
+  return (
+    <Stack>
+      {guard && <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} saving={isSubmitting} />}
+      <SubmitContext value={submit}>{children}</SubmitContext>
+      {errors.root?.message ? <Banner tone="bad" message={errors.root.message} /> : null}
+      <Button label={submitLabel} variant={danger ? 'danger' : 'primary'} busy={isSubmitting} onPress={submit} />
+    </Stack>
+  )
+}

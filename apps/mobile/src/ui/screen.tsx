@@ -1,0 +1,80 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import { use, type ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { DoubleRule } from './double-rule'
+import { IconButton } from './icon-button'
+import { ScreenFrameContext } from './screen-frame'
+import { Inline } from './stack'
+import { Heading, Text } from './text'
+import { space, touchTarget, useTheme } from './theme'
+import { useLayout } from './use-layout'
+
+const maxWidths = { narrow: 640, full: 1200 }
+
+interface ScreenProps {
+  title: string
+  subtitle?: string
+  /** Buttons beside the title. They drop below it when there is no room. */
+  actions?: ReactNode
+  /** Turn off when a child, such as a DataList, scrolls by itself. */
+  scroll?: boolean
+  /** `narrow` suits forms and text. */
+  width?: keyof typeof maxWidths
+  /** Stays in view below the content. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+export function Screen({ title, subtitle, actions, scroll = true, width = 'full', footer, children }: ScreenProps) {
+  const { colors } = useTheme()
+  const { wide, gutter } = useLayout()
+  const { onBack, aboveTabBar } = use(ScreenFrameContext)
+  const insets = useSafeAreaInsets()
+  const column = [styles.column, { maxWidth: maxWidths[width], paddingHorizontal: gutter }]
+  const safeArea = {
+    paddingTop: insets.top + (wide ? space.xl : space.sm),
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingLeft: wide ? 0 : insets.left,
+    paddingRight: insets.right,
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }]}>
+      <View role="main" style={[styles.fill, safeArea]}>
+        <View style={column}>
+          <Inline wrap justify="space-between" style={styles.header}>
+            <Inline gap="xs" style={styles.shrink}>
+              {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />}
+              <View style={styles.shrink}>
+                <Heading level={1} numberOfLines={3}>{title}</Heading>
+                {subtitle ? <Text variant="small" color="muted" numberOfLines={2}>{subtitle}</Text> : null}
+              </View>
+            </Inline>
+            {actions ? <Inline wrap style={styles.shrink}>{actions}</Inline> : null}
+          </Inline>
+          <DoubleRule />
+        </View>
+        {scroll ? (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.scrolled]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill, styles.fixed]}>{children}</View>
+        )}
+        {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { minHeight: touchTarget + space.sm, paddingBottom: space.sm },
+  back: { marginLeft: -space.md },
+  scrolled: { flexGrow: 1, gap: space.xl, paddingTop: space.lg, paddingBottom: space.xxl },
+  fixed: { gap: space.md, paddingTop: space.lg },
+  footer: { paddingVertical: space.md },
+})

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native'
+import type { Choice } from './option'
+import { Tappable } from './tappable'
+import { Text } from './text'
+import { radius, space, useTheme } from './theme'
+
+/** Two to four short options, side by side. */
+export function Segmented<Value>({ label, options, value, onChange }: Choice<Value>) {
+  const { colors } = useTheme()
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+      {options.map((option, index) => {
+        const on = option.value === value
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={on}
+            highlight={on ? null : 'sunken'}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, index > 0 && { borderLeftWidth: 1, borderColor: colors.outline }, on && { backgroundColor: colors.primary }]}
+          >
+            <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">{option.label}</Text>
+          </Tappable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.md, outlineOffset: -3 },
+})
