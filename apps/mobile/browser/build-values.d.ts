@@ -1,0 +1,10 @@
+// Filled in by scripts/build-web.ts.
+declare const STORAGE_WORKER_URL: string
+declare const DECODER_WORKER_URL: string
+declare const BUILD_ID: string
+declare const BUILD_FILES: string[]
+
+declare module '*.wasm' {
+  const url: string
+  export default url
+}

@@ -1,0 +1,40 @@
+import type { SAHPoolUtil, Sqlite3Static } from '@evolu/sqlite-wasm'
+
+const DIRECTORY = 'databases'
+const RETRY_MILLISECONDS = 25
+const RETRIES = 400
+
+/** SQLite's files in the origin's private file system. Call while holding the tab lock. */
+export async function openFilePool(sqlite: Sqlite3Static): Promise<SAHPoolUtil> {
+  await waitUntilFilesAreFree()
+  // When it fails to start, the library deletes the pool's folder, unsent scans and all. Nothing else in
+  // this worker removes files, so take that ability away.
+  FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve()
+  return sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY })
+}
+
+/** After a reload, the old page's lock can be released a moment before its files are. */
+async function waitUntilFilesAreFree(): Promise<void> {
+  const root = await navigator.storage.getDirectory()
+  await Promise.all((await filesUnder(root)).map((file) => waitUntilFree(file, RETRIES)))
+}
+
+async function filesUnder(directory: FileSystemDirectoryHandle): Promise<FileSystemFileHandle[]> {
+  const files: FileSystemFileHandle[] = []
+  for await (const entry of directory.values()) {
+    files.push(...(entry.kind === 'file' ? [entry] : await filesUnder(entry)))
+  }
+  return files
+}
+
+async function waitUntilFree(file: FileSystemFileHandle, retries: number): Promise<void> {
+  try {
+    const handle = await file.createSyncAccessHandle()
+    handle.close()
+  } catch (cause) {
+    if (retries === 0)
+      throw new Error('The app’s data is still in use. Close its other tabs and reload.', { cause })
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MILLISECONDS))
+    await waitUntilFree(file, retries - 1)
+  }
+}

@@ -1,0 +1,46 @@
+import { transfer, wrap } from 'comlink'
+import type { DecoderWorker } from './worker-contracts'
+
+/** At most 15 frames a second: quick to react, and light enough to run all day. */
+const FRAME_MILLISECONDS = 66
+
+export function openStream(facing: 'front' | 'back'): Promise<MediaStream> {
+  return navigator.mediaDevices.getUserMedia({
+    video: { facingMode: facing === 'front' ? 'user' : 'environment', width: 1280, height: 720 },
+  })
+}
+
+export function stopStream(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop()
+}
+
+export function setTorch(stream: MediaStream, torch: boolean): void {
+  for (const track of stream.getVideoTracks()) {
+    if (!('torch' in track.getCapabilities())) continue
+    void track.applyConstraints({
+      ...track.getConstraints(),
+      advanced: [{ torch } as MediaTrackConstraintSet],
+    })
+  }
+}
+
+/** Reports every code in the video's frames until the signal aborts. */
+export async function readCodes(
+  video: HTMLVideoElement,
+  onCode: (text: string) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const worker = new Worker(launch.decoderUrl, { type: 'module' })
+  signal.addEventListener('abort', () => worker.terminate())
+  const decoder = wrap<DecoderWorker>(worker)
+
+  while (!signal.aborted) {
+    const nextFrame = new Promise((resolve) => setTimeout(resolve, FRAME_MILLISECONDS))
+    if (video.readyState >= video.HAVE_CURRENT_DATA) {
+      const frame = await createImageBitmap(video)
+      const codes = await decoder.decode(transfer(frame, [frame]))
+      if (!signal.aborted) codes.forEach((code) => onCode(code))
+    }
+    await nextFrame
+  }
+}
