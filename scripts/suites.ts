@@ -8,6 +8,7 @@ const againstServer = ['tests/api/**/*.test.ts', 'tests/devices/**/*.test.ts']
 export const SUITES = {
   node: ['{packages/*/src,apps/server/src,scripts,bench}/**/*.test.ts', 'tests/*.test.ts', ...againstServer],
   app: ['apps/mobile/**/*.test.{ts,tsx}'],
+  install: ['tests/install/*.test.ts'],
   browser: ['tests/browser/**/*.test.ts'],
   postgres: ['tests/postgres/**/*.test.ts', ...againstServer],
 }

@@ -11,7 +11,7 @@ const builtFrom = join(mobile, 'dist', 'web.sha256')
 function hashOfSources(): string {
   const sources = filesMatching(
     ['package-lock.json', 'packages/*/src/**', 'apps/mobile/**'],
-    ['apps/mobile/{dist,android,ios}', '**/*.test.*'],
+    ['**/node_modules', 'apps/mobile/{dist,android,ios}', '**/*.test.*'],
   )
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
   const hash = createHash('sha256').update(JSON.stringify(settings.sort()))

@@ -11,8 +11,8 @@ export function fail(message: string): never {
 }
 
 /** The files that match, as sorted paths from the root. */
-export function filesMatching(patterns: string[], exclude: string[] = []): string[] {
-  return globSync(patterns, { cwd: root, exclude: ['**/node_modules', ...exclude], withFileTypes: true })
+export function filesMatching(patterns: string[], exclude = ['**/node_modules']): string[] {
+  return globSync(patterns, { cwd: root, exclude, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
     .sort()

@@ -84,19 +84,29 @@ for (const name of [
   })
 }
 
-test('a long print run lets the server answer between pages, and waits for a slow download', async () => {
-  let drawn = 0
-  const cards = members(900)
+function countedRun(count) {
+  const progress = { drawn: 0 }
+  const cards = members(count)
     .values()
-    .map((card) => (drawn++, card))
-  const stream = renderCards({ gymName, paper: 'a4', cards })
-  stream.read()
-  for (let turn = 0; turn < 100; turn++) {
-    const before = drawn
+    .map((card) => (progress.drawn++, card))
+  return { progress, stream: renderCards({ gymName, paper: 'a4', cards }) }
+}
+
+test('the server gets a turn between the pages of a long print run', async () => {
+  const { progress, stream } = countedRun(50)
+  stream.resume()
+  while (progress.drawn < 50) {
+    const before = progress.drawn
     await setImmediate()
-    assert.ok(drawn - before <= 11)
+    assert.ok(progress.drawn - before <= 10)
   }
-  assert.ok(drawn > 10 && drawn < 300, `${drawn} cards were drawn`)
+})
+
+test('a stalled download stalls the print run', async () => {
+  const { progress, stream } = countedRun(900)
+  stream.read()
+  for (let turn = 0; turn < 100; turn++) await setImmediate()
+  assert.ok(progress.drawn > 0 && progress.drawn < 300, `${progress.drawn} cards were drawn`)
   stream.destroy()
 })
 

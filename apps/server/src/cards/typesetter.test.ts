@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { Typesetter } from './typesetter.ts'
 
 const box = { x: 10, y: 10, width: 112, height: 80, maxSize: 18, minSize: 8, align: 'left' } as const
