@@ -19,6 +19,8 @@ export function openEncryptedDatabase(sqlite: Sqlite3Static, name: string, key: 
   try {
     // "raw:" has the cipher take the key as it is and skip its slow key derivation.
     for (const setting of [`key = 'raw:${key}'`, ...SETTINGS]) db.exec(`PRAGMA ${setting}`)
+    // The first read opens the log, which takes its file from the pool while there is one to spare.
+    db.exec('SELECT 1 FROM sqlite_schema LIMIT 1')
   } catch (error) {
     db.close()
     throw error

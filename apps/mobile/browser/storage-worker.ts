@@ -14,6 +14,9 @@ const FILES_PER_DATABASE = 3
 /** Long enough for the worker of a page that was just reloaded to end. */
 const LOCK_PATIENCE_MILLISECONDS = 2500
 
+// SQLite warns at every start that a file system this app does not use is unavailable.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } })
+
 // Held until this worker ends, exactly as long as its files are open.
 const lock = new Promise<void>((granted) => {
   void navigator.locks.request('storage', () => new Promise(() => granted()))
