@@ -2,7 +2,14 @@ import { resolve } from 'node:path'
 import { type Step, tool } from './steps.ts'
 import { root } from './workspace.ts'
 
-const TYPESCRIPT_PROJECTS = ['apps/mobile', 'apps/server', 'packages', 'scripts']
+const TYPESCRIPT_PROJECTS = [
+  'apps/mobile',
+  'apps/mobile/browser',
+  'apps/mobile/scripts',
+  'apps/server',
+  'packages',
+  'scripts',
+]
 
 const orEverything = (paths: string[]) => (paths.length > 0 ? paths.map((path) => resolve(path)) : [root])
 

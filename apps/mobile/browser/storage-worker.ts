@@ -6,6 +6,7 @@ import { expose, proxy } from 'comlink'
 import type { StorageWorker } from '../src/platform/worker-contracts.ts'
 import { openEncryptedDatabase } from './encrypted-database.ts'
 import { openFilePool } from './file-pool.ts'
+import { shareConnections } from './shared-connections.ts'
 import { openVault, type Vault } from './vault.ts'
 
 const KEY_NAME = 'database key'
@@ -29,12 +30,10 @@ async function createOpener(): Promise<(name: string) => Promise<Database>> {
   const pool = await openFilePool(sqlite)
   const key = (await (await vault).get(KEY_NAME)) ?? (await createKey(await vault, pool.getFileCount()))
 
-  // One at a time, so that two databases never count on the same spare files.
-  return (name) =>
-    navigator.locks.request('opening', async () => {
-      await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE)
-      return openEncryptedDatabase(sqlite, name, key)
-    })
+  return shareConnections(async (name) => {
+    await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE)
+    return openEncryptedDatabase(sqlite, name, key)
+  })
 }
 
 async function createKey(secrets: Vault, existingFiles: number): Promise<string> {

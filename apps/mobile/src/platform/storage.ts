@@ -2,7 +2,7 @@ import type { Ports } from '@gym/client/ports'
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
 import { isSQLCipher } from '@op-engineering/op-sqlite'
 import { Directory, Paths } from 'expo-file-system'
-import { keychain } from './keychain'
+import { getOrCreateSecret, keychain } from './keychain'
 import { openSqlCipher } from './sqlcipher'
 
 const KEY_NAME = 'database-key'
@@ -15,19 +15,17 @@ export async function openStorage(): Promise<Pick<Ports, 'openDatabase' | 'secre
   // plugins/with-databases-out-of-backups.js names this folder too.
   const folder = new Directory(Paths.document, 'databases')
   folder.create({ idempotent: true })
-  const key = (await keychain.get(KEY_NAME)) || (await createKey(folder))
+  const key = getOrCreateSecret(KEY_NAME, () => createKey(folder))
   const location = decodeURIComponent(new URL(folder.uri).pathname)
 
   return { secrets: keychain, openDatabase: (name) => openSqlCipher({ name, location, key }) }
 }
 
-async function createKey(folder: Directory): Promise<string> {
+function createKey(folder: Directory): string {
   if (folder.list().length > 0) {
     throw new Error(
       'The key to the data on this device is missing. Restart the device. If that does not help, reinstall the app and sign in again.',
     )
   }
-  const key = bytesToHex(randomBytes(32))
-  await keychain.set(KEY_NAME, key)
-  return key
+  return bytesToHex(randomBytes(32))
 }

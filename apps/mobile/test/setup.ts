@@ -1,0 +1,30 @@
+import { resetAppState } from './hardware/app-state'
+import { camera } from './hardware/camera'
+import { disk } from './hardware/disk'
+import { display } from './hardware/display'
+import { keychain } from './hardware/keychain'
+import { motor } from './hardware/motor'
+import { network } from './hardware/network'
+import { sheets } from './hardware/sheets'
+import { speaker } from './hardware/speaker'
+import { sqlite } from './hardware/sqlite'
+
+const { nodeNetworking } = globalThis as unknown as { nodeNetworking: { fetch: typeof fetch } }
+
+Object.assign(globalThis, nodeNetworking, {
+  fetch: (...request: Parameters<typeof fetch>) =>
+    network.connected
+      ? nodeNetworking.fetch(...request)
+      : Promise.reject(new TypeError('Network request failed')),
+})
+
+// Every test gets a new phone.
+beforeEach(() => {
+  resetAppState()
+  for (const part of [sqlite, disk, camera, display, keychain, motor, network, sheets, speaker]) part.reset()
+})
+
+afterAll(() => {
+  sqlite.reset()
+  disk.remove()
+})
