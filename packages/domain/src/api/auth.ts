@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits.ts'
+import { endpoint } from './endpoint.ts'
+import { email, id, instant, line, name } from './fields.ts'
+import { membership } from './records.ts'
+
+export const password = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(LIMITS.passwordLength)
+
+export const newPassword = z
+  .string('Choose a password')
+  .min(8, 'Use at least 8 characters')
+  .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters`)
+
+export const deviceName = line(LIMITS.nameLength).optional()
+
+export const token = z.string().min(1).max(512)
+
+export const tokens = z.object({
+  userId: id,
+  deviceId: id,
+  accessToken: z.string().describe('A bearer token, good for 15 minutes'),
+  refreshToken: z.string(),
+})
+export type Tokens = z.output<typeof tokens>
+
+export const health = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Check that the server and its database answer',
+  access: 'public',
+  response: z.object({ status: z.literal('ok'), serverTime: instant }),
+})
+
+export const signUp = endpoint({
+  method: 'POST',
+  path: '/auth/sign-up',
+  summary: 'Create an account',
+  access: 'public',
+  body: z.object({ name, email, password: newPassword, deviceName }),
+  response: tokens,
+})
+
+export const signIn = endpoint({
+  method: 'POST',
+  path: '/auth/sign-in',
+  summary: 'Sign in with an e-mail address and a password',
+  access: 'public',
+  body: z.object({ email, password, deviceName }),
+  response: tokens,
+})
+
+export const refresh = endpoint({
+  method: 'POST',
+  path: '/auth/refresh',
+  summary: 'Trade a refresh token for new tokens',
+  access: 'public',
+  body: z.object({ refreshToken: token }),
+  response: tokens,
+})
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'Sign this device out',
+  access: 'account',
+  scanOnly: true,
+})
+
+export const account = z.object({
+  userId: id,
+  name: z.string(),
+  email: z.string().nullable(),
+  gyms: z.array(membership),
+})
+export type Account = z.output<typeof account>
+
+export const getAccount = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in account and the gyms it belongs to',
+  access: 'account',
+  response: account,
+})

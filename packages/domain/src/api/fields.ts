@@ -1,0 +1,61 @@
+import { z } from 'zod'
+import { daysBetween } from '../days.ts'
+import { LIMITS } from '../limits.ts'
+
+export const id = z.guid('Must be a UUID').toLowerCase()
+
+export const instant = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+
+export const day = z.iso
+  .date('Must be a date, as YYYY-MM-DD')
+  .refine((value) => value >= '1900' && value < '9999', 'Must be between the years 1900 and 9998')
+
+const tooLong = (max: number): string => `Use at most ${max} characters`
+
+/** Free text, which may run over several lines. */
+export const paragraph = (max: number) =>
+  z
+    .string()
+    .trim()
+    .max(max, tooLong(max))
+    .regex(/^[^\0]*$/, 'Remove the control characters')
+
+/** One line that may be empty. */
+export const line = (max: number, whenMissing?: string) =>
+  z
+    .string(whenMissing)
+    .trim()
+    .max(max, tooLong(max))
+    // eslint-disable-next-line no-control-regex
+    .regex(/^[^\0-\x1f\x7f]*$/, 'Use one line, without control characters')
+
+export const requiredLine = (max: number, whenEmpty: string) => line(max, whenEmpty).min(1, whenEmpty)
+
+export const name = requiredLine(LIMITS.nameLength, 'Enter a name')
+
+export const reason = requiredLine(LIMITS.reasonLength, 'Give a reason')
+
+export const email = z
+  .string('Enter an e-mail address')
+  .trim()
+  .toLowerCase()
+  .max(LIMITS.emailLength, tooLong(LIMITS.emailLength))
+  .check(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter an e-mail address' }))
+
+/** Forms send an empty string where programs send null. */
+export const orBlank = <Schema extends z.ZodType<string, string>>(schema: Schema) =>
+  z
+    .string()
+    .nullable()
+    .transform((value) => value?.trim() || null)
+    .pipe(schema.nullable())
+
+export const dayRange = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before the first day' })
+
+/** The query of a report. Add filters with `safeExtend`. */
+export const reportRange = dayRange.refine(({ from, to }) => !(daysBetween(from, to) >= LIMITS.reportDays), {
+  path: ['to'],
+  error: `A report covers at most ${LIMITS.reportDays} days`,
+})

@@ -1,0 +1,48 @@
+import { z } from 'zod'
+import { isTimeZone } from '../calendar.ts'
+import { endpoint } from './endpoint.ts'
+import { name } from './fields.ts'
+import { gym, membership, passKeys } from './records.ts'
+
+const settings = z.object({
+  name,
+  timeZone: z
+    .string('Choose a time zone')
+    .max(64)
+    .refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
+  weekStartsOn: z.int().min(1).max(7).optional().describe('1 is Monday, the default; 7 is Sunday'),
+})
+
+export const createGym = endpoint({
+  method: 'POST',
+  path: '/gyms',
+  summary: 'Create a gym and become its owner',
+  access: 'account',
+  body: settings,
+  response: membership,
+})
+
+export const updateGym = endpoint({
+  method: 'PATCH',
+  path: '/gyms/:id',
+  summary: "Change the gym's settings",
+  access: 'manage',
+  body: settings.partial(),
+  response: z.object({ gym }),
+})
+
+export const leaveGym = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/leave',
+  summary: 'Leave the gym. It keeps your record, as expired',
+  access: 'belong',
+})
+
+export const getPassKey = endpoint({
+  method: 'GET',
+  path: '/gyms/:id/pass-key',
+  summary: 'The keys that verify passes',
+  access: 'scan',
+  scanOnly: true,
+  response: z.object({ keys: passKeys }),
+})

@@ -1,0 +1,75 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits.ts'
+import { ROLES, STATUSES } from '../person.ts'
+import { endpoint } from './endpoint.ts'
+import { day, dayRange, email, id, instant, line, name, orBlank, paragraph } from './fields.ts'
+import { pageOf, pageQuery } from './paging.ts'
+import { person, scan } from './records.ts'
+
+export const personFields = z.object({
+  name,
+  role: z.enum(ROLES),
+  status: z.enum(STATUSES).optional(),
+  membershipEndsOn: orBlank(day).optional(),
+  freezes: z.array(dayRange).max(LIMITS.freezesPerPerson).optional(),
+  note: orBlank(paragraph(LIMITS.noteLength)).optional(),
+  email: orBlank(email).optional(),
+  phone: orBlank(line(LIMITS.phoneLength)).optional(),
+  tag: orBlank(line(LIMITS.tagLength)).optional().describe('The number on an existing key tag'),
+  memberId: orBlank(line(LIMITS.tagLength)).optional().describe("The gym's own number for them"),
+  guardianId: orBlank(id).optional().describe('The person whose account also shows this pass'),
+})
+export type PersonFields = z.output<typeof personFields>
+
+export const createPerson = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/people',
+  summary: 'Add a person',
+  access: 'manage',
+  body: personFields,
+  response: z.object({ person, code: z.string() }),
+})
+
+export const updatePerson = endpoint({
+  method: 'PATCH',
+  path: '/gyms/:id/people/:pid',
+  summary: 'Change a person',
+  access: 'manage',
+  body: personFields.partial(),
+  response: z.object({ person }),
+})
+
+export const deletePerson = endpoint({
+  method: 'DELETE',
+  path: '/gyms/:id/people/:pid',
+  summary: 'Erase a person. Their scans and hours stay in the totals, without a name',
+  access: 'manage',
+})
+
+export const reissuePass = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/people/:pid/reissue',
+  summary: 'Replace a pass. The old code and any key tag stop working',
+  access: 'manage',
+  body: z.object({
+    lostPhone: z.boolean().optional().describe('First sign out every device that would receive the new pass'),
+  }),
+  response: z.object({ person, code: z.string() }),
+})
+
+export const getPersonHistory = endpoint({
+  method: 'GET',
+  path: '/gyms/:id/people/:pid/scans',
+  summary: "A person's scans, newest first",
+  access: 'manage',
+  query: z.object(pageQuery),
+  response: pageOf(scan),
+})
+
+export const invitePerson = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/people/:pid/invite',
+  summary: 'Make a single-use link that joins an account to this person, in place of any earlier link',
+  access: 'manage',
+  response: z.object({ token: z.string(), url: z.string(), expiresAt: instant }),
+})

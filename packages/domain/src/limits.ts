@@ -1,0 +1,19 @@
+/** Each is far above what a gym brings. Past one, the answer is a quick refusal that names it. */
+export const LIMITS = {
+  peoplePerGym: 100_000,
+  gymsPerAccount: 100,
+  recordsPerPush: 500,
+  /** Of a JSON body, after decompression. */
+  bodyBytes: 1024 * 1024,
+  longPollSeconds: 25,
+  reportDays: 3660,
+  sessionCapacity: 200,
+  freezesPerPerson: 24,
+  nameLength: 120,
+  noteLength: 2000,
+  reasonLength: 200,
+  emailLength: 254,
+  phoneLength: 40,
+  tagLength: 64,
+  passwordLength: 256,
+} as const

@@ -1,0 +1,24 @@
+import type { Conflict, Reason } from './scan.ts'
+
+export const REASON_MESSAGES: Record<Reason, string> = {
+  not_a_pass: 'Not a valid pass',
+  unknown_person: 'Unknown person – sync needed',
+  old_pass: 'Old pass – reissued',
+  new_pass: 'New pass – sync needed',
+  suspended: 'Membership inactive – suspended',
+  expired: 'Membership inactive – expired',
+  ended: 'Membership inactive – ended',
+  frozen: 'Membership inactive – frozen',
+  not_staff: 'Not a staff pass',
+  pass_required: 'A shift needs a pass',
+  session_cancelled: 'Session cancelled',
+  session_not_open: 'Session not open.',
+  not_invited: 'Not invited to this session',
+  full: 'Session full',
+}
+
+export const CONFLICT_MESSAGES: Record<Conflict, string> = {
+  inactive: 'Let in while inactive',
+  future: 'Dated in the future',
+  removed_staff: 'Handed in by removed staff',
+}
