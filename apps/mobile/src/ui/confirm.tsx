@@ -23,10 +23,7 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [open, setOpen] = useState<(Question & { resolve(confirmed: boolean): void }) | null>(null)
-  const confirm = useCallback<Confirm>(
-    (question) => new Promise((resolve) => setOpen({ ...question, resolve })),
-    [],
-  )
+  const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setOpen({ ...question, resolve })), [])
 
   function answer(confirmed: boolean) {
     open?.resolve(confirmed)
@@ -43,11 +40,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           actions={
             <>
               <Button label={open.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
-              <Button
-                label={open.confirmLabel}
-                variant={open.danger ? 'danger' : 'primary'}
-                onPress={() => answer(true)}
-              />
+              <Button label={open.confirmLabel} variant={open.danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
             </>
           }
         >
