@@ -45,3 +45,7 @@ export type Conflict = (typeof CONFLICTS)[number]
 
 export const DIRECTIONS = ['in', 'out'] as const
 export type Direction = (typeof DIRECTIONS)[number]
+
+/** A scan's outcome if nothing else is known. A refusal or a duplicate is never promoted later. */
+export const outcomeAsShown = (result: Result): Outcome =>
+  result === 'accepted' ? 'counted' : result === 'duplicate' ? 'duplicate' : 'refused'

@@ -1,0 +1,37 @@
+import type { Account } from '@gym/domain/api/auth'
+import type { Membership } from '@gym/domain/api/records'
+import type { Ports } from './ports.ts'
+import { commit, CREATE_FACTS, openTables, readFacts, saveFacts } from './tables.ts'
+
+/** What a device remembers outside any one gym. */
+export interface DeviceFacts {
+  /** The last one signed in to. */
+  server: string | null
+  account: Account | null
+  gymId: string | null
+  /** For each server and account, the gyms with data here. It outlasts sign-out, as their outboxes do. */
+  shelves: Record<string, Membership[]>
+  /** The app's own choices, such as mute. */
+  preferences: Record<string, unknown>
+}
+
+export interface FactStore {
+  get(): DeviceFacts
+  save(changes: Partial<DeviceFacts>): Promise<void>
+  close(): Promise<void>
+}
+
+const NEW_DEVICE: DeviceFacts = { server: null, account: null, gymId: null, shelves: {}, preferences: {} }
+
+export async function openDeviceFacts(ports: Ports): Promise<FactStore> {
+  const database = await openTables(ports, 'device', [[CREATE_FACTS]])
+  let facts = { ...NEW_DEVICE, ...(await readFacts<DeviceFacts>(database)) }
+  return {
+    get: () => facts,
+    async save(changes) {
+      await commit(database, [saveFacts(changes)])
+      facts = { ...facts, ...changes }
+    },
+    close: () => database.close(),
+  }
+}

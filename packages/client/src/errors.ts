@@ -1,0 +1,33 @@
+import type { Problem } from '@gym/domain/api/endpoint'
+
+/** The server understood and said no. Trying again will not help; the message is fit to show. */
+export class Refused extends Error {
+  readonly status: number
+  readonly code: string
+  readonly fields: Record<string, string>
+
+  constructor(status: number, { code, message, fields = {} }: Problem['error']) {
+    super(message)
+    this.status = status
+    this.code = code
+    this.fields = fields
+  }
+}
+
+/** No definite answer: no network, a time-out, a 5xx, or a page from something that is not our server. */
+export class Unreachable extends Error {
+  constructor(message = 'Could not reach the server, try again.', options?: ErrorOptions) {
+    super(message, options)
+  }
+}
+
+/** The device cannot do this as things stand. The message is fit to show. */
+export class NotPossible extends Error {}
+
+export const isRefused = (error: unknown, status: number): error is Refused =>
+  error instanceof Refused && error.status === status
+
+/** For work that is tried again later anyway. Faults of the device itself still surface. */
+export function ignoreServerFailure(error: unknown): void {
+  if (!(error instanceof Unreachable || error instanceof Refused)) throw error
+}

@@ -1,0 +1,52 @@
+import type { Gym, Person } from '@gym/domain/api/records'
+import type { PassKey } from '@gym/domain/pass'
+import type { Role } from '@gym/domain/person'
+import type { Statement } from '../ports.ts'
+import { CREATE_FACTS, type Migrations } from '../tables.ts'
+
+// `body` holds a record's JSON. The columns beside it are what it is looked up by.
+export const GYM_MIGRATIONS: Migrations = [
+  [
+    CREATE_FACTS,
+    `create table people (
+      id text primary key, search text not null, role text not null, status text not null, ends_on text,
+      tag text, has_code integer not null, body text not null)`,
+    'create index people_by_name on people (search, role, status, ends_on)',
+    'create index people_by_tag on people (tag) where tag is not null',
+    'create index people_with_code on people (search) where has_code = 1',
+    `create table sessions (
+      id text primary key, starts_at integer not null, ends_at integer not null, body text not null)`,
+    'create index sessions_by_time on sessions (ends_at)',
+    `create table scans (
+      id text primary key, person_id text, session_id text, mode text not null, scanned_at integer not null,
+      outcome text not null, body text not null)`,
+    'create index scans_by_person on scans (person_id, scanned_at)',
+    'create index scans_by_session on scans (session_id) where session_id is not null',
+    `create table outbox (
+      position integer primary key, id text not null, kind text not null, made_at integer not null,
+      body text not null, state text not null default 'pending', problem text, uploaded_at integer)`,
+    "create index outbox_pending on outbox (position) where state = 'pending'",
+    "create index outbox_rejected on outbox (position) where state = 'rejected'",
+  ],
+]
+
+export interface GymFacts {
+  gym: Gym
+  me: Person
+  role: Role
+  keys: PassKey[]
+  cursor: string
+  /** When the cache last matched the server. */
+  lastSyncAt: number | null
+  /** The server's, as last seen. Another one means it was restored and may lack our uploads. */
+  epoch: string
+  clockOffset: number
+}
+
+/** Drops what was pulled. The outbox, and the scans it stands for, are never touched. */
+export const CLEAR_CACHE: Statement[] = [
+  'delete from people',
+  'delete from sessions',
+  'delete from scans where id not in (select id from outbox)',
+  "delete from facts where name not in ('epoch', 'clockOffset')",
+].map((sql) => ({ sql }))

@@ -1,0 +1,113 @@
+import type { Endpoint } from '@gym/domain/api/endpoint'
+import type { Membership } from '@gym/domain/api/records'
+import type { Connection } from '../connection.ts'
+import { ignoreServerFailure } from '../errors.ts'
+import type { AnyInput, Call, HttpRequest, InputArguments } from '../http.ts'
+import { createSignal, createStore, type Observable } from '../observable.ts'
+import type { Ports } from '../ports.ts'
+import { createHttpStore } from '../sync/http-store.ts'
+import { createLocalStore } from '../sync/local-store.ts'
+import type { SyncStore } from '../sync/sync-store.ts'
+import { createSync, type Sync, type SyncParts } from '../sync/sync.ts'
+import { commit, openTables, readFacts } from '../tables.ts'
+import { createDesk, type Desk } from './desk.ts'
+import { initialState, type GymContext, type GymState, type SyncStatus } from './gym-state.ts'
+import { CLEAR_CACHE, GYM_MIGRATIONS, type GymFacts } from './gym-tables.ts'
+import { createOutbox, type Outbox } from './outbox.ts'
+import { createPeopleCache, type PeopleCache } from './people-cache.ts'
+import { createScanCache, type ScanCache } from './scan-cache.ts'
+import { createServerClock } from './server-clock.ts'
+import { createSessionCache, type SessionCache } from './session-cache.ts'
+
+/** One account's view of one gym on this device. Only `call`, `authorise` and `sync` use the network. */
+export interface OpenGym {
+  id: string
+  state: Observable<GymState>
+  status: Observable<SyncStatus>
+  /** Listeners are told after each commit, and after any change on the server that this role may learn of. */
+  onChange(listener: () => void): () => void
+  now(): number
+  desk: Desk
+  people: PeopleCache
+  sessions: SessionCache
+  scans: ScanCache
+  outbox: Outbox
+  local: SyncStore
+  sync: Sync
+  /** Calls an endpoint of this gym. After a change, it resolves once the cache shows it. */
+  call: Call<'id'>
+  /** A request for the platform's file download to make. */
+  authorise<E extends Endpoint>(endpoint: E, ...input: InputArguments<E, 'id'>): Promise<HttpRequest>
+  /** With `forget`, the cache and the pass keys are erased first. The outbox always stays. */
+  close(options?: { forget: boolean }): Promise<void>
+}
+
+export interface GymOptions extends Pick<SyncParts, 'onRemoved' | 'onFault'> {
+  databaseName: string
+  membership: Membership
+}
+
+export async function openGym(ports: Ports, connection: Connection, options: GymOptions): Promise<OpenGym> {
+  const { id } = options.membership.gym
+  const database = await openTables(ports, options.databaseName, GYM_MIGRATIONS)
+  const facts = await readFacts<GymFacts>(database)
+  const clock = createServerClock(database, ports.now, facts.clockOffset ?? 0)
+  const context: GymContext = {
+    database,
+    state: createStore(initialState(facts, options.membership, clock.now())),
+    status: createStore<SyncStatus>({
+      pending: 0,
+      rejected: 0,
+      lastSyncAt: facts.lastSyncAt ?? null,
+      offline: false,
+    }),
+    changed: createSignal(),
+    now: clock.now,
+  }
+
+  const outbox = createOutbox(context)
+  await outbox.recount()
+  const local = createLocalStore(context)
+  const remote = createHttpStore(connection.call, id, clock)
+  const sync = createSync(context, { ...options, outbox, remote, facts })
+  const caches = {
+    people: createPeopleCache(context),
+    sessions: createSessionCache(context),
+    scans: createScanCache(context),
+  }
+  const desk = createDesk(context, {
+    ...caches,
+    clock,
+    local,
+    deviceId: connection.deviceId,
+    newId: ports.newId,
+    onRecorded: (cacheBehind) => (cacheBehind ? sync.wake() : sync.wakeUpload()),
+  })
+
+  const inGym = (input: AnyInput = {}): AnyInput => ({ ...input, params: { ...input.params, id } })
+  async function call(endpoint: Endpoint, input?: AnyInput): Promise<unknown> {
+    const answer = await connection.call(endpoint, inGym(input) as never)
+    if (endpoint.method !== 'GET') await sync.download().catch(ignoreServerFailure)
+    return answer
+  }
+
+  return {
+    id,
+    state: context.state,
+    status: context.status,
+    onChange: context.changed.subscribe,
+    now: clock.now,
+    desk,
+    ...caches,
+    outbox,
+    local,
+    sync,
+    call: call as Call<'id'>,
+    authorise: (endpoint, ...[input]) => connection.authorise(endpoint, inGym(input as AnyInput)),
+    async close({ forget } = { forget: false }) {
+      await sync.end()
+      if (forget) await commit(database, CLEAR_CACHE)
+      await database.close()
+    },
+  }
+}

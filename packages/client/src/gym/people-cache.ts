@@ -1,0 +1,85 @@
+import type { Person } from '@gym/domain/api/records'
+import { normaliseTag, type Role, type Status } from '@gym/domain/person'
+import { searchText } from '@gym/domain/search-text'
+import type { SqlValue, Statement } from '../ports.ts'
+import type { GymContext } from './gym-state.ts'
+
+export interface PeopleFilter {
+  /** Every word must occur in the name, e-mail address, tag or member id. */
+  text?: string
+  role?: Role
+  /** `expired` includes those whose end date has passed, and `active` leaves them out. */
+  status?: Status
+}
+
+export interface PeopleCache {
+  byId(id: string): Promise<Person | null>
+  byIds(ids: readonly string[]): Promise<Person[]>
+  byTag(tag: string): Promise<Person | null>
+  /** In name order. */
+  search(filter: PeopleFilter, page?: { limit?: number; offset?: number }): Promise<Person[]>
+  count(filter: PeopleFilter): Promise<number>
+  ids(filter: PeopleFilter): Promise<string[]>
+  /** Those whose pass this account shows: its own person and their children. */
+  withPasses(): Promise<Person[]>
+}
+
+export const savePeople = (people: readonly Person[]): Statement => ({
+  sql: 'insert or replace into people values (?, ?, ?, ?, ?, ?, ?, ?)',
+  rows: people.map((person) => [
+    person.id,
+    searchText([person.name, person.email, person.tag, person.memberId].filter(Boolean).join('\n')),
+    person.role,
+    person.status,
+    person.membershipEndsOn,
+    person.tag ? normaliseTag(person.tag) : null,
+    person.code ? 1 : 0,
+    JSON.stringify(person),
+  ]),
+})
+
+const MOST_WORDS = 8
+const STATUS_TODAY = "case when status = 'active' and ends_on < ? then 'expired' else status end"
+
+export function createPeopleCache({ database, state, now }: GymContext): PeopleCache {
+  async function read(clauses: string, parameters: SqlValue[]): Promise<Person[]> {
+    const rows = await database.read<{ body: string }>(`select body from people ${clauses}`, parameters)
+    return rows.map(({ body }) => JSON.parse(body) as Person)
+  }
+
+  function where({ text = '', role, status }: PeopleFilter): [string, SqlValue[]] {
+    const words = searchText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS)
+    const tests = words.map((word): [string, ...SqlValue[]] => ['instr(search, ?)', word])
+    if (role) tests.push(['role = ?', role])
+    if (status) tests.push([`${STATUS_TODAY} = ?`, state.get().calendar.dayOf(now()), status])
+    return [
+      `where ${tests.map(([sql]) => sql).join(' and ') || 'true'}`,
+      tests.flatMap(([, ...values]) => values),
+    ]
+  }
+
+  return {
+    byId: async (id) => (await read('where id = ?', [id]))[0] ?? null,
+    byIds: (ids) =>
+      read('where id in (select value from json_each(?)) order by search', [JSON.stringify(ids)]),
+    byTag: async (tag) => (await read('where tag = ?', [normaliseTag(tag)]))[0] ?? null,
+    withPasses: () => read('where has_code = 1 order by search', []),
+    search(filter, { limit = 50, offset = 0 } = {}) {
+      const [sql, parameters] = where(filter)
+      return read(`${sql} order by search limit ? offset ?`, [...parameters, limit, offset])
+    },
+    async count(filter) {
+      const [sql, parameters] = where(filter)
+      const [row] = await database.read<{ n: number }>(`select count(*) as n from people ${sql}`, parameters)
+      return row?.n ?? 0
+    },
+    async ids(filter) {
+      const [sql, parameters] = where(filter)
+      const rows = await database.read<{ id: string }>(
+        `select id from people ${sql} order by search`,
+        parameters,
+      )
+      return rows.map(({ id }) => id)
+    },
+  }
+}

@@ -1,0 +1,91 @@
+import type { Person, Scan } from '@gym/domain/api/records'
+import { advanceClock, type ClockState } from '@gym/domain/clock-state'
+import type { Mode, Outcome } from '@gym/domain/scan'
+import { parseOrNull } from '@gym/domain/time'
+import type { SqlValue, Statement } from '../ports.ts'
+import type { GymContext } from './gym-state.ts'
+
+/** This device's scans and the pulled ones, together. One not yet uploaded has the outcome it showed. */
+export interface ScanCache {
+  /** A person's check-ins and sessions attended, newest first. */
+  history(personId: string, page?: { limit?: number; offset?: number }): Promise<Scan[]>
+  /** The counted scans into a session, earliest first. */
+  attendance(sessionId: string): Promise<Scan[]>
+  /** The last scans made on this device, newest first. */
+  madeHere(limit: number): Promise<Scan[]>
+  /** The times of a person's counted scans after `since`, earliest first. */
+  countedTimes(personId: string, mode: Mode, since: number): Promise<number[]>
+  /** The server's word on a colleague's clock, moved on by the scans that it had not yet seen. */
+  clockOf(person: Person): Promise<ClockState>
+  all(): Promise<Scan[]>
+}
+
+export const saveScans = (scans: readonly Scan[]): Statement => ({
+  // An undo that is still waiting to upload outlasts the server's older word.
+  sql: `insert into scans values (?, ?, ?, ?, ?, ?, ?) on conflict (id) do update set
+    person_id = excluded.person_id, body = excluded.body,
+    outcome = iif(outcome = 'undone', outcome, excluded.outcome)`,
+  rows: scans.map(({ id, personId, outcome, ...rest }) => [
+    id,
+    personId,
+    rest.sessionId,
+    rest.mode,
+    Date.parse(rest.scannedAt),
+    outcome,
+    JSON.stringify(rest),
+  ]),
+})
+
+export const setOutcomes = (rows: [outcome: Outcome, scanId: string][]): Statement => ({
+  sql: "update scans set outcome = ? where id = ? and outcome <> 'undone'",
+  rows,
+})
+
+interface Row {
+  id: string
+  person_id: string | null
+  outcome: Outcome
+  body: string
+}
+
+export function createScanCache({ database }: GymContext): ScanCache {
+  async function read(clauses: string, parameters: SqlValue[]): Promise<Scan[]> {
+    const sql = `select scans.id, person_id, outcome, scans.body from ${clauses}`
+    const rows = await database.read<Row>(sql, parameters)
+    return rows.map(({ id, person_id: personId, outcome, body }) => ({
+      ...(JSON.parse(body) as Scan),
+      id,
+      personId,
+      outcome,
+    }))
+  }
+
+  async function countedTimes(personId: string, mode: Mode, since: number): Promise<number[]> {
+    const rows = await database.read<{ at: number }>(
+      `select scanned_at as at from scans
+        where person_id = ? and scanned_at > ? and mode = ? and outcome = 'counted' order by scanned_at`,
+      [personId, since, mode],
+    )
+    return rows.map(({ at }) => at)
+  }
+
+  return {
+    countedTimes,
+    history: (personId, { limit = 100, offset = 0 } = {}) =>
+      read(
+        `scans where person_id = ? and mode <> 'shift' and outcome = 'counted'
+          order by scanned_at desc limit ? offset ?`,
+        [personId, limit, offset],
+      ),
+    attendance: (sessionId) =>
+      read("scans where session_id = ? and outcome = 'counted' order by scanned_at", [sessionId]),
+    madeHere: (limit) => read('outbox cross join scans using (id) order by position desc limit ?', [limit]),
+    all: () => read('scans order by scanned_at', []),
+    async clockOf({ id, clock }) {
+      const lastEventAt = parseOrNull(clock?.lastEventAt ?? null)
+      const known = { openSince: parseOrNull(clock?.openSince ?? null), lastEventAt }
+      const later = await countedTimes(id, 'shift', lastEventAt ?? 0)
+      return later.reduce(advanceClock, known)
+    },
+  }
+}

@@ -1,0 +1,105 @@
+import type { Endpoint, ParametersOf, Problem, ResponseOf } from '@gym/domain/api/endpoint'
+import { SECOND } from '@gym/domain/time'
+import { gzipSync, strToU8 } from 'fflate'
+import type { z } from 'zod'
+import { Refused, Unreachable } from './errors.ts'
+
+type Optional<Key extends string, Value> = object extends Value
+  ? { [K in Key]?: Value }
+  : { [K in Key]: Value }
+
+/** What a call takes. `Known` names path parameters that are filled in for the caller. */
+export type Input<E extends Endpoint, Known extends string = never> = Optional<
+  'params',
+  Omit<ParametersOf<E>, Known>
+> &
+  (E extends { query: infer Query } ? Optional<'query', z.input<Query>> : unknown) &
+  (E extends { body: infer Body } ? Optional<'body', z.input<Body>> : unknown) &
+  (E extends { upload: object } ? { file: Uint8Array } : unknown) & { signal?: AbortSignal; timeout?: number }
+
+export type InputArguments<E extends Endpoint, Known extends string = never> =
+  object extends Input<E, Known> ? [input?: Input<E, Known>] : [input: Input<E, Known>]
+
+export type Call<Known extends string = never> = <E extends Endpoint>(
+  endpoint: E,
+  ...input: InputArguments<E, Known>
+) => Promise<E extends { download: string } ? Uint8Array : ResponseOf<E>>
+
+export interface AnyInput {
+  params?: Record<string, string>
+  query?: Record<string, string | number | boolean | undefined>
+  body?: unknown
+  file?: Uint8Array
+  signal?: AbortSignal
+  timeout?: number
+}
+
+export interface HttpRequest {
+  url: string
+  method: Endpoint['method']
+  headers: Record<string, string>
+  body?: string | Uint8Array
+}
+
+export const TIMEOUT = 15 * SECOND
+const COMPRESS_FROM = 4096
+
+export function describeRequest(
+  server: string,
+  endpoint: Endpoint,
+  { params = {}, query = {}, body = {}, file }: AnyInput,
+  accessToken?: string,
+): HttpRequest {
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''))
+  const search = Object.entries(query)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&')
+  const type = endpoint.body ? 'application/json' : endpoint.upload?.type
+  return {
+    url: `${server}${path}${search && '?'}${search}`,
+    method: endpoint.method,
+    headers: {
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...(type && { 'content-type': type }),
+    },
+    body: endpoint.body ? JSON.stringify(body) : file,
+  }
+}
+
+/** Resolves with the answer's body, or throws `Refused` or `Unreachable`. */
+export async function send(
+  fetch: typeof globalThis.fetch,
+  server: string,
+  endpoint: Endpoint,
+  input: AnyInput,
+  accessToken?: string,
+): Promise<unknown> {
+  const { url, ...request } = compressed(describeRequest(server, endpoint, input, accessToken))
+  const controller = new AbortController()
+  const abort = (): void => controller.abort()
+  const timer = setTimeout(abort, input.timeout ?? TIMEOUT)
+  input.signal?.addEventListener('abort', abort)
+  if (input.signal?.aborted) abort()
+  try {
+    const response = await fetch(url, { ...(request as RequestInit), signal: controller.signal })
+    if (response.status === 204) return undefined
+    if (response.ok)
+      return endpoint.download ? new Uint8Array(await response.arrayBuffer()) : await response.json()
+    const { error } = (await response.json()) as Problem
+    throw response.status < 500 && error.code ? new Refused(response.status, error) : new Error(error.message)
+  } catch (cause) {
+    throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
+  } finally {
+    clearTimeout(timer)
+    input.signal?.removeEventListener('abort', abort)
+  }
+}
+
+function compressed(request: HttpRequest): HttpRequest {
+  if (typeof request.body !== 'string' || request.body.length < COMPRESS_FROM) return request
+  return {
+    ...request,
+    headers: { ...request.headers, 'content-encoding': 'gzip' },
+    body: gzipSync(strToU8(request.body), { level: 1 }),
+  }
+}

@@ -1,0 +1,22 @@
+import { health } from '@gym/domain/api/auth'
+import { pull, push } from '@gym/domain/api/sync'
+import { SECOND } from '@gym/domain/time'
+import type { ServerClock } from '../gym/server-clock.ts'
+import { TIMEOUT, type Call } from '../http.ts'
+import { splitUploads, type SyncStore } from './sync-store.ts'
+
+export interface HttpStore extends SyncStore {
+  checkClock(): Promise<unknown>
+}
+
+export const createHttpStore = (call: Call, gymId: string, clock: ServerClock): HttpStore => ({
+  async push(uploads) {
+    const { outcomes } = await clock.timed(() => call(push, { body: { gymId, ...splitUploads(uploads) } }))
+    return outcomes
+  },
+  pull: (cursor, { wait = 0, signal } = {}) =>
+    clock.timed(() =>
+      call(pull, { query: { gymId, cursor, wait }, signal, timeout: TIMEOUT + wait * SECOND }),
+    ),
+  checkClock: () => clock.timed(() => call(health)),
+})

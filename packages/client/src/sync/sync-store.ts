@@ -1,0 +1,20 @@
+import type { Changes, Receipt, ScanUpload, UndoUpload } from '@gym/domain/api/sync'
+
+export type Upload = { kind: 'scan'; event: ScanUpload } | { kind: 'undo'; event: UndoUpload }
+
+export interface PullOptions {
+  /** Seconds to hold the answer back while nothing has changed. */
+  wait?: number
+  signal?: AbortSignal
+}
+
+/** Somewhere that a gym's events go and its changes come from. The desk writes to the local one. */
+export interface SyncStore {
+  push(uploads: readonly Upload[]): Promise<Receipt[]>
+  pull(cursor: string | undefined, options?: PullOptions): Promise<Changes>
+}
+
+export const splitUploads = (uploads: readonly Upload[]): { scans: ScanUpload[]; undos: UndoUpload[] } => ({
+  scans: uploads.flatMap((upload) => (upload.kind === 'scan' ? upload.event : [])),
+  undos: uploads.flatMap((upload) => (upload.kind === 'undo' ? upload.event : [])),
+})

@@ -1,0 +1,153 @@
+import type { Changes, Receipt } from '@gym/domain/api/sync'
+import { LIMITS } from '@gym/domain/limits'
+import { isRefused, Refused, Unreachable } from '../errors.ts'
+import type { GymContext } from '../gym/gym-state.ts'
+import type { GymFacts } from '../gym/gym-tables.ts'
+import type { Outbox, Queued } from '../gym/outbox.ts'
+import { createQueue } from '../queue.ts'
+import { applyChanges } from './apply-changes.ts'
+import type { HttpStore } from './http-store.ts'
+import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
+import type { PullOptions } from './sync-store.ts'
+
+export interface Sync {
+  /** Uploads everything pending, then pulls until the cache is current. Throws if either fails. */
+  now(): Promise<void>
+  upload(): Promise<void>
+  download(): Promise<void>
+  /** From now on, uploads after each scan and long-polls for changes. */
+  start(): void
+  /** While started, tries the server again at once. For a change of network, or a return to the foreground. */
+  wake(): void
+  wakeUpload(): void
+  stop(): Promise<void>
+  /** Stops for good: no page that is still on its way will be written. */
+  end(): Promise<void>
+}
+
+export interface SyncParts {
+  outbox: Outbox
+  remote: HttpStore
+  facts: Partial<GymFacts>
+  /** The server says that this account no longer belongs to the gym. */
+  onRemoved(): void
+  /** A background round failed on the device itself, as with a full disk. */
+  onFault(error: unknown): void
+}
+
+export function createSync(context: GymContext, parts: SyncParts): Sync {
+  const { outbox, remote, onRemoved, onFault } = parts
+  let { cursor, epoch } = parts.facts
+  let loops: { uploads: RetryLoop; downloads: RetryLoop } | null = null
+  let ended = false
+  const oneUploadAtATime = createQueue()
+  const onePageAtATime = createQueue()
+
+  const failing = { push: false, pull: false }
+  async function tracked<Result>(side: 'push' | 'pull', work: Promise<Result>, signal?: AbortSignal) {
+    try {
+      const result = await work
+      failing[side] = false
+      return result
+    } catch (error) {
+      if (!signal?.aborted) failing[side] = true
+      throw error
+    } finally {
+      context.status.set({ offline: failing.push || failing.pull })
+    }
+  }
+
+  /** Someone who may not hand scans in at all has each of them listed as rejected, not stuck. */
+  const send = (batch: Queued[]): Promise<Receipt[]> =>
+    remote.push(batch).catch((error: unknown) => {
+      if (!isRefused(error, 403)) throw error
+      return batch.map(({ event }) => ({ id: event.id, status: 'rejected', problem: error.message }))
+    })
+
+  async function drain(): Promise<void> {
+    while (!ended && context.status.get().pending > 0) {
+      let batch = await outbox.pending(LIMITS.recordsPerPush)
+      if (batch.some(({ event }) => 'mode' in event && event.mode === 'shift')) {
+        // A clock that jumped must be found, and these shifts flagged, before they go.
+        await remote.checkClock()
+        batch = await outbox.pending(batch.length)
+      }
+      await outbox.settle(batch, await send(batch))
+    }
+  }
+  const upload = (): Promise<void> => oneUploadAtATime(() => tracked('push', drain()))
+
+  /** False for a page that another pull has overtaken. */
+  async function apply(page: Changes, after: string | undefined): Promise<boolean> {
+    if (ended || cursor !== after) return false
+    const restored = epoch !== undefined && epoch !== page.epoch
+    // An upload under way may have been answered by the server as it was before the restore.
+    await (restored
+      ? oneUploadAtATime(() => applyChanges(context, page, true).then(outbox.recount))
+      : applyChanges(context, page, false))
+    ;({ cursor, epoch } = page)
+    if (cursor !== after) context.changed.emit()
+    if (restored) loops?.uploads.wake()
+    return true
+  }
+
+  async function download({ wait, signal }: PullOptions = {}): Promise<void> {
+    for (let current = false; !current && !ended; wait = 0) {
+      const after = cursor
+      const page = await tracked('pull', remote.pull(after, { wait, signal }), signal).catch(
+        (error: unknown) => {
+          if (isRefused(error, 403)) onRemoved()
+          throw error
+        },
+      )
+      current = (await onePageAtATime(() => apply(page, after))) && !page.more
+    }
+  }
+
+  function reported(error: unknown): never {
+    if (!(error instanceof Unreachable || error instanceof Refused)) onFault(error)
+    throw error
+  }
+
+  async function stop(): Promise<void> {
+    const stopping = loops
+    loops = null
+    // An upload is left to finish by itself, so that a dead network holds nobody up.
+    void stopping?.uploads.stop()
+    await stopping?.downloads.stop()
+  }
+
+  return {
+    upload,
+    download: () => download(),
+    async now() {
+      // A failing upload must not keep a suspension from arriving.
+      await upload().finally(download)
+      if (context.status.get().pending > 0) await upload().then(() => download())
+    },
+    start() {
+      if (ended) return
+      loops ??= {
+        uploads: startRetryLoop(() => upload().then(() => 'rest', reported)),
+        downloads: startRetryLoop(async (signal) => {
+          // The first pull is answered at once, which is what clears the offline badge.
+          for (let wait = 0; !signal.aborted; wait = LIMITS.longPollSeconds) {
+            await download({ wait, signal }).catch(reported)
+          }
+          return 'again'
+        }),
+      }
+    },
+    wake() {
+      loops?.uploads.wake()
+      loops?.downloads.wake()
+    },
+    wakeUpload: () => loops?.uploads.wake(),
+    stop,
+    async end() {
+      ended = true
+      await stop()
+      await onePageAtATime(async () => {})
+    },
+  }
+}
