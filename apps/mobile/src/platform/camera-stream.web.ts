@@ -33,7 +33,17 @@ export async function readCodes(
   const worker = new Worker(launch.decoderUrl, { type: 'module' })
   signal.addEventListener('abort', () => worker.terminate())
   const decoder = wrap<DecoderWorker>(worker)
+  // A worker that fails to load would leave every frame unanswered.
+  const failure = new Promise((_, reject) => (worker.onerror = reject))
+  await Promise.race([readFrames(video, decoder, onCode, signal), failure])
+}
 
+async function readFrames(
+  video: HTMLVideoElement,
+  decoder: DecoderWorker,
+  onCode: (text: string) => void,
+  signal: AbortSignal,
+): Promise<void> {
   while (!signal.aborted) {
     const nextFrame = new Promise((resolve) => setTimeout(resolve, FRAME_MILLISECONDS))
     if (video.readyState >= video.HAVE_CURRENT_DATA) {

@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { addPerson, names, openRoster, startSite } from './bare-page.ts'
+
+const NAME = 'Zebediah Quill'
+
+async function siteWithMember(t) {
+  const site = await startSite(t)
+  const page = await site.openTab()
+  await openRoster(page)
+  await addPerson(page, NAME)
+  return { site, page }
+}
+
+test('names and tokens survive a restart and cannot be read from the browser’s files', async (t) => {
+  const { site, page } = await siteWithMember(t)
+  await page.evaluate(async (name) => {
+    await storage.secrets.set('token', name)
+    // Written in the clear, to show that the search below reads the right files.
+    const file = await (await navigator.storage.getDirectory()).getFileHandle('control', { create: true })
+    await new Blob(['Plain Control']).stream().pipeTo(await file.createWritable())
+  }, NAME)
+  await site.quitBrowser()
+
+  const stored = readdirSync(site.profile, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name)))
+  assert.ok(stored.some((bytes) => bytes.includes('Plain Control')))
+  assert.ok(!stored.some((bytes) => bytes.includes(NAME) || bytes.includes(NAME, 0, 'utf16le')))
+
+  const later = await site.openTab()
+  await openRoster(later)
+  assert.deepEqual(await names(later), [NAME])
+  assert.equal(await later.evaluate(() => storage.secrets.get('token')), NAME)
+})
+
+test('a reload in the middle of a write keeps everything before it and none of it', async (t) => {
+  const { page } = await siteWithMember(t)
+  await page.evaluate(async () => {
+    // Far more than SQLite's cache holds, so that uncommitted pages reach the disk.
+    const count = 'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT ?)'
+    void db.write([
+      { sql: "UPDATE people SET name = 'half written'" },
+      { sql: `${count} INSERT INTO people SELECT hex(randomblob(500)) FROM n`, rows: [[40_000]] },
+      { sql: `${count} SELECT count(*) FROM n`, rows: [[-1]] },
+    ])
+    while ((await navigator.storage.estimate()).usage < 5_000_000) await new Promise(requestAnimationFrame)
+  })
+  await page.reload()
+  await openRoster(page)
+  assert.deepEqual(await names(page), [NAME])
+})
+
+test('a second tab waits its turn, then finds the same data', async (t) => {
+  const { site, page } = await siteWithMember(t)
+  const second = await site.openTab()
+  assert.ok(await second.evaluate(async () => (await import('/platform.js')).storageWorker.isOpenElsewhere()))
+  await page.close()
+  await openRoster(second)
+  assert.deepEqual(await names(second), [NAME])
+})
+
+test('many gyms can be open at once, and one gym twice', async (t) => {
+  const { page } = await siteWithMember(t)
+  await page.evaluate(async () => {
+    const opened = await Promise.all(['gym', ...'abcdefgh'].map((name) => storage.openDatabase(name)))
+    for (const database of opened) await database.write([{ sql: 'CREATE TABLE scans (id)' }])
+    for (const database of opened) await database.close()
+  })
+  assert.deepEqual(await page.evaluate(() => db.read('SELECT * FROM scans')), [])
+})
+
+test('a missing key is never replaced while there is data that needs it', async (t) => {
+  const { site, page } = await siteWithMember(t)
+  await page.close()
+  const blank = await site.openTab('/platform.js')
+  await blank.evaluate(
+    () => new Promise((done) => (indexedDB.deleteDatabase('vault').onsuccess = () => done())),
+  )
+  await assert.rejects(openRoster(await site.openTab()), /key to the data in this browser is missing/)
+})
