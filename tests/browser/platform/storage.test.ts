@@ -39,18 +39,23 @@ test('names and tokens survive a restart and cannot be read from the browser’s
 test('a reload in the middle of a write keeps everything before it and none of it', async (t) => {
   const { page } = await siteWithMember(t)
   await page.evaluate(async () => {
-    // Far more than SQLite's cache holds, so that uncommitted pages reach the disk.
     const count = 'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT ?)'
+    const usage = async () => (await navigator.storage.estimate()).usage
+    await db.write([
+      { sql: `${count} INSERT INTO people SELECT printf('%.1000c', 'a') FROM n`, rows: [[2000]] },
+    ])
+    const before = await usage()
+    // With a small cache, uncommitted pages reach the disk. The last statement never ends.
+    await db.read('PRAGMA cache_size = 10')
     void db.write([
-      { sql: "UPDATE people SET name = 'half written'" },
-      { sql: `${count} INSERT INTO people SELECT hex(randomblob(500)) FROM n`, rows: [[40_000]] },
+      { sql: "UPDATE people SET name = printf('%.3000c', 'b')" },
       { sql: `${count} SELECT count(*) FROM n`, rows: [[-1]] },
     ])
-    while ((await navigator.storage.estimate()).usage < 5_000_000) await new Promise(requestAnimationFrame)
+    while ((await usage()) < before + 3_000_000) await new Promise(requestAnimationFrame)
   })
   await page.reload()
   await openRoster(page)
-  assert.deepEqual(await names(page), [NAME])
+  assert.deepEqual(await names(page), [NAME, ...Array(2000).fill('a'.repeat(1000))])
 })
 
 test('a second tab waits its turn, then finds the same data', async (t) => {
