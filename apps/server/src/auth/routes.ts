@@ -1,0 +1,48 @@
+import { getAccount, health, refresh, signIn, signOut, signUp } from '@gym/domain/api/auth'
+import { toIso } from '@gym/domain/time'
+import { listMemberships } from '../gyms/memberships.ts'
+import { HttpError } from '../http/errors.ts'
+import { route } from '../http/route.ts'
+import { rotateTokens, signInDevice } from './device-tokens.ts'
+import { hashPassword, verifyPassword } from './passwords.ts'
+import { signOutDevice } from './revoke-devices.ts'
+import { createUser, findUserByEmail, readUserDetails } from './users.ts'
+
+export const authRoutes = [
+  route(health, async (_, { db, now }) => {
+    await db.selectFrom('serverFacts').select('name').limit(1).execute()
+    return { status: 'ok' as const, serverTime: toIso(now()) }
+  }),
+
+  route(signUp, async ({ body, http }, context) => {
+    await context.rateLimits.addressAttempts.spend(http.ip)
+    const userId = await createUser(context, body, await hashPassword(body.password))
+    return signInDevice(context, userId, body.deviceName)
+  }),
+
+  route(signIn, async ({ body: { email, password, deviceName }, http }, context) => {
+    const { addressAttempts, guesses, accountGuesses } = context.rateLimits
+    const guesser = `${http.ip} ${email}`
+    // Spent before the check and given back after it, so that guesses sent together are all counted.
+    await addressAttempts.spend(http.ip)
+    await guesses.spend(guesser)
+    await accountGuesses.spend(email)
+
+    const user = await findUserByEmail(context, email)
+    if (!(await verifyPassword(password, user?.passwordHash)) || !user) {
+      throw new HttpError(401, 'wrong_password', 'Wrong password or e-mail address.')
+    }
+    await Promise.all([guesses.refund(guesser), accountGuesses.refund(email)])
+    return signInDevice(context, user.id, deviceName)
+  }),
+
+  route(refresh, ({ body }, context) => rotateTokens(context, body.refreshToken)),
+
+  route(signOut, ({ caller }, context) => signOutDevice(context, caller.deviceId)),
+
+  route(getAccount, async ({ caller: { userId } }, context) => ({
+    userId,
+    ...(await readUserDetails(context, userId)),
+    gyms: await listMemberships(context, userId),
+  })),
+]

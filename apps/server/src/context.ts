@@ -1,0 +1,45 @@
+import { setMaxListeners } from 'node:events'
+import { createCalendar, type Calendar } from '@gym/domain/calendar'
+import { LRUCache } from 'lru-cache'
+import { pino, type Logger } from 'pino'
+import { createAccessTokens, type AccessTokens } from './auth/access-tokens.ts'
+import type { Store } from './db/engine.ts'
+import { openStore } from './db/open-store.ts'
+import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
+import type { Settings } from './settings.ts'
+import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
+
+/** Everything that outlives a request. It is passed in, so one process can run many servers. */
+export interface Context extends Store {
+  settings: Settings
+  log: Logger
+  now(): number
+  calendarOf(gym: { timeZone: string }): Calendar
+  changes: ChangeFeed
+  accessTokens: AccessTokens
+  rateLimits: RateLimits
+  /** Aborted when the server starts to shut down. */
+  stopping: AbortController
+  close(): Promise<void>
+}
+
+export async function openContext(settings: Settings, now: () => number = Date.now): Promise<Context> {
+  const log = pino({ level: settings.GYM_LOG_LEVEL, base: { pid: process.pid } }, process.stderr)
+  const store = await openStore(settings, log)
+  const calendars = new LRUCache<string, Calendar>({ max: 500, memoMethod: (name) => createCalendar(name) })
+  const stopping = new AbortController()
+  // Every long poll listens.
+  setMaxListeners(0, stopping.signal)
+  return {
+    ...store,
+    settings,
+    log,
+    now,
+    calendarOf: ({ timeZone }) => calendars.memo(timeZone),
+    changes: createChangeFeed(),
+    accessTokens: await createAccessTokens(store.vault, now),
+    rateLimits: createRateLimits(store.vault),
+    stopping,
+    close: () => store.db.destroy(),
+  }
+}

@@ -1,0 +1,26 @@
+import { createIndex, createTable, type AnyDatabase } from './ddl.ts'
+
+export async function up(db: AnyDatabase): Promise<void> {
+  await createTable(db, 'serverFacts', ['name'], { name: 'text', value: 'text' })
+
+  await createTable(db, 'users', ['id'], {
+    id: 'text',
+    emailDigest: 'text?',
+    passwordHash: 'text?',
+    details: 'bytea',
+    createdAt: 'bigint',
+  })
+  await createIndex(db, 'users', ['emailDigest'], { unique: true })
+
+  await createTable(db, 'devices', ['id'], {
+    id: 'text',
+    userId: 'text',
+    name: 'bytea',
+    salt: 'text',
+    generation: 'integer',
+    scanOnlyGymId: 'text?',
+    createdAt: 'bigint',
+    endedAt: 'bigint?',
+  })
+  await createIndex(db, 'devices', ['userId'])
+}

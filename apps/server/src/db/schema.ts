@@ -1,0 +1,223 @@
+import type { Role, Status } from '@gym/domain/person'
+import type { Conflict, Direction, Method, Mode, Outcome, Reason, Result } from '@gym/domain/scan'
+import type { SessionType } from '@gym/domain/session'
+
+// Only what both engines store alike: times are epoch milliseconds, flags are 0 or 1, lists are JSON text.
+// `seq` is the gym's counter at a row's last change, which is what a pull follows.
+
+export type Flag = 0 | 1
+export const flag = (value: boolean): Flag => (value ? 1 : 0)
+
+/** Encrypted by the vault, for the row's id. */
+type Sealed = Uint8Array
+
+export interface UserRow {
+  id: string
+  emailDigest: string | null
+  passwordHash: string | null
+  details: Sealed
+  createdAt: number
+}
+
+/** One sign-in. */
+export interface DeviceRow {
+  id: string
+  userId: string
+  name: Sealed
+  salt: string
+  /** Of the newest refresh token that has been used. */
+  generation: number
+  /** Set once the device is locked to scanning for that gym. */
+  scanOnlyGymId: string | null
+  createdAt: number
+  endedAt: number | null
+}
+
+export interface GymRow {
+  id: string
+  name: string
+  timeZone: string
+  weekStartsOn: number
+  keyVersion: number
+  peopleCount: number
+  seq: number
+  /** Replaced on a restore, which voids every cursor. */
+  epoch: string
+  createdAt: number
+}
+
+export interface PassKeyRow {
+  gymId: string
+  version: number
+  key: Sealed
+}
+
+export interface GymDeviceRow {
+  gymId: string
+  deviceId: string
+  personId: string
+  hasKey: Flag
+  lastSyncAt: number
+}
+
+export interface StandingColumns {
+  role: Role
+  status: Status
+  membershipEndsOn: string | null
+  freezes: string
+}
+
+export interface PersonRow extends StandingColumns {
+  id: string
+  gymId: string
+  userId: string | null
+  guardianId: string | null
+  codeVersion: number
+  keyVersion: number
+  passPrinted: Flag
+  holdsKey: Flag
+  photoVersion: number | null
+  tagDigest: string | null
+  memberIdDigest: string | null
+  details: Sealed
+  openSince: number | null
+  lastClockAt: number | null
+  updatedAt: number
+  /** A deleted person stays as a row without details, so that devices learn of it. */
+  deletedAt: number | null
+  seq: number
+}
+
+/** A person's standing from `since` until their next row. */
+export interface StandingRow extends StandingColumns {
+  gymId: string
+  personId: string
+  since: number
+  deleted: Flag
+  seq: number
+}
+
+export interface FormerScannerRow {
+  gymId: string
+  userId: string
+  personId: string
+  removedAt: number
+}
+
+export interface InviteRow {
+  personId: string
+  gymId: string
+  tokenDigest: string
+  expiresAt: number
+}
+
+export interface SessionRow {
+  id: string
+  gymId: string
+  trainerId: string
+  repeatId: string | null
+  title: Sealed
+  type: SessionType
+  startsAt: number
+  endsAt: number
+  capacity: number
+  invitedIds: string
+  cancelled: Flag
+  deleted: Flag
+  seq: number
+}
+
+export interface ScanRow {
+  gymId: string
+  id: string
+  personId: string | null
+  scannerPersonId: string
+  deviceId: string
+  mode: Mode
+  sessionId: string | null
+  scannedAt: number
+  receivedAt: number
+  method: Method
+  result: Result
+  reason: Reason | null
+  direction: Direction | null
+  clockJumped: Flag
+  note: Sealed | null
+  outcome: Outcome
+  conflict: Conflict | null
+  /** The owner's word on a conflict. */
+  review: 'approved' | 'dismissed' | null
+  seq: number
+}
+
+export interface UndoRow {
+  gymId: string
+  scanId: string
+  id: string
+  undoneAt: number
+}
+
+/** Every time zone's days and hours begin on a quarter hour, so these serve whichever one a gym picks. */
+export interface CheckInCountRow {
+  gymId: string
+  quarterStart: number
+  count: number
+}
+
+/** Derived from a person's shift scans; see `RecordedShift`. */
+export interface ShiftRow {
+  gymId: string
+  id: string
+  personId: string
+  clockIn: number
+  clockOut: number | null
+  closesAt: number
+  source: 'scan' | 'button'
+  otherDirection: Flag
+  clockJumped: Flag
+}
+
+export interface ShiftCorrectionRow {
+  gymId: string
+  id: string
+  personId: string
+  clockIn: number
+  clockOut: number
+  removed: Flag
+  originalClockIn: number | null
+  originalClockOut: number | null
+  reason: Sealed
+  madeBy: string
+  madeAt: number
+}
+
+export interface AuditRow {
+  gymId: string
+  id: string
+  at: number
+  /** Null for the server itself and for the command line. */
+  actorId: string | null
+  personId: string | null
+  action: string
+  details: Sealed
+}
+
+export interface Tables {
+  serverFacts: { name: string; value: string }
+  users: UserRow
+  devices: DeviceRow
+  gyms: GymRow
+  passKeys: PassKeyRow
+  people: PersonRow
+  standings: StandingRow
+  gymDevices: GymDeviceRow
+  formerScanners: FormerScannerRow
+  invites: InviteRow
+  sessions: SessionRow
+  scans: ScanRow
+  undos: UndoRow
+  checkInCounts: CheckInCountRow
+  shifts: ShiftRow
+  shiftCorrections: ShiftCorrectionRow
+  audit: AuditRow
+}

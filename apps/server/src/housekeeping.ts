@@ -1,0 +1,26 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { MINUTE } from '@gym/domain/time'
+import type { Context } from './context.ts'
+import { takeKeysFromLapsedStaff } from './people/lapsed-staff.ts'
+
+const EVERY = 10 * MINUTE
+
+/** Work that time alone makes due. Each job must be safe to run in several processes at once. */
+const JOBS: ((context: Context) => Promise<void>)[] = [takeKeysFromLapsedStaff]
+
+export async function runHousekeeping(context: Context): Promise<void> {
+  for (const job of JOBS) {
+    await job(context).catch((error: unknown) =>
+      context.log.error({ err: error, job: job.name }, 'Housekeeping failed'),
+    )
+  }
+}
+
+/** Resolves once the server is stopping and no job is under way. */
+export async function startHousekeeping(context: Context): Promise<void> {
+  const { signal } = context.stopping
+  while (!signal.aborted) {
+    await runHousekeeping(context)
+    await sleep(EVERY, undefined, { signal }).catch(() => {})
+  }
+}

@@ -1,0 +1,25 @@
+import type Koa from 'koa'
+import type { Context } from '../context.ts'
+import { HttpError } from './errors.ts'
+
+/** Turns whatever was thrown into a `Problem`, and logs the request by its route: paths can hold tokens. */
+export const answerErrors =
+  ({ log }: Context): Koa.Middleware =>
+  async (http, next) => {
+    const started = performance.now()
+    let failure: unknown
+    try {
+      await next()
+    } catch (error) {
+      if (!(error instanceof HttpError)) failure = error
+      const refusal =
+        error instanceof HttpError ? error : new HttpError(500, 'failed', 'The server could not do that.')
+      http.set(refusal.headers)
+      http.status = refusal.status
+      http.body = refusal.body
+    }
+    const { method, status } = http
+    const line = { method, route: http.routerPath, status, ms: Math.round(performance.now() - started) }
+    if (failure) log.error({ ...line, err: failure }, 'Request failed')
+    else log[status < 400 ? 'debug' : 'info'](line, 'Request')
+  }

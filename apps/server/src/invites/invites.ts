@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto'
+import { DAY, toIso } from '@gym/domain/time'
+import type { Store } from '../db/engine.ts'
+import { putRows } from '../db/put-rows.ts'
+import type { InviteRow } from '../db/schema.ts'
+import type { GymWrite } from '../gyms/write-gym.ts'
+import { HttpError } from '../http/errors.ts'
+
+const GOOD_FOR = 14 * DAY
+
+export interface Invite {
+  personId: string
+  token: string
+  url: string
+  expiresAt: string
+}
+
+/** Each replaces any earlier invitation of that person. Only a hash of the token is kept. */
+export async function createInvites(
+  write: GymWrite,
+  personIds: readonly string[],
+  origin: string,
+): Promise<Invite[]> {
+  const expiresAt = write.now + GOOD_FOR
+  const invites = personIds.map((personId) => {
+    const token = randomBytes(24).toString('base64url')
+    return { personId, token, url: `${origin}/join/${token}`, expiresAt: toIso(expiresAt) }
+  })
+  const rows = invites.map(({ personId, token }) => ({
+    personId,
+    gymId: write.gym.id,
+    tokenDigest: write.vault.digest('invite', token),
+    expiresAt,
+  }))
+  await putRows(write, 'invites', rows, ['personId'])
+  return invites
+}
+
+export async function requireInvite({ db, vault }: Store, token: string, now: number): Promise<InviteRow> {
+  const invite = await db
+    .selectFrom('invites')
+    .selectAll()
+    .where('tokenDigest', '=', vault.digest('invite', token))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst()
+  if (invite) return invite
+  throw new HttpError(
+    404,
+    'no_invite',
+    'This invitation has been used or has expired. Ask the gym for a new one.',
+  )
+}

@@ -1,0 +1,21 @@
+import type { Store } from '../db/engine.ts'
+import { notFound } from '../http/errors.ts'
+import { unsealPerson, type StoredPerson } from './stored-person.ts'
+
+/** Those of the ids that are people of this gym and not deleted, by id. */
+export async function readPeople(
+  { db, engine, vault }: Store,
+  gymId: string,
+  ids: readonly string[],
+): Promise<Map<string, StoredPerson>> {
+  // The gym is checked here, not in the query, where it would tempt SQLite to walk all of the gym's people.
+  const rows = await db.selectFrom('people').selectAll().where(engine.among('id', ids)).execute()
+  const own = rows.filter((row) => row.gymId === gymId && row.deletedAt === null)
+  return new Map(own.map((row) => [row.id, unsealPerson(vault, row)]))
+}
+
+export async function requirePerson(store: Store, gymId: string, id: string): Promise<StoredPerson> {
+  const person = (await readPeople(store, gymId, [id])).get(id)
+  if (!person) throw notFound('That person')
+  return person
+}

@@ -1,0 +1,79 @@
+import {
+  createPerson,
+  deletePerson,
+  getPersonHistory,
+  reissuePass,
+  updatePerson,
+} from '@gym/domain/api/people'
+import { liveDeviceIds, revokeDevices } from '../auth/revoke-devices.ts'
+import type { Context } from '../context.ts'
+import { pageByTime } from '../db/paging.ts'
+import { codeMaker } from '../gyms/pass-keys.ts'
+import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
+import type { GymCaller } from '../http/access.ts'
+import { route } from '../http/route.ts'
+import { scanForScanner, withSessionTitles } from '../scans/scan-views.ts'
+import { erasePerson } from './erase-person.ts'
+import { personForOwner } from './person-views.ts'
+import { requirePerson } from './read-people.ts'
+import { savePerson } from './save-people.ts'
+import { newPerson, withFields, withNewPass, type StoredPerson } from './stored-person.ts'
+
+const withCode = async (write: GymWrite, person: StoredPerson) => ({
+  person: personForOwner(person),
+  code: (await codeMaker(write, write.gym))(person),
+})
+
+export const peopleRoutes = [
+  route(createPerson, ({ caller, body }, context) =>
+    writeGym(context, caller, async (write) =>
+      withCode(write, await savePerson(write, null, newPerson(write.gym, body))),
+    ),
+  ),
+
+  route(updatePerson, ({ caller, params, body }, context) =>
+    writeGym(context, caller, async (write) => {
+      const person = await requirePerson(write, params.id, params.pid)
+      return { person: personForOwner(await savePerson(write, person, withFields(person, body))) }
+    }),
+  ),
+
+  route(deletePerson, ({ caller, params }, context) =>
+    writeGym(context, caller, async (write) =>
+      erasePerson(write, await requirePerson(write, params.id, params.pid)),
+    ),
+  ),
+
+  route(reissuePass, async ({ caller, params, body }, context) => {
+    if (body.lostPhone) await signOutPassHolders(context, caller, params.pid)
+    return writeGym(context, caller, async (write) => {
+      const person = await requirePerson(write, params.id, params.pid)
+      return withCode(
+        write,
+        await savePerson(write, person, { ...withNewPass(person, write.gym), tag: null }),
+      )
+    })
+  }),
+
+  route(getPersonHistory, async ({ params, query }, context) => {
+    await requirePerson(context, params.id, params.pid)
+    const scans = context.db.selectFrom('scans').selectAll().where('personId', '=', params.pid)
+    const { rows, next } = await pageByTime(scans, 'scannedAt', query.after)
+    return { rows: await withSessionTitles(context, rows.map(scanForScanner)), next }
+  }),
+]
+
+/** Everyone whose app shows this pass, except on the device that the owner is using. */
+async function signOutPassHolders(context: Context, caller: GymCaller, personId: string): Promise<void> {
+  const person = await requirePerson(context, caller.gym.id, personId)
+  const guardian = person.guardianId ? await requirePerson(context, caller.gym.id, person.guardianId) : null
+  const devices = await liveDeviceIds(
+    context,
+    [person, guardian].flatMap((holder) => holder?.userId ?? []),
+  )
+  await revokeDevices(
+    context,
+    devices.filter((id) => id !== caller.deviceId),
+    caller,
+  )
+}

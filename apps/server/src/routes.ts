@@ -1,0 +1,18 @@
+import { authRoutes } from './auth/routes.ts'
+import { checkInRoutes } from './check-ins/routes.ts'
+import { gymRoutes } from './gyms/routes.ts'
+import type { Route } from './http/route.ts'
+import { inviteRoutes } from './invites/routes.ts'
+import { peopleRoutes } from './people/routes.ts'
+import { pullRoute } from './sync/pull.ts'
+import { pushRoute } from './sync/push.ts'
+
+export const ROUTES: readonly Route[] = [
+  ...authRoutes,
+  ...checkInRoutes,
+  ...gymRoutes,
+  ...inviteRoutes,
+  ...peopleRoutes,
+  pullRoute,
+  pushRoute,
+]

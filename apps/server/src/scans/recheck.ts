@@ -1,0 +1,57 @@
+import type { Standing } from '@gym/domain/person'
+import { outcomeAsShown } from '@gym/domain/scan'
+import { MINUTE } from '@gym/domain/time'
+import { checkHolder } from '@gym/domain/verdict'
+import type { ScanRow } from '../db/schema.ts'
+import type { GymWrite } from '../gyms/write-gym.ts'
+import { standingOf } from '../people/stored-person.ts'
+
+/** A device's clock may be this far ahead before its scans are held for the owner. */
+const CLOCK_ALLOWANCE = 5 * MINUTE
+
+export interface History {
+  deleted: boolean
+  standingAt(instant: number): Standing
+}
+
+/** The history of each of these people who is, or was, in the gym. */
+export async function readHistories(
+  { db, engine, gym }: GymWrite,
+  personIds: string[],
+): Promise<Map<string, History>> {
+  const rows = await db
+    .selectFrom('standings')
+    .select(['personId', 'since', 'role', 'status', 'membershipEndsOn', 'freezes', 'deleted'])
+    .where(engine.among('personId', personIds))
+    .where('gymId', '=', gym.id)
+    .orderBy('personId')
+    .orderBy('seq')
+    .execute()
+  const histories = new Map<string, History>()
+  for (const [personId, own] of Map.groupBy(rows, (row) => row.personId)) {
+    histories.set(personId, {
+      deleted: own.some(({ deleted }) => deleted),
+      // Before a person's first row, the first applies.
+      standingAt: (instant) => standingOf(own.reduce((found, row) => (row.since <= instant ? row : found))),
+    })
+  }
+  return histories
+}
+
+type Finding = Pick<ScanRow, 'outcome' | 'conflict'>
+
+/** Checks what a device showed against what the server knows of that moment. */
+export function recheck(
+  { calendar, now }: GymWrite,
+  { result, method, mode, scannedAt }: Pick<ScanRow, 'result' | 'method' | 'mode' | 'scannedAt'>,
+  history: History | undefined,
+  byRemovedStaff: boolean,
+): Finding {
+  if (result !== 'accepted' || !history) return { outcome: outcomeAsShown(result), conflict: null }
+  const refusal = checkHolder(history.standingAt(scannedAt), method, mode, calendar.dayOf(scannedAt))
+  if (refusal?.reason === 'pass_required') return { outcome: 'refused', conflict: null }
+  if (byRemovedStaff) return { outcome: 'conflict', conflict: 'removed_staff' }
+  if (scannedAt > now + CLOCK_ALLOWANCE) return { outcome: 'conflict', conflict: 'future' }
+  // Someone who was made a member while the scanner was offline is no longer active as staff.
+  return refusal ? { outcome: 'conflict', conflict: 'inactive' } : { outcome: 'counted', conflict: null }
+}

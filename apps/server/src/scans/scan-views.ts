@@ -1,0 +1,33 @@
+import type { Scan } from '@gym/domain/api/records'
+import { toIso } from '@gym/domain/time'
+import type { Store } from '../db/engine.ts'
+import type { ScanRow } from '../db/schema.ts'
+
+export const scanForMember = (row: ScanRow): Scan => ({
+  id: row.id,
+  gymId: row.gymId,
+  personId: row.personId,
+  mode: row.mode,
+  sessionId: row.sessionId,
+  scannedAt: toIso(row.scannedAt),
+  method: row.method,
+  result: row.result,
+  reason: row.reason,
+  outcome: row.outcome,
+})
+
+export const scanForScanner = (row: ScanRow): Scan =>
+  Object.assign(scanForMember(row), { scannerPersonId: row.scannerPersonId, deviceId: row.deviceId })
+
+/** A history outlasts the cached sessions, and members are given no sessions at all. */
+export async function withSessionTitles({ db, engine, vault }: Store, scans: Scan[]): Promise<Scan[]> {
+  const ids = [...new Set(scans.flatMap(({ sessionId }) => sessionId ?? []))]
+  if (ids.length === 0) return scans
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'title'])
+    .where(engine.among('id', ids))
+    .execute()
+  const titles = new Map(sessions.map(({ id, title }) => [id, vault.unseal<string>(title, id)]))
+  return scans.map((scan) => (scan.sessionId ? { ...scan, sessionTitle: titles.get(scan.sessionId) } : scan))
+}

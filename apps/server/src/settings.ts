@@ -1,0 +1,50 @@
+import { homedir } from 'node:os'
+import { join, resolve, sep } from 'node:path'
+import { z } from 'zod'
+
+/** Something the operator must fix. Its message is shown without a stack trace. */
+export class SetupError extends Error {}
+
+const path = z.string().transform((value) => resolve(value))
+
+const variables = z.object({
+  PORT: z.coerce.number('Must be a number from 0 to 65535').int().min(0).max(65_535).default(4280),
+  HOST: z.string().default('127.0.0.1'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// address' }).optional(),
+  GYM_DATA_DIR: path.default(join(homedir(), '.local', 'share', 'gym-attendance')),
+  GYM_KEY_FILE: path.default(join(homedir(), '.config', 'gym-attendance', 'master.key')),
+  GYM_WEB_DIR: path.optional(),
+  GYM_PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'Must be an address such as https://gym.example.com' })
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  GYM_TLS_CERT: path.optional(),
+  GYM_TLS_KEY: path.optional(),
+  GYM_BEHIND_TLS_PROXY: z.stringbool('Must be true or false').default(false),
+  GYM_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+})
+
+export type Settings = z.output<typeof variables>
+
+export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host)
+
+const settings = variables
+  .refine(({ GYM_DATA_DIR, GYM_KEY_FILE }) => !GYM_KEY_FILE.startsWith(GYM_DATA_DIR + sep), {
+    path: ['GYM_KEY_FILE'],
+    error: 'Must be outside GYM_DATA_DIR, so that a copy of the data does not hold its key',
+  })
+  .refine(({ GYM_TLS_CERT, GYM_TLS_KEY }) => !GYM_TLS_CERT === !GYM_TLS_KEY, {
+    path: ['GYM_TLS_KEY'],
+    error: 'GYM_TLS_CERT and GYM_TLS_KEY go together',
+  })
+  .refine((given) => isLoopback(given.HOST) || given.GYM_TLS_CERT || given.GYM_BEHIND_TLS_PROXY, {
+    path: ['HOST'],
+    error: 'Plain HTTP is for loopback only. Set GYM_TLS_CERT and GYM_TLS_KEY, or GYM_BEHIND_TLS_PROXY=true',
+  })
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value))
+  const { data, error } = settings.safeParse(given)
+  if (data) return data
+  throw new SetupError(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'))
+}

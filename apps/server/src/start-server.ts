@@ -1,0 +1,72 @@
+import { once } from 'node:events'
+import { readFileSync } from 'node:fs'
+import http from 'node:http'
+import https from 'node:https'
+import type { AddressInfo } from 'node:net'
+import { SECOND } from '@gym/domain/time'
+import { openContext, type Context } from './context.ts'
+import { startHousekeeping } from './housekeeping.ts'
+import { createApp } from './http/app.ts'
+import { SetupError, type Settings } from './settings.ts'
+
+const SHUTDOWN_GRACE = 10 * SECOND
+
+export interface RunningServer {
+  url: string
+  context: Context
+  /** Answers the long polls, lets other requests finish, then closes the database. */
+  close(): Promise<void>
+}
+
+export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
+  const context = await openContext(settings, now)
+  const server = await listen(context).catch(async (error: unknown) => {
+    await context.close()
+    throw error
+  })
+  const housekeeping = startHousekeeping(context)
+  const { HOST, GYM_TLS_CERT } = settings
+  const { port } = server.address() as AddressInfo
+
+  return {
+    url: `${GYM_TLS_CERT ? 'https' : 'http'}://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`,
+    context,
+    async close() {
+      context.stopping.abort()
+      const closed = once(server.close(), 'close')
+      const sweep = setInterval(() => server.closeIdleConnections(), 20)
+      const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE)
+      await Promise.all([closed, housekeeping])
+      clearInterval(sweep)
+      clearTimeout(deadline)
+      await context.close()
+    },
+  }
+}
+
+async function listen(context: Context): Promise<http.Server> {
+  const { HOST, PORT, GYM_TLS_CERT, GYM_TLS_KEY } = context.settings
+  const handle = createApp(context).callback()
+  const listener: http.RequestListener = (request, response) => void handle(request, response)
+  // Longer than a long poll, and than the two minutes for which Caddy keeps an idle connection.
+  const options = { keepAliveTimeout: 130 * SECOND }
+  try {
+    const server =
+      GYM_TLS_CERT && GYM_TLS_KEY
+        ? https.createServer(
+            { ...options, cert: readFileSync(GYM_TLS_CERT), key: readFileSync(GYM_TLS_KEY) },
+            listener,
+          )
+        : http.createServer(options, listener)
+    await once(server.listen(PORT, HOST), 'listening')
+    return server
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException
+    throw new SetupError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is already in use. Stop what is using it, or set PORT to another number.`
+        : `Could not serve on ${HOST}:${PORT}: ${message}`,
+      { cause },
+    )
+  }
+}

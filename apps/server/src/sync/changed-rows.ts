@@ -1,0 +1,124 @@
+import { DAY } from '@gym/domain/time'
+import { sql } from 'kysely'
+import type { Context } from '../context.ts'
+import type { GymRow, PersonRow, ScanRow, SessionRow } from '../db/schema.ts'
+import type { Audience } from './audience.ts'
+
+const PAGE_SIZE = 2000
+const SESSIONS_BACK = 7 * DAY
+/** Enough for the duplicate rule, today's visits, and any session that is still open. */
+const RECENT_SCANS = 2 * DAY
+/** Further behind than this, walking every scan of the gym costs more than looking for the wanted ones. */
+const FAR_BEHIND = 5000
+
+/** Rows changed after a position, and the position that they bring the device to. */
+export interface Stretch<Row> {
+  rows: Row[]
+  position: number
+}
+
+/** Nothing past `gym.seq` is read: that is the counter as it stood when the caller was let in. */
+export interface Reading {
+  context: Context
+  gym: GymRow
+  audience: Audience
+}
+
+const stretch = <Row extends { seq: number }>(rows: Row[], end: number): Stretch<Row> => ({
+  rows,
+  position: rows[PAGE_SIZE - 1]?.seq ?? end,
+})
+
+/** `+ 0` keeps the database off the gym's whole feed where a few ids narrow it down far better. */
+const unindexedSeq = sql<number>`seq + 0`
+
+export async function peopleById(
+  { context, gym }: Reading,
+  ids: string[],
+  after: number,
+): Promise<PersonRow[]> {
+  return context.db
+    .selectFrom('people')
+    .selectAll()
+    .where(context.engine.among('id', ids))
+    .where(unindexedSeq, '>', after)
+    .where(unindexedSeq, '<=', gym.seq)
+    .execute()
+}
+
+export async function changedPeople(reading: Reading, after: number): Promise<Stretch<PersonRow>> {
+  const { context, gym, audience } = reading
+  if (after >= gym.seq) return { rows: [], position: after }
+  if (!audience.isScanner)
+    return { rows: await peopleById(reading, audience.household, after), position: gym.seq }
+  const rows = await context.db
+    .selectFrom('people')
+    .selectAll()
+    .where('gymId', '=', gym.id)
+    .where('seq', '>', after)
+    .where('seq', '<=', gym.seq)
+    .orderBy('seq')
+    .limit(PAGE_SIZE)
+    .execute()
+  return stretch(rows, gym.seq)
+}
+
+export async function changedSessions(
+  { context, gym, audience }: Reading,
+  after: number,
+): Promise<Stretch<SessionRow>> {
+  if (after >= gym.seq || !audience.isScanner) return { rows: [], position: gym.seq }
+  const rows = await context.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('gymId', '=', gym.id)
+    .where('seq', '>', after)
+    .where('seq', '<=', gym.seq)
+    // A device that has pulled before must also hear of a session that was moved into the past.
+    .$if(after === 0, (query) => query.where('endsAt', '>', context.now() - SESSIONS_BACK))
+    .orderBy('seq')
+    .limit(PAGE_SIZE)
+    .execute()
+  return stretch(rows, gym.seq)
+}
+
+export async function changedScans(reading: Reading, after: number): Promise<Stretch<ScanRow>> {
+  const { context, gym, audience } = reading
+  if (after >= gym.seq) return { rows: [], position: after }
+  const since = context.now() - RECENT_SCANS
+  const scans = context.db.selectFrom('scans').selectAll().limit(PAGE_SIZE)
+  const inHousehold = context.engine.among('personId', audience.household)
+
+  const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, since) : after
+  if (skipTo > after) {
+    const own = scans.where(inHousehold).where(unindexedSeq, '>', after).where(unindexedSeq, '<=', skipTo)
+    return stretch(await own.orderBy(unindexedSeq).execute(), skipTo)
+  }
+
+  const rows = await scans
+    .where('gymId', '=', gym.id)
+    .where('seq', '>', after)
+    .where('seq', '<=', gym.seq)
+    .where(({ or, and, eb }) => {
+      const recent = [
+        eb(sql`"scannedAt" + 0`, '>', since),
+        ...(audience.seesAllShifts ? [] : [eb('mode', '<>', 'shift')]),
+      ]
+      return audience.isScanner ? or([and(recent), inHousehold]) : inHousehold
+    })
+    .orderBy('seq')
+    .execute()
+  return stretch(rows, gym.seq)
+}
+
+/** Up to this position, only the household's own scans can concern the caller. */
+async function lastBeforeRecent({ context, gym, audience }: Reading, since: number): Promise<number> {
+  if (!audience.isScanner) return gym.seq
+  const { first } = await context.db
+    .selectFrom('scans')
+    .select(sql<number | null>`min(${unindexedSeq})`.as('first'))
+    .where('gymId', '=', gym.id)
+    .where('scannedAt', '>', since)
+    .executeTakeFirstOrThrow()
+  return Math.min((first ?? Infinity) - 1, gym.seq)
+}

@@ -1,0 +1,24 @@
+import { invalid } from '../http/errors.ts'
+
+/** How far a device has read each kind of record, in the gym's counter. */
+export interface Cursor {
+  epoch: string
+  /** Stands for what the device was allowed to see. When that changes, it starts again. */
+  audience: string
+  keyVersion: number
+  people: number
+  sessions: number
+  scans: number
+}
+
+const CURSOR = /^([0-9a-f]+)\.([\w-]+)\.(\d{1,9})\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/
+
+export const formatCursor = ({ epoch, audience, keyVersion, people, sessions, scans }: Cursor): string =>
+  [epoch, audience, keyVersion, people, sessions, scans].join('.')
+
+export function parseCursor(text: string): Cursor {
+  const [, epoch, audience, ...numbers] = CURSOR.exec(text) ?? []
+  if (!epoch || !audience) throw invalid({ cursor: 'Must be the cursor of an earlier pull' })
+  const [keyVersion = 0, people = 0, sessions = 0, scans = 0] = numbers.map(Number)
+  return { epoch, audience, keyVersion, people, sessions, scans }
+}
