@@ -12,7 +12,11 @@ export interface ChartSurfaceProps {
 }
 
 /** Keeps an echarts drawing in step with its props, on whichever element takes the returned ref. */
-export function useChartEngine<Host extends HTMLElement>({ option, width, height }: ChartSurfaceProps): RefObject<Host | null> {
+export function useChartEngine<Host extends HTMLElement>({
+  option,
+  width,
+  height,
+}: ChartSurfaceProps): RefObject<Host | null> {
   const host = useRef<Host>(null)
   const chart = useRef<EChartsType>(null)
 

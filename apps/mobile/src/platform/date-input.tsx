@@ -55,14 +55,35 @@ export function DateInput({ mode, label, value, onChange, min, max, invalid }: D
 
   return (
     <>
-      <PickerBox label={label} text={value ? toWords(toDate(value)) : undefined} icon={icon} invalid={invalid} onPress={open} />
+      <PickerBox
+        label={label}
+        text={value ? toWords(toDate(value)) : undefined}
+        icon={icon}
+        invalid={invalid}
+        onPress={open}
+      />
       {draft &&
         // Android's picker is a dialog of its own. The iOS one is a view, which reports every turn of its wheels.
         (Platform.OS === 'android' ? (
-          <DateTimePicker {...shared} value={draft} onValueChange={(_, date) => pick(date)} onDismiss={close} />
+          <DateTimePicker
+            {...shared}
+            value={draft}
+            onValueChange={(_, date) => pick(date)}
+            onDismiss={close}
+          />
         ) : (
-          <Dialog title={label} onClose={close} actions={<Button label="Done" variant="primary" onPress={() => pick(draft)} />}>
-            <DateTimePicker {...shared} value={draft} display={mode === 'date' ? 'inline' : 'spinner'} themeVariant={scheme} onValueChange={(_, date) => setDraft(date)} />
+          <Dialog
+            title={label}
+            onClose={close}
+            actions={<Button label="Done" variant="primary" onPress={() => pick(draft)} />}
+          >
+            <DateTimePicker
+              {...shared}
+              value={draft}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              themeVariant={scheme}
+              onValueChange={(_, date) => setDraft(date)}
+            />
           </Dialog>
         ))}
     </>

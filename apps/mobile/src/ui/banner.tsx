@@ -24,11 +24,23 @@ export function Banner({ message, detail, tone = 'neutral', icon = icons[tone], 
   const { ink, wash } = tones[tone]
   return (
     <Inline wrap justify="flex-end" style={[styles.banner, { backgroundColor: colors[wash] }]}>
-      <Inline role={tone === 'bad' ? 'alert' : 'status'} aria-live="polite" gap="md" align="flex-start" style={styles.message}>
+      <Inline
+        role={tone === 'bad' ? 'alert' : 'status'}
+        aria-live="polite"
+        gap="md"
+        align="flex-start"
+        style={styles.message}
+      >
         <Icon glyph={icon} color={ink} />
         <View style={styles.words}>
-          <Text variant="small" strong color={ink}>{message}</Text>
-          {detail ? <Text variant="small" color={ink}>{detail}</Text> : null}
+          <Text variant="small" strong color={ink}>
+            {message}
+          </Text>
+          {detail ? (
+            <Text variant="small" color={ink}>
+              {detail}
+            </Text>
+          ) : null}
         </View>
       </Inline>
       {action}

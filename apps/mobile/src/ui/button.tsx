@@ -32,7 +32,10 @@ export interface ButtonProps {
 export function Button({ label, onPress, variant = 'secondary', icon, busy, disabled, style }: ButtonProps) {
   const { colors } = useTheme()
   const { text, fill, border, highlight }: Look = looks[variant]
-  const paint = { backgroundColor: fill && colors[fill], borderColor: border ? colors[border] : 'transparent' }
+  const paint = {
+    backgroundColor: fill && colors[fill],
+    borderColor: border ? colors[border] : 'transparent',
+  }
   return (
     <Tappable
       onPress={() => !busy && onPress()}
@@ -41,7 +44,11 @@ export function Button({ label, onPress, variant = 'secondary', icon, busy, disa
       highlight={highlight}
       style={[styles.button, paint, style]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colors[text]} /> : icon && <Icon glyph={icon} color={text} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon glyph={icon} color={text} />
+      )}
       <Text strong color={text} align="center" style={styles.label}>
         {label}
       </Text>
@@ -51,8 +58,15 @@ export function Button({ label, onPress, variant = 'secondary', icon, busy, disa
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, maxWidth: '100%',
-    paddingHorizontal: space.lg, paddingVertical: space.sm, borderWidth: 1, borderRadius: radius,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius,
   },
   label: { flexShrink: 1 },
 })

@@ -18,7 +18,13 @@ export function Chart({ label, data, height = 240 }: ChartProps) {
   const [width, setWidth] = useState(0)
   const option = useMemo(() => chartOption(data, colors), [data, colors])
   return (
-    <View accessible role="img" aria-label={`${label}. ${describeChart(data)}`} onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))} style={{ height }}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}. ${describeChart(data)}`}
+      onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
+      style={{ height }}
+    >
       {width > 0 && (
         // Out of the flow, so that the drawing's old width cannot hold its container open.
         <View style={{ position: 'absolute' }}>

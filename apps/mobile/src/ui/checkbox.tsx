@@ -16,9 +16,20 @@ interface CheckboxProps {
 
 export function Checkbox({ label, hideLabel, value, onChange, disabled }: CheckboxProps) {
   const { colors } = useTheme()
-  const paint = { backgroundColor: colors[value ? 'primary' : 'surface'], borderColor: colors[value ? 'primary' : 'outline'] }
+  const paint = {
+    backgroundColor: colors[value ? 'primary' : 'surface'],
+    borderColor: colors[value ? 'primary' : 'outline'],
+  }
   return (
-    <Tappable role="checkbox" aria-checked={value} aria-label={label} disabled={disabled} highlight={null} onPress={() => onChange(!value)} style={[styles.target, hideLabel && styles.alone]}>
+    <Tappable
+      role="checkbox"
+      aria-checked={value}
+      aria-label={label}
+      disabled={disabled}
+      highlight={null}
+      onPress={() => onChange(!value)}
+      style={[styles.target, hideLabel && styles.alone]}
+    >
       <View style={[styles.box, paint]}>{value && <Icon glyph={Check} color="onPrimary" size={16} />}</View>
       {!hideLabel && <Text style={styles.label}>{label}</Text>}
     </Tappable>
@@ -28,6 +39,13 @@ export function Checkbox({ label, hideLabel, value, onChange, disabled }: Checkb
 const styles = StyleSheet.create({
   target: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   alone: { justifyContent: 'center' },
-  box: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderRadius: radius },
+  box: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius,
+  },
   label: { flexShrink: 1 },
 })

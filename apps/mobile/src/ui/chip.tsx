@@ -15,12 +15,22 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor: colors[wash] }]}>
       {icon && <Icon glyph={icon} color={ink} size={14} />}
-      <Text variant="caption" strong color={ink} style={styles.label}>{label}</Text>
+      <Text variant="caption" strong color={ink} style={styles.label}>
+        {label}
+      </Text>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius,
+  },
   label: { flexShrink: 1 },
 })

@@ -23,7 +23,10 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [open, setOpen] = useState<(Question & { resolve(confirmed: boolean): void }) | null>(null)
-  const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setOpen({ ...question, resolve })), [])
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setOpen({ ...question, resolve })),
+    [],
+  )
 
   function answer(confirmed: boolean) {
     open?.resolve(confirmed)
@@ -40,7 +43,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           actions={
             <>
               <Button label={open.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
-              <Button label={open.confirmLabel} variant={open.danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+              <Button
+                label={open.confirmLabel}
+                variant={open.danger ? 'danger' : 'primary'}
+                onPress={() => answer(true)}
+              />
             </>
           }
         >

@@ -39,7 +39,9 @@ export function DataList<Item>(props: DataListProps<Item>) {
 
   function draw(item: Item): ReactElement {
     const press = onPress && (() => onPress(item))
-    const leading = selection && <Selector label={`Select ${row(item).title}`} keys={[keyOf(item)]} selection={selection} />
+    const leading = selection && (
+      <Selector label={`Select ${row(item).title}`} keys={[keyOf(item)]} selection={selection} />
+    )
     if (columns) return <TableRow columns={columns} item={item} leading={leading} onPress={press} />
     return (
       <View role="listitem">
@@ -51,7 +53,9 @@ export function DataList<Item>(props: DataListProps<Item>) {
   const role = columns ? 'rowgroup' : 'list'
   const body = inline ? (
     <View role={role} aria-label={label}>
-      {items.map((item) => <Fragment key={keyOf(item)}>{draw(item)}</Fragment>)}
+      {items.map((item) => (
+        <Fragment key={keyOf(item)}>{draw(item)}</Fragment>
+      ))}
     </View>
   ) : (
     <FlashList
@@ -75,13 +79,22 @@ export function DataList<Item>(props: DataListProps<Item>) {
     <View style={!inline && { flex: 1 }}>
       {columns ? (
         <View role="table" aria-label={label} style={!inline && { flex: 1 }}>
-          <TableHead columns={columns} leading={selection && <Selector label="Select all" keys={items.map(keyOf)} selection={selection} />} />
+          <TableHead
+            columns={columns}
+            leading={
+              selection && <Selector label="Select all" keys={items.map(keyOf)} selection={selection} />
+            }
+          />
           {body}
         </View>
       ) : (
         body
       )}
-      {loadingMore && <View><Loading label="Loading more" /></View>}
+      {loadingMore && (
+        <View>
+          <Loading label="Loading more" />
+        </View>
+      )}
     </View>
   )
 }
@@ -95,5 +108,12 @@ function Selector({ label, keys, selection }: { label: string; keys: string[]; s
     }
     selection.onChange(next)
   }
-  return <Checkbox label={label} hideLabel value={keys.every((key) => selection.keys.has(key))} onChange={select} />
+  return (
+    <Checkbox
+      label={label}
+      hideLabel
+      value={keys.every((key) => selection.keys.has(key))}
+      onChange={select}
+    />
+  )
 }

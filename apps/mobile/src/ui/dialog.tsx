@@ -22,20 +22,41 @@ export function Dialog({ title, onClose, actions, scroll = true, children }: Dia
   const { colors } = useTheme()
   const { top, bottom } = useSafeAreaInsets()
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.room, { marginTop: top, marginBottom: bottom }]}>
-          <View style={[styles.dialog, !scroll && styles.tall, { backgroundColor: colors.surface, borderColor: colors.rule }]}>
+          <View
+            style={[
+              styles.dialog,
+              !scroll && styles.tall,
+              { backgroundColor: colors.surface, borderColor: colors.rule },
+            ]}
+          >
             <Inline style={styles.header}>
-              <Heading level={2} style={styles.fill}>{title}</Heading>
+              <Heading level={2} style={styles.fill}>
+                {title}
+              </Heading>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </Inline>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>{children}</ScrollView>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
             ) : (
               <View style={[styles.body, styles.fill]}>{children}</View>
             )}
-            {actions ? <Inline wrap justify="flex-end" style={styles.actions}>{actions}</Inline> : null}
+            {actions ? (
+              <Inline wrap justify="flex-end" style={styles.actions}>
+                {actions}
+              </Inline>
+            ) : null}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -47,7 +68,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: 'rgba(5, 10, 20, 0.6)' },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
-  dialog: { width: '100%', maxWidth: 480, flexShrink: 1, borderWidth: 1, borderRadius: radius, boxShadow: '0 12px 32px rgba(5, 10, 20, 0.35)' },
+  dialog: {
+    width: '100%',
+    maxWidth: 480,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: radius,
+    boxShadow: '0 12px 32px rgba(5, 10, 20, 0.35)',
+  },
   tall: { height: 600 },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },

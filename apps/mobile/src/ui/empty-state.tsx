@@ -22,15 +22,31 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
           <Icon glyph={icon} size={28} />
         </View>
       )}
-      <Text variant="heading" align="center">{title}</Text>
-      {message ? <Text color="muted" align="center">{message}</Text> : null}
-      {action ? <Inline wrap justify="center" style={styles.action}>{action}</Inline> : null}
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {action ? (
+        <Inline wrap justify="center" style={styles.action}>
+          {action}
+        </Inline>
+      ) : null}
     </Stack>
   )
 }
 
 const styles = StyleSheet.create({
-  state: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  state: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.lg,
+  },
   seal: { padding: space.lg, marginBottom: space.sm, borderRadius: 30 },
   action: { marginTop: space.sm },
 })

@@ -11,9 +11,17 @@ export function Facts({ facts }: { facts: Record<string, ReactNode> }) {
     <View role="list">
       {known.map(([label, value]) => (
         <View key={label} role="listitem" style={[styles.fact, { borderColor: colors.rule }]}>
-          <Text variant="small" color="muted" style={styles.label}>{label}</Text>
+          <Text variant="small" color="muted" style={styles.label}>
+            {label}
+          </Text>
           <View style={styles.value}>
-            {typeof value === 'object' ? value : <Text selectable align="right" style={styles.words}>{value}</Text>}
+            {typeof value === 'object' ? (
+              value
+            ) : (
+              <Text selectable align="right" style={styles.words}>
+                {value}
+              </Text>
+            )}
           </View>
         </View>
       ))}
@@ -22,7 +30,14 @@ export function Facts({ facts }: { facts: Record<string, ReactNode> }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: space.lg, minHeight: touchTarget, paddingVertical: space.sm, borderBottomWidth: 1 },
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: touchTarget,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+  },
   label: { maxWidth: '45%' },
   value: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   words: { flexShrink: 1, minWidth: 0 },

@@ -18,11 +18,24 @@ export function Field({ label, hint, error, optional, children }: FieldProps & {
     <Stack gap="xs">
       <Text variant="small" strong>
         {label}
-        {optional && <Text variant="small" color="muted" style={{ fontWeight: '400' }}> (optional)</Text>}
+        {optional && (
+          <Text variant="small" color="muted" style={{ fontWeight: '400' }}>
+            {' '}
+            (optional)
+          </Text>
+        )}
       </Text>
       {children}
-      {error ? <Text role="alert" variant="small" color="bad">{error}</Text> : null}
-      {hint && !error ? <Text variant="small" color="muted">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="small" color="bad">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Stack>
   )
 }
@@ -32,7 +45,13 @@ export function useFieldBox({ invalid, focused }: { invalid?: boolean; focused?:
   const { colors } = useTheme()
   const edge = colors[invalid ? 'bad' : focused ? 'accent' : 'outline']
   return {
-    flexDirection: 'row', alignItems: 'center', minHeight: touchTarget + 2, borderWidth: 1, borderRadius: radius, borderColor: edge, backgroundColor: colors.surface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTarget + 2,
+    borderWidth: 1,
+    borderRadius: radius,
+    borderColor: edge,
+    backgroundColor: colors.surface,
     ...(focused && { outlineWidth: 1, outlineStyle: 'solid', outlineColor: edge }),
   }
 }

@@ -8,15 +8,32 @@ import { radius, space, useTheme } from './theme'
 export function FilterChips<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.line}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
       <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map((option) => {
           const on = option.value === value
-          const paint = { backgroundColor: colors[on ? 'primary' : 'surface'], borderColor: colors[on ? 'primary' : 'outline'] }
+          const paint = {
+            backgroundColor: colors[on ? 'primary' : 'surface'],
+            borderColor: colors[on ? 'primary' : 'outline'],
+          }
           return (
-            <Tappable key={option.label} role="radio" aria-checked={on} highlight={null} onPress={() => onChange(option.value)} style={styles.target}>
+            <Tappable
+              key={option.label}
+              role="radio"
+              aria-checked={on}
+              highlight={null}
+              onPress={() => onChange(option.value)}
+              style={styles.target}
+            >
               <View style={[styles.chip, paint]}>
-                <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">{option.label}</Text>
+                <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">
+                  {option.label}
+                </Text>
               </View>
             </Tappable>
           )

@@ -17,7 +17,11 @@ export function Input({ label, invalid, icon, trailing, onFocus, onBlur, style, 
   const [focused, setFocused] = useState(false)
   return (
     <View style={useFieldBox({ invalid, focused })}>
-      {icon && <View style={styles.icon}><Icon glyph={icon} color="muted" /></View>}
+      {icon && (
+        <View style={styles.icon}>
+          <Icon glyph={icon} color="muted" />
+        </View>
+      )}
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
@@ -42,6 +46,15 @@ export function Input({ label, invalid, icon, trailing, onFocus, onBlur, style, 
 const styles = StyleSheet.create({
   icon: { paddingLeft: space.md },
   // The box around the input draws the focus ring.
-  input: { flex: 1, minWidth: 0, minHeight: touchTarget, paddingHorizontal: space.md, fontSize: 16, borderRadius: 3, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchTarget,
+    paddingHorizontal: space.md,
+    fontSize: 16,
+    borderRadius: 3,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { minHeight: 2 * touchTarget, paddingVertical: space.md, textAlignVertical: 'top' },
 })

@@ -17,8 +17,14 @@ interface PickerBoxProps {
 /** Looks like a text input, and opens a picker. */
 export function PickerBox({ label, text, placeholder = 'Choose', icon, invalid, onPress }: PickerBoxProps) {
   return (
-    <Tappable aria-label={`${label}: ${text ?? placeholder}`} onPress={onPress} style={[useFieldBox({ invalid }), { gap: space.sm, paddingHorizontal: space.md }]}>
-      <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={{ flexGrow: 1, flexShrink: 1 }}>{text ?? placeholder}</Text>
+    <Tappable
+      aria-label={`${label}: ${text ?? placeholder}`}
+      onPress={onPress}
+      style={[useFieldBox({ invalid }), { gap: space.sm, paddingHorizontal: space.md }]}
+    >
+      <Text color={text ? 'ink' : 'muted'} numberOfLines={1} style={{ flexGrow: 1, flexShrink: 1 }}>
+        {text ?? placeholder}
+      </Text>
       <Icon glyph={icon} color="muted" />
     </Tappable>
   )

@@ -15,8 +15,20 @@ export function Progress({ label, hideLabel, value, max }: ProgressProps) {
   const percent = max > 0 ? Math.min(100, Math.round((100 * value) / max)) : 0
   return (
     <Stack gap="xs">
-      {!hideLabel && <Text variant="small" color="muted" tabular>{label}</Text>}
-      <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={{ borderRadius: radius, overflow: 'hidden', backgroundColor: colors.rule }}>
+      {!hideLabel && (
+        <Text variant="small" color="muted" tabular>
+          {label}
+        </Text>
+      )}
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={{ borderRadius: radius, overflow: 'hidden', backgroundColor: colors.rule }}
+      >
         <View style={{ width: `${percent}%`, height: 6, backgroundColor: colors.accent }} />
       </View>
     </Stack>

@@ -12,8 +12,19 @@ interface QrCodeProps {
 /** Black on white in both themes, with a margin of at least four modules for anything as long as a pass or a link. */
 export function QrCode({ value, label, size, greyed }: QrCodeProps) {
   return (
-    <View accessible role="img" aria-label={label} style={{ width: size, height: size, backgroundColor: 'white' }}>
-      <QRCode value={value} size={size} quietZone={size / 8} color={greyed ? '#B4B4B4' : 'black'} backgroundColor="white" />
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ width: size, height: size, backgroundColor: 'white' }}
+    >
+      <QRCode
+        value={value}
+        size={size}
+        quietZone={size / 8}
+        color={greyed ? '#B4B4B4' : 'black'}
+        backgroundColor="white"
+      />
     </View>
   )
 }

@@ -16,7 +16,9 @@ interface QueryStateProps<Data> {
 /** Shows a query's data, or why there is none. Data from before a failure stays, under a notice. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   const failure = query.error ? describeFailure(query.error) : null
-  const retry = failure && <Button label="Try again" busy={query.isFetching} onPress={() => query.refetch()} />
+  const retry = failure && (
+    <Button label="Try again" busy={query.isFetching} onPress={() => query.refetch()} />
+  )
 
   if (query.data === undefined) {
     if (!failure) return <Loading />
@@ -28,7 +30,15 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   }
   return (
     <>
-      {failure && <Banner tone="warn" icon={failure.offline ? CloudOff : undefined} message="This may be out of date." detail={failure.message} action={retry} />}
+      {failure && (
+        <Banner
+          tone="warn"
+          icon={failure.offline ? CloudOff : undefined}
+          message="This may be out of date."
+          detail={failure.message}
+          action={retry}
+        />
+      )}
       {children(query.data)}
     </>
   )

@@ -27,10 +27,20 @@ export function Row({ title, subtitle, icon, value, trailing, leading, onPress, 
     <>
       {icon && <Icon glyph={icon} color={color} />}
       <View style={styles.words}>
-        <Text color={color} numberOfLines={2}>{title}</Text>
-        {subtitle ? <Text variant="small" color="muted">{subtitle}</Text> : null}
+        <Text color={color} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
-      {value ? <Text tabular align="right" style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text tabular align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {trailing}
       {onPress && <Icon glyph={ChevronRight} color="muted" />}
     </>
@@ -38,14 +48,27 @@ export function Row({ title, subtitle, icon, value, trailing, leading, onPress, 
   return (
     <View style={[styles.row, { borderColor: colors.rule }]}>
       {leading}
-      {onPress ? <Tappable onPress={onPress} style={styles.content}>{content}</Tappable> : <View style={styles.content}>{content}</View>}
+      {onPress ? (
+        <Tappable onPress={onPress} style={styles.content}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 52, paddingVertical: space.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.sm,
+  },
   words: { flex: 1 },
   value: { maxWidth: '50%' },
 })

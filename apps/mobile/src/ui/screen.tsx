@@ -26,7 +26,15 @@ interface ScreenProps {
   children: ReactNode
 }
 
-export function Screen({ title, subtitle, actions, scroll = true, width = 'full', footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  scroll = true,
+  width = 'full',
+  footer,
+  children,
+}: ScreenProps) {
   const { colors } = useTheme()
   const { wide, gutter } = useLayout()
   const { onBack, aboveTabBar } = use(ScreenFrameContext)
@@ -47,16 +55,30 @@ export function Screen({ title, subtitle, actions, scroll = true, width = 'full'
             <Inline gap="xs" style={styles.shrink}>
               {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />}
               <View style={styles.shrink}>
-                <Heading level={1} numberOfLines={3}>{title}</Heading>
-                {subtitle ? <Text variant="small" color="muted" numberOfLines={2}>{subtitle}</Text> : null}
+                <Heading level={1} numberOfLines={3}>
+                  {title}
+                </Heading>
+                {subtitle ? (
+                  <Text variant="small" color="muted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
               </View>
             </Inline>
-            {actions ? <Inline wrap style={styles.shrink}>{actions}</Inline> : null}
+            {actions ? (
+              <Inline wrap style={styles.shrink}>
+                {actions}
+              </Inline>
+            ) : null}
           </Inline>
           <DoubleRule />
         </View>
         {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.scrolled]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrolled]}
+          >
             {children}
           </ScrollView>
         ) : (

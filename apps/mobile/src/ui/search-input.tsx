@@ -11,11 +11,21 @@ interface SearchInputProps extends Omit<InputProps, 'onChange'> {
 export function SearchInput({ value, onChange, ...props }: SearchInputProps) {
   return (
     <Input
-      role="searchbox" icon={Search} placeholder={props.label} enterKeyHint="search" autoCapitalize="none" autoCorrect={false} autoComplete="off"
+      role="searchbox"
+      icon={Search}
+      placeholder={props.label}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="off"
       {...props}
       value={value}
       onChangeText={onChange}
-      trailing={value !== '' && <IconButton icon={X} label="Clear search" color="muted" onPress={() => onChange('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton icon={X} label="Clear search" color="muted" onPress={() => onChange('')} />
+        )
+      }
     />
   )
 }

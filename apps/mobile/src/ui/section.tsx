@@ -17,8 +17,14 @@ export function Section({ title, action, flush, style, children }: SectionProps)
   const { colors } = useTheme()
   return (
     <View style={[!flush && { gap: space.md }, style]}>
-      <Inline wrap justify="space-between" style={{ paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.ink }}>
-        <Heading level={2} style={{ flexShrink: 1 }}>{title}</Heading>
+      <Inline
+        wrap
+        justify="space-between"
+        style={{ paddingBottom: space.xs, borderBottomWidth: 1, borderColor: colors.ink }}
+      >
+        <Heading level={2} style={{ flexShrink: 1 }}>
+          {title}
+        </Heading>
         {action}
       </Inline>
       {children}

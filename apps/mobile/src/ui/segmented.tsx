@@ -8,7 +8,11 @@ import { radius, space, useTheme } from './theme'
 export function Segmented<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
       {options.map((option, index) => {
         const on = option.value === value
         return (
@@ -18,9 +22,15 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
             aria-checked={on}
             highlight={on ? null : 'sunken'}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, index > 0 && { borderLeftWidth: 1, borderColor: colors.outline }, on && { backgroundColor: colors.primary }]}
+            style={[
+              styles.segment,
+              index > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
+              on && { backgroundColor: colors.primary },
+            ]}
           >
-            <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">{option.label}</Text>
+            <Text variant="small" strong color={on ? 'onPrimary' : 'ink'} align="center">
+              {option.label}
+            </Text>
           </Tappable>
         )
       })}
@@ -30,5 +40,11 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.md, outlineOffset: -3 },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    outlineOffset: -3,
+  },
 })

@@ -1,3 +1,4 @@
+import { searchText } from '@gym/domain/search-text'
 import { FlashList } from '@shopify/flash-list'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
@@ -33,7 +34,14 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
 
   return (
     <Field {...field}>
-      <PickerBox label={field.label} text={options.find((option) => option.value === value)?.label} placeholder={placeholder} icon={ChevronDown} invalid={!!field.error} onPress={() => setOpen(true)} />
+      <PickerBox
+        label={field.label}
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={placeholder}
+        icon={ChevronDown}
+        invalid={!!field.error}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Dialog title={field.label} scroll={!long} onClose={() => setOpen(false)}>
           <List label={field.label} options={options} value={value} onChange={choose} />
@@ -46,19 +54,30 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
 function AllOptions<Value>({ label, options, value, onChange }: Choice<Value>) {
   return (
     <View role="radiogroup" aria-label={label}>
-      {options.map((option) => <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />)}
+      {options.map((option) => (
+        <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />
+      ))}
     </View>
   )
 }
 
 function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Value>) {
   const [search, setSearch] = useState('')
-  const folded = useMemo(() => options.map((option) => fold(`${option.label} ${option.detail ?? ''}`)), [options])
-  const wanted = fold(search)
+  const folded = useMemo(
+    () => options.map((option) => searchText(`${option.label} ${option.detail ?? ''}`)),
+    [options],
+  )
+  const wanted = searchText(search)
   const matches = options.filter((_, index) => folded[index]?.includes(wanted))
   return (
     <>
-      <SearchInput label="Search" autoFocus value={search} onChange={setSearch} onSubmitEditing={() => search && matches[0] && onChange(matches[0].value)} />
+      <SearchInput
+        label="Search"
+        autoFocus
+        value={search}
+        onChange={setSearch}
+        onSubmitEditing={() => search && matches[0] && onChange(matches[0].value)}
+      />
       {matches.length === 0 ? (
         <EmptyState title="Nothing matches" message="Check the spelling, or type less." />
       ) : (
@@ -76,14 +95,27 @@ function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Valu
   )
 }
 
-function OptionRow<Value>({ option, value, onChange }: { option: Option<Value> } & Pick<Choice<Value>, 'value' | 'onChange'>) {
+function OptionRow<Value>({
+  option,
+  value,
+  onChange,
+}: { option: Option<Value> } & Pick<Choice<Value>, 'value' | 'onChange'>) {
   const { colors } = useTheme()
   const chosen = option.value === value
   return (
-    <Tappable role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={[styles.option, { borderColor: colors.rule }]}>
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChange(option.value)}
+      style={[styles.option, { borderColor: colors.rule }]}
+    >
       <View style={styles.words}>
         <Text strong={chosen}>{option.label}</Text>
-        {option.detail ? <Text variant="small" color="muted">{option.detail}</Text> : null}
+        {option.detail ? (
+          <Text variant="small" color="muted">
+            {option.detail}
+          </Text>
+        ) : null}
       </View>
       {chosen && <Icon glyph={Check} />}
     </Tappable>
@@ -91,6 +123,13 @@ function OptionRow<Value>({ option, value, onChange }: { option: Option<Value> }
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, borderBottomWidth: 1, outlineOffset: -2 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    borderBottomWidth: 1,
+    outlineOffset: -2,
+  },
   words: { flex: 1 },
 })

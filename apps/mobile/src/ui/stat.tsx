@@ -18,22 +18,37 @@ interface StatProps {
 export function Stat({ label, value, comparison, note }: StatProps) {
   return (
     <View role="group" aria-label={label} style={styles.stat}>
-      <Text variant="small" strong color="muted">{label}</Text>
-      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>{value.toLocaleString()}</Text>
+      <Text variant="small" strong color="muted">
+        {label}
+      </Text>
+      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {value.toLocaleString()}
+      </Text>
       {comparison && <Comparison {...comparison} />}
-      {note ? <Text variant="caption" color="muted">{note}</Text> : null}
+      {note ? (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      ) : null}
     </View>
   )
 }
 
 function Comparison({ change, against }: NonNullable<StatProps['comparison']>) {
   const size = Math.abs(change).toLocaleString()
-  const [glyph, words] = change > 0 ? [ArrowUpRight, `${size} more`] : change < 0 ? [ArrowDownRight, `${size} fewer`] : [Equal, 'Same']
+  const [glyph, words] =
+    change > 0
+      ? [ArrowUpRight, `${size} more`]
+      : change < 0
+        ? [ArrowDownRight, `${size} fewer`]
+        : [Equal, 'Same']
   return (
     <>
       <Inline gap="xs">
         <Icon glyph={glyph} size={16} />
-        <Text variant="small" strong style={styles.words}>{words}</Text>
+        <Text variant="small" strong style={styles.words}>
+          {words}
+        </Text>
       </Inline>
       <Text variant="caption" color="muted">{`${change === 0 ? 'as' : 'than'} ${against}`}</Text>
     </>

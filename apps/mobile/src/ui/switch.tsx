@@ -14,12 +14,26 @@ export interface SwitchProps {
 /** The whole line is the target, label included. */
 export function Switch({ label, hint, value, onChange, disabled }: SwitchProps) {
   const { colors } = useTheme()
-  const track = { backgroundColor: colors[value ? 'primary' : 'surface'], borderColor: colors[value ? 'primary' : 'outline'] }
+  const track = {
+    backgroundColor: colors[value ? 'primary' : 'surface'],
+    borderColor: colors[value ? 'primary' : 'outline'],
+  }
   return (
-    <Tappable role="switch" aria-checked={value} disabled={disabled} highlight={null} onPress={() => onChange(!value)} style={styles.line}>
+    <Tappable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      highlight={null}
+      onPress={() => onChange(!value)}
+      style={styles.line}
+    >
       <View style={styles.words}>
         <Text>{label}</Text>
-        {hint ? <Text variant="small" color="muted">{hint}</Text> : null}
+        {hint ? (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
       </View>
       <View style={[styles.track, track, value && styles.on]}>
         <View style={[styles.thumb, { backgroundColor: colors[value ? 'onPrimary' : 'outline'] }]} />

@@ -27,18 +27,28 @@ interface LineProps<Item> {
 export function TableHead<Item>({ columns, leading }: LineProps<Item>) {
   const { colors } = useTheme()
   return (
-    <View role="row" style={[styles.line, styles.head, { backgroundColor: colors.sunken, borderColor: colors.ink }]}>
+    <View
+      role="row"
+      style={[styles.line, styles.head, { backgroundColor: colors.sunken, borderColor: colors.ink }]}
+    >
       {leading ? <View role="columnheader">{leading}</View> : null}
       {columns.map((column) => (
         <View key={column.title} role="columnheader" style={cellStyle(column)}>
-          <Text variant="small" strong>{column.title}</Text>
+          <Text variant="small" strong>
+            {column.title}
+          </Text>
         </View>
       ))}
     </View>
   )
 }
 
-export function TableRow<Item>({ columns, leading, item, onPress }: LineProps<Item> & { item: Item; onPress?(): void }) {
+export function TableRow<Item>({
+  columns,
+  leading,
+  item,
+  onPress,
+}: LineProps<Item> & { item: Item; onPress?(): void }) {
   const { colors } = useTheme()
   const style = [styles.line, { backgroundColor: colors.surface, borderColor: colors.rule }]
   const cells = (
@@ -48,17 +58,44 @@ export function TableRow<Item>({ columns, leading, item, onPress }: LineProps<It
         const content = column.cell(item)
         return (
           <View key={column.title} role="cell" style={cellStyle(column)}>
-            {typeof content === 'object' ? content : <Text variant="small" tabular numberOfLines={2}>{content}</Text>}
+            {typeof content === 'object' ? (
+              content
+            ) : (
+              <Text variant="small" tabular numberOfLines={2}>
+                {content}
+              </Text>
+            )}
           </View>
         )
       })}
     </>
   )
-  return onPress ? <Tappable role="row" onPress={onPress} style={style}>{cells}</Tappable> : <View role="row" style={style}>{cells}</View>
+  return onPress ? (
+    <Tappable role="row" onPress={onPress} style={style}>
+      {cells}
+    </Tappable>
+  ) : (
+    <View role="row" style={style}>
+      {cells}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: touchTarget, borderBottomWidth: 1, outlineOffset: -2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touchTarget,
+    borderBottomWidth: 1,
+    outlineOffset: -2,
+  },
   head: { minHeight: 36 },
-  cell: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.xs },
+  cell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
 })

@@ -2,7 +2,10 @@ import { useState, type ComponentProps, type ReactNode } from 'react'
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native'
 import { touchTarget, useTheme, type ColorName } from './theme'
 
-export interface TappableProps extends Omit<ComponentProps<typeof Pressable>, 'style' | 'children' | 'onPress'> {
+export interface TappableProps extends Omit<
+  ComponentProps<typeof Pressable>,
+  'style' | 'children' | 'onPress'
+> {
   onPress(): void
   /** The background under a pointer or a finger. With `null`, a filled control fades a little instead. */
   highlight?: ColorName | null

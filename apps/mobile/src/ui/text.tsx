@@ -33,13 +33,27 @@ export interface TextProps extends ComponentProps<typeof NativeText> {
   align?: 'left' | 'center' | 'right'
 }
 
-export function Text({ variant = 'body', color = 'ink', strong, tabular, align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  strong,
+  tabular,
+  align,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme()
   return (
     <NativeText
       maxFontSizeMultiplier={growthLimits[variant]}
       {...props}
-      style={[variants[variant], strong && modifiers.strong, tabular && modifiers.tabular, { color: colors[color], textAlign: align }, style]}
+      style={[
+        variants[variant],
+        strong && modifiers.strong,
+        tabular && modifiers.tabular,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
     />
   )
 }

@@ -1,18 +1,52 @@
 import { useColorScheme } from 'react-native'
 
 const light = {
-  page: '#FAF7EF', surface: '#FFFFFF', sunken: '#F0EBDD', ink: '#14264A', muted: '#55607A', rule: '#DDD6C3', outline: '#7C8499',
-  primary: '#14264A', onPrimary: '#FAF7EF', accent: '#24509E', nav: '#14264A', onNav: '#F3EEDF', navRaised: '#24396A', brass: '#D9B96A',
-  good: '#17653A', goodWash: '#E0F0E2', warn: '#7A4B00', warnWash: '#FBEBC6', bad: '#A51D24', badWash: '#FBE3E0',
+  page: '#FAF7EF',
+  surface: '#FFFFFF',
+  sunken: '#F0EBDD',
+  ink: '#14264A',
+  muted: '#55607A',
+  rule: '#DDD6C3',
+  outline: '#7C8499',
+  primary: '#14264A',
+  onPrimary: '#FAF7EF',
+  accent: '#24509E',
+  nav: '#14264A',
+  onNav: '#F3EEDF',
+  navRaised: '#24396A',
+  brass: '#D9B96A',
+  good: '#17653A',
+  goodWash: '#E0F0E2',
+  warn: '#7A4B00',
+  warnWash: '#FBEBC6',
+  bad: '#A51D24',
+  badWash: '#FBE3E0',
 }
 
 export type Colors = typeof light
 export type ColorName = keyof Colors
 
 const dark: Colors = {
-  page: '#0D1626', surface: '#152238', sunken: '#1D2D49', ink: '#F3EEDF', muted: '#A9B4CA', rule: '#2A3B5A', outline: '#7686A6',
-  primary: '#F3EEDF', onPrimary: '#14264A', accent: '#9DBEF7', nav: '#09101D', onNav: '#F3EEDF', navRaised: '#1D2D49', brass: '#D9B96A',
-  good: '#86D9A3', goodWash: '#143524', warn: '#F5C563', warnWash: '#3B2C0B', bad: '#FFA39C', badWash: '#451A1C',
+  page: '#0D1626',
+  surface: '#152238',
+  sunken: '#1D2D49',
+  ink: '#F3EEDF',
+  muted: '#A9B4CA',
+  rule: '#2A3B5A',
+  outline: '#7686A6',
+  primary: '#F3EEDF',
+  onPrimary: '#14264A',
+  accent: '#9DBEF7',
+  nav: '#09101D',
+  onNav: '#F3EEDF',
+  navRaised: '#1D2D49',
+  brass: '#D9B96A',
+  good: '#86D9A3',
+  goodWash: '#143524',
+  warn: '#F5C563',
+  warnWash: '#3B2C0B',
+  bad: '#FFA39C',
+  badWash: '#451A1C',
 }
 
 export interface Theme {

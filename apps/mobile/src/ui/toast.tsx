@@ -44,6 +44,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  region: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: 520, flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius },
+  region: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: 520,
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius,
+  },
 })

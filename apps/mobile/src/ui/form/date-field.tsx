@@ -5,12 +5,18 @@ import { useField, type Binding } from './use-field'
 type DateFieldProps = Omit<DatePickerProps, 'value' | 'onChange' | 'error'>
 
 /** A day as `YYYY-MM-DD`. */
-export function DateField<Values extends FieldValues, Output>({ control, name, ...props }: DateFieldProps & Binding<Values, Output>) {
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: DateFieldProps & Binding<Values, Output>) {
   const { value, onChange, error } = useField({ control, name })
   return <DatePicker {...props} value={value ?? null} onChange={onChange} error={error} />
 }
 
 /** A time of day as `HH:mm`. */
-export function TimeField<Values extends FieldValues, Output>(props: Omit<DateFieldProps, 'mode' | 'min' | 'max'> & Binding<Values, Output>) {
+export function TimeField<Values extends FieldValues, Output>(
+  props: Omit<DateFieldProps, 'mode' | 'min' | 'max'> & Binding<Values, Output>,
+) {
   return <DateField {...props} mode="time" />
 }

@@ -7,7 +7,13 @@ export function DiscardGuard({ unsaved, saving }: { unsaved: boolean; saving?: b
   const confirm = useConfirm()
 
   usePreventRemove(unsaved && !saving, async ({ data }) => {
-    const discard = await confirm({ title: 'Discard your changes?', message: 'What you entered here has not been saved.', confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true })
+    const discard = await confirm({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      danger: true,
+    })
     if (discard) navigation.dispatch(data.action)
   })
   return null

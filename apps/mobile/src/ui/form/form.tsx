@@ -30,7 +30,8 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
     const failure = describeFailure(error)
     const ours = Object.entries(failure.fields).filter(([name]) => name in form.getValues())
     for (const [name, message] of ours) form.setError(name as Path<Input>, { message }, { shouldFocus: true })
-    if (ours.length === 0) form.setError('root', { message: (failure.offline && offlineMessage) || failure.message })
+    if (ours.length === 0)
+      form.setError('root', { message: (failure.offline && offlineMessage) || failure.message })
   }
 
   const save = form.handleSubmit(async (values) => {
@@ -47,7 +48,12 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
       {guard && <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} saving={isSubmitting} />}
       <SubmitContext value={submit}>{children}</SubmitContext>
       {errors.root?.message ? <Banner tone="bad" message={errors.root.message} /> : null}
-      <Button label={submitLabel} variant={danger ? 'danger' : 'primary'} busy={isSubmitting} onPress={submit} />
+      <Button
+        label={submitLabel}
+        variant={danger ? 'danger' : 'primary'}
+        busy={isSubmitting}
+        onPress={submit}
+      />
     </Stack>
   )
 }

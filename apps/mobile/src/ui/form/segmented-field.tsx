@@ -10,7 +10,13 @@ interface SegmentedFieldProps {
   options: readonly Option<unknown>[]
 }
 
-export function SegmentedField<Values extends FieldValues, Output>({ control, name, label, hint, options }: SegmentedFieldProps & Binding<Values, Output>) {
+export function SegmentedField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: SegmentedFieldProps & Binding<Values, Output>) {
   const { value, onChange, error } = useField({ control, name })
   return (
     <Field label={label} hint={hint} error={error}>

@@ -25,12 +25,15 @@ const kinds = {
   multiline: { multiline: true, onSubmitEditing: undefined },
 } satisfies Record<string, Partial<InputProps>>
 
-interface TextFieldProps extends Omit<FieldProps, 'error'>, Pick<InputProps, 'placeholder' | 'autoFocus' | 'autoComplete'> {
+interface TextFieldProps
+  extends Omit<FieldProps, 'error'>, Pick<InputProps, 'placeholder' | 'autoFocus' | 'autoComplete'> {
   /** With `number`, the form's value is a number. */
   kind?: keyof typeof kinds
 }
 
-export function TextField<Values extends FieldValues, Output>(props: TextFieldProps & Binding<Values, Output>) {
+export function TextField<Values extends FieldValues, Output>(
+  props: TextFieldProps & Binding<Values, Output>,
+) {
   const { control, name, kind = 'text', label, hint, optional, ...input } = props
   const { value, onChange, error, attach } = useField({ control, name })
   const submit = use(SubmitContext)
@@ -54,7 +57,16 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
         {...kinds[kind]}
         {...input}
         secureTextEntry={secret && !revealed}
-        trailing={secret && <IconButton icon={revealed ? EyeOff : Eye} label={revealed ? 'Hide what is typed' : 'Show what is typed'} color="muted" onPress={() => setRevealed(!revealed)} />}
+        trailing={
+          secret && (
+            <IconButton
+              icon={revealed ? EyeOff : Eye}
+              label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+              color="muted"
+              onPress={() => setRevealed(!revealed)}
+            />
+          )
+        }
       />
     </Field>
   )

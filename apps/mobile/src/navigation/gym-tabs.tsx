@@ -1,0 +1,80 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import { View } from 'react-native'
+import { useGymState } from '../state/gym'
+import { Row } from '../ui/row'
+import { Screen } from '../ui/screen'
+import { useTheme } from '../ui/theme'
+import { useLayout } from '../ui/use-layout'
+import { NavTab } from './nav-tab'
+import { useNavigate, type TabRoutes } from './routes'
+import { ScreenSlot } from './screen-slot'
+import { destinationsFor, underMore } from './screens'
+
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+export function GymTabs() {
+  const { role } = useGymState()
+  const { wide } = useLayout()
+  const isUnderMore = (name: string): boolean => !wide && underMore(role).some((each) => each.name === name)
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !wide && <TabBar {...props} />}
+      screenLayout={({ route, navigation, children }) => (
+        <ScreenSlot
+          aboveTabBar={!wide}
+          onBack={isUnderMore(route.name) ? () => navigation.navigate('More') : undefined}
+        >
+          {children}
+        </ScreenSlot>
+      )}
+    >
+      {destinationsFor(role).map(({ name, title, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+      <Tabs.Screen name="More" component={MoreScreen} options={{ title: 'More' }} />
+    </Tabs.Navigator>
+  )
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { colors } = useTheme()
+  const { role } = useGymState()
+  const hidden = underMore(role)
+  const shown = destinationsFor(role).filter((each) => !hidden.includes(each))
+  const open = shown.find(({ name }) => name === state.routes[state.index]?.name)?.name ?? 'More'
+  const tabs = hidden.length > 0 ? [...shown, { name: 'More', title: 'More', icon: Ellipsis }] : shown
+  return (
+    <View
+      role="tablist"
+      style={{ flexDirection: 'row', backgroundColor: colors.nav, paddingBottom: insets.bottom }}
+    >
+      {tabs.map(({ name, title, icon }) => (
+        <NavTab
+          key={name}
+          title={title}
+          icon={icon}
+          place="bar"
+          selected={name === open}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  )
+}
+
+function MoreScreen() {
+  const { gym, role } = useGymState()
+  const navigation = useNavigate()
+  return (
+    <Screen title="More" subtitle={gym.name} width="narrow">
+      <View>
+        {underMore(role).map(({ name, title, icon }) => (
+          <Row key={name} title={title} icon={icon} onPress={() => navigation.navigate(name)} />
+        ))}
+      </View>
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import { useNavigation, useRoute, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+
+export type DestinationName = 'Dashboard' | 'People' | 'Scanner' | 'MyPass' | 'History' | 'Settings'
+
+export type TabRoutes = Record<DestinationName | 'More', undefined>
+
+export type Routes = TabRoutes & {
+  SignIn: undefined
+  SignUp: undefined
+  GymPicker: undefined
+  CreateGym: undefined
+  Join: undefined
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  Person: { id: string }
+  AddPerson: undefined
+  EditPerson: { id: string }
+}
+
+export const useNavigate = () => useNavigation() as unknown as NativeStackNavigationProp<Routes>
+
+export function useParams<Name extends keyof Routes>(name: Name): Routes[Name] {
+  const route = useRoute() as RouteProp<Routes, Name>
+  if (route.name !== name) throw new Error(`This is not the ${name} screen`)
+  return route.params as Routes[Name]
+}

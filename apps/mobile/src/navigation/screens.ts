@@ -1,0 +1,152 @@
+import { can, type Permission } from '@gym/domain/permissions'
+import type { Role } from '@gym/domain/person'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import ScanLine from 'lucide-react-native/icons/scan-line'
+import Settings from 'lucide-react-native/icons/settings'
+import Users from 'lucide-react-native/icons/users'
+import { lazy, type ComponentType } from 'react'
+import { MyPassScreen } from '../features/pass/my-pass-screen'
+import type { Glyph } from '../ui/icon'
+import type { DestinationName, Routes } from './routes'
+
+export interface ScreenEntry {
+  name: keyof Routes
+  title: string
+  path: string
+  component: ComponentType
+}
+
+export interface Destination extends ScreenEntry {
+  name: DestinationName
+  icon: Glyph
+  needs: Permission
+}
+
+/** Every screen but the pass loads when it is first shown, so that a member's start pays for none of them. */
+const load = <Name extends string>(
+  name: Name,
+  from: () => Promise<Record<Name, ComponentType>>,
+): ComponentType => lazy(async () => ({ default: (await from())[name] as ComponentType }))
+
+export const SIGNED_OUT: ScreenEntry[] = [
+  {
+    name: 'SignIn',
+    title: 'Sign in',
+    path: 'sign-in',
+    component: load('SignInScreen', () => import('../features/account/sign-in-screen')),
+  },
+  {
+    name: 'SignUp',
+    title: 'Create account',
+    path: 'sign-up',
+    component: load('SignUpScreen', () => import('../features/account/sign-up-screen')),
+  },
+]
+
+export const CHOOSING_GYM: ScreenEntry[] = [
+  {
+    name: 'GymPicker',
+    title: 'Your gyms',
+    path: 'choose-gym',
+    component: load('GymPickerScreen', () => import('../features/gyms/gym-picker-screen')),
+  },
+  {
+    name: 'CreateGym',
+    title: 'Create gym',
+    path: 'new-gym',
+    component: load('CreateGymScreen', () => import('../features/gyms/create-gym-screen')),
+  },
+]
+
+export const JOINING: ScreenEntry[] = [
+  {
+    name: 'Join',
+    title: 'Invitation',
+    path: 'invitation',
+    component: load('JoinScreen', () => import('../features/gyms/join-screen')),
+  },
+]
+
+/** In tab order. */
+const DESTINATIONS: Destination[] = [
+  {
+    name: 'Dashboard',
+    title: 'Dashboard',
+    path: 'dashboard',
+    icon: ChartColumn,
+    needs: 'manage',
+    component: load('DashboardScreen', () => import('../features/dashboard/dashboard-screen')),
+  },
+  {
+    name: 'People',
+    title: 'People',
+    path: 'people',
+    icon: Users,
+    needs: 'manage',
+    component: load('PeopleScreen', () => import('../features/people/people-screen')),
+  },
+  {
+    name: 'Scanner',
+    title: 'Scanner',
+    path: 'scanner',
+    icon: ScanLine,
+    needs: 'scan',
+    component: load('ScannerScreen', () => import('../features/scanner/scanner-screen')),
+  },
+  { name: 'MyPass', title: 'My pass', path: 'pass', icon: QrCode, needs: 'belong', component: MyPassScreen },
+  {
+    name: 'History',
+    title: 'History',
+    path: 'history',
+    icon: CalendarCheck,
+    needs: 'belong',
+    component: load('HistoryScreen', () => import('../features/pass/history-screen')),
+  },
+  {
+    name: 'Settings',
+    title: 'Settings',
+    path: 'settings',
+    icon: Settings,
+    needs: 'belong',
+    component: load('SettingsScreen', () => import('../features/settings/settings-screen')),
+  },
+]
+
+const DETAILS: (ScreenEntry & { needs: Permission })[] = [
+  {
+    name: 'AddPerson',
+    title: 'Add person',
+    path: 'people/new',
+    needs: 'manage',
+    component: load('AddPersonScreen', () => import('../features/people/add-person-screen')),
+  },
+  {
+    name: 'Person',
+    title: 'Person',
+    path: 'people/:id',
+    needs: 'manage',
+    component: load('PersonScreen', () => import('../features/people/person-screen')),
+  },
+  {
+    name: 'EditPerson',
+    title: 'Edit person',
+    path: 'people/:id/edit',
+    needs: 'manage',
+    component: load('EditPersonScreen', () => import('../features/people/edit-person-screen')),
+  },
+]
+
+export const destinationsFor = (role: Role): Destination[] =>
+  DESTINATIONS.filter(({ needs }) => can(role, needs))
+
+export const detailsFor = (role: Role): ScreenEntry[] => DETAILS.filter(({ needs }) => can(role, needs))
+
+const MOST_TABS = 5
+
+/** What does not fit a phone's tab bar: a person's own pages, which then share one tab. */
+export function underMore(role: Role): Destination[] {
+  const all = destinationsFor(role)
+  return all.length > MOST_TABS ? all.filter(({ needs }) => needs === 'belong') : []
+}

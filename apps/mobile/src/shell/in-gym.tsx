@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, useMemo, useState } from 'react'
+import { GymTabs } from '../navigation/gym-tabs'
+import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
+import { destinationsFor, detailsFor, type ScreenEntry } from '../navigation/screens'
+import { SidebarLayout } from '../navigation/sidebar-layout'
+import { useGym, useGymState } from '../state/gym'
+import { createQueryClient, keepQueriesFresh } from '../state/queries'
+
+const TABS: ScreenEntry = { name: 'Tabs', title: '', path: '', component: GymTabs }
+const withSidebar = (props: StackLayoutProps) => <SidebarLayout {...props} />
+
+/** The open gym's screens, kept in sync. Its query cache ends with it, so no gym ever shows another's data. */
+export function InGym() {
+  const gym = useGym()
+  const { role } = useGymState()
+  const [queries] = useState(createQueryClient)
+  const screens = useMemo(() => [TABS, ...detailsFor(role)], [role])
+  const tabs = useMemo(() => [...destinationsFor(role), { name: 'More' as const, path: 'more' }], [role])
+
+  useEffect(() => keepQueriesFresh(queries, gym), [queries, gym])
+  // The device stops the sync when it leaves the gym.
+  useEffect(() => gym.sync.start(), [gym])
+
+  return (
+    <QueryClientProvider client={queries}>
+      <ScreenStack key={role} screens={screens} tabs={tabs} layout={withSidebar} />
+    </QueryClientProvider>
+  )
+}

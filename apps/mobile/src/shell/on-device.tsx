@@ -1,0 +1,50 @@
+import { ignoreServerFailure } from '@gym/client/errors'
+import { useEffect } from 'react'
+import { ScreenStack } from '../navigation/screen-stack'
+import { CHOOSING_GYM, JOINING, SIGNED_OUT } from '../navigation/screens'
+import { watchNetwork } from '../platform/network'
+import { useDevice, useDeviceState } from '../state/device'
+import { GymContext } from '../state/gym'
+import { useInvitation } from '../state/invitation'
+import { describeFailure } from '../ui/failure'
+import { useToast } from '../ui/toast'
+import { InGym } from './in-gym'
+
+/** Chooses the screens that fit the device's state. */
+export function OnDevice() {
+  const { account, gym } = useDeviceState()
+  const { invitation } = useInvitation()
+  useCatchingUp()
+
+  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} />
+  if (invitation) return <ScreenStack key="joining" screens={JOINING} />
+  if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} />
+  return (
+    <GymContext key={gym.id} value={gym}>
+      <InGym />
+    </GymContext>
+  )
+}
+
+/** Tries the server at the start, on every change of network and on each return to the foreground. */
+function useCatchingUp(): void {
+  const device = useDevice()
+  const toast = useToast()
+  const { server, account } = useDeviceState()
+  const userId = account?.userId
+
+  useEffect(() => {
+    if (!server || !userId) return
+    const report = (error: unknown): void => toast(describeFailure(error).message)
+    const refresh = (): void => void device.refreshAccount().catch(ignoreServerFailure).catch(report)
+    refresh()
+    const stops = [
+      device.onFault(report),
+      watchNetwork(server, (online) => {
+        device.state.get().gym?.sync.wake()
+        if (online) refresh()
+      }),
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [device, server, userId, toast])
+}

@@ -1,0 +1,12 @@
+import type { GymState, SyncStatus } from '@gym/client/gym/gym-state'
+import type { OpenGym } from '@gym/client/gym/open-gym'
+import { createContext } from 'react'
+import { useObserved, useProvided } from './provided'
+
+export const GymContext = createContext<OpenGym | null>(null)
+
+export const useGym = (): OpenGym => useProvided(GymContext)
+
+export const useGymState = (): GymState => useObserved(useGym().state)
+
+export const useSyncStatus = (): SyncStatus => useObserved(useGym().status)

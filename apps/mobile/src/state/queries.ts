@@ -1,0 +1,68 @@
+import type { OpenGym } from '@gym/client/gym/open-gym'
+import { useIsFocused } from '@react-navigation/native'
+import { keepPreviousData, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useGym } from './gym'
+
+type Source = 'local' | 'server'
+type Read<Data> = (gym: OpenGym) => Promise<Data>
+
+/** The least time between refreshes, in milliseconds, so that a rush of scans does not become a rush of requests. */
+const PAUSES: Record<Source, number> = { local: 50, server: 500 }
+
+// Whether the network is up is only a hint, so every query and mutation is tried.
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  })
+
+function useGymQuery<Data>(source: Source, key: unknown[], read: Read<Data>): UseQueryResult<Data> {
+  const gym = useGym()
+  return useQuery({
+    queryKey: [source, ...key],
+    queryFn: () => read(gym),
+    placeholderData: keepPreviousData,
+    // Tabs stay mounted. One that is out of sight catches up when it is shown.
+    enabled: useIsFocused(),
+  })
+}
+
+/** Reads the device's own tables, again after each change. */
+export const useLocalQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryResult<Data> =>
+  useGymQuery('local', key, read)
+
+/** Asks the server, again after each change that a sync brings. */
+export const useServerQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryResult<Data> =>
+  useGymQuery('server', key, read)
+
+/** Refreshes the queries when the gym changes or comes back online. Returns the way to stop. */
+export function keepQueriesFresh(client: QueryClient, gym: OpenGym): () => void {
+  const timers = new Map<Source, ReturnType<typeof setTimeout>>()
+  function refresh(source: Source): void {
+    if (timers.has(source)) return
+    const run = (): void => {
+      timers.delete(source)
+      // A first fetch that is under way is not restarted, and may have read before the change.
+      if (client.isFetching({ queryKey: [source] }) > 0) refresh(source)
+      else void client.invalidateQueries({ queryKey: [source] })
+    }
+    timers.set(source, setTimeout(run, PAUSES[source]))
+  }
+
+  let wasOffline = false
+  const stops = [
+    gym.onChange(() => refresh('local')),
+    gym.onChange(() => refresh('server')),
+    gym.status.subscribe(() => {
+      const { offline } = gym.status.get()
+      if (wasOffline && !offline) refresh('server')
+      wasOffline = offline
+    }),
+  ]
+  return () => {
+    stops.forEach((stop) => stop())
+    timers.forEach((timer) => clearTimeout(timer))
+  }
+}
