@@ -4,6 +4,7 @@ import { gymRoutes } from './gyms/routes.ts'
 import type { Route } from './http/route.ts'
 import { inviteRoutes } from './invites/routes.ts'
 import { peopleRoutes } from './people/routes.ts'
+import { shiftRoutes } from './shifts/routes.ts'
 import { pullRoute } from './sync/pull.ts'
 import { pushRoute } from './sync/push.ts'
 
@@ -13,6 +14,7 @@ export const ROUTES: readonly Route[] = [
   ...gymRoutes,
   ...inviteRoutes,
   ...peopleRoutes,
+  ...shiftRoutes,
   pullRoute,
   pushRoute,
 ]

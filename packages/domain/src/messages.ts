@@ -1,4 +1,5 @@
 import type { Conflict, Reason } from './scan.ts'
+import type { ShiftFlag } from './shifts.ts'
 
 export const REASON_MESSAGES: Record<Reason, string> = {
   not_a_pass: 'Not a valid pass',
@@ -21,4 +22,12 @@ export const CONFLICT_MESSAGES: Record<Conflict, string> = {
   inactive: 'Let in while inactive',
   future: 'Dated in the future',
   removed_staff: 'Handed in by removed staff',
+}
+
+export const SHIFT_FLAG_MESSAGES: Record<ShiftFlag, string> = {
+  auto_closed: 'Closed automatically',
+  long: 'Over 12 hours',
+  other_direction: 'The scanner showed the other direction',
+  clock_jumped: "The scanner's clock jumped",
+  scanned_since: 'Scans arrived after the correction',
 }

@@ -1,0 +1,63 @@
+import { correctShift } from '@gym/domain/api/shifts'
+import { LONGEST_SHIFT } from '@gym/domain/clock-state'
+import { overlap, toIso, toIsoOrNull } from '@gym/domain/time'
+import { v7 as uuid } from 'uuid'
+import { audit } from '../audit/audit.ts'
+import { putRows } from '../db/put-rows.ts'
+import { flag } from '../db/schema.ts'
+import { writeGym } from '../gyms/write-gym.ts'
+import { conflict, invalid, notFound } from '../http/errors.ts'
+import { route } from '../http/route.ts'
+import { requirePerson } from '../people/read-people.ts'
+import { readShifts } from './read-shifts.ts'
+import { recordShiftsFrom } from './record-shifts.ts'
+
+export const correctShiftRoute = route(correctShift, ({ caller, params, body }, context) =>
+  writeGym(context, caller, async (write) => {
+    const { now, vault } = write
+    const { id: gymId, pid: personId } = params
+    const { shiftId, reason, removed = false } = body
+    const [start, end] = [Date.parse(body.clockIn), Date.parse(body.clockOut)]
+    if (end > now) throw invalid({ clockOut: 'Must not be in the future' })
+    await requirePerson(write, gymId, personId)
+
+    const span = { start: 0, end: now + LONGEST_SHIFT }
+    const shifts = (await readShifts(write, { gymId, personId, span, now })).get(personId) ?? []
+    const shift = shifts.find(({ id }) => id === shiftId)
+    if (!shift && (shiftId || removed)) throw notFound('That shift')
+    const paid = shifts.filter((other) => other !== shift && !other.correction?.removed)
+    if (
+      !removed &&
+      paid.some(({ clockIn, clockOut }) => overlap({ start: clockIn, end: clockOut ?? now }, { start, end }))
+    ) {
+      throw conflict('overlap', 'This overlaps another of their shifts. Correct that one first.')
+    }
+
+    // A second correction replaces the first, and keeps what the scans said as the original.
+    const id = shift?.correction?.id ?? uuid()
+    const original = shift?.correction ? shift.correction.original : shift
+    const row = {
+      gymId,
+      id,
+      personId,
+      clockIn: start,
+      clockOut: end,
+      removed: flag(removed),
+      originalClockIn: original?.clockIn ?? null,
+      originalClockOut: original?.clockOut ?? null,
+      reason: vault.seal(reason, id),
+      madeBy: caller.personId,
+      // The first correction is when the shift was settled; later scans must keep their pairing.
+      madeAt: Math.max(shift?.correction?.madeAt ?? now, end),
+    }
+    await putRows(write, 'shiftCorrections', [row], ['gymId', 'id'])
+    const earliest = Math.min(start, shift?.clockIn ?? start, original?.clockIn ?? start)
+    await recordShiftsFrom(write, personId, earliest - LONGEST_SHIFT)
+
+    const action = removed ? 'shift_removed' : shift ? 'shift_corrected' : 'shift_added'
+    const from = shift && `${toIso(shift.clockIn)}/${toIsoOrNull(shift.clockOut) ?? ''}`
+    await audit(write, [
+      { action, personId, from, to: removed ? null : `${toIso(start)}/${toIso(end)}`, reason },
+    ])
+  }),
+)

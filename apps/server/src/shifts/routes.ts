@@ -1,0 +1,51 @@
+import { getHours, getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import { nextClockStep } from '@gym/domain/clock-state'
+import { weekOf } from '@gym/domain/days'
+import { toIso } from '@gym/domain/time'
+import { v7 as uuid } from 'uuid'
+import { writeGym } from '../gyms/write-gym.ts'
+import { conflict } from '../http/errors.ts'
+import { route } from '../http/route.ts'
+import { readPeople, requirePerson } from '../people/read-people.ts'
+import { receiveScans } from '../scans/receive-scans.ts'
+import { correctShiftRoute } from './correct-shift.ts'
+import { hoursView, readShifts } from './read-shifts.ts'
+
+export const shiftRoutes = [
+  route(getHours, async ({ caller: { gym }, query }, context) => {
+    const span = context.calendarOf(gym).spanOf(query)
+    const shiftsBy = await readShifts(context, { gymId: gym.id, span, now: context.now() })
+    const named = await readPeople(context, gym.id, [...shiftsBy.keys()])
+    const people = [...shiftsBy].map(([id, shifts]) => {
+      const person = named.get(id)
+      return { personId: person?.id ?? null, name: person?.name ?? null, ...hoursView(shifts, span) }
+    })
+    return {
+      timeZone: gym.timeZone,
+      people: people.sort((a, b) => (a.name ?? '').localeCompare(b.name ?? '')),
+    }
+  }),
+
+  route(getMyWeek, async ({ caller: { gym, personId } }, context) => {
+    const calendar = context.calendarOf(gym)
+    const now = context.now()
+    const span = calendar.spanOf(weekOf(calendar.dayOf(now), gym.weekStartsOn))
+    const shiftsBy = await readShifts(context, { gymId: gym.id, personId, span, now })
+    return hoursView(shiftsBy.get(personId) ?? [], span)
+  }),
+
+  route(pressClock, ({ caller, body: { direction } }, context) =>
+    writeGym(context, caller, async (write) => {
+      const { personId, deviceId } = caller
+      const { openSince, lastClockAt } = await requirePerson(write, write.gym.id, personId)
+      const step = nextClockStep({ openSince, lastEventAt: lastClockAt }, write.now)
+      if ('repeats' in step) throw conflict('too_soon', 'You clocked in or out less than a minute ago.')
+      if (step.direction !== direction)
+        throw conflict('already_clocked', `You are already clocked ${direction}.`)
+      const press = { id: uuid(), personId, deviceId, scannedAt: toIso(write.now), direction }
+      await receiveScans(write, caller, [{ ...press, mode: 'shift', method: 'button', result: 'accepted' }])
+    }),
+  ),
+
+  correctShiftRoute,
+]

@@ -1,0 +1,86 @@
+import { z } from 'zod'
+import { DIRECTIONS } from '../scan.ts'
+import { SHIFT_FLAGS } from '../shifts.ts'
+import { DAY } from '../time.ts'
+import { endpoint } from './endpoint.ts'
+import { id, instant, reason, reportRange } from './fields.ts'
+
+const times = { clockIn: instant, clockOut: instant.nullable() }
+
+export const shiftEntry = z
+  .object({
+    id,
+    ...times,
+    source: z.enum(['scan', 'button', 'owner']),
+    autoClosed: z.boolean(),
+    flags: z.array(z.enum(SHIFT_FLAGS)),
+    minutes: z.int().describe('Inside the range that was asked for'),
+    correction: z
+      .object({
+        reason: z.string(),
+        removed: z.boolean(),
+        madeAt: instant,
+        original: z.object(times).nullable(),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'ShiftEntry' })
+export type ShiftEntry = z.output<typeof shiftEntry>
+
+const hours = z.object({
+  minutes: z.int().describe("Elapsed, cut at the range's edges, without a shift that is still open"),
+  shifts: z.array(shiftEntry),
+})
+export type Hours = z.output<typeof hours>
+
+export const getHours = endpoint({
+  method: 'GET',
+  path: '/gyms/:id/reports/hours',
+  summary: "Each person's hours over the gym's days, both ends included",
+  access: 'manage',
+  query: reportRange,
+  response: z.object({
+    timeZone: z.string(),
+    people: z.array(
+      hours.extend({ personId: id.nullable().describe('Null once deleted'), name: z.string().nullable() }),
+    ),
+  }),
+})
+
+export const getMyWeek = endpoint({
+  method: 'GET',
+  path: '/gyms/:id/my-shifts',
+  summary: 'Your own hours this week',
+  access: 'scan',
+  response: hours,
+})
+
+export const pressClock = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/clock',
+  summary: 'Clock yourself in or out. Refused if you already are, so it is safe to repeat',
+  access: 'scan',
+  body: z.object({ direction: z.enum(DIRECTIONS) }),
+})
+
+export const correctShift = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/people/:pid/shifts',
+  summary: 'Add a shift, or correct or remove one. The original stays visible',
+  access: 'manage',
+  body: z
+    .object({
+      shiftId: id.optional().describe('Left out to add a shift'),
+      clockIn: instant,
+      clockOut: instant,
+      removed: z.boolean().optional(),
+      reason,
+    })
+    .refine(
+      ({ clockIn, clockOut }) => {
+        const length = Date.parse(clockOut) - Date.parse(clockIn)
+        return length > 0 && length <= DAY
+      },
+      { path: ['clockOut'], error: 'Must be after the start, by 24 hours at most' },
+    ),
+})

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { HOUR, SECOND } from '@gym/domain/time'
+import { testGym } from '../support/gym.ts'
+import { testServer } from '../support/server.ts'
+
+async function payroll(t) {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const tara = await gym.join('Tara Trainer', 'trainer')
+  const report = async (from, to = from) =>
+    (await gym.owner.get(`${gym.path}/reports/hours?from=${from}&to=${to}`)).people
+  return {
+    server,
+    gym,
+    tara,
+    report,
+    hours: async (from, to) => (await report(from, to))[0],
+    punch: (...times) =>
+      gym.push(times.map((time) => gym.scan(tara, { mode: 'shift', scannedAt: berlin(time) }))),
+    correct: (body) =>
+      gym.owner.request('POST', `${gym.path}/people/${tara.id}/shifts`, { reason: 'Forgot', ...body }),
+  }
+}
+
+const berlin = (time) => (time.includes('+') ? time : `2027-01-${time}:00+01:00`)
+
+test('hours are split at the edge of a week', async (t) => {
+  const { punch, hours } = await payroll(t)
+  await punch('03T22:00', '04T06:00')
+  assert.equal((await hours('2026-12-28', '2027-01-03')).minutes, 120)
+  assert.equal((await hours('2027-01-04', '2027-01-10')).minutes, 360)
+})
+
+test('the night that the clocks go back is paid as elapsed time', async (t) => {
+  const { punch, hours } = await payroll(t)
+  await punch('2026-10-24T22:00:00+02:00', '2026-10-25T06:00:00+01:00')
+  assert.equal((await hours('2026-10-19', '2026-10-25')).minutes, 9 * 60)
+})
+
+test('scans pair in time order whatever order they arrive in, and a double punch is one', async (t) => {
+  const { punch, hours } = await payroll(t)
+  for (const time of ['05T13:30', '04T17:00', '2027-01-05T09:00:03+01:00', '05T09:00', '04T09:00'])
+    await punch(time)
+  assert.deepEqual(
+    (await hours('2027-01-04', '2027-01-05')).shifts.map(({ minutes }) => minutes),
+    [480, 270],
+  )
+})
+
+test('an open shift is apart from the total, closes after 16 hours, and yields to a late clock-out', async (t) => {
+  const { server, punch, hours } = await payroll(t)
+  await punch('06T09:00')
+  server.clock.advance(16 * HOUR)
+  assert.equal((await hours('2027-01-06', '2027-01-07')).minutes, 0)
+  server.clock.advance(SECOND)
+  const closed = await hours('2027-01-06', '2027-01-07')
+  assert.deepEqual([closed.minutes, closed.shifts[0].flags], [960, ['auto_closed', 'long']])
+
+  await punch('06T17:00')
+  const late = await hours('2027-01-06', '2027-01-07')
+  assert.deepEqual([late.minutes, late.shifts[0].flags], [480, []])
+})
+
+test('a correction keeps the original and outlasts a later upload', async (t) => {
+  const { punch, hours, correct } = await payroll(t)
+  await punch('04T09:00')
+  const [{ id, clockIn, clockOut }] = (await hours('2027-01-04')).shifts
+  assert.equal((await correct({ shiftId: id, clockIn, clockOut: berlin('04T17:00') })).status, 204)
+  await punch('04T17:20')
+
+  const { minutes, shifts } = await hours('2027-01-04', '2027-01-05')
+  assert.deepEqual([minutes, shifts.length, shifts[0].flags], [480, 1, ['scanned_since']])
+  assert.deepEqual(shifts[0].correction.original, { clockIn, clockOut })
+})
+
+test('an added shift is paid once, even when its scans turn up, and may not overlap another', async (t) => {
+  const { punch, hours, correct } = await payroll(t)
+  await correct({ clockIn: berlin('04T09:00'), clockOut: berlin('04T17:00') })
+  await punch('04T08:55', '04T17:05')
+  assert.equal((await hours('2027-01-04')).minutes, 480)
+  assert.equal((await correct({ clockIn: berlin('04T16:00'), clockOut: berlin('04T18:00') })).status, 409)
+})
+
+test('after the owner ends a forgotten shift, the next scan starts a new one', async (t) => {
+  const { server, punch, hours, correct } = await payroll(t)
+  await punch('06T05:00')
+  const [{ id, clockIn }] = (await hours('2027-01-06')).shifts
+  await correct({ shiftId: id, clockIn, clockOut: berlin('06T07:00') })
+  server.clock.advance(5 * HOUR)
+  await punch('06T10:00', '06T13:00')
+  assert.equal((await hours('2027-01-06')).minutes, 300)
+})
+
+test('the button clocks in and out, and pressing it again changes nothing', async (t) => {
+  const { server, gym, tara } = await payroll(t)
+  const press = async (direction) => (await tara.request('POST', `${gym.path}/clock`, { direction })).status
+  assert.equal(await press('in'), 204)
+  server.clock.advance(4.5 * HOUR)
+  assert.deepEqual([await press('in'), await press('out'), await press('out')], [409, 204, 409])
+  assert.equal((await tara.get(`${gym.path}/my-shifts`)).minutes, 270)
+})
+
+test("a deleted person's hours stay, without a name", async (t) => {
+  const { gym, tara, punch, report } = await payroll(t)
+  await punch('04T09:00', '04T12:00')
+  await gym.owner.delete(`${gym.path}/people/${tara.id}`)
+  const [{ personId, name, minutes }] = await report('2027-01-04')
+  assert.deepEqual([personId, name, minutes], [null, null, 180])
+})
