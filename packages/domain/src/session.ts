@@ -26,3 +26,14 @@ export function sessionStatus(session: SessionTerms, now: number): SessionStatus
 /** From 30 minutes before the start until the moment the session is done. */
 export const isOpenForScans = ({ startsAt, endsAt }: SessionTerms, at: number): boolean =>
   startsAt - DOORS_OPEN_BEFORE <= at && at < endsAt
+
+/** Sessions with one trainer, type and title are a series, whatever the title's case. */
+export const seriesOf = ({
+  trainerId,
+  type,
+  title,
+}: {
+  trainerId: string
+  type: SessionType
+  title: string
+}): string => `${trainerId} ${type} ${title.toLowerCase()}`
