@@ -108,3 +108,12 @@ test("a deleted person's hours stay, without a name", async (t) => {
   const [{ personId, name, minutes }] = await report('2027-01-04')
   assert.deepEqual([personId, name, minutes], [null, null, 180])
 })
+
+test('the hours file gives both dates and the time zone, keeps accents, and holds no formula', async (t) => {
+  const { gym, tara, punch } = await payroll(t)
+  await gym.change(tara, { name: '=Zoë' })
+  await punch('03T22:00', '04T06:30')
+  const file = await gym.owner.get(`${gym.path}/reports/hours.csv?from=2027-01-01&to=2027-01-31`)
+  assert.deepEqual([...file.subarray(0, 3)], [0xef, 0xbb, 0xbf])
+  assert.match(`${file}`, /\n"'=Zoë","2027-01-03 22:00","2027-01-04 06:30","Europe\/Berlin","8:30","8.50",/)
+})

@@ -31,3 +31,5 @@ export const SHIFT_FLAG_MESSAGES: Record<ShiftFlag, string> = {
   clock_jumped: "The scanner's clock jumped",
   scanned_since: 'Scans arrived after the correction',
 }
+
+export const DELETED_PERSON = 'Deleted person'

@@ -1,4 +1,4 @@
-import { getHours, getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import { exportHours, getHours, getMyWeek, pressClock } from '@gym/domain/api/shifts'
 import { nextClockStep } from '@gym/domain/clock-state'
 import { weekOf } from '@gym/domain/days'
 import { toIso } from '@gym/domain/time'
@@ -6,25 +6,19 @@ import { v7 as uuid } from 'uuid'
 import { writeGym } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { route } from '../http/route.ts'
-import { readPeople, requirePerson } from '../people/read-people.ts'
+import { requirePerson } from '../people/read-people.ts'
 import { receiveScans } from '../scans/receive-scans.ts'
 import { correctShiftRoute } from './correct-shift.ts'
+import { hoursCsv, hoursReport } from './hours-report.ts'
 import { hoursView, readShifts } from './read-shifts.ts'
 
 export const shiftRoutes = [
-  route(getHours, async ({ caller: { gym }, query }, context) => {
-    const span = context.calendarOf(gym).spanOf(query)
-    const shiftsBy = await readShifts(context, { gymId: gym.id, span, now: context.now() })
-    const named = await readPeople(context, gym.id, [...shiftsBy.keys()])
-    const people = [...shiftsBy].map(([id, shifts]) => {
-      const person = named.get(id)
-      return { personId: person?.id ?? null, name: person?.name ?? null, ...hoursView(shifts, span) }
-    })
-    return {
-      timeZone: gym.timeZone,
-      people: people.sort((a, b) => (a.name ?? '').localeCompare(b.name ?? '')),
-    }
-  }),
+  route(getHours, ({ caller, query }, context) => hoursReport(context, caller.gym, query)),
+
+  route(exportHours, async ({ caller: { gym }, query }, context) => ({
+    fileName: `hours-per-${query.per}-${query.from}-to-${query.to}.csv`,
+    content: hoursCsv(await hoursReport(context, gym, query), context.calendarOf(gym), query),
+  })),
 
   route(getMyWeek, async ({ caller: { gym, personId } }, context) => {
     const calendar = context.calendarOf(gym)

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { DIRECTIONS } from '../scan.ts'
 import { SHIFT_FLAGS } from '../shifts.ts'
 import { DAY } from '../time.ts'
-import { endpoint } from './endpoint.ts'
+import { endpoint, type ResponseOf } from './endpoint.ts'
 import { id, instant, reason, reportRange } from './fields.ts'
 
 const times = { clockIn: instant, clockOut: instant.nullable() }
@@ -32,6 +32,8 @@ const hours = z.object({
   shifts: z.array(shiftEntry),
 })
 export type Hours = z.output<typeof hours>
+
+export type HoursReport = ResponseOf<typeof getHours>
 
 export const getHours = endpoint({
   method: 'GET',
@@ -83,4 +85,13 @@ export const correctShift = endpoint({
       },
       { path: ['clockOut'], error: 'Must be after the start, by 24 hours at most' },
     ),
+})
+
+export const exportHours = endpoint({
+  method: 'GET',
+  path: '/gyms/:id/reports/hours.csv',
+  summary: 'The hours report as a spreadsheet, with a row for each shift or for each person',
+  access: 'manage',
+  query: reportRange.safeExtend({ per: z.enum(['shift', 'person']).default('shift') }),
+  download: 'text/csv',
 })

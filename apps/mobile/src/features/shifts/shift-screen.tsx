@@ -1,0 +1,59 @@
+import { getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import { isClockedIn } from '@gym/domain/clock-state'
+import type { Direction } from '@gym/domain/scan'
+import { formatMinutes } from '@gym/domain/shifts'
+import { useMutation } from '@tanstack/react-query'
+import { useFormat } from '../../state/format'
+import { useGym, useGymState, useSyncStatus } from '../../state/gym'
+import { useLocalQuery, useServerQuery } from '../../state/queries'
+import { Banner } from '../../ui/banner'
+import { Button } from '../../ui/button'
+import { describeFailure } from '../../ui/failure'
+import { QueryState } from '../../ui/query-state'
+import { Screen } from '../../ui/screen'
+import { Section } from '../../ui/section'
+import { Stack } from '../../ui/stack'
+import { Text } from '../../ui/text'
+import { ShiftRow } from './shift-row'
+
+export function ShiftScreen() {
+  const gym = useGym()
+  const { me } = useGymState()
+  const { offline } = useSyncStatus()
+  const format = useFormat()
+  const openSince = useLocalQuery(['clock', me.clock], async ({ scans, now }) => {
+    const clock = await scans.clockOf(me)
+    return isClockedIn(clock, now()) ? clock.openSince : null
+  })
+  const week = useServerQuery(['my week'], ({ call }) => call(getMyWeek))
+  const press = useMutation({
+    async mutationFn(direction: Direction) {
+      // The server must have this device's shift scans, or it would not agree on the direction.
+      await gym.sync.upload()
+      await gym.call(pressClock, { body: { direction } })
+    },
+  })
+
+  return (
+    <Screen title="Shift" width="narrow">
+      <QueryState query={openSince}>
+        {(since) => (
+          <Stack>
+            <Text variant="title">{since ? `Clocked in since ${format.time(since)}` : 'Clocked out'}</Text>
+            <Button label={since ? 'Clock out' : 'Clock in'} variant="primary" disabled={offline} busy={press.isPending} onPress={() => press.mutate(since ? 'out' : 'in')} />
+            {offline && <Banner tone="warn" message="The button needs a connection. Scan your pass in Shift mode instead." />}
+            {press.error && <Banner tone="bad" message={describeFailure(press.error).message} />}
+          </Stack>
+        )}
+      </QueryState>
+      <QueryState query={week}>
+        {({ minutes, shifts }) => (
+          <Section title={`${formatMinutes(minutes)} this week`} flush={shifts.length > 0}>
+            {shifts.length === 0 && <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>}
+            {shifts.map((shift) => <ShiftRow key={shift.id} shift={shift} />)}
+          </Section>
+        )}
+      </QueryState>
+    </Screen>
+  )
+}
