@@ -12,6 +12,8 @@ export interface Calendar {
   /** A time that a clock change skips moves forward by the gap; one that it repeats is the first. */
   instantOf(day: Day, time?: string): number
   spanOf(days: DayRange): Span
+  /** From one wall-clock time to another. An end before the start is on the next day. */
+  between(day: Day, start: string, end: string): Span
 }
 
 export function isTimeZone(name: string): boolean {
@@ -42,6 +44,10 @@ export function createCalendar(timeZone: string): Calendar {
     dayOf: (instant) => wallClock(instant).slice(0, 10),
     timeOf: (instant) => wallClock(instant).slice(11, 16),
     instantOf,
+    between: (day, start, end) => ({
+      start: instantOf(day, start),
+      end: instantOf(end < start ? addDays(day, 1) : day, end),
+    }),
     spanOf: ({ from, to }) => ({ start: instantOf(from), end: instantOf(addDays(to, 1)) }),
   }
 }

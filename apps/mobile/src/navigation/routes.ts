@@ -1,9 +1,12 @@
 import { useNavigation, useRoute, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 
-export type DestinationName = 'Dashboard' | 'People' | 'Scanner' | 'MyPass' | 'History' | 'Settings'
+export type DestinationName =
+  'Dashboard' | 'People' | 'Reports' | 'Scanner' | 'Shift' | 'Sessions' | 'MyPass' | 'History' | 'Settings'
 
-export type TabRoutes = Record<DestinationName | 'More', undefined>
+export type TabRoutes = Record<Exclude<DestinationName, 'Scanner'> | 'More', undefined> & {
+  Scanner: { sessionId?: string } | undefined
+}
 
 export type Routes = TabRoutes & {
   SignIn: undefined
@@ -13,6 +16,8 @@ export type Routes = TabRoutes & {
   Join: undefined
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Person: { id: string }
+  Session: { id: string }
+  SessionForm: { id?: string } | undefined
   AddPerson: undefined
   EditPerson: { id: string }
 }

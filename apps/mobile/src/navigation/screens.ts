@@ -2,6 +2,9 @@ import { can, type Permission } from '@gym/domain/permissions'
 import type { Role } from '@gym/domain/person'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Clock from 'lucide-react-native/icons/clock'
+import FileText from 'lucide-react-native/icons/file-text'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
@@ -88,12 +91,36 @@ const DESTINATIONS: Destination[] = [
     component: load('PeopleScreen', () => import('../features/people/people-screen')),
   },
   {
+    name: 'Reports',
+    title: 'Reports',
+    path: 'reports',
+    icon: FileText,
+    needs: 'manage',
+    component: load('ReportsScreen', () => import('../features/reports/reports-screen')),
+  },
+  {
     name: 'Scanner',
     title: 'Scanner',
     path: 'scanner',
     icon: ScanLine,
     needs: 'scan',
     component: load('ScannerScreen', () => import('../features/scanner/scanner-screen')),
+  },
+  {
+    name: 'Shift',
+    title: 'Shift',
+    path: 'shift',
+    icon: Clock,
+    needs: 'scan',
+    component: load('ShiftScreen', () => import('../features/shifts/shift-screen')),
+  },
+  {
+    name: 'Sessions',
+    title: 'Sessions',
+    path: 'sessions',
+    icon: CalendarDays,
+    needs: 'train',
+    component: load('SessionsScreen', () => import('../features/sessions/sessions-screen')),
   },
   { name: 'MyPass', title: 'My pass', path: 'pass', icon: QrCode, needs: 'belong', component: MyPassScreen },
   {
@@ -115,6 +142,20 @@ const DESTINATIONS: Destination[] = [
 ]
 
 const DETAILS: (ScreenEntry & { needs: Permission })[] = [
+  {
+    name: 'SessionForm',
+    title: 'Session',
+    path: 'sessions/edit/:id?',
+    needs: 'train',
+    component: load('SessionFormScreen', () => import('../features/sessions/session-form-screen')),
+  },
+  {
+    name: 'Session',
+    title: 'Session',
+    path: 'sessions/:id',
+    needs: 'train',
+    component: load('SessionScreen', () => import('../features/sessions/session-screen')),
+  },
   {
     name: 'AddPerson',
     title: 'Add person',
@@ -145,8 +186,14 @@ export const detailsFor = (role: Role): ScreenEntry[] => DETAILS.filter(({ needs
 
 const MOST_TABS = 5
 
-/** What does not fit a phone's tab bar: a person's own pages, which then share one tab. */
+/** What does not fit a phone's tab bar, and so shares its last tab. */
 export function underMore(role: Role): Destination[] {
   const all = destinationsFor(role)
-  return all.length > MOST_TABS ? all.filter(({ needs }) => needs === 'belong') : []
+  return all.length > MOST_TABS ? all.slice(MOST_TABS - 1) : []
+}
+
+/** The destination that a detail screen belongs to, which is where its address begins. */
+export function destinationOf(name: string): string | undefined {
+  const start = DETAILS.find((detail) => detail.name === name)?.path.split('/')[0]
+  return DESTINATIONS.find(({ path }) => path === start)?.name
 }

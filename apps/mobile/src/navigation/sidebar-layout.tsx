@@ -7,7 +7,7 @@ import { space, useTheme } from '../ui/theme'
 import { useLayout } from '../ui/use-layout'
 import { NavTab } from './nav-tab'
 import type { StackLayoutProps } from './screen-stack'
-import { destinationsFor } from './screens'
+import { destinationOf, destinationsFor } from './screens'
 
 /** Around the whole stack, so that the sidebar stays on detail screens too. */
 export function SidebarLayout({ state, navigation, children }: StackLayoutProps) {
@@ -18,7 +18,9 @@ export function SidebarLayout({ state, navigation, children }: StackLayoutProps)
   const destinations = destinationsFor(role)
   const [tabs] = state.routes
   const open =
-    state.index > 0 ? 'People' : ((tabs && getFocusedRouteNameFromRoute(tabs)) ?? destinations[0]?.name)
+    destinationOf(state.routes[state.index]?.name ?? '') ??
+    (tabs && getFocusedRouteNameFromRoute(tabs)) ??
+    destinations[0]?.name
 
   return (
     <View style={styles.window}>

@@ -102,8 +102,7 @@ async function checkInvited(write: GymWrite, { invitedIds }: SessionFields): Pro
 
 function columns({ calendar, vault }: GymWrite, id: string, fields: SessionFields, day: Day) {
   const { title, type, start, end, capacity, invitedIds } = fields
-  const startsAt = calendar.instantOf(day, start)
-  const endsAt = calendar.instantOf(end > start ? day : addDays(day, 1), end)
+  const { start: startsAt, end: endsAt } = calendar.between(day, start, end)
   if (endsAt <= startsAt) throw invalid({ start: `The clocks skip this time on ${day}` })
   const invited = type === 'personal' ? [...new Set(invitedIds)] : []
   return {

@@ -37,10 +37,26 @@ export function hoursCsv(
     per === 'person'
       ? [
           ['Name', 'From', 'To', 'Time zone', ...HOURS],
-          ...people.map(({ name, minutes }) => [name ?? DELETED_PERSON, from, to, timeZone, ...hoursCells(minutes)]),
+          ...people.map(({ name, minutes }) => [
+            name ?? DELETED_PERSON,
+            from,
+            to,
+            timeZone,
+            ...hoursCells(minutes),
+          ]),
         ]
       : [
-          ['Name', 'Clock in', 'Clock out', 'Time zone', ...HOURS, 'Flags', 'Correction', 'Original in', 'Original out'],
+          [
+            'Name',
+            'Clock in',
+            'Clock out',
+            'Time zone',
+            ...HOURS,
+            'Flags',
+            'Correction',
+            'Original in',
+            'Original out',
+          ],
           ...people.flatMap(({ name, shifts }) =>
             shifts.map(({ clockIn, clockOut, minutes, flags, correction }) => [
               name ?? DELETED_PERSON,

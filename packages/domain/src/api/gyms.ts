@@ -4,7 +4,7 @@ import { endpoint } from './endpoint.ts'
 import { name } from './fields.ts'
 import { gym, membership, passKeys } from './records.ts'
 
-const settings = z.object({
+export const gymSettings = z.object({
   name,
   timeZone: z
     .string('Choose a time zone')
@@ -18,7 +18,7 @@ export const createGym = endpoint({
   path: '/gyms',
   summary: 'Create a gym and become its owner',
   access: 'account',
-  body: settings,
+  body: gymSettings,
   response: membership,
 })
 
@@ -27,7 +27,7 @@ export const updateGym = endpoint({
   path: '/gyms/:id',
   summary: "Change the gym's settings",
   access: 'manage',
-  body: settings.partial(),
+  body: gymSettings.partial(),
   response: z.object({ gym }),
 })
 

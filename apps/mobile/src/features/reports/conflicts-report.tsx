@@ -19,7 +19,8 @@ export function ConflictsReport() {
   const format = useFormat()
   const waiting = useServerQuery(['conflicts'], ({ call }) => call(getConflicts))
   const decide = useMutation({
-    mutationFn: ([scanId, review]: [string, 'approved' | 'dismissed']) => gym.call(reviewConflict, { params: { scanId }, body: { review } }),
+    mutationFn: ([scanId, review]: [string, 'approved' | 'dismissed']) =>
+      gym.call(reviewConflict, { params: { scanId }, body: { review } }),
   })
 
   return (
@@ -28,7 +29,11 @@ export function ConflictsReport() {
         <View>
           {decide.error && <Banner tone="bad" message={describeFailure(decide.error).message} />}
           {rows.length === 0 && (
-            <EmptyState icon={CircleCheck} title="No conflicts" message="If an offline scanner lets in someone who was inactive, the scan waits here and counts once you approve it." />
+            <EmptyState
+              icon={CircleCheck}
+              title="No conflicts"
+              message="If an offline scanner lets in someone who was inactive, the scan waits here and counts once you approve it."
+            />
           )}
           {rows.map(({ id, name, scannedAt, conflict }) => (
             <Row

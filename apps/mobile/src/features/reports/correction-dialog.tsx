@@ -21,7 +21,12 @@ export interface Correcting {
   shift?: ShiftEntry
 }
 
-export function CorrectionDialog({ personId, shift, staff, onClose }: Correcting & { staff: Option<string>[]; onClose(): void }) {
+export function CorrectionDialog({
+  personId,
+  shift,
+  staff,
+  onClose,
+}: Correcting & { staff: Option<string>[]; onClose(): void }) {
   const gym = useGym()
   const { calendar } = useGymState()
   const startsAt = shift ? Date.parse(shift.clockIn) : gym.now()
@@ -48,7 +53,12 @@ export function CorrectionDialog({ personId, shift, staff, onClose }: Correcting
         {!shift && <SelectField control={control} name="pid" label="Person" options={staff} />}
         <DateField control={control} name="day" label="Day" />
         <TimeField control={control} name="start" label="Clock in" />
-        <TimeField control={control} name="end" label="Clock out" hint="A time before the clock-in is on the next day." />
+        <TimeField
+          control={control}
+          name="end"
+          label="Clock out"
+          hint="A time before the clock-in is on the next day."
+        />
         {shift && <SwitchField control={control} name="removed" label="This shift did not happen" />}
         <TextField control={control} name="reason" label="Reason" />
       </Form>

@@ -47,12 +47,21 @@ export function HoursReport() {
       <Inline align="flex-start">
         {(['from', 'to'] as const).map((end) => (
           <View key={end} style={{ flex: 1, maxWidth: 220 }}>
-            <DatePicker label={end === 'from' ? 'From' : 'To'} value={range[end]} onChange={(day) => day && setRange({ ...range, [end]: day })} />
+            <DatePicker
+              label={end === 'from' ? 'From' : 'To'}
+              value={range[end]}
+              onChange={(day) => day && setRange({ ...range, [end]: day })}
+            />
           </View>
         ))}
       </Inline>
       <Inline wrap>
-        <Button label="Export totals" icon={Download} variant="primary" onPress={() => download.mutate('person')} />
+        <Button
+          label="Export totals"
+          icon={Download}
+          variant="primary"
+          onPress={() => download.mutate('person')}
+        />
         <Button label="Export shifts" icon={Download} onPress={() => download.mutate('shift')} />
         <Button label="Add shift" icon={Plus} onPress={() => setCorrecting({ personId: '' })} />
       </Inline>
@@ -60,19 +69,34 @@ export function HoursReport() {
       <QueryState query={report}>
         {({ people }) =>
           people.length === 0 ? (
-            <EmptyState icon={Clock} title="No shifts on these days" message="Staff clock in from the Shift tab, or by scanning their pass in Shift mode." />
+            <EmptyState
+              icon={Clock}
+              title="No shifts on these days"
+              message="Staff clock in from the Shift tab, or by scanning their pass in Shift mode."
+            />
           ) : (
             people.map(({ personId, name, minutes, shifts }) => (
-              <Section key={personId ?? shifts[0]?.id} title={name ?? DELETED_PERSON} flush action={<Text variant="heading">{formatMinutes(minutes)}</Text>}>
+              <Section
+                key={personId ?? shifts[0]?.id}
+                title={name ?? DELETED_PERSON}
+                flush
+                action={<Text variant="heading">{formatMinutes(minutes)}</Text>}
+              >
                 {shifts.map((shift) => (
-                  <ShiftRow key={shift.id} shift={shift} onPress={personId ? () => setCorrecting({ personId, shift }) : undefined} />
+                  <ShiftRow
+                    key={shift.id}
+                    shift={shift}
+                    onPress={personId ? () => setCorrecting({ personId, shift }) : undefined}
+                  />
                 ))}
               </Section>
             ))
           )
         }
       </QueryState>
-      {correcting && <CorrectionDialog {...correcting} staff={staff.data ?? []} onClose={() => setCorrecting(null)} />}
+      {correcting && (
+        <CorrectionDialog {...correcting} staff={staff.data ?? []} onClose={() => setCorrecting(null)} />
+      )}
     </>
   )
 }

@@ -11,7 +11,15 @@ import { Text } from '../../ui/text'
 
 const SUGGESTIONS = 5
 
-export function InviteesField({ ids, error, onChange }: { ids: string[]; error?: string; onChange(ids: string[]): void }) {
+export function InviteesField({
+  ids,
+  error,
+  onChange,
+}: {
+  ids: string[]
+  error?: string
+  onChange(ids: string[]): void
+}) {
   const [text, setText] = useState('')
   const { data } = useLocalQuery(['invitees', ids, text], async ({ people }) => ({
     invited: await people.byIds(ids),
@@ -26,12 +34,30 @@ export function InviteesField({ ids, error, onChange }: { ids: string[]; error?:
     <Section title="Invited">
       <SearchInput label="Search people" value={text} onChange={setText} />
       <View>
-        {data?.found.filter(({ id }) => !ids.includes(id)).map(({ id, name }) => <Row key={id} title={name} icon={Plus} onPress={() => invite(id)} />)}
+        {data?.found
+          .filter(({ id }) => !ids.includes(id))
+          .map(({ id, name }) => (
+            <Row key={id} title={name} icon={Plus} onPress={() => invite(id)} />
+          ))}
         {data?.invited.map(({ id, name }) => (
-          <Row key={`invited ${id}`} title={name} trailing={<IconButton icon={X} label={`Remove ${name}`} onPress={() => onChange(ids.filter((other) => other !== id))} />} />
+          <Row
+            key={`invited ${id}`}
+            title={name}
+            trailing={
+              <IconButton
+                icon={X}
+                label={`Remove ${name}`}
+                onPress={() => onChange(ids.filter((other) => other !== id))}
+              />
+            }
+          />
         ))}
       </View>
-      {error ? <Text role="alert" variant="small" color="bad">{error}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="small" color="bad">
+          {error}
+        </Text>
+      ) : null}
     </Section>
   )
 }

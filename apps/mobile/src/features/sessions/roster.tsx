@@ -32,14 +32,30 @@ export function Roster({ session }: { session: Session }) {
   return (
     <QueryState query={roster}>
       {({ arrivals, people }) => (
-        <Section title={`${arrivals.length} of ${type === 'personal' ? invitedIds.length : capacity} attended`} flush={people.length > 0}>
+        <Section
+          title={`${arrivals.length} of ${type === 'personal' ? invitedIds.length : capacity} attended`}
+          flush={people.length > 0}
+        >
           {people.length === 0 && <Text color="muted">Nobody has been scanned into this session yet.</Text>}
           {people.map((person) => {
             const place = arrivals.indexOf(person.id)
             if (place < 0) {
-              return <Row key={person.id} title={person.name} subtitle="Tap to mark as attended" trailing={<Chip label="Absent" />} onPress={() => mark.mutate(person.id)} />
+              return (
+                <Row
+                  key={person.id}
+                  title={person.name}
+                  subtitle="Tap to mark as attended"
+                  trailing={<Chip label="Absent" />}
+                  onPress={() => mark.mutate(person.id)}
+                />
+              )
             }
-            const chip = place < capacity ? <Chip label="Attended" tone="good" /> : <Chip label="Over capacity" tone="warn" />
+            const chip =
+              place < capacity ? (
+                <Chip label="Attended" tone="good" />
+              ) : (
+                <Chip label="Over capacity" tone="warn" />
+              )
             return <Row key={person.id} title={person.name} trailing={chip} />
           })}
         </Section>

@@ -19,7 +19,10 @@ const TYPES = [
   { value: 'group', label: 'Group' },
   { value: 'personal', label: 'Personal' },
 ]
-const REPEATS = [1, 4, 8, 12, 26, 52].map((weeks) => ({ value: weeks, label: weeks === 1 ? 'Does not repeat' : `Weekly, for ${weeks} weeks` }))
+const REPEATS = [1, 4, 8, 12, 26, 52].map((weeks) => ({
+  value: weeks,
+  label: weeks === 1 ? 'Does not repeat' : `Weekly, for ${weeks} weeks`,
+}))
 
 export function SessionFormScreen() {
   const id = useParams('SessionForm')?.id
@@ -52,7 +55,9 @@ function SessionForm({ session }: { session: Session | null }) {
   const { field, fieldState } = useController({ control, name: 'invitedIds' })
 
   async function save(body: SessionFields): Promise<void> {
-    await (session ? gym.call(updateSession, { params: { sid: session.id }, body }) : gym.call(createSession, { body }))
+    await (session
+      ? gym.call(updateSession, { params: { sid: session.id }, body })
+      : gym.call(createSession, { body }))
     navigation.goBack()
   }
 
@@ -64,9 +69,13 @@ function SessionForm({ session }: { session: Session | null }) {
       <TimeField control={control} name="start" label="Start" />
       <TimeField control={control} name="end" label="End" />
       <TextField control={control} name="capacity" label="Capacity" kind="number" />
-      {type === 'personal' && <InviteesField ids={field.value ?? []} error={fieldState.error?.message} onChange={field.onChange} />}
+      {type === 'personal' && (
+        <InviteesField ids={field.value ?? []} error={fieldState.error?.message} onChange={field.onChange} />
+      )}
       {!session && <SelectField control={control} name="weeks" label="Repeat" options={REPEATS} />}
-      {session?.repeatId && <SwitchField control={control} name="following" label="Change the following weeks too" />}
+      {session?.repeatId && (
+        <SwitchField control={control} name="following" label="Change the following weeks too" />
+      )}
     </Form>
   )
 }

@@ -27,13 +27,23 @@ export function SessionScreen() {
   const when = found.data && `${format.dateTime(found.data.startsAt)} – ${format.time(found.data.endsAt)}`
 
   return (
-    <Screen title={found.data?.title ?? 'Session'} subtitle={when ?? undefined} width="narrow" actions={found.data && <SessionStatusChip status={found.data.status} />}>
+    <Screen
+      title={found.data?.title ?? 'Session'}
+      subtitle={when ?? undefined}
+      width="narrow"
+      actions={found.data && <SessionStatusChip status={found.data.status} />}
+    >
       <QueryState query={found}>
         {(session) =>
           session ? (
             <>
               {['scheduled', 'live'].includes(session.status) && (
-                <Button label="Scan into this session" icon={ScanLine} variant="primary" onPress={() => navigation.popTo('Tabs', { screen: 'Scanner', params: { sessionId: id } })} />
+                <Button
+                  label="Scan into this session"
+                  icon={ScanLine}
+                  variant="primary"
+                  onPress={() => navigation.popTo('Tabs', { screen: 'Scanner', params: { sessionId: id } })}
+                />
               )}
               <Roster session={session} />
               {(session.trainerId === me.id || can(role, 'manage')) && <Changes session={session} />}
@@ -54,11 +64,19 @@ function Changes({ session: { id, status, repeatId } }: { session: Session }) {
   const params = { sid: id }
   const change = useMutation({
     async mutationFn({ label, work }: { label: string; work(): Promise<unknown> }) {
-      const question = { title: `${label}?`, message: 'This cannot be undone.', confirmLabel: label, cancelLabel: 'Keep', danger: true }
+      const question = {
+        title: `${label}?`,
+        message: 'This cannot be undone.',
+        confirmLabel: label,
+        cancelLabel: 'Keep',
+        danger: true,
+      }
       if (await confirm(question)) await work()
     },
   })
-  const button = (label: string, work: () => Promise<unknown>) => <Button label={label} variant="quiet" onPress={() => change.mutate({ label, work })} />
+  const button = (label: string, work: () => Promise<unknown>) => (
+    <Button label={label} variant="quiet" onPress={() => change.mutate({ label, work })} />
+  )
   const cancel = (following: boolean) => () => gym.call(cancelSession, { params, body: { following } })
 
   return (

@@ -27,7 +27,10 @@ export function SessionsScreen() {
   const [past, setPast] = useState(false)
   const sessions = useLocalQuery(['sessions', past], async (gym) => {
     const today = calendar.dayOf(gym.now())
-    if (past) return (await gym.sessions.during(calendar.spanOf({ from: addDays(today, -7), to: addDays(today, -1) }))).reverse()
+    if (past)
+      return (
+        await gym.sessions.during(calendar.spanOf({ from: addDays(today, -7), to: addDays(today, -1) }))
+      ).reverse()
     return gym.sessions.during({ start: calendar.instantOf(today), end: Number.MAX_SAFE_INTEGER })
   })
   const row = (session: Session) => ({
@@ -37,7 +40,18 @@ export function SessionsScreen() {
   })
 
   return (
-    <Screen title="Sessions" scroll={false} actions={<Button label="New session" icon={Plus} variant="primary" onPress={() => navigation.navigate('SessionForm', {})} />}>
+    <Screen
+      title="Sessions"
+      scroll={false}
+      actions={
+        <Button
+          label="New session"
+          icon={Plus}
+          variant="primary"
+          onPress={() => navigation.navigate('SessionForm', {})}
+        />
+      }
+    >
       <Segmented label="Period" options={PERIODS} value={past} onChange={setPast} />
       <QueryState query={sessions}>
         {(items) => (
@@ -47,7 +61,13 @@ export function SessionsScreen() {
             keyOf={({ id }) => id}
             row={row}
             onPress={({ id }) => navigation.navigate('Session', { id })}
-            empty={<EmptyState icon={CalendarDays} title="No sessions" message="Create one, then scan people into it." />}
+            empty={
+              <EmptyState
+                icon={CalendarDays}
+                title="No sessions"
+                message="Create one, then scan people into it."
+              />
+            }
           />
         )}
       </QueryState>

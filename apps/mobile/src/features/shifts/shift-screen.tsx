@@ -40,8 +40,19 @@ export function ShiftScreen() {
         {(since) => (
           <Stack>
             <Text variant="title">{since ? `Clocked in since ${format.time(since)}` : 'Clocked out'}</Text>
-            <Button label={since ? 'Clock out' : 'Clock in'} variant="primary" disabled={offline} busy={press.isPending} onPress={() => press.mutate(since ? 'out' : 'in')} />
-            {offline && <Banner tone="warn" message="The button needs a connection. Scan your pass in Shift mode instead." />}
+            <Button
+              label={since ? 'Clock out' : 'Clock in'}
+              variant="primary"
+              disabled={offline}
+              busy={press.isPending}
+              onPress={() => press.mutate(since ? 'out' : 'in')}
+            />
+            {offline && (
+              <Banner
+                tone="warn"
+                message="The button needs a connection. Scan your pass in Shift mode instead."
+              />
+            )}
             {press.error && <Banner tone="bad" message={describeFailure(press.error).message} />}
           </Stack>
         )}
@@ -49,8 +60,12 @@ export function ShiftScreen() {
       <QueryState query={week}>
         {({ minutes, shifts }) => (
           <Section title={`${formatMinutes(minutes)} this week`} flush={shifts.length > 0}>
-            {shifts.length === 0 && <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>}
-            {shifts.map((shift) => <ShiftRow key={shift.id} shift={shift} />)}
+            {shifts.length === 0 && (
+              <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>
+            )}
+            {shifts.map((shift) => (
+              <ShiftRow key={shift.id} shift={shift} />
+            ))}
           </Section>
         )}
       </QueryState>

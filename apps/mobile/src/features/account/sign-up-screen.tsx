@@ -1,0 +1,3 @@
+import { AccountForm } from './account-form'
+
+export const SignUpScreen = () => <AccountForm isNew />

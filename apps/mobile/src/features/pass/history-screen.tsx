@@ -1,0 +1,39 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import { useState } from 'react'
+import { useFormat } from '../../state/format'
+import { useGymState } from '../../state/gym'
+import { useLocalQuery } from '../../state/queries'
+import { DataList } from '../../ui/data-list'
+import { EmptyState } from '../../ui/empty-state'
+import { QueryState } from '../../ui/query-state'
+import { Screen } from '../../ui/screen'
+import { describeScan } from './describe-scan'
+
+export function HistoryScreen() {
+  const { me } = useGymState()
+  const format = useFormat()
+  const [limit, setLimit] = useState(100)
+  const history = useLocalQuery(['history', limit], ({ scans }) => scans.history(me.id, { limit }))
+  return (
+    <Screen title="History" width="narrow" scroll={false}>
+      <QueryState query={history}>
+        {(scans) => (
+          <DataList
+            label="Visits"
+            items={scans}
+            keyOf={({ id }) => id}
+            row={(scan) => describeScan(scan, format)}
+            onEndReached={() => scans.length === limit && setLimit(limit * 2)}
+            empty={
+              <EmptyState
+                icon={CalendarCheck}
+                title="No visits yet"
+                message="Show your pass at the desk, and the visit appears here."
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  )
+}

@@ -1,0 +1,46 @@
+import type { PeopleFilter } from '@gym/client/gym/people-cache'
+import type { Person } from '@gym/domain/api/records'
+import Search from 'lucide-react-native/icons/search'
+import { useState } from 'react'
+import { useFormat } from '../../state/format'
+import { useLocalQuery } from '../../state/queries'
+import { DataList } from '../../ui/data-list'
+import { EmptyState } from '../../ui/empty-state'
+import { QueryState } from '../../ui/query-state'
+import { ROLE_LABELS } from './labels'
+import { StatusChip } from './status-chip'
+
+const PAGE = 50
+
+export function PeopleList({ filter, onPress }: { filter: PeopleFilter; onPress(person: Person): void }) {
+  const format = useFormat()
+  const wanted = JSON.stringify(filter)
+  const [scrolled, setScrolled] = useState({ wanted, limit: PAGE })
+  const limit = scrolled.wanted === wanted ? scrolled.limit : PAGE
+  const found = useLocalQuery(['people', wanted, limit], ({ people }) => people.search(filter, { limit }))
+  return (
+    <QueryState query={found}>
+      {(people) => (
+        <DataList
+          label="People"
+          items={people}
+          keyOf={({ id }) => id}
+          onPress={onPress}
+          onEndReached={() => people.length === limit && setScrolled({ wanted, limit: limit * 2 })}
+          row={(person) => ({
+            title: person.name,
+            subtitle: ROLE_LABELS[person.role],
+            trailing: <StatusChip person={person} />,
+          })}
+          columns={[
+            { title: 'Name', flex: 2, cell: ({ name }) => name },
+            { title: 'Role', cell: ({ role }) => ROLE_LABELS[role] },
+            { title: 'Status', cell: (person) => <StatusChip person={person} /> },
+            { title: 'Membership ends', cell: ({ membershipEndsOn: day }) => (day ? format.day(day) : '–') },
+          ]}
+          empty={<EmptyState icon={Search} title="Nobody matches" message="Try fewer letters." />}
+        />
+      )}
+    </QueryState>
+  )
+}
