@@ -41,7 +41,7 @@ const project = (platform) => ({
   moduleNameMapper: Object.fromEntries(
     Object.entries(hardware).map(([library, fake]) => [`^${library}$`, `<rootDir>/test/hardware/${fake}`]),
   ),
-  transform: { '\\.wav$': '<rootDir>/test/sound-name.js' },
+  transform: { '\\.mjs$': 'babel-jest', '\\.wav$': '<rootDir>/test/sound-name.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformed.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

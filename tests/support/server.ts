@@ -5,6 +5,7 @@ import { startServer } from '@gym/server/start-server'
 import pg from 'pg'
 import { defer, tempFolder } from './cleanup.ts'
 import { testClock } from './clock.ts'
+import { until } from './until.ts'
 
 async function onPostgres(sql) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL)
@@ -53,6 +54,13 @@ export async function testServer(t, { clock = testClock(), env = {} } = {}) {
     async start(changes = {}) {
       Object.assign(environment, { PORT: new URL(url).port }, changes)
       running = await startServer(readSettings(environment), clock.now)
+      // Uses up the pooled connections to the server that stopped.
+      await until(() =>
+        fetch(`${url}/health`).then(
+          (answer) => answer.text(),
+          () => false,
+        ),
+      )
     },
   }
   defer(t, server.stop)

@@ -48,7 +48,7 @@ function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
     summary,
     description: `Access: ${access}.`,
     security: access === 'public' ? [] : [{ bearer: [] }],
-    requestParams: { path: z.object(Object.fromEntries(parameters)), query },
+    requestParams: { path: z.object(Object.fromEntries(parameters)), ...(query && { query }) },
     requestBody: body ? json(body) : upload && file(upload.type),
     responses: {
       [content ? 200 : 204]: { description: 'Done', ...content },

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { test } from 'node:test'
+import { apiClient } from '../support/api.ts'
+import { testGym } from '../support/gym.ts'
+import { testServer } from '../support/server.ts'
+
+const OWNER = ['owner']
+const TRAINERS = [...OWNER, 'trainer']
+const SCANNERS = [...TRAINERS, 'staff']
+const IN_GYM = [...SCANNERS, 'member', 'suspended']
+const SIGNED_IN = [...IN_GYM, 'stranger']
+const ANYONE = [...SIGNED_IN, 'nobody']
+
+// Who gets past each route's access rule. The last two end the caller's access.
+const ALLOWED = {
+  'GET /health': ANYONE,
+  'POST /auth/sign-up': ANYONE,
+  'POST /auth/sign-in': ANYONE,
+  'POST /auth/refresh': ANYONE,
+  'GET /me': SIGNED_IN,
+  'POST /gyms': SIGNED_IN,
+  'POST /invites/accept': SIGNED_IN,
+  'GET /sync/pull': IN_GYM,
+  'POST /sync/push': SCANNERS,
+  'PATCH /gyms/{id}': OWNER,
+  'GET /gyms/{id}/pass-key': SCANNERS,
+  'GET /gyms/{id}/dashboard': OWNER,
+  'POST /gyms/{id}/people': OWNER,
+  'PATCH /gyms/{id}/people/{pid}': OWNER,
+  'DELETE /gyms/{id}/people/{pid}': OWNER,
+  'POST /gyms/{id}/people/{pid}/reissue': OWNER,
+  'POST /gyms/{id}/people/{pid}/invite': OWNER,
+  'GET /gyms/{id}/people/{pid}/scans': OWNER,
+  'POST /gyms/{id}/people/{pid}/shifts': OWNER,
+  'GET /gyms/{id}/reports/check-ins': OWNER,
+  'GET /gyms/{id}/reports/hours': OWNER,
+  'GET /gyms/{id}/reports/hours.csv': OWNER,
+  'GET /gyms/{id}/reports/conflicts': OWNER,
+  'POST /gyms/{id}/scans/{scanId}/review': OWNER,
+  'GET /gyms/{id}/my-shifts': SCANNERS,
+  'POST /gyms/{id}/clock': SCANNERS,
+  'POST /gyms/{id}/sessions': TRAINERS,
+  'PUT /gyms/{id}/sessions/{sid}': TRAINERS,
+  'DELETE /gyms/{id}/sessions/{sid}': TRAINERS,
+  'POST /gyms/{id}/sessions/{sid}/cancel': TRAINERS,
+  'GET /gyms/{id}/sessions/{sid}/regulars': TRAINERS,
+  'POST /gyms/{id}/leave': IN_GYM,
+  'POST /auth/sign-out': SIGNED_IN,
+}
+
+test('every route lets in the roles it should, and no others', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const callers = {
+    owner: gym.owner,
+    trainer: await gym.join('Tara', 'trainer'),
+    staff: await gym.join('Sam', 'staff'),
+    member: await gym.join('Mia'),
+    suspended: await gym.join('Sue', 'owner', { status: 'suspended' }),
+    stranger: (await testGym(server)).owner,
+    nobody: apiClient(server.url),
+  }
+  const { paths } = await callers.nobody.get('/openapi.json')
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  )
+  assert.deepEqual(routes.sort(), Object.keys(ALLOWED).sort())
+
+  for (const [route, expected] of Object.entries(ALLOWED)) {
+    const [method, template] = route.split(' ')
+    const path = `${template.replace('{id}', gym.id).replace(/{\w+}/, randomUUID())}?gymId=${gym.id}`
+    const admitted = []
+    for (const [who, caller] of Object.entries(callers)) {
+      const { status } = await caller.request(method, path, method === 'GET' ? undefined : { gymId: gym.id })
+      assert.ok(status < 500, `${route} failed for ${who}`)
+      if (status !== 401 && status !== 403) admitted.push(who)
+    }
+    assert.deepEqual(admitted, expected, route)
+  }
+})
+
+test("a member pulls their own record and scans, and no key, note or other person's id", async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [mia, ben] = [await gym.join('Mia', 'member', { note: 'Owes money' }), await gym.add('Ben')]
+  await gym.push([gym.scan(mia), gym.scan(ben)])
+  const page = await gym.pull(mia)
+  assert.deepEqual(
+    [page.people.map(({ code }) => code), page.scans.length, page.keys],
+    [[mia.code], 1, undefined],
+  )
+  for (const secret of [ben.id, gym.owner.id, 'Owes']) assert.ok(!JSON.stringify(page).includes(secret))
+})
+
+test("an owner cannot reach another gym's person, and the last owner cannot be suspended", async (t) => {
+  const server = await testServer(t)
+  const [gym, other] = [await testGym(server), await testGym(server)]
+  const suspend = async ({ id }) =>
+    (await gym.owner.request('PATCH', `${gym.path}/people/${id}`, { status: 'suspended' })).status
+  assert.deepEqual([await suspend(other.owner), await suspend(gym.owner)], [404, 409])
+})
+
+test('when staff are suspended the key is replaced, and their queue is held as conflicts', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.join('Mia')]
+  await gym.change(sam, { status: 'suspended' })
+  assert.deepEqual(
+    (await gym.owner.get(`${gym.path}/pass-key`)).keys.map(({ version }) => version),
+    [2, 1],
+  )
+  assert.notEqual((await gym.pull(mia)).people[0].code, mia.code)
+  assert.equal((await gym.push([gym.scan(mia)], sam))[0].outcome, 'conflict')
+})
+
+test('a refresh may be repeated until its successor is used; after that it ends the sign-in', async (t) => {
+  const server = await testServer(t)
+  const { owner } = await testGym(server)
+  const refresh = ({ refreshToken }) =>
+    apiClient(server.url).request('POST', '/auth/refresh', { refreshToken })
+  const second = (await refresh(owner.tokens)).body
+  assert.equal((await refresh(owner.tokens)).body.refreshToken, second.refreshToken)
+  const third = (await refresh(second)).body
+  assert.deepEqual([(await refresh(owner.tokens)).status, (await refresh(third)).status], [401, 401])
+})

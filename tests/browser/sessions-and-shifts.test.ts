@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+import { HOUR } from '@gym/domain/time'
+import { testGym } from '../support/gym.ts'
+import { DESKTOP } from './support/profile.ts'
+import { serve, signedIn } from './support/site.ts'
+
+async function createSession(trainer, title, fill) {
+  await trainer.openTab('Sessions')
+  await trainer.press('New session')
+  await trainer.fill('Title', title)
+  await trainer.fill('Start', '09:15')
+  await trainer.fill('End', '10:00')
+  await fill()
+  await trainer.press('Save')
+  await trainer.press(title)
+  await trainer.press('Scan into this session')
+}
+
+async function lookUp(trainer, name, signal, text) {
+  await trainer.press('Look up by name')
+  await trainer.press(name)
+  await trainer.seesVerdict(signal, text)
+}
+
+test('checks 7 and 8: a full session and an uninvited member are refused', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  for (const name of ['Ada Stone', 'Ben Marsh', 'Cleo Park']) await gym.add(name)
+  const trainer = await signedIn(t, server, await gym.join('Tara Trainer', 'trainer'))
+
+  await createSession(trainer, 'Yoga', () => trainer.fill('Capacity', '2'))
+  await lookUp(trainer, 'Ada Stone', 'accepted', 'Ada Stone')
+  await lookUp(trainer, 'Ben Marsh', 'accepted', 'Ben Marsh')
+  await lookUp(trainer, 'Cleo Park', 'refused', 'Session full')
+
+  await createSession(trainer, 'Coaching', async () => {
+    await trainer.page.getByText('Personal', { exact: true }).click()
+    await trainer.fill('Search people', 'ada')
+    await trainer.press('Ada Stone')
+  })
+  await lookUp(trainer, 'Ben Marsh', 'refused', 'Not invited to this session')
+
+  await trainer.openTab('Sessions')
+  await trainer.press('Coaching')
+  await trainer.sees('0 of 1 attended')
+  await trainer.press('Ada Stone')
+  await trainer.sees('1 of 1 attended')
+  assert.deepEqual(trainer.problems, [])
+})
+
+test('check 9: scans at 09:00 and 13:30 make 4 h 30 m, which the owner corrects and exports', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const tara = await gym.join('Tara Trainer', 'trainer')
+  const trainer = await signedIn(t, server, tara, { viewport: DESKTOP })
+  await trainer.openTab('My pass')
+  const pass = await trainer.passPicture()
+  await trainer.syncThenOpen('Scanner')
+  await trainer.page.getByRole('main').getByText('Shift', { exact: true }).click()
+
+  await trainer.scan(pass, 'accepted', /Clocked in/)
+  await trainer.syncThenOpen('Scanner')
+  const { shifts } = await tara.get(`${gym.path}/my-shifts`)
+  server.clock.advance(Date.parse(shifts[0].clockIn) + 4.5 * HOUR - server.clock.now())
+  await trainer.syncThenOpen('Scanner')
+  await trainer.scan(pass, 'accepted', /Clocked out/)
+  await trainer.openTab('Shift')
+  await trainer.sees('4 h 30 m this week')
+
+  const owner = await signedIn(t, server, gym.owner, { viewport: DESKTOP })
+  await owner.openTab('Reports')
+  await owner.press(/4 h 30 m/)
+  await owner.fill('Clock in', '09:00')
+  await owner.fill('Clock out', '13:00')
+  await owner.fill('Reason', 'Left early')
+  await owner.press('Save')
+  await owner.sees(/Corrected: Left early · Was/)
+  const download = owner.page.waitForEvent('download')
+  await owner.press('Export totals')
+  assert.match(readFileSync(await (await download).path(), 'utf8'), /"Tara Trainer".*"4:00","4.00"/)
+  assert.deepEqual([...trainer.problems, ...owner.problems], [])
+})

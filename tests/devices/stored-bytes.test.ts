@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict'
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { testDevice } from '../support/device.ts'
+import { testGym } from '../support/gym.ts'
+import { testServer } from '../support/server.ts'
+
+const bytesIn = (folder) => Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))))
+
+/** Every value of every table, as a dump would hold it. */
+async function dump({ db }) {
+  const tables = await db.introspection.getTables()
+  const rows = await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()))
+  return Buffer.concat(
+    rows
+      .flat()
+      .flatMap(Object.values)
+      .map((value) => (Buffer.isBuffer(value) ? value : Buffer.from(`${value}`))),
+  )
+}
+
+test("a known name is in neither the server's nor the device's stored bytes", async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const member = await gym.join('Quillon Zarathustra', 'member', { note: 'Zarathustra pays cash' })
+  const desk = await testDevice(t, server, gym.owner)
+  assert.equal((await desk.gym.desk.scan(member.code)).person.name, 'Quillon Zarathustra')
+  await desk.gym.sync.now()
+
+  const rows = await dump(server.context)
+  assert.ok(rows.includes(member.id))
+  const files = [
+    bytesIn(desk.folder),
+    ...(server.environment.DATABASE_URL ? [] : [bytesIn(server.environment.GYM_DATA_DIR)]),
+  ]
+  for (const stored of [rows, ...files])
+    assert.ok(!stored.includes('arathustra') && !stored.includes(member.email))
+  for (const stored of files) assert.ok(stored.length > 0 && !stored.includes(member.id))
+})
+
+test('data with a missing or wrong key stops the server, and opens again with the right one', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const file = server.environment.GYM_KEY_FILE
+  const key = readFileSync(file)
+  await server.stop()
+  rmSync(file)
+  await assert.rejects(server.start(), /There is data, but no key/)
+  writeFileSync(file, 'ab'.repeat(32))
+  await assert.rejects(server.start(), /does not open this data/)
+  writeFileSync(file, key)
+  await server.start()
+  assert.equal((await gym.pull()).gym.name, 'North Studio')
+})
