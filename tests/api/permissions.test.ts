@@ -30,6 +30,7 @@ const ALLOWED = {
   'PATCH /gyms/{id}/people/{pid}': OWNER,
   'DELETE /gyms/{id}/people/{pid}': OWNER,
   'POST /gyms/{id}/people/{pid}/reissue': OWNER,
+  'POST /gyms/{id}/people/{pid}/card': OWNER,
   'POST /gyms/{id}/people/{pid}/invite': OWNER,
   'GET /gyms/{id}/people/{pid}/scans': OWNER,
   'POST /gyms/{id}/people/{pid}/shifts': OWNER,
@@ -110,6 +111,15 @@ test('when staff are suspended the key is replaced, and their queue is held as c
   )
   assert.notEqual((await gym.pull(mia)).people[0].code, mia.code)
   assert.equal((await gym.push([gym.scan(mia)], sam))[0].outcome, 'conflict')
+})
+
+test("a member's printed pass outlasts a change of key", async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.join('Mia')]
+  const pdf = await gym.owner.post(`${gym.path}/people/${mia.id}/card`, {})
+  assert.equal(`${pdf.subarray(0, 5)}`, '%PDF-')
+  await gym.change(sam, { status: 'suspended' })
+  assert.equal((await gym.pull(mia)).people[0].code, mia.code)
 })
 
 test('a refresh may be repeated until its successor is used; after that it ends the sign-in', async (t) => {

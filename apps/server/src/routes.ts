@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/routes.ts'
+import { cardRoutes } from './cards/routes.ts'
 import { checkInRoutes } from './check-ins/routes.ts'
 import { gymRoutes } from './gyms/routes.ts'
 import type { Route } from './http/route.ts'
@@ -12,6 +13,7 @@ import { pushRoute } from './sync/push.ts'
 
 export const ROUTES: readonly Route[] = [
   ...authRoutes,
+  ...cardRoutes,
   ...checkInRoutes,
   ...gymRoutes,
   ...inviteRoutes,

@@ -73,3 +73,12 @@ export const invitePerson = endpoint({
   access: 'manage',
   response: z.object({ token: z.string(), url: z.string(), expiresAt: instant }),
 })
+
+export const printPass = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/people/:pid/card',
+  summary: "A person's pass as a card to print. A member's card then outlasts a change of the gym's key",
+  access: 'manage',
+  body: z.object({ paper: z.enum(['a4', 'letter']).default('a4') }),
+  download: 'application/pdf',
+})

@@ -1,7 +1,8 @@
-import { deletePerson, invitePerson, reissuePass, updatePerson } from '@gym/domain/api/people'
+import { deletePerson, invitePerson, printPass, reissuePass, updatePerson } from '@gym/domain/api/people'
 import type { Person } from '@gym/domain/api/records'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
+import { saveDownload } from '../../platform/files'
 import { shareLink } from '../../platform/share'
 import { useAction } from '../../state/action'
 import { useGym } from '../../state/gym'
@@ -27,6 +28,10 @@ export function PersonActions({ person: { id, name, status, authUid } }: { perso
 
   const invite = useAction(async () => setLink((await gym.call(invitePerson, { params })).url))
   const share = useAction(async () => link && (await shareLink(link)) === 'copied' && toast('Link copied.'))
+  const print = useAction(async () => {
+    const { url, headers, body } = await gym.authorise(printPass, { params })
+    await saveDownload({ url, headers, body: body as string, fileName: 'pass.pdf' })
+  })
   const reissue = useAction(
     asking(
       'Reissue',
@@ -64,6 +69,7 @@ export function PersonActions({ person: { id, name, status, authUid } }: { perso
     <Inline wrap>
       <Button label="Edit" variant="primary" onPress={() => navigation.navigate('EditPerson', { id })} />
       {authUid ? <Button label="Lost phone" {...lostPhone} /> : <Button label="Invite" {...invite} />}
+      <Button label="Print pass" {...print} />
       <Button label="Reissue code" {...reissue} />
       {status === 'active' ? (
         <Button label="Deactivate" {...deactivate} />
