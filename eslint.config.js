@@ -5,7 +5,7 @@ import globals from 'globals'
 import typescript from 'typescript-eslint'
 import { boundaries } from './scripts/lint-boundaries.js'
 
-const SOURCE = ['{packages/*/src,apps/*/src,scripts,bench}/**/*.{ts,tsx}']
+const SOURCE = ['{packages/*/src,apps/*/src,scripts}/**/*.{ts,tsx}']
 const TESTS = ['**/*.test.*']
 
 export default defineConfig(
