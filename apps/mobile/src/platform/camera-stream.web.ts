@@ -46,8 +46,9 @@ async function readFrames(
 ): Promise<void> {
   while (!signal.aborted) {
     const nextFrame = new Promise((resolve) => setTimeout(resolve, FRAME_MILLISECONDS))
-    if (video.readyState >= video.HAVE_CURRENT_DATA) {
-      const frame = await createImageBitmap(video)
+    // This fails until the stream has its first picture, even when the video says that it is ready.
+    const frame = await createImageBitmap(video).catch(() => null)
+    if (frame) {
       const codes = await decoder.decode(transfer(frame, [frame]))
       if (!signal.aborted) codes.forEach((code) => onCode(code))
     }
