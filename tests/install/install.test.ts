@@ -15,7 +15,9 @@ import { root } from '../../scripts/workspace.ts'
 const hostNode = process.env.npm_node_execpath ?? process.execPath
 const shell = {
   ...Object.fromEntries(
-    Object.entries(process.env).filter(([name]) => !/^(npm_|GYM_|NODE_|INIT_CWD|DATABASE_URL)/.test(name)),
+    Object.entries(process.env).filter(
+      ([name]) => !/^(npm_|GYM_|NODE_TEST_|INIT_CWD|DATABASE_URL)/.test(name),
+    ),
   ),
   PATH: [
     dirname(hostNode),
