@@ -1,4 +1,5 @@
-import type { Conflict, Reason } from './scan.ts'
+import type { AuditAction } from './audit.ts'
+import type { Conflict, Method, Mode, Outcome, Reason } from './scan.ts'
 import type { ShiftFlag } from './shifts.ts'
 
 export const REASON_MESSAGES: Record<Reason, string> = {
@@ -30,6 +31,45 @@ export const SHIFT_FLAG_MESSAGES: Record<ShiftFlag, string> = {
   other_direction: 'The scanner showed the other direction',
   clock_jumped: "The scanner's clock jumped",
   scanned_since: 'Scans arrived after the correction',
+}
+
+export const MODE_NAMES: Record<Mode, string> = { entry: 'Entry', session: 'Session', shift: 'Shift' }
+
+export const METHOD_NAMES: Record<Method, string> = {
+  pass: 'Pass',
+  tag: 'Key tag',
+  manual: 'Looked up',
+  override: 'Let in anyway',
+  button: 'Button',
+}
+
+export const OUTCOME_NAMES: Record<Outcome, string> = {
+  counted: 'Counted',
+  duplicate: 'Duplicate',
+  refused: 'Refused',
+  conflict: 'Conflict, not counted',
+  undone: 'Undone',
+}
+
+export const AUDIT_MESSAGES: Record<AuditAction, string> = {
+  role: 'Role set',
+  status: 'Status changed',
+  end_date: 'End date changed',
+  freezes: 'Freezes changed',
+  guardian: 'Guardian changed',
+  tag: 'Key tag changed',
+  account_linked: 'Account joined',
+  account_unlinked: 'Account left',
+  person_deleted: 'Person deleted',
+  pass_reissued: 'Pass reissued',
+  key_replaced: 'Pass key replaced',
+  device_revoked: 'Device revoked',
+  shift_added: 'Shift added',
+  shift_corrected: 'Shift corrected',
+  shift_removed: 'Shift removed',
+  shift_scan_undone: 'Shift scan undone',
+  conflict_approved: 'Conflict approved',
+  conflict_dismissed: 'Conflict dismissed',
 }
 
 export const DELETED_PERSON = 'Deleted person'

@@ -43,6 +43,10 @@ export type Outcome = (typeof OUTCOMES)[number]
 export const CONFLICTS = ['inactive', 'future', 'removed_staff'] as const
 export type Conflict = (typeof CONFLICTS)[number]
 
+/** The owner's word on a conflict. */
+export const REVIEWS = ['approved', 'dismissed'] as const
+export type Review = (typeof REVIEWS)[number]
+
 export const DIRECTIONS = ['in', 'out'] as const
 export type Direction = (typeof DIRECTIONS)[number]
 

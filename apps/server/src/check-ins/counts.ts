@@ -65,3 +65,12 @@ export async function countByDay(
     return { day, count }
   })
 }
+
+export const hasCheckIns = async ({ db }: Store, gymId: string): Promise<boolean> =>
+  (await db
+    .selectFrom('checkInCounts')
+    .select('count')
+    .where('gymId', '=', gymId)
+    .where('count', '>', 0)
+    .limit(1)
+    .executeTakeFirst()) !== undefined

@@ -1,3 +1,4 @@
+import type { Span } from '@gym/domain/time'
 import { sql, type SelectQueryBuilder } from 'kysely'
 import { invalid } from '../http/errors.ts'
 import type { Tables } from './schema.ts'
@@ -10,8 +11,10 @@ export interface Page<Row> {
 export interface PageOptions {
   size?: number
   order?: 'asc' | 'desc'
+  within?: Span
 }
 
+const ALL_TIME: Span = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER }
 const POSITION = /^(-?\d{1,16})_([0-9a-f-]{36})$/
 
 /** One page in the order of a time column. It continues from a row, not an offset, so every page costs the same. */
@@ -23,18 +26,24 @@ export async function pageByTime<
   query: SelectQueryBuilder<Tables, Table, Row>,
   time: Time,
   after: string | null | undefined,
-  { size = 100, order = 'desc' }: PageOptions = {},
+  { size = 100, order = 'desc', within = ALL_TIME }: PageOptions = {},
 ): Promise<Page<Row>> {
   const [column, id] = [sql.ref(time), sql.ref('id')]
+  // One bound at each end: given two, SQLite may seek to the looser and walk from there.
+  let { start, end } = within
   if (after) {
     const [, lastTime, lastId] = POSITION.exec(after) ?? []
     if (!lastId) throw invalid({ after: 'Must be the `next` of the page before' })
-    const [past, orAt] = order === 'desc' ? (['<', '<='] as const) : (['>', '>='] as const)
-    query = query
-      .where(column, orAt, Number(lastTime))
-      .where(({ or, eb }) => or([eb(column, past, Number(lastTime)), eb(id, past, lastId)]))
+    const last = Number(lastTime)
+    if (order === 'desc') end = Math.min(end, last + 1)
+    else start = Math.max(start, last)
+    query = query.where(({ or, eb }) =>
+      or([eb(column, '<>', last), eb(id, order === 'desc' ? '<' : '>', lastId)]),
+    )
   }
   const rows: Row[] = (await query
+    .where(column, '>=', start)
+    .where(column, '<', end)
     .orderBy(column, order)
     .orderBy(id, order)
     .limit(size + 1)

@@ -1,5 +1,5 @@
 import type { Role, Status } from '@gym/domain/person'
-import type { Conflict, Direction, Method, Mode, Outcome, Reason, Result } from '@gym/domain/scan'
+import type { Conflict, Direction, Method, Mode, Outcome, Reason, Result, Review } from '@gym/domain/scan'
 import type { SessionType } from '@gym/domain/session'
 
 // Only what both engines store alike: times are epoch milliseconds, flags are 0 or 1, lists are JSON text.
@@ -145,8 +145,7 @@ export interface ScanRow {
   note: Sealed | null
   outcome: Outcome
   conflict: Conflict | null
-  /** The owner's word on a conflict. */
-  review: 'approved' | 'dismissed' | null
+  review: Review | null
   seq: number
 }
 

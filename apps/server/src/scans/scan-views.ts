@@ -2,6 +2,7 @@ import type { Scan } from '@gym/domain/api/records'
 import { toIso } from '@gym/domain/time'
 import type { Store } from '../db/engine.ts'
 import type { ScanRow } from '../db/schema.ts'
+import { readTitles } from '../sessions/read-sessions.ts'
 
 export const scanForMember = (row: ScanRow): Scan => ({
   id: row.id,
@@ -20,14 +21,9 @@ export const scanForScanner = (row: ScanRow): Scan =>
   Object.assign(scanForMember(row), { scannerPersonId: row.scannerPersonId, deviceId: row.deviceId })
 
 /** A history outlasts the cached sessions, and members are given no sessions at all. */
-export async function withSessionTitles({ db, engine, vault }: Store, scans: Scan[]): Promise<Scan[]> {
+export async function withSessionTitles(store: Store, scans: Scan[]): Promise<Scan[]> {
   const ids = [...new Set(scans.flatMap(({ sessionId }) => sessionId ?? []))]
   if (ids.length === 0) return scans
-  const sessions = await db
-    .selectFrom('sessions')
-    .select(['id', 'title'])
-    .where(engine.among('id', ids))
-    .execute()
-  const titles = new Map(sessions.map(({ id, title }) => [id, vault.unseal<string>(title, id)]))
+  const titles = await readTitles(store, ids)
   return scans.map((scan) => (scan.sessionId ? { ...scan, sessionTitle: titles.get(scan.sessionId) } : scan))
 }

@@ -3,10 +3,11 @@ import { DAY } from '@gym/domain/time'
 import type { Store } from '../db/engine.ts'
 import type { SessionRow } from '../db/schema.ts'
 import { notFound } from '../http/errors.ts'
+import { visitsByPerson } from './turnout.ts'
 
 const REGULARS_LOOK_BACK = 29 * DAY
 
-const sessionsOf = ({ db }: Store, gymId: string) =>
+export const sessionsOf = ({ db }: Store, gymId: string) =>
   db.selectFrom('sessions').selectAll().where('gymId', '=', gymId).where('deleted', '=', 0)
 
 export async function requireSession(store: Store, gymId: string, id: string): Promise<SessionRow> {
@@ -36,14 +37,19 @@ export async function regularsOf(store: Store, session: SessionRow, now: number)
     .where('endsAt', '<=', before)
     .execute()
   const wanted = series(session)
-  const ids = earlier.filter((row) => series(row) === wanted).map(({ id }) => id)
-  const regulars = await store.db
-    .selectFrom('scans')
-    .select('personId')
-    .where(store.engine.among('sessionId', ids))
-    .where('outcome', '=', 'counted')
-    .groupBy('personId')
-    .having(({ fn }) => fn.countAll(), '>=', Math.ceil(ids.length / 2))
+  const held = earlier.filter((row) => series(row) === wanted)
+  const visits = await visitsByPerson(store, held)
+  return [...visits].flatMap(([personId, count]) => (count >= held.length / 2 ? personId : []))
+}
+
+export async function readTitles(
+  { db, engine, vault }: Store,
+  ids: readonly string[],
+): Promise<Map<string, string>> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['id', 'title'])
+    .where(engine.among('id', ids))
     .execute()
-  return regulars.flatMap(({ personId }) => personId ?? [])
+  return new Map(sessions.map(({ id, title }) => [id, vault.unseal<string>(title, id)]))
 }

@@ -52,6 +52,32 @@ export async function readShifts(
   return shiftsBy
 }
 
+/** Everyone who may have a shift in the span. */
+export async function whoWorkedAround({ db }: Store, gymId: string, span: Span): Promise<string[]> {
+  const within = (table: 'shifts' | 'shiftCorrections') =>
+    db
+      .selectFrom(table)
+      .select('personId')
+      .where('gymId', '=', gymId)
+      .where('clockIn', '>', span.start - MARGIN)
+      .where('clockIn', '<', span.end)
+  const rows = await within('shifts').union(within('shiftCorrections')).execute()
+  return rows.map(({ personId }) => personId)
+}
+
+/** `name` is null once the person is deleted, and then their id is kept back too. */
+export const hoursSummary = (
+  personId: string,
+  name: string | null,
+  shifts: ExplainedShift[],
+  span: Span,
+) => ({
+  personId: name === null ? null : personId,
+  name,
+  minutes: minutesWorked(shifts, span),
+  openSince: toIsoOrNull(shifts.find(({ clockOut }) => clockOut === null)?.clockIn ?? null),
+})
+
 export const hoursView = (shifts: ExplainedShift[], span: Span): Hours => ({
   minutes: minutesWorked(shifts, span),
   shifts: shifts.map((shift) => shiftView(shift, span)),

@@ -1,4 +1,4 @@
-import { exportHours, getHours, getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import { getMyWeek, pressClock } from '@gym/domain/api/shifts'
 import { nextClockStep } from '@gym/domain/clock-state'
 import { weekOf } from '@gym/domain/days'
 import { toIso } from '@gym/domain/time'
@@ -9,17 +9,9 @@ import { route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { receiveScans } from '../scans/receive-scans.ts'
 import { correctShiftRoute } from './correct-shift.ts'
-import { hoursCsv, hoursReport } from './hours-report.ts'
 import { hoursView, readShifts } from './read-shifts.ts'
 
 export const shiftRoutes = [
-  route(getHours, ({ caller, query }, context) => hoursReport(context, caller.gym, query)),
-
-  route(exportHours, async ({ caller: { gym }, query }, context) => ({
-    fileName: `hours-per-${query.per}-${query.from}-to-${query.to}.csv`,
-    content: hoursCsv(await hoursReport(context, gym, query), context.calendarOf(gym), query),
-  })),
-
   route(getMyWeek, async ({ caller: { gym, personId } }, context) => {
     const calendar = context.calendarOf(gym)
     const now = context.now()

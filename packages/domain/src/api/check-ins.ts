@@ -1,6 +1,7 @@
 import { z } from 'zod'
-import { endpoint } from './endpoint.ts'
-import { day, reportRange } from './fields.ts'
+import { endpoint, type ResponseOf } from './endpoint.ts'
+import { day, id, instant, reportRange } from './fields.ts'
+import { listedSession } from './reports.ts'
 
 export const getCheckInCounts = endpoint({
   method: 'GET',
@@ -16,12 +17,34 @@ const period = z.object({
   before: z.int().describe('In the period before, up to the same point'),
   bars: z.array(z.int()).describe('By hour for the day; by day for the week and the month'),
   from: day,
+  attendance: z.int().describe('At sessions, which are not check-ins'),
+  busiest: z.array(listedSession),
 })
 
 export const getDashboard = endpoint({
   method: 'GET',
   path: '/gyms/:id/dashboard',
-  summary: "Check-ins in the gym's current day, week and month",
+  summary: "The figures of the gym's current day, week and month",
   access: 'manage',
-  response: z.object({ hasCheckIns: z.boolean(), day: period, week: period, month: period }),
+  response: z.object({
+    hasCheckIns: z.boolean(),
+    day: period,
+    week: period,
+    month: period,
+    heat: z
+      .array(z.array(z.int()))
+      .describe('The last four weeks, by day of the gym’s week and then by hour'),
+    hours: z
+      .array(
+        z.object({
+          personId: id.nullable(),
+          name: z.string().nullable(),
+          minutes: z.int(),
+          openSince: instant.nullable(),
+        }),
+      )
+      .describe('This week'),
+    conflicts: z.int().describe('How many wait for the owner'),
+  }),
 })
+export type Dashboard = ResponseOf<typeof getDashboard>

@@ -59,3 +59,10 @@ export const reportRange = dayRange.refine(({ from, to }) => !(daysBetween(from,
   path: ['to'],
   error: `A report covers at most ${LIMITS.reportDays} days`,
 })
+
+export const csvQuery = {
+  decimal: z
+    .enum(['point', 'comma'])
+    .default('point')
+    .describe('With `comma`, semicolons part the cells, as Excel expects where 1.5 is written 1,5'),
+}

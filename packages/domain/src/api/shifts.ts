@@ -3,7 +3,7 @@ import { DIRECTIONS } from '../scan.ts'
 import { SHIFT_FLAGS } from '../shifts.ts'
 import { DAY } from '../time.ts'
 import { endpoint, type ResponseOf } from './endpoint.ts'
-import { id, instant, reason, reportRange } from './fields.ts'
+import { csvQuery, id, instant, reason, reportRange } from './fields.ts'
 
 const times = { clockIn: instant, clockOut: instant.nullable() }
 
@@ -33,18 +33,28 @@ const hours = z.object({
 })
 export type Hours = z.output<typeof hours>
 
-export type HoursReport = ResponseOf<typeof getHours>
+export type PersonHours = ResponseOf<typeof getHours>['people'][number]
+
+const hoursFilters = reportRange.safeExtend({ personId: id.optional() })
 
 export const getHours = endpoint({
   method: 'GET',
   path: '/gyms/:id/reports/hours',
   summary: "Each person's hours over the gym's days, both ends included",
   access: 'manage',
-  query: reportRange,
+  query: hoursFilters.safeExtend({
+    per: z.enum(['shift', 'person']).default('shift').describe('With `person`, the shifts are left out'),
+  }),
   response: z.object({
     timeZone: z.string(),
     people: z.array(
-      hours.extend({ personId: id.nullable().describe('Null once deleted'), name: z.string().nullable() }),
+      hours.extend({
+        personId: id.nullable().describe('Null once deleted'),
+        name: z.string().nullable(),
+        shiftCount: z.int(),
+        flagged: z.int().describe('Shifts with a flag'),
+        openSince: instant.nullable(),
+      }),
     ),
   }),
 })
@@ -92,6 +102,6 @@ export const exportHours = endpoint({
   path: '/gyms/:id/reports/hours.csv',
   summary: 'The hours report as a spreadsheet, with a row for each shift or for each person',
   access: 'manage',
-  query: reportRange.safeExtend({ per: z.enum(['shift', 'person']).default('shift') }),
+  query: hoursFilters.safeExtend({ per: z.enum(['shift', 'person']).default('shift'), ...csvQuery }),
   download: 'text/csv',
 })

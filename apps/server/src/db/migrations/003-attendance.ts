@@ -44,11 +44,17 @@ export async function up(db: AnyDatabase): Promise<void> {
   await createIndex(db, 'scans', ['gymId', 'seq'])
   await createIndex(db, 'scans', ['gymId', 'scannedAt', 'seq'])
   await createIndex(db, 'scans', ['personId', 'scannedAt'])
-  await createIndex(db, 'scans', ['sessionId'], { where: '"sessionId" is not null' })
-  await createIndex(db, 'scans', ['gymId', 'scannedAt'], {
-    name: 'conflicts',
-    where: '"conflict" is not null',
-  })
+  await createIndex(db, 'scans', ['sessionId', 'outcome', 'personId'], { where: '"sessionId" is not null' })
+  // The rarer kinds of scan, which a report would otherwise have to find among all the check-ins.
+  const rare = {
+    attendance: `"sessionId" is not null and "outcome" = 'counted'`,
+    refused: `"outcome" = 'refused'`,
+    overrides: `"method" = 'override'`,
+    conflicts: '"conflict" is not null',
+  }
+  for (const [name, where] of Object.entries(rare)) {
+    await createIndex(db, 'scans', ['gymId', 'scannedAt'], { name, where })
+  }
 
   await createTable(db, 'undos', ['gymId', 'scanId'], {
     gymId: 'text',
