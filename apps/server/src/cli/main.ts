@@ -12,6 +12,11 @@ program
   .description('serve the API and the browser app')
   .action(async () => (await import('./serve.ts')).serve())
 
+program
+  .command('demo')
+  .description('serve a throw-away sample gym, with a sign-in for each role')
+  .action(async () => (await import('./demo.ts')).demo())
+
 try {
   await program.parseAsync()
 } catch (error) {
