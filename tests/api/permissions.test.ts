@@ -30,7 +30,11 @@ const ALLOWED = {
   'PATCH /gyms/{id}/people/{pid}': OWNER,
   'DELETE /gyms/{id}/people/{pid}': OWNER,
   'POST /gyms/{id}/people/{pid}/reissue': OWNER,
-  'POST /gyms/{id}/people/{pid}/card': OWNER,
+  'POST /gyms/{id}/people/{pid}/pass.png': OWNER,
+  'POST /gyms/{id}/bulk/status': OWNER,
+  'POST /gyms/{id}/bulk/extend': OWNER,
+  'POST /gyms/{id}/bulk/cards': OWNER,
+  'POST /gyms/{id}/bulk/invites.csv': OWNER,
   'POST /gyms/{id}/people/{pid}/invite': OWNER,
   'GET /gyms/{id}/people/{pid}/scans': OWNER,
   'POST /gyms/{id}/people/{pid}/shifts': OWNER,
@@ -123,7 +127,7 @@ test('when staff are suspended the key is replaced, and their queue is held as c
 test("a member's printed pass outlasts a change of key", async (t) => {
   const gym = await testGym(await testServer(t))
   const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.join('Mia')]
-  const pdf = await gym.owner.post(`${gym.path}/people/${mia.id}/card`, {})
+  const pdf = await gym.owner.post(`${gym.path}/bulk/cards`, { personIds: [mia.id] })
   assert.equal(`${pdf.subarray(0, 5)}`, '%PDF-')
   await gym.change(sam, { status: 'suspended' })
   assert.equal((await gym.pull(mia)).people[0].code, mia.code)

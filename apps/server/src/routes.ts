@@ -2,7 +2,9 @@ import { authRoutes } from './auth/routes.ts'
 import { cardRoutes } from './cards/routes.ts'
 import { gymRoutes } from './gyms/routes.ts'
 import type { Route } from './http/route.ts'
+import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
+import { bulkRoutes } from './people/bulk-routes.ts'
 import { peopleRoutes } from './people/routes.ts'
 import { reportRoutes } from './reports/routes.ts'
 import { reviewConflictRoute } from './scans/review-conflict.ts'
@@ -16,7 +18,9 @@ export const ROUTES: readonly Route[] = [
   ...cardRoutes,
   ...gymRoutes,
   ...inviteRoutes,
+  ...bulkInviteRoutes,
   ...peopleRoutes,
+  ...bulkRoutes,
   ...reportRoutes,
   reviewConflictRoute,
   ...sessionRoutes,

@@ -85,14 +85,18 @@ export async function send(
     if (response.status === 204) return undefined
     if (response.ok)
       return endpoint.download ? new Uint8Array(await response.arrayBuffer()) : await response.json()
-    const { error } = (await response.json()) as Problem
-    throw response.status < 500 && error.code ? new Refused(response.status, error) : new Error(error.message)
+    throw await failureIn(response)
   } catch (cause) {
     throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
   } finally {
     clearTimeout(timer)
     input.signal?.removeEventListener('abort', abort)
   }
+}
+
+export async function failureIn(response: Response): Promise<Error> {
+  const { error } = (await response.json()) as Problem
+  return response.status < 500 && error.code ? new Refused(response.status, error) : new Error(error.message)
 }
 
 function compressed(request: HttpRequest): HttpRequest {

@@ -29,3 +29,11 @@ export function monthOf(day: Day): DayRange {
   const from = firstOf(day)
   return { from, to: addDays(firstOf(addDays(from, 31)), -1) }
 }
+
+/** A day that the later month lacks becomes the first of the month after it. */
+export function addMonths(day: Day, count: number): Day {
+  const first = new Date(monthOf(day).from)
+  const { from, to } = monthOf(toIso(first.setUTCMonth(first.getUTCMonth() + count)).slice(0, 10))
+  const sameDay = from.slice(0, 8) + day.slice(8)
+  return sameDay <= to ? sameDay : addDays(to, 1)
+}

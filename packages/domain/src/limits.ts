@@ -1,6 +1,7 @@
 /** Each is far above what a gym brings. Past one, the answer is a quick refusal that names it. */
 export const LIMITS = {
   peoplePerGym: 100_000,
+  peoplePerAction: 10_000,
   gymsPerAccount: 100,
   recordsPerPush: 500,
   /** Of a JSON body, after decompression. */

@@ -14,6 +14,9 @@ export interface Standing {
   freezes: DayRange[]
 }
 
+/** A membership is ending soon from this many days before its last. */
+export const ENDING_SOON_DAYS = 14
+
 export type InactiveReason = 'suspended' | 'expired' | 'ended' | 'frozen'
 
 export const hasEnded = ({ membershipEndsOn }: Standing, day: Day): boolean =>
@@ -31,3 +34,12 @@ export function inactiveReason(standing: Standing, day: Day): InactiveReason | n
 
 /** The form in which key tags are compared. Leading zeros count; letter case does not. */
 export const normaliseTag = (tag: string): string => tag.trim().toUpperCase()
+
+/** Among many at once. A child's link would reach the parent, whose account would then become the child. */
+export const canBeInvited = ({
+  authUid,
+  guardianId,
+}: {
+  authUid?: string | null
+  guardianId?: string | null
+}): boolean => !authUid && !guardianId

@@ -2,9 +2,28 @@ import { useNavigation, useRoute, type NavigatorScreenParams, type RouteProp } f
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 
 export type DestinationName =
-  'Dashboard' | 'People' | 'Reports' | 'Scanner' | 'Shift' | 'Sessions' | 'MyPass' | 'History' | 'Settings'
+  | 'Dashboard'
+  | 'People'
+  | 'Reports'
+  | 'Scanner'
+  | 'Shift'
+  | 'Sessions'
+  | 'Trends'
+  | 'MyPass'
+  | 'History'
+  | 'Settings'
 
-export type TabRoutes = Record<Exclude<DestinationName, 'Scanner'> | 'More', undefined> & {
+/** Parameters come from the address too, so each is a string that may hold anything. */
+type Query<Name extends string> = Partial<Record<Name, string>>
+
+export type ReportParams = Query<'report' | 'period' | 'from' | 'to' | 'personId' | 'sessionId' | 'per'>
+
+export type TabRoutes = Record<
+  Exclude<DestinationName, 'Scanner' | 'Reports' | 'People'> | 'More',
+  undefined
+> & {
+  People: Query<'role' | 'status' | 'selecting'> | undefined
+  Reports: ReportParams | undefined
   Scanner: { sessionId?: string } | undefined
 }
 

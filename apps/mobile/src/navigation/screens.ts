@@ -8,6 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
 import Users from 'lucide-react-native/icons/users'
 import { lazy, type ComponentType } from 'react'
 import { MyPassScreen } from '../features/pass/my-pass-screen'
@@ -121,6 +122,14 @@ const DESTINATIONS: Destination[] = [
     icon: CalendarDays,
     needs: 'train',
     component: load('SessionsScreen', () => import('../features/sessions/sessions-screen')),
+  },
+  {
+    name: 'Trends',
+    title: 'Trends',
+    path: 'trends',
+    icon: TrendingUp,
+    needs: 'train',
+    component: load('TrendsScreen', () => import('../features/trends/trends-screen')),
   },
   { name: 'MyPass', title: 'My pass', path: 'pass', icon: QrCode, needs: 'belong', component: MyPassScreen },
   {

@@ -1,3 +1,6 @@
+import { Refused, Unreachable } from '@gym/client/errors'
+import { failureIn } from '@gym/client/http'
+
 export interface Download {
   url: string
   headers: Record<string, string>
@@ -13,8 +16,11 @@ export interface PickedFile {
 
 /** Throws on a refusal, so that an error page is never saved as a report. */
 export async function requestFile({ url, headers, body }: Download): Promise<Response> {
-  const response = await fetch(url, { method: body === undefined ? 'GET' : 'POST', headers, body })
-  if (!response.ok)
-    throw new Error(`The server could not send the file (status ${response.status}). Try again.`)
-  return response
+  try {
+    const response = await fetch(url, { method: body === undefined ? 'GET' : 'POST', headers, body })
+    if (response.ok) return response
+    throw await failureIn(response)
+  } catch (cause) {
+    throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
+  }
 }

@@ -10,6 +10,8 @@ export interface Format {
   date(at: Instant): string
   dateTime(at: Instant): string
   day(day: Day): string
+  shortDay(day: Day): string
+  weekday(day: Day): string
 }
 
 const TIME = { hour: 'numeric', minute: '2-digit' } as const
@@ -29,6 +31,8 @@ export function useFormat(): Format {
       date: formatter({ ...DATE, timeZone }),
       dateTime: formatter({ ...DATE, ...TIME, timeZone }),
       day: formatter({ ...DATE, weekday: undefined, timeZone: 'UTC' }),
+      shortDay: formatter({ day: 'numeric', month: 'short', timeZone: 'UTC' }),
+      weekday: formatter({ weekday: 'short', timeZone: 'UTC' }),
     }),
     [timeZone],
   )

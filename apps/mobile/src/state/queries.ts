@@ -1,6 +1,13 @@
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import { useIsFocused } from '@react-navigation/native'
-import { keepPreviousData, QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import {
+  keepPreviousData,
+  QueryClient,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query'
 import { useGym } from './gym'
 
 type Source = 'local' | 'server'
@@ -36,6 +43,27 @@ export const useLocalQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryR
 /** Asks the server, again after each change that a sync brings. */
 export const useServerQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryResult<Data> =>
   useGymQuery('server', key, read)
+
+export interface Page<Row> {
+  rows: Row[]
+  next: string | null
+}
+
+/** The rows of every page fetched so far. */
+export function useServerPages<Row>(
+  key: unknown[],
+  read: (gym: OpenGym, after: string | undefined) => Promise<Page<Row>>,
+): UseInfiniteQueryResult<Row[]> {
+  const gym = useGym()
+  return useInfiniteQuery({
+    queryKey: ['server', ...key],
+    queryFn: ({ pageParam }) => read(gym, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ rows }) => rows),
+    enabled: useIsFocused(),
+  })
+}
 
 /** Refreshes the queries when the gym changes or comes back online. Returns the way to stop. */
 export function keepQueriesFresh(client: QueryClient, gym: OpenGym): () => void {

@@ -5,7 +5,7 @@ import { Checkbox } from './checkbox'
 import { Loading } from './loading'
 import { Row, type RowProps } from './row'
 import { TableHead, TableRow, type Column } from './table'
-import { space } from './theme'
+import { space, touchTarget } from './theme'
 import { useLayout } from './use-layout'
 
 export interface Selection {
@@ -13,7 +13,7 @@ export interface Selection {
   onChange(keys: Set<string>): void
 }
 
-interface DataListProps<Item> {
+export interface DataListProps<Item> {
   /** Names the list for screen readers. */
   label: string
   items: readonly Item[]
@@ -21,7 +21,7 @@ interface DataListProps<Item> {
   /** An item on a phone. */
   row(item: Item): RowProps
   /** An item on a wide window. Without columns it is a row there too. */
-  columns?: Column<Item>[]
+  columns?: Column<NoInfer<Item>>[]
   onPress?(item: Item): void
   empty?: ReactNode
   selection?: Selection
@@ -38,9 +38,16 @@ export function DataList<Item>(props: DataListProps<Item>) {
   if (items.length === 0) return empty
 
   function draw(item: Item): ReactElement {
-    const press = onPress && (() => onPress(item))
+    const key = keyOf(item)
+    // While selecting, the whole row is the checkbox's target.
+    const press = selection ? () => toggle(selection, key) : onPress && (() => onPress(item))
     const leading = selection && (
-      <Selector label={`Select ${row(item).title}`} keys={[keyOf(item)]} selection={selection} />
+      <Checkbox
+        label={`Select ${row(item).title}`}
+        hideLabel
+        value={selection.keys.has(key)}
+        onChange={() => toggle(selection, key)}
+      />
     )
     if (columns) return <TableRow columns={columns} item={item} leading={leading} onPress={press} />
     return (
@@ -79,12 +86,7 @@ export function DataList<Item>(props: DataListProps<Item>) {
     <View style={!inline && { flex: 1 }}>
       {columns ? (
         <View role="table" aria-label={label} style={!inline && { flex: 1 }}>
-          <TableHead
-            columns={columns}
-            leading={
-              selection && <Selector label="Select all" keys={items.map(keyOf)} selection={selection} />
-            }
-          />
+          <TableHead columns={columns} leading={selection && <View style={{ width: touchTarget }} />} />
           {body}
         </View>
       ) : (
@@ -99,21 +101,8 @@ export function DataList<Item>(props: DataListProps<Item>) {
   )
 }
 
-function Selector({ label, keys, selection }: { label: string; keys: string[]; selection: Selection }) {
-  function select(on: boolean) {
-    const next = new Set(selection.keys)
-    for (const key of keys) {
-      if (on) next.add(key)
-      else next.delete(key)
-    }
-    selection.onChange(next)
-  }
-  return (
-    <Checkbox
-      label={label}
-      hideLabel
-      value={keys.every((key) => selection.keys.has(key))}
-      onChange={select}
-    />
-  )
+function toggle({ keys, onChange }: Selection, key: string): void {
+  const next = new Set(keys)
+  if (!next.delete(key)) next.add(key)
+  onChange(next)
 }

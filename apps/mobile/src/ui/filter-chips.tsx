@@ -23,7 +23,7 @@ export function FilterChips<Value>({ label, options, value, onChange }: Choice<V
           }
           return (
             <Tappable
-              key={option.label}
+              key={String(option.value)}
               role="radio"
               aria-checked={on}
               highlight={null}

@@ -1,19 +1,41 @@
-import { printPass } from '@gym/domain/api/people'
+import { printCards } from '@gym/domain/api/bulk'
+import { sendPassImage } from '@gym/domain/api/people'
+import type { Context } from '../context.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym } from '../gyms/write-gym.ts'
+import type { GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
-import { requirePerson } from '../people/read-people.ts'
-import { savePerson } from '../people/save-people.ts'
+import { changePeople } from '../people/change-people.ts'
+import { requirePeople } from '../people/read-people.ts'
+import { withNewPass } from '../people/stored-person.ts'
+import { passImage } from './pass-image.ts'
+import type { Card } from './render-cards.ts'
 
 export const cardRoutes = [
-  route(printPass, async ({ caller, params, body: { paper } }, context) => {
-    const card = await writeGym(context, caller, async (write) => {
-      const before = await requirePerson(write, params.id, params.pid)
-      const person = await savePerson(write, before, { ...before, passPrinted: true })
-      return { name: person.name, code: (await codeMaker(write, write.gym))(person) }
-    })
+  route(printCards, async ({ caller, body: { personIds, paper, renew } }, context) => {
+    const cards = await handOut(context, caller, personIds, renew)
     // The PDF library is slow to load, and most runs of the server never print.
     const { renderCards } = await import('./render-cards.ts')
-    return { fileName: 'pass.pdf', content: renderCards({ gymName: caller.gym.name, paper, cards: [card] }) }
+    return { fileName: 'passes.pdf', content: renderCards({ gymName: caller.gym.name, paper, cards }) }
+  }),
+
+  route(sendPassImage, async ({ caller, params }, context) => {
+    const [card] = await handOut(context, caller, [params.pid])
+    return { fileName: 'pass.png', content: await passImage({ ...card!, gymName: caller.gym.name }) }
   }),
 ]
+
+/** Notes that these passes have left the app, so that a new key does not replace them unnoticed. */
+const handOut = (context: Context, caller: GymCaller, ids: string[], renew = false): Promise<Card[]> =>
+  writeGym(context, caller, async (write) => {
+    const { gym } = write
+    await changePeople(write, ids, (stored) => {
+      const person = renew && stored.keyVersion < gym.keyVersion ? withNewPass(stored, gym) : stored
+      return person.passPrinted ? person : { ...person, passPrinted: true }
+    })
+    const codeOf = await codeMaker(write, gym)
+    return (await requirePeople(write, gym.id, ids)).map((person) => ({
+      name: person.name,
+      code: codeOf(person),
+    }))
+  })

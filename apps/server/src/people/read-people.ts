@@ -19,3 +19,16 @@ export async function requirePerson(store: Store, gymId: string, id: string): Pr
   if (!person) throw notFound('That person')
   return person
 }
+
+const byName = new Intl.Collator('en').compare
+
+/** In name order. */
+export async function requirePeople(
+  store: Store,
+  gymId: string,
+  ids: readonly string[],
+): Promise<StoredPerson[]> {
+  const people = await readPeople(store, gymId, ids)
+  if (!ids.every((id) => people.has(id))) throw notFound('One of those people')
+  return [...people.values()].sort((a, b) => byName(a.name, b.name))
+}

@@ -1,5 +1,6 @@
 import type { Person } from '@gym/domain/api/records'
-import { normaliseTag, type Role, type Status } from '@gym/domain/person'
+import { addDays } from '@gym/domain/days'
+import { ENDING_SOON_DAYS, normaliseTag, type Role, type Status } from '@gym/domain/person'
 import { searchText } from '@gym/domain/search-text'
 import type { SqlValue, Statement } from '../ports.ts'
 import type { GymContext } from './gym-state.ts'
@@ -8,15 +9,18 @@ export interface PeopleFilter {
   /** Every word must occur in the name, e-mail address, tag or member id. */
   text?: string
   role?: Role
-  /** `expired` includes those whose end date has passed, and `active` leaves them out. */
-  status?: Status
+  /**
+   * `expired` includes those whose end date has passed, and `active` leaves them out. `ending` is active people
+   * whose end date is near. `old-key` is passes that a key made which has since been replaced.
+   */
+  status?: Status | 'ending' | 'old-key'
 }
 
 export interface PeopleCache {
   byId(id: string): Promise<Person | null>
   byIds(ids: readonly string[]): Promise<Person[]>
   byTag(tag: string): Promise<Person | null>
-  /** In name order. */
+  /** In name order, or for `ending` the soonest first. */
   search(filter: PeopleFilter, page?: { limit?: number; offset?: number }): Promise<Person[]>
   count(filter: PeopleFilter): Promise<number>
   ids(filter: PeopleFilter): Promise<string[]>
@@ -38,6 +42,8 @@ export const savePeople = (people: readonly Person[]): Statement => ({
   ]),
 })
 
+type Test = [sql: string, ...parameters: SqlValue[]]
+
 const MOST_WORDS = 8
 const STATUS_TODAY = "case when status = 'active' and ends_on < ? then 'expired' else status end"
 
@@ -47,11 +53,20 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
     return rows.map(({ body }) => JSON.parse(body) as Person)
   }
 
+  function statusTest(status: NonNullable<PeopleFilter['status']>): Test {
+    const { gym, calendar } = state.get()
+    const today = calendar.dayOf(now())
+    if (status === 'old-key') return ["body ->> 'keyVersion' < ?", gym.codeSecretVersion]
+    return status === 'ending'
+      ? ["status = 'active' and ends_on between ? and ?", today, addDays(today, ENDING_SOON_DAYS)]
+      : [`${STATUS_TODAY} = ?`, today, status]
+  }
+
   function where({ text = '', role, status }: PeopleFilter): [string, SqlValue[]] {
     const words = searchText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS)
-    const tests = words.map((word): [string, ...SqlValue[]] => ['instr(search, ?)', word])
+    const tests = words.map((word): Test => ['instr(search, ?)', word])
     if (role) tests.push(['role = ?', role])
-    if (status) tests.push([`${STATUS_TODAY} = ?`, state.get().calendar.dayOf(now()), status])
+    if (status) tests.push(statusTest(status))
     return [
       `where ${tests.map(([sql]) => sql).join(' and ') || 'true'}`,
       tests.flatMap(([, ...values]) => values),
@@ -66,7 +81,8 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
     withPasses: () => read('where has_code = 1 order by search', []),
     search(filter, { limit = 50, offset = 0 } = {}) {
       const [sql, parameters] = where(filter)
-      return read(`${sql} order by search limit ? offset ?`, [...parameters, limit, offset])
+      const order = filter.status === 'ending' ? 'ends_on, search' : 'search'
+      return read(`${sql} order by ${order} limit ? offset ?`, [...parameters, limit, offset])
     },
     async count(filter) {
       const [sql, parameters] = where(filter)

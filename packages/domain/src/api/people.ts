@@ -74,11 +74,11 @@ export const invitePerson = endpoint({
   response: z.object({ token: z.string(), url: z.string(), expiresAt: instant }),
 })
 
-export const printPass = endpoint({
+export const sendPassImage = endpoint({
   method: 'POST',
-  path: '/gyms/:id/people/:pid/card',
-  summary: "A person's pass as a card to print. A member's card then outlasts a change of the gym's key",
+  path: '/gyms/:id/people/:pid/pass.png',
+  summary: "A person's pass as an image to send them. Like a card, it outlasts a change of the gym's key",
   access: 'manage',
-  body: z.object({ paper: z.enum(['a4', 'letter']).default('a4') }),
-  download: 'application/pdf',
+  body: z.object({}),
+  download: 'image/png',
 })

@@ -1,86 +1,117 @@
-import { getDashboard } from '@gym/domain/api/check-ins'
+import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
 import { addDays, type Day } from '@gym/domain/days'
-import ScanLine from 'lucide-react-native/icons/scan-line'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
+import { useFormat, type Format } from '../../state/format'
 import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
+import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
-import { EmptyState } from '../../ui/empty-state'
+import { Columns } from '../../ui/columns'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Segmented } from '../../ui/segmented'
 import { Inline } from '../../ui/stack'
 import { Stat } from '../../ui/stat'
+import { BusiestSessions, BusyHours, EndingMemberships, StaffHours } from './dashboard-sections'
+import { FirstSteps } from './first-steps'
 
 const PERIODS = [
   { value: 'day', label: 'Day', figure: 'Today', against: 'yesterday' },
   { value: 'week', label: 'Week', figure: 'This week', against: 'last week' },
   { value: 'month', label: 'Month', figure: 'This month', against: 'last month' },
 ] as const
-type Period = (typeof PERIODS)[number]['value']
+type Period = (typeof PERIODS)[number]
 
-const weekday = new Intl.DateTimeFormat(undefined, { weekday: 'short', timeZone: 'UTC' })
-const BAR_LABELS: Record<Period, (index: number, from: Day) => string> = {
+const BAR_LABELS: Record<Period['value'], (index: number, from: Day, format: Format) => string> = {
   day: (hour) => `${hour}:00`,
-  week: (index, from) => weekday.format(new Date(addDays(from, index))),
+  week: (index, from, format) => format.weekday(addDays(from, index)),
   month: (index) => String(index + 1),
 }
 
 export function DashboardScreen() {
   const { gym } = useGymState()
-  const navigation = useNavigate()
-  const [period, setPeriod] = useState<Period>('day')
   const dashboard = useServerQuery(['dashboard'], ({ call }) => call(getDashboard))
-  const title = `Check-ins by ${period === 'day' ? 'hour' : 'day'}`
-
   return (
     <Screen title="Dashboard" subtitle={gym.name}>
-      <QueryState query={dashboard}>
-        {(data) =>
-          data.hasCheckIns ? (
-            <>
-              <Inline align="flex-start" gap="lg">
-                {PERIODS.map(({ value, figure, against }) => (
-                  <Stat
-                    key={value}
-                    label={figure}
-                    value={data[value].count}
-                    comparison={{ change: data[value].count - data[value].before, against }}
-                  />
-                ))}
-              </Inline>
-              <Section title={title}>
-                <Segmented label="Range" options={PERIODS} value={period} onChange={setPeriod} />
-                <Chart
-                  label={title}
-                  height={280}
-                  data={{
-                    kind: 'bar',
-                    values: data[period].bars,
-                    labels: data[period].bars.map((_, index) => BAR_LABELS[period](index, data[period].from)),
-                  }}
-                />
-              </Section>
-            </>
-          ) : (
-            <EmptyState
-              icon={ScanLine}
-              title="No check-ins yet."
-              message="Add a person, invite them to get their pass, then scan it."
-              action={
-                <Button
-                  label="Add your first member"
-                  variant="primary"
-                  onPress={() => navigation.navigate('AddPerson')}
-                />
-              }
-            />
-          )
-        }
-      </QueryState>
+      <QueryState query={dashboard}>{(data) => <Figures {...data} />}</QueryState>
     </Screen>
+  )
+}
+
+function Figures(data: Dashboard) {
+  const navigation = useNavigate()
+  const [period, setPeriod] = useState<Period>(PERIODS[0])
+  const { hasCheckIns, conflicts, hours, month } = data
+  return (
+    <>
+      {conflicts > 0 && (
+        <Banner
+          tone="warn"
+          message={`${conflicts === 1 ? '1 scan waits' : `${conflicts} scans wait`} for your decision.`}
+          action={
+            <Button label="Review" onPress={() => navigation.navigate('Reports', { report: 'conflicts' })} />
+          }
+        />
+      )}
+      {hasCheckIns ? <CheckIns data={data} period={period} onPeriod={setPeriod} /> : <FirstSteps />}
+      {(hasCheckIns || hours.length > 0 || month.attendance > 0) && (
+        <Columns>
+          <StaffHours hours={hours} />
+          <BusiestSessions
+            when={hasCheckIns ? period.figure : 'This month'}
+            {...(hasCheckIns ? data[period.value] : month)}
+          />
+        </Columns>
+      )}
+      {hasCheckIns && (
+        <Columns>
+          <BusyHours heat={data.heat} weekStart={data.week.from} />
+          <EndingMemberships />
+        </Columns>
+      )}
+    </>
+  )
+}
+
+function CheckIns({
+  data,
+  period,
+  onPeriod,
+}: {
+  data: Dashboard
+  period: Period
+  onPeriod(period: Period): void
+}) {
+  const format = useFormat()
+  const { bars, from } = data[period.value]
+  const title = `Check-ins by ${period.value === 'day' ? 'hour' : 'day'}`
+  const options = PERIODS.map((each) => ({ value: each, label: each.label }))
+  return (
+    <>
+      <Inline align="flex-start" gap="lg">
+        {PERIODS.map(({ value, figure, against }) => (
+          <Stat
+            key={value}
+            label={figure}
+            value={data[value].count}
+            comparison={{ change: data[value].count - data[value].before, against }}
+          />
+        ))}
+      </Inline>
+      <Section title={title}>
+        <Segmented label="Range" options={options} value={period} onChange={onPeriod} />
+        <Chart
+          label={title}
+          data={{
+            kind: 'bar',
+            values: bars,
+            labels: bars.map((_, index) => BAR_LABELS[period.value](index, from, format)),
+          }}
+        />
+      </Section>
+    </>
   )
 }

@@ -1,21 +1,24 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import { useState } from 'react'
 import { useFormat } from '../../state/format'
-import { useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
 import { DataList } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { describeScan } from './describe-scan'
+import { useHousehold } from './household'
 
 export function HistoryScreen() {
-  const { me } = useGymState()
+  const { person, switcher } = useHousehold()
   const format = useFormat()
   const [limit, setLimit] = useState(100)
-  const history = useLocalQuery(['history', limit], ({ scans }) => scans.history(me.id, { limit }))
+  const history = useLocalQuery(['history', person.id, limit], ({ scans }) =>
+    scans.history(person.id, { limit }),
+  )
   return (
     <Screen title="History" width="narrow" scroll={false}>
+      {switcher}
       <QueryState query={history}>
         {(scans) => (
           <DataList

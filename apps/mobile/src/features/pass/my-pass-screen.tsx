@@ -10,13 +10,15 @@ import { Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { radius, space, useTheme } from '../../ui/theme'
 import { StatusChip, useInactiveReason } from '../people/status-chip'
+import { useHousehold } from './household'
 
 export function MyPassScreen() {
-  const { gym, me } = useGymState()
+  const { gym } = useGymState()
+  const { person, switcher } = useHousehold()
   const { colors } = useTheme()
   const format = useFormat()
   const size = Math.min(useWindowDimensions().width - 2 * space.lg - 2, 360)
-  const inactive = useInactiveReason(me) !== null
+  const inactive = useInactiveReason(person) !== null
   useFullBrightness(useIsFocused())
 
   return (
@@ -32,20 +34,21 @@ export function MyPassScreen() {
           {gym.name}
         </Text>
         <View testID="pass-code">
-          {me.code && <QrCode value={me.code} label="Your pass" size={size} greyed={inactive} />}
+          {person.code && <QrCode value={person.code} label="Your pass" size={size} greyed={inactive} />}
         </View>
         <View style={[styles.band, { borderTopWidth: 1, borderColor: colors.rule }]}>
-          <Text variant="title">{me.name}</Text>
+          <Text variant="title">{person.name}</Text>
           <Inline wrap>
-            <StatusChip person={me} />
-            {me.membershipEndsOn && (
+            <StatusChip person={person} />
+            {person.membershipEndsOn && (
               <Text variant="small" color="muted">
-                Until {format.day(me.membershipEndsOn)}
+                Until {format.day(person.membershipEndsOn)}
               </Text>
             )}
           </Inline>
         </View>
       </View>
+      {switcher}
     </Screen>
   )
 }

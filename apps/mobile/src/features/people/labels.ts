@@ -14,3 +14,6 @@ export const STATUS_LABELS: Record<Status, string> = {
 
 export const ROLE_OPTIONS = [...ROLES].reverse().map((value) => ({ value, label: ROLE_LABELS[value] }))
 export const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }))
+
+export const countPeople = (count: number): string =>
+  count === 1 ? '1 person' : `${count.toLocaleString()} people`

@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search'
 import { useState } from 'react'
 import { useFormat } from '../../state/format'
 import { useLocalQuery } from '../../state/queries'
-import { DataList } from '../../ui/data-list'
+import { DataList, type Selection } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { ROLE_LABELS } from './labels'
@@ -12,7 +12,15 @@ import { StatusChip } from './status-chip'
 
 const PAGE = 50
 
-export function PeopleList({ filter, onPress }: { filter: PeopleFilter; onPress(person: Person): void }) {
+interface PeopleListProps {
+  filter: PeopleFilter
+  onPress(person: Person): void
+  selection?: Selection
+  /** Rows on a wide window too, as in a dialog. */
+  compact?: boolean
+}
+
+export function PeopleList({ filter, onPress, selection, compact }: PeopleListProps) {
   const format = useFormat()
   const wanted = JSON.stringify(filter)
   const [scrolled, setScrolled] = useState({ wanted, limit: PAGE })
@@ -26,19 +34,33 @@ export function PeopleList({ filter, onPress }: { filter: PeopleFilter; onPress(
           items={people}
           keyOf={({ id }) => id}
           onPress={onPress}
+          selection={selection}
           onEndReached={() => people.length === limit && setScrolled({ wanted, limit: limit * 2 })}
           row={(person) => ({
             title: person.name,
             subtitle: ROLE_LABELS[person.role],
             trailing: <StatusChip person={person} />,
           })}
-          columns={[
-            { title: 'Name', flex: 2, cell: ({ name }) => name },
-            { title: 'Role', cell: ({ role }) => ROLE_LABELS[role] },
-            { title: 'Status', cell: (person) => <StatusChip person={person} /> },
-            { title: 'Membership ends', cell: ({ membershipEndsOn: day }) => (day ? format.day(day) : '–') },
-          ]}
-          empty={<EmptyState icon={Search} title="Nobody matches" message="Try fewer letters." />}
+          columns={
+            compact
+              ? undefined
+              : [
+                  { title: 'Name', flex: 2, cell: ({ name }) => name },
+                  { title: 'Role', cell: ({ role }) => ROLE_LABELS[role] },
+                  { title: 'Status', cell: (person) => <StatusChip person={person} /> },
+                  {
+                    title: 'Membership ends',
+                    cell: ({ membershipEndsOn: day }) => (day ? format.day(day) : '–'),
+                  },
+                ]
+          }
+          empty={
+            <EmptyState
+              icon={Search}
+              title="Nobody matches"
+              message="Try fewer letters, or another filter."
+            />
+          }
         />
       )}
     </QueryState>

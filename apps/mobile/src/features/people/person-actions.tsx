@@ -1,10 +1,10 @@
-import { deletePerson, invitePerson, printPass, reissuePass, updatePerson } from '@gym/domain/api/people'
+import { deletePerson, invitePerson, reissuePass, sendPassImage, updatePerson } from '@gym/domain/api/people'
 import type { Person } from '@gym/domain/api/records'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
-import { saveDownload } from '../../platform/files'
 import { shareLink } from '../../platform/share'
 import { useAction } from '../../state/action'
+import { useDownload } from '../../state/download'
 import { useGym } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { useConfirm } from '../../ui/confirm'
@@ -13,11 +13,13 @@ import { QrCode } from '../../ui/qr-code'
 import { Inline, Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
+import { PrintCardsButton } from './print-cards'
 
-export function PersonActions({ person: { id, name, status, authUid } }: { person: Person }) {
+export function PersonActions({ person: { id, name, status, authUid, tag } }: { person: Person }) {
   const gym = useGym()
   const navigation = useNavigate()
   const confirm = useConfirm()
+  const download = useDownload()
   const toast = useToast()
   const [link, setLink] = useState<string | null>(null)
   const params = { pid: id }
@@ -28,15 +30,12 @@ export function PersonActions({ person: { id, name, status, authUid } }: { perso
 
   const invite = useAction(async () => setLink((await gym.call(invitePerson, { params })).url))
   const share = useAction(async () => link && (await shareLink(link)) === 'copied' && toast('Link copied.'))
-  const print = useAction(async () => {
-    const { url, headers, body } = await gym.authorise(printPass, { params })
-    await saveDownload({ url, headers, body: body as string, fileName: 'pass.pdf' })
-  })
+  const sendImage = useAction(() => download('pass.png', sendPassImage, { params, body: {} }))
   const reissue = useAction(
     asking(
       'Reissue',
       'Reissue this code?',
-      'The old code stops working. Their app shows the new one.',
+      `The old code${tag ? ' and their key tag stop' : ' stops'} working. Their app shows the new one.`,
       replacePass(false),
     ),
   )
@@ -69,7 +68,8 @@ export function PersonActions({ person: { id, name, status, authUid } }: { perso
     <Inline wrap>
       <Button label="Edit" variant="primary" onPress={() => navigation.navigate('EditPerson', { id })} />
       {authUid ? <Button label="Lost phone" {...lostPhone} /> : <Button label="Invite" {...invite} />}
-      <Button label="Print pass" {...print} />
+      <PrintCardsButton label="Print pass" personIds={[id]} />
+      <Button label="Pass as image" {...sendImage} />
       <Button label="Reissue code" {...reissue} />
       {status === 'active' ? (
         <Button label="Deactivate" {...deactivate} />

@@ -1,13 +1,13 @@
 import { getPersonHistory } from '@gym/domain/api/people'
-import { useState } from 'react'
 import { useParams } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
-import { useServerQuery } from '../../state/queries'
+import { useLocalQuery, useServerPages } from '../../state/queries'
 import { Button } from '../../ui/button'
 import { Facts } from '../../ui/facts'
 import { QueryState } from '../../ui/query-state'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
+import { Text } from '../../ui/text'
 import { describeScan } from '../pass/describe-scan'
 import { ROLE_LABELS } from './labels'
 import { PersonActions } from './person-actions'
@@ -25,12 +25,17 @@ export function PersonScreen() {
               Role: ROLE_LABELS[person.role],
               'Membership ends': person.membershipEndsOn ? format.day(person.membershipEndsOn) : 'Never',
               Account: person.authUid ? 'Joined' : 'Not joined yet',
+              'E-mail': person.email,
+              Phone: person.phone,
+              'Member id': person.memberId,
+              'Key tag': person.tag,
+              Guardian: person.guardianId && <Name id={person.guardianId} />,
               Note: person.note,
             }}
           />
           <PersonActions person={person} />
           <Section title="History" flush>
-            <HistoryPage pid={id} />
+            <History pid={id} />
           </Section>
         </>
       )}
@@ -38,28 +43,33 @@ export function PersonScreen() {
   )
 }
 
-function HistoryPage({ pid, after }: { pid: string; after?: string }) {
+function Name({ id }: { id: string }) {
+  return <Text>{useLocalQuery(['person', id], ({ people }) => people.byId(id)).data?.name}</Text>
+}
+
+function History({ pid }: { pid: string }) {
   const format = useFormat()
-  const [expanded, setExpanded] = useState(false)
-  const page = useServerQuery(['history', pid, after], ({ call }) =>
+  const pages = useServerPages(['history', pid], ({ call }, after) =>
     call(getPersonHistory, { params: { pid }, query: { after } }),
   )
   return (
-    <QueryState query={page}>
-      {({ rows, next }) => (
+    <QueryState query={pages}>
+      {(scans) => (
         <>
-          {rows.length === 0 && (
+          {scans.length === 0 && (
             <Row title="No scans yet" subtitle="Visits appear here once they are scanned." />
           )}
-          {rows.map((scan) => (
+          {scans.map((scan) => (
             <Row key={scan.id} {...describeScan(scan, format)} />
           ))}
-          {next &&
-            (expanded ? (
-              <HistoryPage pid={pid} after={next} />
-            ) : (
-              <Button label="Show older" variant="quiet" onPress={() => setExpanded(true)} />
-            ))}
+          {pages.hasNextPage && (
+            <Button
+              label="Show older"
+              variant="quiet"
+              busy={pages.isFetchingNextPage}
+              onPress={() => pages.fetchNextPage()}
+            />
+          )}
         </>
       )}
     </QueryState>

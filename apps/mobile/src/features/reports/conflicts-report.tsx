@@ -1,56 +1,81 @@
 import { getConflicts, reviewConflict } from '@gym/domain/api/conflicts'
-import { CONFLICT_MESSAGES, DELETED_PERSON } from '@gym/domain/messages'
-import { useMutation } from '@tanstack/react-query'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
-import { View } from 'react-native'
+import { listScans, type ListedScan } from '@gym/domain/api/reports'
+import { CONFLICT_MESSAGES } from '@gym/domain/messages'
+import { whoWasScanned } from '@gym/domain/report-words'
+import type { Review } from '@gym/domain/scan'
+import { useState } from 'react'
+import { useAction } from '../../state/action'
 import { useFormat } from '../../state/format'
 import { useGym } from '../../state/gym'
-import { useServerQuery } from '../../state/queries'
-import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
-import { EmptyState } from '../../ui/empty-state'
-import { describeFailure } from '../../ui/failure'
-import { QueryState } from '../../ui/query-state'
-import { Row } from '../../ui/row'
+import { Segmented } from '../../ui/segmented'
 import { Inline } from '../../ui/stack'
+import { FilterBar } from './filter-bar'
+import { PagedReport } from './paged-report'
+import { useReportFilters } from './use-report-filters'
+
+const VIEWS = [
+  { value: true, label: 'Waiting' },
+  { value: false, label: 'By period' },
+]
+const DECISIONS = { approved: 'Approved', dismissed: 'Dismissed' }
+
+const describe = ({ conflict, review }: ListedScan): string =>
+  [conflict && CONFLICT_MESSAGES[conflict], review && DECISIONS[review]].filter(Boolean).join(' · ')
 
 export function ConflictsReport() {
-  const gym = useGym()
   const format = useFormat()
-  const waiting = useServerQuery(['conflicts'], ({ call }) => call(getConflicts))
-  const decide = useMutation({
-    mutationFn: ([scanId, review]: [string, 'approved' | 'dismissed']) =>
-      gym.call(reviewConflict, { params: { scanId }, body: { review } }),
-  })
-
+  const { query, sessionId } = useReportFilters()
+  const [waiting, setWaiting] = useState(true)
+  const filters = { ...query, sessionId, list: 'conflicts' as const }
   return (
-    <QueryState query={waiting}>
-      {({ rows, next }) => (
-        <View>
-          {decide.error && <Banner tone="bad" message={describeFailure(decide.error).message} />}
-          {rows.length === 0 && (
-            <EmptyState
-              icon={CircleCheck}
-              title="No conflicts"
-              message="If an offline scanner lets in someone who was inactive, the scan waits here and counts once you approve it."
-            />
-          )}
-          {rows.map(({ id, name, scannedAt, conflict }) => (
-            <Row
-              key={id}
-              title={name ?? DELETED_PERSON}
-              subtitle={`${CONFLICT_MESSAGES[conflict]} · ${format.dateTime(scannedAt)}`}
-              trailing={
-                <Inline gap="xs">
-                  <Button label="Dismiss" variant="quiet" onPress={() => decide.mutate([id, 'dismissed'])} />
-                  <Button label="Approve" onPress={() => decide.mutate([id, 'approved'])} />
-                </Inline>
-              }
-            />
-          ))}
-          {next && <Banner message="Older conflicts appear as you decide these." />}
-        </View>
-      )}
-    </QueryState>
+    <>
+      <Segmented label="Conflicts to show" options={VIEWS} value={waiting} onChange={setWaiting} />
+      {!waiting && <FilterBar bySession />}
+      <PagedReport
+        label="Conflicts"
+        filters={{ ...filters, waiting }}
+        read={({ call }, after) =>
+          waiting
+            ? call(getConflicts, { query: { after } })
+            : call(listScans, { query: { ...filters, after } })
+        }
+        empty={{
+          title: 'No conflicts',
+          message:
+            'If an offline scanner lets in someone who was inactive, the scan waits here and counts once you approve it.',
+        }}
+        row={(scan) => ({
+          title: whoWasScanned(scan),
+          subtitle: `${describe(scan)} · ${format.dateTime(scan.scannedAt)}`,
+          trailing: <Decision key={scan.id} scan={scan} />,
+        })}
+        columns={[
+          { title: 'Time', width: 210, cell: ({ scannedAt }) => format.dateTime(scannedAt) },
+          { title: 'Name', cell: whoWasScanned },
+          { title: 'Conflict', flex: 1.3, cell: describe },
+          {
+            title: 'Decision',
+            width: 240,
+            numeric: true,
+            cell: (scan) => <Decision key={scan.id} scan={scan} />,
+          },
+        ]}
+      />
+    </>
+  )
+}
+
+/** A decision can be reversed. */
+function Decision({ scan }: { scan: ListedScan }) {
+  const gym = useGym()
+  const decide = (review: Review) => () =>
+    gym.call(reviewConflict, { params: { scanId: scan.id }, body: { review } })
+  const [dismiss, approve] = [useAction(decide('dismissed')), useAction(decide('approved'))]
+  return (
+    <Inline gap="xs">
+      {scan.review !== 'dismissed' && <Button label="Dismiss" variant="quiet" {...dismiss} />}
+      {scan.review !== 'approved' && <Button label="Approve" {...approve} />}
+    </Inline>
   )
 }

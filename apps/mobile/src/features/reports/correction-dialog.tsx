@@ -3,6 +3,7 @@ import { correctShift, type ShiftEntry } from '@gym/domain/api/shifts'
 import { toIso } from '@gym/domain/time'
 import { z } from 'zod'
 import { useGym, useGymState } from '../../state/gym'
+import { useLocalQuery } from '../../state/queries'
 import { Dialog } from '../../ui/dialog'
 import { DateField, TimeField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
@@ -10,7 +11,6 @@ import { SelectField } from '../../ui/form/select-field'
 import { SwitchField } from '../../ui/form/switch-field'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
-import type { Option } from '../../ui/option'
 
 const filled = z.string().min(1)
 const fields = z.object({ pid: filled, day, start: filled, end: filled, removed: z.boolean(), reason })
@@ -21,12 +21,13 @@ export interface Correcting {
   shift?: ShiftEntry
 }
 
-export function CorrectionDialog({
-  personId,
-  shift,
-  staff,
-  onClose,
-}: Correcting & { staff: Option<string>[]; onClose(): void }) {
+const PAID_ROLES = ['staff', 'trainer', 'owner'] as const
+
+export function CorrectionDialog({ personId, shift, onClose }: Correcting & { onClose(): void }) {
+  const { data: staff = [] } = useLocalQuery(['staff'], async ({ people }) => {
+    const found = await Promise.all(PAID_ROLES.map((role) => people.search({ role }, { limit: 1000 })))
+    return found.flat().map(({ id, name }) => ({ value: id, label: name }))
+  })
   const gym = useGym()
   const { calendar } = useGymState()
   const startsAt = shift ? Date.parse(shift.clockIn) : gym.now()

@@ -1,71 +1,71 @@
-import { exportHours, getHours } from '@gym/domain/api/shifts'
-import { monthOf } from '@gym/domain/days'
+import { getHours, type PersonHours } from '@gym/domain/api/shifts'
 import { DELETED_PERSON } from '@gym/domain/messages'
 import { formatMinutes } from '@gym/domain/shifts'
-import { useMutation } from '@tanstack/react-query'
 import Clock from 'lucide-react-native/icons/clock'
-import Download from 'lucide-react-native/icons/download'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
-import { View } from 'react-native'
-import { saveDownload } from '../../platform/files'
-import { useGym, useGymState } from '../../state/gym'
-import { useLocalQuery, useServerQuery } from '../../state/queries'
-import { Banner } from '../../ui/banner'
+import { useFormat } from '../../state/format'
+import { useServerQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
-import { DatePicker } from '../../ui/date-picker'
+import { DataList } from '../../ui/data-list'
+import { DoubleRule } from '../../ui/double-rule'
 import { EmptyState } from '../../ui/empty-state'
-import { describeFailure } from '../../ui/failure'
 import { QueryState } from '../../ui/query-state'
-import { Section } from '../../ui/section'
-import { Inline } from '../../ui/stack'
+import { Segmented } from '../../ui/segmented'
+import { Inline, Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { ShiftRow } from '../shifts/shift-row'
+import { space } from '../../ui/theme'
+import { describeShift } from '../shifts/describe-shift'
 import { CorrectionDialog, type Correcting } from './correction-dialog'
+import { FilterBar } from './filter-bar'
+import { useReportFilters } from './use-report-filters'
 
-const PAID_ROLES = ['staff', 'trainer', 'owner'] as const
+const VIEWS = [
+  { value: false, label: 'Per person' },
+  { value: true, label: 'Per shift' },
+]
+
+const decimal = (minutes: number): string =>
+  (minutes / 60).toLocaleString(undefined, { minimumFractionDigits: 2, maximumFractionDigits: 2 })
+
+const HOURS_COLUMNS = [
+  {
+    title: 'Hours',
+    width: 120,
+    numeric: true,
+    cell: ({ minutes }: { minutes: number }) => formatMinutes(minutes),
+  },
+  {
+    title: 'Decimal',
+    width: 90,
+    numeric: true,
+    cell: ({ minutes }: { minutes: number }) => decimal(minutes),
+  },
+]
 
 export function HoursReport() {
-  const gym = useGym()
-  const { calendar } = useGymState()
-  const [range, setRange] = useState(() => monthOf(calendar.dayOf(gym.now())))
+  const { query, perShift, change } = useReportFilters()
   const [correcting, setCorrecting] = useState<Correcting | null>(null)
-  const report = useServerQuery(['hours', range], ({ call }) => call(getHours, { query: range }))
-  const staff = useLocalQuery(['staff'], async ({ people }) => {
-    const found = await Promise.all(PAID_ROLES.map((role) => people.search({ role }, { limit: 1000 })))
-    return found.flat().map(({ id, name }) => ({ value: id, label: name }))
-  })
-  const download = useMutation({
-    async mutationFn(per: 'shift' | 'person') {
-      const { url, headers } = await gym.authorise(exportHours, { query: { ...range, per } })
-      await saveDownload({ url, headers, fileName: `hours-per-${per}-${range.from}-to-${range.to}.csv` })
-    },
-  })
-
+  const per = perShift ? 'shift' : 'person'
+  const report = useServerQuery(['hours', query, per], ({ call }) =>
+    call(getHours, { query: { ...query, per } }),
+  )
   return (
     <>
-      <Inline align="flex-start">
-        {(['from', 'to'] as const).map((end) => (
-          <View key={end} style={{ flex: 1, maxWidth: 220 }}>
-            <DatePicker
-              label={end === 'from' ? 'From' : 'To'}
-              value={range[end]}
-              onChange={(day) => day && setRange({ ...range, [end]: day })}
-            />
-          </View>
-        ))}
-      </Inline>
-      <Inline wrap>
-        <Button
-          label="Export totals"
-          icon={Download}
-          variant="primary"
-          onPress={() => download.mutate('person')}
+      <FilterBar />
+      <Inline wrap justify="space-between">
+        <Segmented
+          label="Rows"
+          options={VIEWS}
+          value={perShift}
+          onChange={(on) => change(on ? { per: 'shift' } : { per: undefined, personId: undefined })}
         />
-        <Button label="Export shifts" icon={Download} onPress={() => download.mutate('shift')} />
-        <Button label="Add shift" icon={Plus} onPress={() => setCorrecting({ personId: '' })} />
+        <Button
+          label="Add shift"
+          icon={Plus}
+          onPress={() => setCorrecting({ personId: query.personId ?? '' })}
+        />
       </Inline>
-      {download.error && <Banner tone="bad" message={describeFailure(download.error).message} />}
       <QueryState query={report}>
         {({ people }) =>
           people.length === 0 ? (
@@ -75,28 +75,86 @@ export function HoursReport() {
               message="Staff clock in from the Shift tab, or by scanning their pass in Shift mode."
             />
           ) : (
-            people.map(({ personId, name, minutes, shifts }) => (
-              <Section
-                key={personId ?? shifts[0]?.id}
-                title={name ?? DELETED_PERSON}
-                flush
-                action={<Text variant="heading">{formatMinutes(minutes)}</Text>}
-              >
-                {shifts.map((shift) => (
-                  <ShiftRow
-                    key={shift.id}
-                    shift={shift}
-                    onPress={personId ? () => setCorrecting({ personId, shift }) : undefined}
-                  />
-                ))}
-              </Section>
-            ))
+            <>
+              {perShift ? (
+                <Shifts people={people} onPress={setCorrecting} />
+              ) : (
+                <Totals people={people} onPress={(personId) => change({ per: 'shift', personId })} />
+              )}
+              <Total minutes={people.reduce((sum, { minutes }) => sum + minutes, 0)} />
+            </>
           )
         }
       </QueryState>
-      {correcting && (
-        <CorrectionDialog {...correcting} staff={staff.data ?? []} onClose={() => setCorrecting(null)} />
-      )}
+      {correcting && <CorrectionDialog {...correcting} onClose={() => setCorrecting(null)} />}
     </>
+  )
+}
+
+function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: string | undefined): void }) {
+  const format = useFormat()
+  const notes = ({ flagged, openSince }: PersonHours): string[] => [
+    ...(flagged > 0 ? [`${flagged} flagged`] : []),
+    ...(openSince ? [`In since ${format.time(openSince)}, not yet counted`] : []),
+  ]
+  return (
+    <DataList
+      label="Hours per person"
+      items={people}
+      keyOf={(person) => person.personId ?? String(people.indexOf(person))}
+      onPress={({ personId }) => onPress(personId ?? undefined)}
+      row={(person) => ({
+        title: person.name ?? DELETED_PERSON,
+        subtitle: [`${decimal(person.minutes)} h`, ...notes(person)].join(' · '),
+        value: formatMinutes(person.minutes),
+      })}
+      columns={[
+        { title: 'Name', cell: ({ name }) => name ?? DELETED_PERSON },
+        { title: 'To check', flex: 1.5, cell: (person) => notes(person).join(' · ') },
+        { title: 'Shifts', width: 80, numeric: true, cell: ({ shiftCount }) => shiftCount },
+        ...HOURS_COLUMNS,
+      ]}
+    />
+  )
+}
+
+function Shifts({ people, onPress }: { people: PersonHours[]; onPress(correcting: Correcting): void }) {
+  const format = useFormat()
+  const shifts = people.flatMap(({ personId, name, shifts: own }) =>
+    own.map((shift) => ({ personId, name: name ?? DELETED_PERSON, shift, minutes: shift.minutes })),
+  )
+  return (
+    <DataList
+      label="Hours per shift"
+      items={shifts}
+      keyOf={({ shift }) => shift.id}
+      onPress={({ personId, shift }) => personId && onPress({ personId, shift })}
+      row={({ name, shift }) => {
+        const row = describeShift(shift, format)
+        return { ...row, subtitle: [name, row.subtitle].filter(Boolean).join(' · ') }
+      }}
+      columns={[
+        { title: 'Name', cell: ({ name }) => name },
+        { title: 'Shift', flex: 1.6, cell: ({ shift }) => describeShift(shift, format).title },
+        {
+          title: 'To check',
+          flex: 1.6,
+          cell: ({ shift }) => <Text variant="small">{describeShift(shift, format).subtitle}</Text>,
+        },
+        ...HOURS_COLUMNS,
+      ]}
+    />
+  )
+}
+
+function Total({ minutes }: { minutes: number }) {
+  return (
+    <Stack gap="sm" style={{ paddingBottom: space.md }}>
+      <DoubleRule />
+      <Inline justify="space-between">
+        <Text variant="heading">Total</Text>
+        <Text variant="heading">{formatMinutes(minutes)}</Text>
+      </Inline>
+    </Stack>
   )
 }

@@ -2,11 +2,10 @@ import type { ShiftEntry } from '@gym/domain/api/shifts'
 import { SHIFT_FLAG_MESSAGES } from '@gym/domain/messages'
 import { formatMinutes } from '@gym/domain/shifts'
 import Flag from 'lucide-react-native/icons/flag'
-import { useFormat } from '../../state/format'
-import { Row } from '../../ui/row'
+import type { Format } from '../../state/format'
+import type { RowProps } from '../../ui/row'
 
-export function ShiftRow({ shift, onPress }: { shift: ShiftEntry; onPress?(): void }) {
-  const format = useFormat()
+export function describeShift(shift: ShiftEntry, format: Format): RowProps {
   const { clockIn, clockOut, minutes, flags, correction } = shift
   function times(start: string, end: string | null): string {
     if (!end) return `${format.dateTime(start)} onward`
@@ -18,13 +17,10 @@ export function ShiftRow({ shift, onPress }: { shift: ShiftEntry; onPress?(): vo
     notes.push(`${removed ? 'Removed' : original ? 'Corrected' : 'Added'}: ${reason}`)
     if (original) notes.push(`Was ${times(original.clockIn, original.clockOut)}`)
   }
-  return (
-    <Row
-      title={times(clockIn, clockOut)}
-      subtitle={notes.join(' · ')}
-      icon={flags.length > 0 ? Flag : undefined}
-      value={clockOut ? formatMinutes(minutes) : 'Open'}
-      onPress={onPress}
-    />
-  )
+  return {
+    title: times(clockIn, clockOut),
+    subtitle: notes.join(' · '),
+    icon: flags.length > 0 ? Flag : undefined,
+    value: clockOut ? formatMinutes(minutes) : 'Open',
+  }
 }

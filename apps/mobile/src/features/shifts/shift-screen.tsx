@@ -10,11 +10,12 @@ import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { describeFailure } from '../../ui/failure'
 import { QueryState } from '../../ui/query-state'
+import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { ShiftRow } from './shift-row'
+import { describeShift } from './describe-shift'
 
 export function ShiftScreen() {
   const gym = useGym()
@@ -64,7 +65,7 @@ export function ShiftScreen() {
               <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>
             )}
             {shifts.map((shift) => (
-              <ShiftRow key={shift.id} shift={shift} />
+              <Row key={shift.id} {...describeShift(shift, format)} />
             ))}
           </Section>
         )}

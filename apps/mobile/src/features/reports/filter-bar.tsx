@@ -1,0 +1,85 @@
+import { listSessions } from '@gym/domain/api/reports'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useFormat } from '../../state/format'
+import { useServerQuery } from '../../state/queries'
+import { DatePicker } from '../../ui/date-picker'
+import { Select } from '../../ui/select'
+import { Inline } from '../../ui/stack'
+import { PersonPicker } from '../people/person-picker'
+import { PERIODS } from './periods'
+import { useReportFilters, type ReportFilters } from './use-report-filters'
+
+const PERIOD_OPTIONS = [
+  ...Object.entries(PERIODS).map(([value, { label }]) => ({ value, label })),
+  { value: 'custom', label: 'Other days' },
+]
+
+const Slot = ({ children }: { children: ReactNode }) => (
+  <View style={{ flexGrow: 1, flexBasis: 150, maxWidth: 260 }}>{children}</View>
+)
+
+export function FilterBar({ person = 'Person', bySession }: { person?: string; bySession?: boolean }) {
+  const filters = useReportFilters()
+  const { period, query, change } = filters
+  const { from, to, personId } = query
+  return (
+    <Inline wrap align="flex-start">
+      <Slot>
+        <Select<string>
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={(chosen) =>
+            change(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined })
+          }
+        />
+      </Slot>
+      <Slot>
+        <PersonPicker
+          label={person}
+          nobody="Everyone"
+          value={personId}
+          onChange={(id) => change({ personId: id ?? undefined })}
+        />
+      </Slot>
+      {period === 'custom' && (
+        <>
+          <Slot>
+            <DatePicker label="From" value={from} onChange={(day) => day && change({ from: day })} />
+          </Slot>
+          <Slot>
+            <DatePicker label="To" value={to} min={from} onChange={(day) => day && change({ to: day })} />
+          </Slot>
+        </>
+      )}
+      {bySession && (
+        <Slot>
+          <SessionFilter {...filters} />
+        </Slot>
+      )}
+    </Inline>
+  )
+}
+
+/** Offers the period's latest sessions. Earlier ones are opened from the Sessions report. */
+function SessionFilter({ query: { from, to }, sessionId, change }: ReportFilters) {
+  const format = useFormat()
+  const { data } = useServerQuery(['session-options', from, to], ({ call }) =>
+    call(listSessions, { query: { from, to } }),
+  )
+  const options = (data?.rows ?? []).map(({ id, title, startsAt }) => ({
+    value: id,
+    label: title,
+    detail: format.dateTime(startsAt),
+  }))
+  return (
+    <Select<string | undefined>
+      label="Session"
+      placeholder="One session"
+      options={[{ value: undefined, label: 'All sessions' }, ...options]}
+      value={sessionId}
+      onChange={(id) => change({ sessionId: id })}
+    />
+  )
+}

@@ -1,0 +1,30 @@
+import type { DayRange } from '@gym/domain/days'
+import { useNavigate, useParams, type ReportParams } from '../../navigation/routes'
+import { useGym, useGymState } from '../../state/gym'
+import { PERIODS, type Period } from './periods'
+
+export interface ReportFilters {
+  period: Period | 'custom'
+  /** What a report's endpoints take. */
+  query: DayRange & { personId?: string }
+  sessionId?: string
+  /** Whether Hours lists each shift, and not each person. */
+  perShift: boolean
+  change(params: ReportParams): void
+}
+
+/** The filters live in the address, so a report outlasts a reload and can be linked to. */
+export function useReportFilters(): ReportFilters {
+  const { gym, calendar } = useGymState()
+  const today = calendar.dayOf(useGym().now())
+  const { period: named = 'month', from, to, personId, sessionId, per } = useParams('Reports') ?? {}
+  const period = Object.hasOwn(PERIODS, named) ? (named as Period) : 'month'
+  const range = from && to ? { from, to } : PERIODS[period].rangeOf(today, gym.weekStartsOn)
+  return {
+    period: from && to ? 'custom' : period,
+    query: { ...range, personId },
+    sessionId,
+    perShift: per === 'shift',
+    change: useNavigate().setParams,
+  }
+}

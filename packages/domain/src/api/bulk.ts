@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { LIMITS } from '../limits.ts'
+import { STATUSES } from '../person.ts'
+import { endpoint } from './endpoint.ts'
+import { csvQuery, id } from './fields.ts'
+
+/** All must be people of the gym, or nothing is done. */
+const selection = z.object({
+  personIds: z
+    .array(id)
+    .min(1, 'Select someone')
+    .max(
+      LIMITS.peoplePerAction,
+      `Select at most ${LIMITS.peoplePerAction.toLocaleString('en')} people at a time`,
+    ),
+})
+
+const changed = z.object({ changed: z.int().describe('How many of them it changed') })
+
+export const setStatuses = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/status',
+  summary: 'Give many people one status',
+  access: 'manage',
+  body: selection.extend({ status: z.enum(STATUSES) }),
+  response: changed,
+})
+
+export const extendMemberships = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/extend',
+  summary: 'Extend memberships: from their end date, or from today for those that have run out',
+  access: 'manage',
+  body: selection
+    .extend({ months: z.int().min(0).max(120).default(0), days: z.int().min(0).max(366).default(0) })
+    .refine(({ months, days }) => months + days > 0, { path: ['months'], error: 'Give months or days' }),
+  response: changed,
+})
+
+export const PAPERS = ['a4', 'letter'] as const
+export type Paper = (typeof PAPERS)[number]
+
+export const printCards = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/cards',
+  summary: "Passes as cards to print, in name order. A member's card then outlasts a change of the gym's key",
+  access: 'manage',
+  body: selection.extend({
+    paper: z.enum(PAPERS).default('a4'),
+    renew: z.boolean().default(false).describe('First reissue those of the passes that a replaced key made'),
+  }),
+  download: 'application/pdf',
+})
+
+export const exportInvites = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/invites.csv',
+  summary: 'A new invitation link for each of them who has neither an account nor a guardian',
+  access: 'manage',
+  body: selection.extend(csvQuery),
+  download: 'text/csv',
+})
