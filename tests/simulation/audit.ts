@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict'
+import { dayOf, HOUR, minutesOn, outcomes, shiftsOf, withOutcome } from './model.ts'
+import { hoursReport } from './office-steps.ts'
+
+const byId = (a, b) => (a.id < b.id ? -1 : 1)
+const idsOf = (scans) => scans.map(({ id }) => id).sort()
+
+function daysOf({ log, clock, openedAt }) {
+  const days = new Set()
+  for (let at = openedAt - 24 * HOUR; at < clock.now() + 24 * HOUR; at += 12 * HOUR) days.add(dayOf(log, at))
+  return [...days]
+}
+
+/** Every scan is on the server as it was shown, and has come to what the model says. */
+export async function auditScans({ server, log }) {
+  assert.deepEqual(idsOf(log.scans.filter((scan) => !scan.arrival || (scan.undone && !scan.undoArrived))), [])
+  const columns = ['id', 'scannedAt', 'mode', 'result', 'outcome']
+  const stored = await server.context.db.selectFrom('scans').select(columns).execute()
+  const expected = [...outcomes(log)].map(([{ id, at, mode, result }, outcome]) => ({
+    id,
+    scannedAt: at,
+    mode,
+    result,
+    outcome,
+  }))
+  assert.deepEqual(stored.map((row) => ({ ...row })).sort(byId), expected.sort(byId))
+}
+
+export async function auditCheckIns(world) {
+  const { gym, log } = world
+  const days = daysOf(world)
+  const entries = withOutcome(log, 'counted').filter(({ mode }) => mode === 'entry')
+  assert.deepEqual(
+    (await gym.owner.get(`${gym.path}/reports/check-ins?from=${days[0]}&to=${days.at(-1)}`)).days,
+    days.map((day) => ({ day, count: entries.filter(({ at }) => dayOf(log, at) === day).length })),
+  )
+}
+
+/** Each scanner's roster, for the sessions of the last week. */
+export async function auditAttendance({ log, clock, scanners }) {
+  const counted = withOutcome(log, 'counted')
+  for (const session of log.sessions.filter(({ startsAt }) => startsAt > clock.now() - 24 * HOUR)) {
+    for (const { phone } of scanners) {
+      const roster = await phone.gym.scans.attendance(session.id)
+      assert.deepEqual(idsOf(roster), idsOf(counted.filter((scan) => scan.session === session)))
+    }
+  }
+}
+
+export async function auditHours(world) {
+  const { log, clock, sam, tara, members } = world
+  const counted = withOutcome(log, 'counted')
+  const expected = [sam, tara, ...members].map((person) => [person, shiftsOf(counted, person, clock.now())])
+  const hoursOf = await hoursReport(world)
+  for (const [person, shifts] of expected) {
+    const reported = hoursOf(person).shifts.map(({ clockIn, clockOut, autoClosed }) => ({
+      clockIn: Date.parse(clockIn),
+      clockOut: clockOut && Date.parse(clockOut),
+      autoClosed,
+    }))
+    assert.deepEqual(reported, shifts)
+  }
+  for (const day of daysOf(world)) {
+    const hoursThatDay = await hoursReport(world, [day, day])
+    for (const [person, shifts] of expected) {
+      assert.equal(hoursThatDay(person).minutes, minutesOn(log, shifts, day), `${person.name} on ${day}`)
+    }
+  }
+}
+
+/** Whatever arrived after them, the owner's corrections stand, and no minute is paid twice. */
+export async function auditCorrections(world) {
+  const { shifts } = (await hoursReport(world))(world.cora)
+  const corrections = shifts
+    .filter(({ correction }) => correction)
+    .map(({ clockIn, clockOut, correction: { reason, removed } }) => [
+      reason,
+      { clockIn, clockOut, removed, reason },
+    ])
+  assert.deepEqual(new Map(corrections), world.log.corrections)
+  const paid = shifts.filter(({ clockOut, correction }) => clockOut && !correction?.removed)
+  for (const [index, { clockIn }] of paid.entries()) {
+    assert.ok(index === 0 || paid[index - 1].clockOut <= clockIn, `Paid twice from ${clockIn}`)
+  }
+}

@@ -1,0 +1,106 @@
+// The gym's rules once more, from scratch and as plainly as they can be put. It imports nothing from the product,
+// keeps no state, and works every figure out from the whole log each time.
+
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+
+/** `YYYY-MM-DD HH:mm:ss`, which is how Sweden writes it. */
+export function wallClockOf(timeZone) {
+  const format = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'medium' })
+  return (at) => format.format(at)
+}
+
+export const dayOf = (gym, at) => gym.wallClock(at).slice(0, 10)
+
+const inTimeOrder = (scans) => scans.toSorted((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1))
+
+function isActive({ status, membershipEndsOn, freezes }, day) {
+  const hasEnded = membershipEndsOn !== null && membershipEndsOn < day
+  return status === 'active' && !hasEnded && !freezes.some(({ from, to }) => from <= day && day <= to)
+}
+
+function isConflict(gym, { person, at, method, arrival }) {
+  const standing = person.standings.findLast(({ since }) => since <= at) ?? person.standings[0]
+  const wasInactive = method !== 'override' && !isActive(standing, dayOf(gym, at))
+  return wasInactive || arrival.byRemovedStaff || at > arrival.at + 5 * MINUTE
+}
+
+const repeats = (earlier, scan) =>
+  earlier.person === scan.person &&
+  earlier.mode === scan.mode &&
+  {
+    entry: Math.abs(scan.at - earlier.at) < 10 * MINUTE,
+    session: earlier.session === scan.session,
+    shift: Math.abs(scan.at - earlier.at) < MINUTE,
+  }[scan.mode]
+
+/** What each scan that has reached the server comes to. */
+export function outcomes(gym) {
+  const counted = []
+  function outcomeOf(scan) {
+    if (scan.undoArrived) return 'undone'
+    if (scan.result !== 'accepted') return scan.result === 'duplicate' ? 'duplicate' : 'refused'
+    if (isConflict(gym, scan) && !scan.approved) return 'conflict'
+    if (counted.some((earlier) => repeats(earlier, scan))) return 'duplicate'
+    counted.push(scan)
+    return 'counted'
+  }
+  const arrived = inTimeOrder(gym.scans.filter(({ arrival }) => arrival))
+  return new Map(arrived.map((scan) => [scan, outcomeOf(scan)]))
+}
+
+export const withOutcome = (gym, wanted) =>
+  [...outcomes(gym)].flatMap(([scan, outcome]) => (outcome === wanted ? scan : []))
+
+export const punchesOf = (scans, person) =>
+  inTimeOrder(scans.filter((scan) => scan.mode === 'shift' && scan.person === person))
+
+export function shiftsOf(counted, person, now) {
+  const shifts = []
+  for (const { at } of punchesOf(counted, person)) {
+    const last = shifts.at(-1)
+    if (last?.clockOut === null && at - last.clockIn <= 16 * HOUR) last.clockOut = at
+    else shifts.push({ clockIn: at, clockOut: null })
+  }
+  return shifts.map(({ clockIn, clockOut }) => {
+    const autoClosed = clockOut === null && now - clockIn > 16 * HOUR
+    return { clockIn, clockOut: autoClosed ? clockIn + 16 * HOUR : clockOut, autoClosed }
+  })
+}
+
+export function minutesOn(gym, shifts, day) {
+  const QUARTER = 15 * MINUTE
+  let worked = 0
+  for (const { clockIn, clockOut } of shifts.filter((shift) => shift.clockOut !== null)) {
+    // Midnight falls on a quarter hour in every time zone.
+    for (let from = clockIn, to; from < clockOut; from = to) {
+      to = Math.min(clockOut, (Math.floor(from / QUARTER) + 1) * QUARTER)
+      if (dayOf(gym, from) === day) worked += to - from
+    }
+  }
+  return Math.round(worked / MINUTE)
+}
+
+/** All that a scanner learns from one whole sync. */
+export const knowledgeOf = (gym) => ({
+  people: new Map(gym.people.map((person) => [person, { ...person.standings.at(-1), code: person.code }])),
+  sessions: new Map(gym.sessions.map((session) => [session, { ...session }])),
+  counted: withOutcome(gym, 'counted'),
+})
+
+/** What a scanner with that knowledge must show: a result, or the direction of an accepted shift scan. */
+export function verdict(gym, { people, sessions, counted }, scan) {
+  const { person, method, code, mode, at } = scan
+  const known = people.get(person)
+  if (!known || (method === 'pass' && code !== known.code)) return 'invalid'
+  if (method !== 'override' && !isActive(known, dayOf(gym, at))) return 'inactive'
+  if (mode === 'shift' && (person.role === 'member' || !['pass', 'button'].includes(method))) return 'invalid'
+  if (counted.some((earlier) => repeats(earlier, scan))) return 'duplicate'
+  if (mode === 'shift') return shiftsOf(counted, person, at).at(-1)?.clockOut === null ? 'out' : 'in'
+  if (mode === 'entry' || method === 'override') return 'accepted'
+
+  const { cancelled, startsAt, endsAt, invited, capacity } = sessions.get(scan.session)
+  if (cancelled || at < startsAt - 30 * MINUTE || at >= endsAt) return 'invalid'
+  if (invited && !invited.includes(person)) return 'not_invited'
+  return counted.filter(({ session }) => session === scan.session).length >= capacity ? 'full' : 'accepted'
+}
