@@ -99,3 +99,15 @@ test("a series' regulars are those who came to its recent sessions", async (t) =
   server.clock.advance(7 * DAY)
   assert.deepEqual(await trainer.get(`${path}/${next.id}/regulars`), { personIds: [members[2].id] })
 })
+
+test("a phone that was away all week still gets the rosters of that week's sessions", async (t) => {
+  const { server, gym, trainer, members, phone, create } = await studio(t)
+  const [session] = await create()
+  await gym.push([gym.scan(members[0], { mode: 'session', sessionId: session.id })])
+  server.clock.advance(7 * DAY)
+  await phone.gym.sync.now()
+  for (const { gym: open } of [phone, await testDevice(t, server, trainer)]) {
+    assert.equal((await open.sessions.byId(session.id)).title, 'Yoga')
+    assert.equal((await open.scans.attendance(session.id)).length, 1)
+  }
+})

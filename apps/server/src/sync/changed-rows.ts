@@ -8,6 +8,8 @@ const PAGE_SIZE = 2000
 const SESSIONS_BACK = 7 * DAY
 /** Enough for the duplicate rule, today's visits, and any session that is still open. */
 const RECENT_SCANS = 2 * DAY
+/** Every session that a scanner lists needs its whole roster, and a session may last a day. */
+const RECENT_ATTENDANCE = SESSIONS_BACK + 2 * DAY
 /** Further behind than this, walking every scan of the gym costs more than looking for the wanted ones. */
 const FAR_BEHIND = 5000
 
@@ -86,10 +88,11 @@ export async function changedScans(reading: Reading, after: number): Promise<Str
   const { context, gym, audience } = reading
   if (after >= gym.seq) return { rows: [], position: after }
   const since = context.now() - RECENT_SCANS
+  const attendedSince = context.now() - RECENT_ATTENDANCE
   const scans = context.db.selectFrom('scans').selectAll().limit(PAGE_SIZE)
   const inHousehold = context.engine.among('personId', audience.household)
 
-  const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, since) : after
+  const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, attendedSince) : after
   if (skipTo > after) {
     const own = scans.where(inHousehold).where(unindexedSeq, '>', after).where(unindexedSeq, '<=', skipTo)
     return stretch(await own.orderBy(unindexedSeq).execute(), skipTo)
@@ -104,7 +107,8 @@ export async function changedScans(reading: Reading, after: number): Promise<Str
         eb(sql`"scannedAt" + 0`, '>', since),
         ...(audience.seesAllShifts ? [] : [eb('mode', '<>', 'shift')]),
       ]
-      return audience.isScanner ? or([and(recent), inHousehold]) : inHousehold
+      const onARoster = [eb('mode', '=', 'session'), eb(sql`"scannedAt" + 0`, '>', attendedSince)]
+      return audience.isScanner ? or([and(recent), and(onARoster), inHousehold]) : inHousehold
     })
     .orderBy('seq')
     .execute()
