@@ -16,7 +16,8 @@ const FILES_PER_DATABASE = 3
 const LOCK_PATIENCE_MILLISECONDS = 2500
 
 // SQLite warns at every start that a file system this app does not use is unavailable.
-Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } })
+const warn = (...words: unknown[]) => String(words[0]).includes('OPFS sqlite3_vfs') || console.warn(...words)
+Object.assign(globalThis, { sqlite3ApiConfig: { warn } })
 
 // Held until this worker ends, exactly as long as its files are open.
 const lock = new Promise<void>((granted) => {

@@ -13,3 +13,8 @@ export function Columns({ children }: { children: ReactNode }) {
     </Inline>
   )
 }
+
+/** One of the equal controls in a wrapping `Inline`: two to a line on a phone. */
+export const Cell = ({ children }: { children: ReactNode }) => (
+  <Stack style={{ flexGrow: 1, flexBasis: 140, maxWidth: 260 }}>{children}</Stack>
+)

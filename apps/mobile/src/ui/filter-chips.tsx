@@ -1,3 +1,4 @@
+import { useRef, type ComponentRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import type { Choice } from './option'
 import { Tappable } from './tappable'
@@ -7,8 +8,12 @@ import { radius, space, useTheme } from './theme'
 /** One line of filters, of which one is on. It scrolls sideways when there are many. */
 export function FilterChips<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
+  const line = useRef<ComponentRef<typeof ScrollView>>(null)
+  // A link may choose one that lies past the edge.
+  const reveal = (x: number): void => line.current?.scrollTo({ x: x - 3 * space.xxxl, animated: false })
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -28,6 +33,7 @@ export function FilterChips<Value>({ label, options, value, onChange }: Choice<V
               aria-checked={on}
               highlight={null}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent }) => on && reveal(nativeEvent.layout.x)}
               style={styles.target}
             >
               <View style={[styles.chip, paint]}>

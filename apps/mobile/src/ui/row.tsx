@@ -42,7 +42,7 @@ export function Row({ title, subtitle, icon, value, trailing, leading, onPress, 
         </Text>
       ) : null}
       {trailing}
-      {onPress && <Icon glyph={ChevronRight} color="muted" />}
+      {onPress && !leading && <Icon glyph={ChevronRight} color="muted" />}
     </>
   )
   return (

@@ -39,7 +39,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
+  group: { flexDirection: 'row', maxWidth: 608, borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -5,6 +5,7 @@ import { useAction } from '../../state/action'
 import { useGym } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
+import { Cell } from '../../ui/columns'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
 import { Select } from '../../ui/select'
@@ -37,10 +38,18 @@ export function BulkBar({ filter, selected, onSelect }: BulkBarProps) {
       </Inline>
       {selected.size > 0 && (
         <Inline wrap>
-          <PrintCardsButton label="Print cards" personIds={personIds} />
-          <InviteManyButton personIds={personIds} />
-          <ExtendButton personIds={personIds} />
-          <SuspendButton personIds={personIds} />
+          <Cell>
+            <PrintCardsButton label="Print cards" personIds={personIds} />
+          </Cell>
+          <Cell>
+            <InviteManyButton personIds={personIds} />
+          </Cell>
+          <Cell>
+            <ExtendButton personIds={personIds} />
+          </Cell>
+          <Cell>
+            <SuspendButton personIds={personIds} />
+          </Cell>
         </Inline>
       )}
     </Stack>

@@ -1,8 +1,7 @@
 import { listSessions } from '@gym/domain/api/reports'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { useFormat } from '../../state/format'
 import { useServerQuery } from '../../state/queries'
+import { Cell } from '../../ui/columns'
 import { DatePicker } from '../../ui/date-picker'
 import { Select } from '../../ui/select'
 import { Inline } from '../../ui/stack'
@@ -15,17 +14,13 @@ const PERIOD_OPTIONS = [
   { value: 'custom', label: 'Other days' },
 ]
 
-const Slot = ({ children }: { children: ReactNode }) => (
-  <View style={{ flexGrow: 1, flexBasis: 150, maxWidth: 260 }}>{children}</View>
-)
-
 export function FilterBar({ person = 'Person', bySession }: { person?: string; bySession?: boolean }) {
   const filters = useReportFilters()
   const { period, query, change } = filters
   const { from, to, personId } = query
   return (
     <Inline wrap align="flex-start">
-      <Slot>
+      <Cell>
         <Select<string>
           label="Period"
           options={PERIOD_OPTIONS}
@@ -34,29 +29,29 @@ export function FilterBar({ person = 'Person', bySession }: { person?: string; b
             change(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined })
           }
         />
-      </Slot>
-      <Slot>
+      </Cell>
+      <Cell>
         <PersonPicker
           label={person}
           nobody="Everyone"
           value={personId}
           onChange={(id) => change({ personId: id ?? undefined })}
         />
-      </Slot>
+      </Cell>
       {period === 'custom' && (
         <>
-          <Slot>
+          <Cell>
             <DatePicker label="From" value={from} onChange={(day) => day && change({ from: day })} />
-          </Slot>
-          <Slot>
+          </Cell>
+          <Cell>
             <DatePicker label="To" value={to} min={from} onChange={(day) => day && change({ to: day })} />
-          </Slot>
+          </Cell>
         </>
       )}
       {bySession && (
-        <Slot>
+        <Cell>
           <SessionFilter {...filters} />
-        </Slot>
+        </Cell>
       )}
     </Inline>
   )

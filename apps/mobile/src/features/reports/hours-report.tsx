@@ -13,6 +13,7 @@ import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Segmented } from '../../ui/segmented'
 import { Inline, Stack } from '../../ui/stack'
+import type { Column } from '../../ui/table'
 import { Text } from '../../ui/text'
 import { space } from '../../ui/theme'
 import { describeShift } from '../shifts/describe-shift'
@@ -28,18 +29,19 @@ const VIEWS = [
 const decimal = (minutes: number): string =>
   (minutes / 60).toLocaleString(undefined, { minimumFractionDigits: 2, maximumFractionDigits: 2 })
 
-const HOURS_COLUMNS = [
+/** An open shift has no hours yet. */
+const HOURS_COLUMNS: Column<{ minutes: number | null }>[] = [
   {
     title: 'Hours',
     width: 120,
     numeric: true,
-    cell: ({ minutes }: { minutes: number }) => formatMinutes(minutes),
+    cell: ({ minutes }) => (minutes === null ? 'Open' : formatMinutes(minutes)),
   },
   {
     title: 'Decimal',
     width: 90,
     numeric: true,
-    cell: ({ minutes }: { minutes: number }) => decimal(minutes),
+    cell: ({ minutes }) => (minutes === null ? '–' : decimal(minutes)),
   },
 ]
 
@@ -121,7 +123,12 @@ function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: 
 function Shifts({ people, onPress }: { people: PersonHours[]; onPress(correcting: Correcting): void }) {
   const format = useFormat()
   const shifts = people.flatMap(({ personId, name, shifts: own }) =>
-    own.map((shift) => ({ personId, name: name ?? DELETED_PERSON, shift, minutes: shift.minutes })),
+    own.map((shift) => ({
+      personId,
+      name: name ?? DELETED_PERSON,
+      shift,
+      minutes: shift.clockOut ? shift.minutes : null,
+    })),
   )
   return (
     <DataList
