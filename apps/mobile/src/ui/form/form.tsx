@@ -44,7 +44,7 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
   const submit = () => void (isSubmitting || save())
 
   return (
-    <Stack>
+    <Stack role="form">
       {guard && <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} saving={isSubmitting} />}
       <SubmitContext value={submit}>{children}</SubmitContext>
       {errors.root?.message ? <Banner tone="bad" message={errors.root.message} /> : null}
