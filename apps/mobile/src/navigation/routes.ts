@@ -38,6 +38,7 @@ export type Routes = TabRoutes & {
   Session: { id: string }
   SessionForm: { id?: string } | undefined
   AddPerson: undefined
+  ImportPeople: undefined
   EditPerson: { id: string }
 }
 

@@ -173,6 +173,13 @@ const DETAILS: (ScreenEntry & { needs: Permission })[] = [
     component: load('AddPersonScreen', () => import('../features/people/add-person-screen')),
   },
   {
+    name: 'ImportPeople',
+    title: 'Import people',
+    path: 'people/import',
+    needs: 'manage',
+    component: load('ImportScreen', () => import('../features/import/import-screen')),
+  },
+  {
     name: 'Person',
     title: 'Person',
     path: 'people/:id',

@@ -49,6 +49,7 @@ export function PeopleScreen() {
           <Button label="Done" onPress={() => setSelecting(false)} />
         ) : (
           <>
+            <Button label="Import" onPress={() => navigation.navigate('ImportPeople')} />
             <Button label="Select" icon={ListChecks} onPress={() => setSelecting(true)} />
             <Button
               label="Add person"
