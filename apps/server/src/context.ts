@@ -8,6 +8,7 @@ import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
+import { relayChanges } from './sync/change-relay.ts'
 
 /** Everything that outlives a request. It is passed in, so one process can run many servers. */
 export interface Context extends Store {
@@ -25,7 +26,9 @@ export interface Context extends Store {
 
 export async function openContext(settings: Settings, now: () => number = Date.now): Promise<Context> {
   const log = pino({ level: settings.GYM_LOG_LEVEL, base: { pid: process.pid } }, process.stderr)
-  const store = await openStore(settings, log)
+  const { pool, ...store } = await openStore(settings, log)
+  let changes = createChangeFeed()
+  if (settings.DATABASE_URL) changes = await relayChanges(changes, settings.DATABASE_URL, log)
   const calendars = new LRUCache<string, Calendar>({ max: 500, memoMethod: (name) => createCalendar(name) })
   const stopping = new AbortController()
   // Every long poll listens.
@@ -36,10 +39,10 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     log,
     now,
     calendarOf: ({ timeZone }) => calendars.memo(timeZone),
-    changes: createChangeFeed(),
+    changes,
     accessTokens: await createAccessTokens(store.vault, now),
-    rateLimits: createRateLimits(store.vault),
+    rateLimits: createRateLimits(store.vault, pool),
     stopping,
-    close: () => store.db.destroy(),
+    close: () => changes.close().then(() => store.db.destroy()),
   }
 }

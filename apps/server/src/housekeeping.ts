@@ -1,18 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { MINUTE } from '@gym/domain/time'
 import type { Context } from './context.ts'
+import { forgetExpiredRateLimits } from './http/rate-limits.ts'
 import { takeKeysFromLapsedStaff } from './people/lapsed-staff.ts'
 
 const EVERY = 10 * MINUTE
 
-/** Work that time alone makes due. Each job must be safe to run in several processes at once. */
-const JOBS: ((context: Context) => Promise<void>)[] = [takeKeysFromLapsedStaff]
+/** Work that time alone makes due. Every server process runs each job, but never two at the same moment. */
+const JOBS: ((context: Context) => Promise<void>)[] = [takeKeysFromLapsedStaff, forgetExpiredRateLimits]
 
 export async function runHousekeeping(context: Context): Promise<void> {
   for (const job of JOBS) {
-    await job(context).catch((error: unknown) =>
-      context.log.error({ err: error, job: job.name }, 'Housekeeping failed'),
-    )
+    await context.engine
+      .inTurn(context.db, () => job(context))
+      .catch((error: unknown) => context.log.error({ err: error, job: job.name }, 'Housekeeping failed'))
   }
 }
 

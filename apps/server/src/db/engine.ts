@@ -1,4 +1,5 @@
 import type { Expression, Kysely, SqlBool } from 'kysely'
+import type { Pool } from 'pg'
 import type { Vault } from '../crypto/vault.ts'
 import type { Tables } from './schema.ts'
 
@@ -12,6 +13,8 @@ export interface Engine {
   placeholder(position: number): string
   /** Keeps other processes from migrating until the transaction ends. */
   lockSchema(transaction: Database): Promise<void>
+  /** Does the work while no other server process is doing any through here. */
+  inTurn(db: Database, work: () => Promise<void>): Promise<void>
 }
 
 /** Where data is read: the server's context, or a transaction. */
@@ -19,4 +22,9 @@ export interface Store {
   db: Database
   engine: Engine
   vault: Vault
+}
+
+/** A store as it was opened. Only PostgreSQL has a pool, and other server processes beside this one. */
+export interface OpenStore extends Store {
+  pool?: Pool
 }

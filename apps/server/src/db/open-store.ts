@@ -1,13 +1,13 @@
 import type { Logger } from 'pino'
 import { wrongKey } from '../crypto/master-key.ts'
 import type { Settings } from '../settings.ts'
-import type { Store } from './engine.ts'
+import type { OpenStore } from './engine.ts'
 import { migrate } from './migrate.ts'
 import { openPostgres } from './postgres.ts'
 import { openSqlite } from './sqlite.ts'
 
 /** Opens the database, brings it up to date, and makes sure that the key is the one it was made with. */
-export async function openStore(settings: Settings, log: Logger): Promise<Store> {
+export async function openStore(settings: Settings, log: Logger): Promise<OpenStore> {
   const store = settings.DATABASE_URL ? await openPostgres(settings, log) : openSqlite(settings)
   const keyCheck = store.vault.digest('key check', '')
   try {

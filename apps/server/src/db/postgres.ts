@@ -4,24 +4,33 @@ import type { Logger } from 'pino'
 import { loadMasterKey } from '../crypto/master-key.ts'
 import { createVault } from '../crypto/vault.ts'
 import { SetupError, type Settings } from '../settings.ts'
-import type { Database, Engine, Store } from './engine.ts'
+import type { Database, Engine, OpenStore } from './engine.ts'
 
-const SCHEMA_LOCK = 4280
+/** Advisory locks. Every running server shares `inUse`, which a restore must have to itself. */
+export const LOCKS = { schema: 4280, turn: 4281, inUse: 4282 }
+
+const lock = async (transaction: Database, key: number): Promise<void> =>
+  void (await sql`select pg_advisory_xact_lock(${key})`.execute(transaction))
 
 const engine: Engine = {
   among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   placeholder: (position) => `$${position}`,
-  lockSchema: async (transaction) =>
-    void (await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(transaction)),
+  lockSchema: (transaction) => lock(transaction, LOCKS.schema),
+  inTurn: (db, work) => db.transaction().execute((transaction) => lock(transaction, LOCKS.turn).then(work)),
 }
 
-export async function openPostgres({ DATABASE_URL, GYM_KEY_FILE }: Settings, log: Logger): Promise<Store> {
+export async function openPostgres(
+  { DATABASE_URL, GYM_KEY_FILE }: Settings,
+  log: Logger,
+): Promise<OpenStore> {
   // Times, counters and sums all fit a JavaScript number; the driver would give them as strings.
   const types = new pg.TypeOverrides()
   types.setTypeParser(pg.types.builtins.INT8, Number)
   types.setTypeParser(pg.types.builtins.NUMERIC, Number)
   const pool = new pg.Pool({ connectionString: DATABASE_URL, types, connectionTimeoutMillis: 10_000 })
   pool.on('error', (error) => log.warn({ err: error }, 'An idle database connection failed'))
+  // The pool hears only idle connections. Unheard, the loss of a lent one would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}))
   const db: Database = new Kysely({ dialect: new PostgresDialect({ pool }) })
 
   try {
@@ -29,7 +38,7 @@ export async function openPostgres({ DATABASE_URL, GYM_KEY_FILE }: Settings, log
       throw new SetupError(`DATABASE_URL: could not connect (${cause.message})`, { cause })
     })
     const hasData = tables.some(({ name }) => name === 'serverFacts')
-    return { db, engine, vault: createVault(loadMasterKey(GYM_KEY_FILE, hasData)) }
+    return { db, engine, pool, vault: createVault(loadMasterKey(GYM_KEY_FILE, hasData)) }
   } catch (error) {
     await db.destroy()
     throw error

@@ -203,6 +203,8 @@ export interface AuditRow {
 
 export interface Tables {
   serverFacts: { name: string; value: string }
+  /** Laid out and written by rate-limiter-flexible, on PostgreSQL. */
+  rateLimits: { key: string; points: number; expire: number | null }
   users: UserRow
   devices: DeviceRow
   gyms: GymRow

@@ -14,6 +14,8 @@ const engine: Engine = {
   placeholder: () => '?',
   // Every transaction here begins by taking the file's write lock.
   lockSchema: async () => {},
+  // One server process has the file.
+  inTurn: (_, work) => work(),
 }
 
 // SQLite can change its schema inside a transaction, though Kysely's adapter says it cannot.

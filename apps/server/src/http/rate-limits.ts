@@ -1,8 +1,17 @@
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible'
+import type { Pool } from 'pg'
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import type { Vault } from '../crypto/vault.ts'
+import type { Store } from '../db/engine.ts'
 import { HttpError } from './errors.ts'
 
 /** Points allowed in each number of seconds. */
+interface Rate {
+  points: number
+  duration: number
+  /** A process tells the others only of every so many points, which keeps a write off the busiest paths. */
+  sharedEvery?: number
+}
+
 const RATES = {
   /** Failed sign-ins to one account from one address. */
   guesses: { points: 10, duration: 15 * 60 },
@@ -10,8 +19,8 @@ const RATES = {
   accountGuesses: { points: 100, duration: 60 * 60 },
   /** Sign-ins and sign-ups from one address. A whole gym may share its Wi-Fi. */
   addressAttempts: { points: 1000, duration: 15 * 60 },
-  deviceRequests: { points: 30_000, duration: 60 },
-}
+  deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },
+} satisfies Record<string, Rate>
 
 export interface RateLimit {
   /** Throws a 429 once the key has no points left. */
@@ -21,23 +30,62 @@ export interface RateLimit {
 
 export type RateLimits = Record<keyof typeof RATES, RateLimit>
 
-export function createRateLimits(vault: Vault): RateLimits {
+/** With a pool, the counts are kept in PostgreSQL, where every server process adds to them. */
+export function createRateLimits(vault: Vault, pool?: Pool): RateLimits {
   const entries = Object.entries(RATES).map(([name, rate]): [string, RateLimit] => {
-    const limiter = new RateLimiterMemory(rate)
+    const counter = pool ? sharedCounter(pool, rate) : new RateLimiterMemory(rate)
     return [
       name,
       {
-        spend: async (key) => void (await limiter.consume(vault.digest(name, key)).catch(refuse)),
-        refund: async (key) => void (await limiter.reward(vault.digest(name, key))),
+        spend: async (key) => void (await counter.consume(vault.digest(name, key)).catch(refuse)),
+        refund: async (key) => void (await counter.reward(vault.digest(name, key))),
       },
     ]
   })
   return Object.fromEntries(entries) as RateLimits
 }
 
+interface Counter {
+  consume(key: string): Promise<unknown>
+  reward(key: string): Promise<unknown>
+}
+
+function sharedCounter(pool: Pool, { points, duration, sharedEvery }: Rate): Counter {
+  const shared = new RateLimiterPostgres({
+    points,
+    duration,
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rateLimits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  })
+  if (!sharedEvery) return shared
+
+  const local = new RateLimiterMemory({ points, duration })
+  return {
+    async consume(key) {
+      const { consumedPoints } = await local.consume(key)
+      if (consumedPoints % sharedEvery !== 0) return
+      await shared.consume(key, sharedEvery).catch(async (refusal: unknown) => {
+        if (refusal instanceof RateLimiterRes) await local.block(key, secondsLeft(refusal))
+        throw refusal
+      })
+    },
+    reward: (key) => local.reward(key),
+  }
+}
+
+/** The library stamps its rows by the machine's clock. */
+export async function forgetExpiredRateLimits({ db }: Store): Promise<void> {
+  await db.deleteFrom('rateLimits').where('expire', '<', Date.now()).execute()
+}
+
+const secondsLeft = ({ msBeforeNext }: RateLimiterRes): number => Math.max(1, Math.ceil(msBeforeNext / 1000))
+
 function refuse(refusal: unknown): never {
   if (!(refusal instanceof RateLimiterRes)) throw refusal
-  const seconds = Math.ceil(refusal.msBeforeNext / 1000)
+  const seconds = secondsLeft(refusal)
   const error = new HttpError(
     429,
     'too_many',

@@ -5,6 +5,9 @@ export interface ChangeFeed {
   announce(gymId: string, seq: number): void
   /** Resolves with the gym's counter once that is past `seq`, or with `seq` itself when the signal aborts. */
   waitPast(gymId: string, seq: number, signal: AbortSignal): Promise<number>
+  /** The gyms that a poll is waiting on. */
+  awaitedGyms(): string[]
+  close(): Promise<void>
 }
 
 export function createChangeFeed(): ChangeFeed {
@@ -31,5 +34,7 @@ export function createChangeFeed(): ChangeFeed {
         signal.addEventListener('abort', check)
         check()
       }),
+    awaitedGyms: () => events.eventNames().map(String),
+    close: async () => {},
   }
 }

@@ -2,6 +2,7 @@ import { createIndex, createTable, type AnyDatabase } from './ddl.ts'
 
 export async function up(db: AnyDatabase): Promise<void> {
   await createTable(db, 'serverFacts', ['name'], { name: 'text', value: 'text' })
+  await createTable(db, 'rateLimits', ['key'], { key: 'text', points: 'integer', expire: 'bigint?' })
 
   await createTable(db, 'users', ['id'], {
     id: 'text',
