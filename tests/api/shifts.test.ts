@@ -101,6 +101,13 @@ test('the button clocks in and out, and pressing it again changes nothing', asyn
   assert.equal((await tara.get(`${gym.path}/my-shifts`)).minutes, 270)
 })
 
+test('the button refuses someone whose pass would be refused, and does not pretend to clock them in', async (t) => {
+  const { gym, tara } = await payroll(t)
+  await gym.change(tara, { freezes: [{ from: '2027-01-06', to: '2027-01-06' }] })
+  const { status, body } = await tara.request('POST', `${gym.path}/clock`, { direction: 'in' })
+  assert.deepEqual([status, body.error.message], [409, 'Membership inactive – frozen'])
+})
+
 test("a deleted person's hours stay, without a name", async (t) => {
   const { gym, tara, punch, report } = await payroll(t)
   await punch('04T09:00', '04T12:00')

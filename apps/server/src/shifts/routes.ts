@@ -1,7 +1,8 @@
 import { getMyWeek, pressClock } from '@gym/domain/api/shifts'
-import { nextClockStep } from '@gym/domain/clock-state'
 import { weekOf } from '@gym/domain/days'
+import { REASON_MESSAGES } from '@gym/domain/messages'
 import { toIso } from '@gym/domain/time'
+import { judge } from '@gym/domain/verdict'
 import { v7 as uuid } from 'uuid'
 import { writeGym } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
@@ -23,10 +24,18 @@ export const shiftRoutes = [
   route(pressClock, ({ caller, body: { direction } }, context) =>
     writeGym(context, caller, async (write) => {
       const { personId, deviceId } = caller
-      const { openSince, lastClockAt } = await requirePerson(write, write.gym.id, personId)
-      const step = nextClockStep({ openSince, lastEventAt: lastClockAt }, write.now)
-      if ('repeats' in step) throw conflict('too_soon', 'You clocked in or out less than a minute ago.')
-      if (step.direction !== direction)
+      const person = await requirePerson(write, write.gym.id, personId)
+      const verdict = judge({
+        credential: { method: 'button' },
+        person,
+        door: { mode: 'shift', clock: { openSince: person.openSince, lastEventAt: person.lastClockAt } },
+        at: write.now,
+        day: write.calendar.dayOf(write.now),
+      })
+      if ('reason' in verdict) throw conflict(verdict.result, REASON_MESSAGES[verdict.reason])
+      if (verdict.result === 'duplicate')
+        throw conflict('too_soon', 'You clocked in or out less than a minute ago.')
+      if (verdict.direction !== direction)
         throw conflict('already_clocked', `You are already clocked ${direction}.`)
       const press = { id: uuid(), personId, deviceId, scannedAt: toIso(write.now), direction }
       await receiveScans(write, caller, [{ ...press, mode: 'shift', method: 'button', result: 'accepted' }])
