@@ -1,15 +1,15 @@
 import { correctShift } from '@gym/domain/api/shifts'
 import { LONGEST_SHIFT } from '@gym/domain/clock-state'
-import { overlap, toIso, toIsoOrNull } from '@gym/domain/time'
+import { toIso, toIsoOrNull, type Span } from '@gym/domain/time'
 import { v7 as uuid } from 'uuid'
 import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import { flag } from '../db/schema.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import { conflict, invalid, notFound } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
-import { readShifts } from './read-shifts.ts'
+import { readShifts, type ExplainedShift } from './read-shifts.ts'
 import { recordShiftsFrom } from './record-shifts.ts'
 
 export const correctShiftRoute = route(correctShift, ({ caller, params, body }, context) =>
@@ -21,15 +21,10 @@ export const correctShiftRoute = route(correctShift, ({ caller, params, body }, 
     if (end > now) throw invalid({ clockOut: 'Must not be in the future' })
     await requirePerson(write, gymId, personId)
 
-    const span = { start: 0, end: now + LONGEST_SHIFT }
-    const shifts = (await readShifts(write, { gymId, personId, span, now })).get(personId) ?? []
-    const shift = shifts.find(({ id }) => id === shiftId)
+    const shift = shiftId ? await findShift(write, personId, shiftId) : undefined
     if (!shift && (shiftId || removed)) throw notFound('That shift')
-    const paid = shifts.filter((other) => other !== shift && !other.correction?.removed)
-    if (
-      !removed &&
-      paid.some(({ clockIn, clockOut }) => overlap({ start: clockIn, end: clockOut ?? now }, { start, end }))
-    ) {
+    const overlapping = removed ? [] : await shiftsDuring(write, personId, { start, end })
+    if (overlapping.some((other) => other.id !== shiftId && !other.correction?.removed)) {
       throw conflict('overlap', 'This overlaps another of their shifts. Correct that one first.')
     }
 
@@ -61,3 +56,25 @@ export const correctShiftRoute = route(correctShift, ({ caller, params, body }, 
     ])
   }),
 )
+
+async function shiftsDuring(write: GymWrite, personId: string, span: Span): Promise<ExplainedShift[]> {
+  const shiftsBy = await readShifts(write, { gymId: write.gym.id, personId, span, now: write.now })
+  return shiftsBy.get(personId) ?? []
+}
+
+/** A shift has the id of its correction, or else of the scan that opened it. */
+async function findShift(write: GymWrite, personId: string, id: string): Promise<ExplainedShift | undefined> {
+  const { db, gym } = write
+  const found = await db
+    .selectFrom('shiftCorrections')
+    .select('clockIn')
+    .where('gymId', '=', gym.id)
+    .where('id', '=', id)
+    .unionAll(
+      db.selectFrom('scans').select('scannedAt as clockIn').where('id', '=', id).where('gymId', '=', gym.id),
+    )
+    .executeTakeFirst()
+  if (!found) return undefined
+  const around = { start: found.clockIn - LONGEST_SHIFT, end: found.clockIn + 1 }
+  return (await shiftsDuring(write, personId, around)).find((shift) => shift.id === id)
+}

@@ -29,6 +29,9 @@ export async function readShifts(
     .selectAll()
     .where(column, '=', owner)
     .where('madeAt', '>', span.start - MARGIN)
+    .where(({ or, eb }) =>
+      or([eb('clockIn', '<', span.end + MARGIN), eb('originalClockIn', '<', span.end + MARGIN)]),
+    )
     .execute()
 
   const recordedBy = Map.groupBy(recorded, (row) => row.personId)
