@@ -3,7 +3,7 @@ import { signPass, type PassKey } from '@gym/domain/pass'
 import type { Store } from '../db/engine.ts'
 import type { GymRow } from '../db/schema.ts'
 
-type KeyedGym = Pick<GymRow, 'id' | 'keyVersion'>
+export type KeyedGym = Pick<GymRow, 'id' | 'keyVersion'>
 
 /** Newest first. Old keys stay: printed passes use them, and they tell an old pass from a fake one. */
 export async function readPassKeys({ db, vault }: Store, gym: KeyedGym): Promise<PassKey[]> {

@@ -2,7 +2,8 @@ import type { PersonFields } from '@gym/domain/api/people'
 import { normaliseTag, type Standing } from '@gym/domain/person'
 import { v7 as uuid } from 'uuid'
 import type { Vault } from '../crypto/vault.ts'
-import { flag, type GymRow, type PersonRow, type StandingColumns } from '../db/schema.ts'
+import { flag, type PersonRow, type StandingColumns } from '../db/schema.ts'
+import type { KeyedGym } from '../gyms/pass-keys.ts'
 
 /** What is sealed, and what deleting a person erases. */
 interface Details {
@@ -31,8 +32,6 @@ export interface StoredPerson extends Omit<PersonRow, AsStored>, Details, Standi
   passPrinted: boolean
   holdsKey: boolean
 }
-
-type KeyedGym = Pick<GymRow, 'id' | 'keyVersion'>
 
 export const newPerson = (gym: KeyedGym, fields: PersonFields): StoredPerson =>
   withFields(
