@@ -49,7 +49,9 @@ export function signedIn(
     gyms?.find(({ gym }) => gym.id === gymId)
 
   async function handIn(): Promise<void> {
-    await Promise.all(shelved().map(shelf.handIn))
+    // A gym stays open as it was first opened, so one that the account still has must get its details.
+    const memberships = shelved().map((bare) => find(facts.get().account?.gyms, bare.gym.id) ?? bare)
+    await Promise.all(memberships.map(shelf.handIn))
   }
 
   return {
