@@ -59,3 +59,37 @@ test('a wrong clock is corrected, and one that jumps while offline flags its shi
   await desk.gym.sync.now()
   assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped'])
 })
+
+test('a clock that ran ahead for one shift scan, and was put right before the upload, flags that shift', async (t) => {
+  const { server, gym, sam, desk } = await withScanner(t)
+  await desk.gym.desk.scan(sam.code, { mode: 'shift' })
+  server.clock.advance(4 * HOUR)
+  desk.clockError = 2 * HOUR
+  await desk.gym.desk.scan(sam.code, { mode: 'shift' })
+  desk.clockError = 0
+  await desk.gym.sync.now()
+  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped'])
+})
+
+test('a clock that was set back over a restart flags the shift that it backdated', async (t) => {
+  const { server, gym, mia, sam, desk } = await withScanner(t)
+  server.clock.advance(3 * HOUR)
+  await desk.gym.desk.scan(mia.code)
+  desk.clockError = -2 * HOUR
+  await desk.restart()
+  await desk.gym.desk.scan(sam.code, { mode: 'shift' })
+  desk.clockError = 0
+  await desk.gym.sync.now()
+  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped'])
+})
+
+test('a second gym shows its name and pass before its first pull, also after signing in again', async (t) => {
+  const { gym, sam, desk } = await withScanner(t)
+  await sam.post('/gyms', { name: 'South Studio', timeZone: 'Europe/Berlin' })
+  await desk.device.signOut()
+  await desk.signIn(sam)
+  await desk.device.refreshAccount()
+  await desk.device.selectGym(gym.id)
+  const { name, code } = desk.gym.state.get().me
+  assert.deepEqual([name, code], ['Sam', sam.code])
+})

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@gym/domain/time'
 import type { Database } from '../ports.ts'
-import { commit, saveFacts } from '../tables.ts'
+import { commit, readFacts, saveFacts } from '../tables.ts'
 import type { GymFacts } from './gym-tables.ts'
 import { FLAG_PENDING_SHIFTS } from './outbox.ts'
 
@@ -18,21 +18,26 @@ export interface ServerClock {
 
 export function createServerClock(database: Database, deviceNow: () => number, offset: number): ServerClock {
   const now = (): number => Math.round(deviceNow() + offset)
-  let latest = now()
+  let latest: number | undefined
   let jumped = false
+
+  async function stamp(): Promise<{ at: number; jumped: boolean }> {
+    latest ??= await lastTimeNoted(database)
+    const at = now()
+    if (at < latest - JUMP) {
+      await commit(database, [FLAG_PENDING_SHIFTS])
+      jumped = true
+    }
+    latest = at
+    return { at, jumped }
+  }
 
   return {
     now,
-    async stamp() {
-      const at = now()
-      if (at < latest - JUMP) {
-        await commit(database, [FLAG_PENDING_SHIFTS])
-        jumped = true
-      }
-      latest = at
-      return { at, jumped }
-    },
+    stamp,
     async timed(request) {
+      // A clock that was wrong for a while and is right again shows only in the step back.
+      await stamp()
       const sentAt = deviceNow()
       const answer = await request()
       // The server read its clock at some point of the round trip. An offset that fits that is kept, so a slow
@@ -49,4 +54,15 @@ export function createServerClock(database: Database, deviceNow: () => number, o
       return answer
     },
   }
+}
+
+/** How far the clock had got before the app was restarted. */
+async function lastTimeNoted(database: Database): Promise<number> {
+  const [{ lastSyncAt }, [waiting]] = await Promise.all([
+    readFacts<GymFacts>(database),
+    database.read<{ madeAt: number }>(
+      "select made_at as madeAt from outbox where state = 'pending' order by position desc limit 1",
+    ),
+  ])
+  return Math.max(lastSyncAt ?? 0, waiting?.madeAt ?? 0)
 }
