@@ -15,6 +15,7 @@ const ANYONE = [...SIGNED_IN, 'nobody']
 // Who gets past each route's access rule. The last two end the caller's access.
 const ALLOWED = {
   'GET /health': ANYONE,
+  'GET /auth/options': ANYONE,
   'POST /auth/sign-up': ANYONE,
   'POST /auth/sign-in': ANYONE,
   'POST /auth/refresh': ANYONE,

@@ -6,6 +6,7 @@ import { createAccessTokens, type AccessTokens } from './auth/access-tokens.ts'
 import type { Store } from './db/engine.ts'
 import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
+import { createMailer, type Mailer } from './mail/mailer.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
 import { relayChanges } from './sync/change-relay.ts'
@@ -19,6 +20,8 @@ export interface Context extends Store {
   changes: ChangeFeed
   accessTokens: AccessTokens
   rateLimits: RateLimits
+  /** Null when no mail server is set. */
+  mail: Mailer | null
   /** Aborted when the server starts to shut down. */
   stopping: AbortController
   close(): Promise<void>
@@ -33,6 +36,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
   const stopping = new AbortController()
   // Every long poll listens.
   setMaxListeners(0, stopping.signal)
+  const mail = createMailer(settings, log)
   return {
     ...store,
     settings,
@@ -42,6 +46,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     changes,
     accessTokens: await createAccessTokens(store.vault, now),
     rateLimits: createRateLimits(store.vault, pool),
+    mail,
     stopping,
     close: () => changes.close().then(() => store.db.destroy()),
   }

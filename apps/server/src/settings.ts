@@ -21,6 +21,23 @@ const variables = z.object({
   GYM_TLS_CERT: path.optional(),
   GYM_TLS_KEY: path.optional(),
   GYM_BEHIND_TLS_PROXY: z.stringbool('Must be true or false').default(false),
+  GYM_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// address' }).optional(),
+  GYM_MAIL_FROM: z.string().includes('@', 'Must be an e-mail address').optional(),
+  GYM_SIGN_UP: z.enum(['open', 'invited'], 'Must be open or invited').default('open'),
+  GYM_OIDC_ISSUER: z
+    .url({ protocol: /^https?$/, error: 'Must be an https:// address', abort: true })
+    .refine(
+      (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
+      'Must be an https:// address',
+    )
+    .optional(),
+  GYM_OIDC_CLIENT_ID: z.string().optional(),
+  GYM_OIDC_CLIENT_SECRET: z.string().optional(),
+  GYM_OIDC_NAME: z.string().default('single sign-on'),
+  GYM_SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: 'Must be the DSN of a Sentry project' })
+    .regex(/\/\/\w+@.+\/\d+$/, 'Must be the DSN of a Sentry project')
+    .optional(),
   GYM_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })
 
@@ -29,6 +46,15 @@ export type Settings = z.output<typeof variables>
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host)
 
 const settings = variables
+  // A link built from a request's Host header could send someone's reset token to a stranger.
+  .refine((given) => !given.GYM_SMTP_URL || (given.GYM_MAIL_FROM && given.GYM_PUBLIC_URL), {
+    path: ['GYM_SMTP_URL'],
+    error: 'Also set GYM_MAIL_FROM and GYM_PUBLIC_URL',
+  })
+  .refine(({ GYM_OIDC_ISSUER, GYM_OIDC_CLIENT_ID }) => !GYM_OIDC_ISSUER === !GYM_OIDC_CLIENT_ID, {
+    path: ['GYM_OIDC_CLIENT_ID'],
+    error: 'GYM_OIDC_ISSUER and GYM_OIDC_CLIENT_ID go together',
+  })
   .refine(({ GYM_DATA_DIR, GYM_KEY_FILE }) => !GYM_KEY_FILE.startsWith(GYM_DATA_DIR + sep), {
     path: ['GYM_KEY_FILE'],
     error: 'Must be outside GYM_DATA_DIR, so that a copy of the data does not hold its key',

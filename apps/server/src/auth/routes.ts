@@ -1,4 +1,4 @@
-import { getAccount, health, refresh, signIn, signOut, signUp } from '@gym/domain/api/auth'
+import { getAccount, getOffers, health, refresh, signIn, signOut, signUp } from '@gym/domain/api/auth'
 import { toIso } from '@gym/domain/time'
 import { listMemberships } from '../gyms/memberships.ts'
 import { HttpError } from '../http/errors.ts'
@@ -6,12 +6,23 @@ import { route } from '../http/route.ts'
 import { rotateTokens, signInDevice } from './device-tokens.ts'
 import { hashPassword, verifyPassword } from './passwords.ts'
 import { signOutDevice } from './revoke-devices.ts'
+import { needsInvitation } from './sign-up-rule.ts'
 import { createUser, findUserByEmail, readUserDetails } from './users.ts'
 
 export const authRoutes = [
   route(health, async (_, { db, now }) => {
     await db.selectFrom('serverFacts').select('name').limit(1).execute()
     return { status: 'ok' as const, serverTime: toIso(now()) }
+  }),
+
+  route(getOffers, async (_, context) => {
+    const { GYM_OIDC_ISSUER, GYM_OIDC_NAME, GYM_SENTRY_DSN = null } = context.settings
+    return {
+      signUp: (await needsInvitation(context)) ? ('invited' as const) : ('open' as const),
+      mail: context.mail !== null,
+      provider: GYM_OIDC_ISSUER ? GYM_OIDC_NAME : null,
+      sentryDsn: GYM_SENTRY_DSN,
+    }
   }),
 
   route(signUp, async ({ body, http }, context) => {

@@ -18,6 +18,8 @@ export const deviceName = line(LIMITS.nameLength).optional()
 
 export const token = z.string().min(1).max(512)
 
+export const invitation = token.optional().describe("An invitation's token, where sign-up needs one")
+
 export const tokens = z.object({
   userId: id,
   deviceId: id,
@@ -34,12 +36,28 @@ export const health = endpoint({
   response: z.object({ status: z.literal('ok'), serverTime: instant }),
 })
 
+export const serverOffers = z.object({
+  signUp: z.enum(['open', 'invited']).describe('Whether a new account needs an invitation'),
+  mail: z.boolean().describe('Whether the server can send e-mail'),
+  provider: z.string().nullable().describe('The name of the OpenID Connect provider, if there is one'),
+  sentryDsn: z.string().nullable().describe('Set if the app should report its faults'),
+})
+export type ServerOffers = z.output<typeof serverOffers>
+
+export const getOffers = endpoint({
+  method: 'GET',
+  path: '/auth/options',
+  summary: 'The ways to sign in and up that this server offers',
+  access: 'public',
+  response: serverOffers,
+})
+
 export const signUp = endpoint({
   method: 'POST',
   path: '/auth/sign-up',
   summary: 'Create an account',
   access: 'public',
-  body: z.object({ name, email, password: newPassword, deviceName }),
+  body: z.object({ name, email, password: newPassword, deviceName, invitation }),
   response: tokens,
 })
 
