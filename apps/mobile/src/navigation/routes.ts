@@ -16,7 +16,9 @@ export type DestinationName =
 /** Parameters come from the address too, so each is a string that may hold anything. */
 type Query<Name extends string> = Partial<Record<Name, string>>
 
-export type ReportParams = Query<'report' | 'period' | 'from' | 'to' | 'personId' | 'sessionId' | 'per'>
+export type ReportParams = Query<
+  'report' | 'period' | 'from' | 'to' | 'personId' | 'sessionId' | 'per' | 'by'
+>
 
 export type TabRoutes = Record<
   Exclude<DestinationName, 'Scanner' | 'Reports' | 'People'> | 'More',

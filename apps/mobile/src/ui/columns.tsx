@@ -14,7 +14,12 @@ export function Columns({ children }: { children: ReactNode }) {
   )
 }
 
-/** One of the equal controls in a wrapping `Inline`: two to a line on a phone. */
-export const Cell = ({ children }: { children: ReactNode }) => (
-  <Stack style={{ flexGrow: 1, flexBasis: 140, maxWidth: 260 }}>{children}</Stack>
-)
+/** Controls of equal width that wrap: two to a line on a phone. */
+export function Grid({ children }: { children: ReactNode }) {
+  const cell = { flexGrow: 1, flexBasis: 150, maxWidth: useLayout().wide ? 260 : undefined }
+  return (
+    <Inline wrap align="flex-start">
+      {Children.map(children, (child) => child && <Stack style={cell}>{child}</Stack>)}
+    </Inline>
+  )
+}

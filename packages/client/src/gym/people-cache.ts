@@ -56,7 +56,9 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
   function statusTest(status: NonNullable<PeopleFilter['status']>): Test {
     const { gym, calendar } = state.get()
     const today = calendar.dayOf(now())
-    if (status === 'old-key') return ["body ->> 'keyVersion' < ?", gym.codeSecretVersion]
+    // The first test spares a gym that is on its first key from reading everyone.
+    if (status === 'old-key')
+      return ["? > 1 and body ->> 'keyVersion' < ?", gym.codeSecretVersion, gym.codeSecretVersion]
     return status === 'ending'
       ? ["status = 'active' and ends_on between ? and ?", today, addDays(today, ENDING_SOON_DAYS)]
       : [`${STATUS_TODAY} = ?`, today, status]

@@ -1,12 +1,9 @@
 import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
 import { addDays, type Day } from '@gym/domain/days'
 import { useState } from 'react'
-import { useNavigate } from '../../navigation/routes'
 import { useFormat, type Format } from '../../state/format'
 import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
-import { Banner } from '../../ui/banner'
-import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
 import { Columns } from '../../ui/columns'
 import { QueryState } from '../../ui/query-state'
@@ -17,6 +14,7 @@ import { Inline } from '../../ui/stack'
 import { Stat } from '../../ui/stat'
 import { BusiestSessions, BusyHours, EndingMemberships, StaffHours } from './dashboard-sections'
 import { FirstSteps } from './first-steps'
+import { PassesOnOldKey, WaitingConflicts } from './notices'
 
 const PERIODS = [
   { value: 'day', label: 'Day', figure: 'Today', against: 'yesterday' },
@@ -42,20 +40,11 @@ export function DashboardScreen() {
 }
 
 function Figures(data: Dashboard) {
-  const navigation = useNavigate()
   const [period, setPeriod] = useState<Period>(PERIODS[0])
   const { hasCheckIns, conflicts, hours, month } = data
   return (
     <>
-      {conflicts > 0 && (
-        <Banner
-          tone="warn"
-          message={`${conflicts === 1 ? '1 scan waits' : `${conflicts} scans wait`} for your decision.`}
-          action={
-            <Button label="Review" onPress={() => navigation.navigate('Reports', { report: 'conflicts' })} />
-          }
-        />
-      )}
+      <WaitingConflicts count={conflicts} />
       {hasCheckIns ? <CheckIns data={data} period={period} onPeriod={setPeriod} /> : <FirstSteps />}
       {(hasCheckIns || hours.length > 0 || month.attendance > 0) && (
         <Columns>
@@ -72,6 +61,7 @@ function Figures(data: Dashboard) {
           <EndingMemberships />
         </Columns>
       )}
+      <PassesOnOldKey />
     </>
   )
 }

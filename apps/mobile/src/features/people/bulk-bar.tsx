@@ -5,7 +5,7 @@ import { useAction } from '../../state/action'
 import { useGym } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
-import { Cell } from '../../ui/columns'
+import { Grid } from '../../ui/columns'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
 import { Select } from '../../ui/select'
@@ -37,20 +37,15 @@ export function BulkBar({ filter, selected, onSelect }: BulkBarProps) {
         <Button label={`Select all ${matching.toLocaleString()}`} variant="quiet" {...selectAll} />
       </Inline>
       {selected.size > 0 && (
-        <Inline wrap>
-          <Cell>
-            <PrintCardsButton label="Print cards" personIds={personIds} />
-          </Cell>
-          <Cell>
-            <InviteManyButton personIds={personIds} />
-          </Cell>
-          <Cell>
-            <ExtendButton personIds={personIds} />
-          </Cell>
-          <Cell>
-            <SuspendButton personIds={personIds} />
-          </Cell>
-        </Inline>
+        <Grid>
+          <PrintCardsButton label="Print cards" personIds={personIds} />
+
+          <InviteManyButton personIds={personIds} />
+
+          <ExtendButton personIds={personIds} />
+
+          <SuspendButton personIds={personIds} />
+        </Grid>
       )}
     </Stack>
   )

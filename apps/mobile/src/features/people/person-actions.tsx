@@ -7,10 +7,11 @@ import { useAction } from '../../state/action'
 import { useDownload } from '../../state/download'
 import { useGym } from '../../state/gym'
 import { Button } from '../../ui/button'
+import { Grid } from '../../ui/columns'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
 import { QrCode } from '../../ui/qr-code'
-import { Inline, Stack } from '../../ui/stack'
+import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
 import { PrintCardsButton } from './print-cards'
@@ -65,17 +66,19 @@ export function PersonActions({ person: { id, name, status, authUid, tag } }: { 
   )
 
   return (
-    <Inline wrap>
-      <Button label="Edit" variant="primary" onPress={() => navigation.navigate('EditPerson', { id })} />
-      {authUid ? <Button label="Lost phone" {...lostPhone} /> : <Button label="Invite" {...invite} />}
-      <PrintCardsButton label="Print pass" personIds={[id]} />
-      <Button label="Pass as image" {...sendImage} />
-      <Button label="Reissue code" {...reissue} />
-      {status === 'active' ? (
-        <Button label="Deactivate" {...deactivate} />
-      ) : (
-        <Button label="Delete" variant="danger" {...erase} />
-      )}
+    <>
+      <Grid>
+        <Button label="Edit" variant="primary" onPress={() => navigation.navigate('EditPerson', { id })} />
+        {authUid ? <Button label="Lost phone" {...lostPhone} /> : <Button label="Invite" {...invite} />}
+        <PrintCardsButton label="Print pass" personIds={[id]} />
+        <Button label="Pass as image" {...sendImage} />
+        <Button label="Reissue code" {...reissue} />
+        {status === 'active' ? (
+          <Button label="Deactivate" {...deactivate} />
+        ) : (
+          <Button label="Delete" variant="danger" {...erase} />
+        )}
+      </Grid>
       {link && (
         <Dialog
           title={`Invite ${name}`}
@@ -91,6 +94,6 @@ export function PersonActions({ person: { id, name, status, authUid, tag } }: { 
           </Stack>
         </Dialog>
       )}
-    </Inline>
+    </>
   )
 }

@@ -45,6 +45,7 @@ export function PersonForm({
         name="membershipEndsOn"
         label="Membership ends"
         hint="Without a date, it never ends."
+        optional
       />
       <TextField control={control} name="email" label="E-mail" kind="email" autoComplete="off" optional />
       <TextField control={control} name="phone" label="Phone" kind="phone" optional />

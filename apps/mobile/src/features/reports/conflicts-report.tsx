@@ -3,7 +3,6 @@ import { listScans, type ListedScan } from '@gym/domain/api/reports'
 import { CONFLICT_MESSAGES } from '@gym/domain/messages'
 import { whoWasScanned } from '@gym/domain/report-words'
 import type { Review } from '@gym/domain/scan'
-import { useState } from 'react'
 import { useAction } from '../../state/action'
 import { useFormat } from '../../state/format'
 import { useGym } from '../../state/gym'
@@ -25,12 +24,16 @@ const describe = ({ conflict, review }: ListedScan): string =>
 
 export function ConflictsReport() {
   const format = useFormat()
-  const { query, sessionId } = useReportFilters()
-  const [waiting, setWaiting] = useState(true)
+  const { query, sessionId, waiting, change } = useReportFilters()
   const filters = { ...query, sessionId, list: 'conflicts' as const }
   return (
     <>
-      <Segmented label="Conflicts to show" options={VIEWS} value={waiting} onChange={setWaiting} />
+      <Segmented
+        label="Conflicts to show"
+        options={VIEWS}
+        value={waiting}
+        onChange={(on) => change({ by: on ? undefined : 'period' })}
+      />
       {!waiting && <FilterBar bySession />}
       <PagedReport
         label="Conflicts"

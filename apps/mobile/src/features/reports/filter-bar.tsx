@@ -1,10 +1,9 @@
 import { listSessions } from '@gym/domain/api/reports'
 import { useFormat } from '../../state/format'
 import { useServerQuery } from '../../state/queries'
-import { Cell } from '../../ui/columns'
+import { Grid } from '../../ui/columns'
 import { DatePicker } from '../../ui/date-picker'
 import { Select } from '../../ui/select'
-import { Inline } from '../../ui/stack'
 import { PersonPicker } from '../people/person-picker'
 import { PERIODS } from './periods'
 import { useReportFilters, type ReportFilters } from './use-report-filters'
@@ -19,41 +18,31 @@ export function FilterBar({ person = 'Person', bySession }: { person?: string; b
   const { period, query, change } = filters
   const { from, to, personId } = query
   return (
-    <Inline wrap align="flex-start">
-      <Cell>
-        <Select<string>
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={(chosen) =>
-            change(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined })
-          }
-        />
-      </Cell>
-      <Cell>
-        <PersonPicker
-          label={person}
-          nobody="Everyone"
-          value={personId}
-          onChange={(id) => change({ personId: id ?? undefined })}
-        />
-      </Cell>
+    <Grid>
+      <Select<string>
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={(chosen) =>
+          change(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined })
+        }
+      />
+
+      <PersonPicker
+        label={person}
+        nobody="Everyone"
+        value={personId}
+        onChange={(id) => change({ personId: id ?? undefined })}
+      />
+
       {period === 'custom' && (
-        <>
-          <Cell>
-            <DatePicker label="From" value={from} onChange={(day) => day && change({ from: day })} />
-          </Cell>
-          <Cell>
-            <DatePicker label="To" value={to} min={from} onChange={(day) => day && change({ to: day })} />
-          </Cell>
-        </>
+        <DatePicker label="From" value={from} onChange={(day) => day && change({ from: day })} />
       )}
-      {bySession && (
-        <Cell>
-          <SessionFilter {...filters} />
-        </Cell>
+      {period === 'custom' && (
+        <DatePicker label="To" value={to} min={from} onChange={(day) => day && change({ to: day })} />
       )}
-    </Inline>
+      {bySession && <SessionFilter {...filters} />}
+    </Grid>
   )
 }
 

@@ -81,5 +81,6 @@ function ExportButton({ report }: { report: Report }) {
         })
     }
   })
+  if (report === 'conflicts' && filters.waiting) return null
   return <Button label="Export CSV" icon={Download} variant="primary" {...save} />
 }

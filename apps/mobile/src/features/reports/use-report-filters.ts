@@ -10,6 +10,8 @@ export interface ReportFilters {
   sessionId?: string
   /** Whether Hours lists each shift, and not each person. */
   perShift: boolean
+  /** Whether Conflicts lists those of any day that wait, and not the period's. */
+  waiting: boolean
   change(params: ReportParams): void
 }
 
@@ -17,7 +19,7 @@ export interface ReportFilters {
 export function useReportFilters(): ReportFilters {
   const { gym, calendar } = useGymState()
   const today = calendar.dayOf(useGym().now())
-  const { period: named = 'month', from, to, personId, sessionId, per } = useParams('Reports') ?? {}
+  const { period: named = 'month', from, to, personId, sessionId, per, by } = useParams('Reports') ?? {}
   const period = Object.hasOwn(PERIODS, named) ? (named as Period) : 'month'
   const range = from && to ? { from, to } : PERIODS[period].rangeOf(today, gym.weekStartsOn)
   return {
@@ -25,6 +27,7 @@ export function useReportFilters(): ReportFilters {
     query: { ...range, personId },
     sessionId,
     perShift: per === 'shift',
+    waiting: by !== 'period',
     change: useNavigate().setParams,
   }
 }

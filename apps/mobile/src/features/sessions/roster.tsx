@@ -16,7 +16,8 @@ import { useToast } from '../../ui/toast'
 export function Roster({ session }: { session: Session }) {
   const gym = useGym()
   const toast = useToast()
-  const { id, type, invitedIds, capacity } = session
+  const { id, type, invitedIds, capacity, status } = session
+  const isOver = status === 'done' || status === 'cancelled'
   const regulars = useServerQuery(['regulars', id], ({ call }) => call(getRegulars, { params: { sid: id } }))
   const expected = type === 'personal' ? invitedIds : (regulars.data?.personIds ?? [])
   const roster = useLocalQuery(['roster', id, expected], async ({ scans, people }) => {
@@ -44,9 +45,9 @@ export function Roster({ session }: { session: Session }) {
                 <Row
                   key={person.id}
                   title={person.name}
-                  subtitle="Tap to mark as attended"
+                  subtitle={isOver ? undefined : 'Tap to mark as attended'}
                   trailing={<Chip label="Absent" />}
-                  onPress={() => mark.mutate(person.id)}
+                  onPress={isOver ? undefined : () => mark.mutate(person.id)}
                 />
               )
             }

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+import { DAY, MINUTE } from '@gym/domain/time'
+import { testGym } from '../support/gym.ts'
+import { addMembers } from '../support/sessions.ts'
+import { DESKTOP } from './support/profile.ts'
+import { serve, signedIn } from './support/site.ts'
+
+async function saved({ page, press }, button) {
+  const download = page.waitForEvent('download')
+  await press(button)
+  return readFileSync(await (await download).path(), 'utf8')
+}
+
+test('a report pages as it scrolls, keeps its filters over a reload, and exports what it shows', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const [zoe, early] = [await gym.add('Zoë Müller'), await gym.add('Early Bird')]
+  const ago = (time) => ({ scannedAt: new Date(server.clock.now() - time).toISOString() })
+  await gym.push([
+    gym.scan(early, ago(4 * DAY)),
+    ...Array.from({ length: 130 }, (_, index) => gym.scan(zoe, ago(index * 20 * MINUTE))),
+  ])
+  const owner = await signedIn(t, server, gym.owner, { viewport: DESKTOP })
+  const { page } = owner
+  await owner.openTab('Reports')
+  await page.getByRole('cell', { name: 'Zoë Müller' }).first().hover()
+  while (!(await page.getByRole('cell', { name: 'Early Bird' }).isVisible())) await page.mouse.wheel(0, 1500)
+
+  await owner.press('Person: Everyone')
+  await owner.press(/^Early Bird/)
+  await page.waitForURL(/personId=/)
+  await page.reload()
+  await page.getByRole('cell', { name: 'Early Bird' }).waitFor()
+  assert.match(
+    await saved(owner, 'Export CSV'),
+    /^\uFEFF"Time".*\r\n"2027-01-02 09:0\d","Europe\/Berlin","Early Bird".*\r\n$/,
+  )
+  assert.deepEqual(owner.problems, [])
+})
+
+test('the dashboard leads to a waiting conflict, which counts once approved', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  await gym.push([gym.scan(await gym.add('Sue', { status: 'suspended' }))])
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.sees('No check-ins yet.')
+  await owner.press('Review')
+  await owner.press('Approve')
+  await owner.sees('No conflicts')
+  await owner.openTab('Dashboard')
+  await owner.seesToday(1)
+})
+
+test('memberships that end within 14 days are listed, and extended together', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const members = await addMembers(gym, 8)
+  const endDays = ['05', '06', '07', '08', '09', '10', '20', '21']
+  for (const [index, member] of members.entries())
+    await gym.change(member, { membershipEndsOn: `2027-01-${endDays[index]}` })
+  await gym.push([gym.scan(gym.owner)])
+  const owner = await signedIn(t, server, gym.owner)
+  for (const button of ['Show all 6', /^Select$/, 'Select all 6', 'Extend', 'Extend'])
+    await owner.press(button)
+  await owner.sees('Extended for 6 people.')
+  const { people } = await gym.pull()
+  assert.deepEqual(
+    members.map(({ id }) => people.find((person) => person.id === id).membershipEndsOn.slice(5)),
+    ['01-05', '02-06', '02-07', '02-08', '02-09', '02-10', '02-20', '01-21'],
+  )
+  await owner.press('Invite')
+  assert.equal((await saved(owner, 'Save links')).match(/\/join\//g).length, 6)
+})
+
+test('after staff leave, the owner is shown the cards of the earlier key and replaces them in one step', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.add('Mia')]
+  await gym.change(sam, { status: 'suspended' })
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.press('Show them')
+  await owner.press('Reissue and print')
+  assert.match(await saved(owner, 'Reissue and save PDF'), /^%PDF-/)
+  assert.equal((await gym.pull()).people.find(({ id }) => id === mia.id).keyVersion, 2)
+})
+
+test("a guardian shows their child's pass, offline too, and sees the visit in the child's history", async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const [pat, kit] = [await gym.join('Pat Parent'), await gym.add('Kit Child')]
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.openTab('People')
+  for (const button of [/^Kit Child/, 'Edit', 'Guardian: No guardian', /^Pat Parent/, 'Save'])
+    await owner.press(button)
+  await owner.page.getByRole('listitem').filter({ hasText: 'GuardianPat Parent' }).waitFor()
+
+  const parent = await signedIn(t, server, pat)
+  const showKit = () => parent.page.getByRole('radio', { name: 'Kit Child' }).filter({ visible: true })
+  await showKit().waitFor()
+  await parent.setOffline(true)
+  await showKit().click()
+  await owner.page.goto(`${server.url}/scanner`)
+  await owner.scan(await parent.passPicture(), 'accepted', 'Kit Child')
+
+  await parent.setOffline(false)
+  await parent.openTab('History')
+  await parent.sees('No visits yet')
+  await showKit().last().click()
+  await parent.sees('Check-in')
+})
