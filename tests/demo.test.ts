@@ -26,12 +26,12 @@ test("the demo has a sign-in for each role and rows in every report, and leaves 
   const accounts = {}
   for (const [, role, email, password] of said.matchAll(/^ +(\w+) +(\S+) +(\w+)$/gm)) {
     accounts[role] = apiClient(url, await apiClient(url).post('/auth/sign-in', { email, password }))
-    assert.equal((await accounts[role].get('/me')).memberships[0].person.role, role)
+    assert.equal((await accounts[role].get('/me')).gyms[0].person.role, role)
   }
   assert.equal(Object.keys(accounts).length, 4)
 
   const { owner } = accounts
-  const path = `/gyms/${(await owner.get('/me')).memberships[0].gym.id}`
+  const path = `/gyms/${(await owner.get('/me')).gyms[0].gym.id}`
   const { day } = await owner.get(`${path}/dashboard`)
   const lists = ['check-ins', 'attendance', 'refused', 'overrides', 'conflicts'].map(
     (list) => `scans?list=${list}`,

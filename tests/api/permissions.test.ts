@@ -34,6 +34,7 @@ const ALLOWED = {
   'POST /gyms/{id}/people/{pid}/pass.png': OWNER,
   'POST /gyms/{id}/bulk/status': OWNER,
   'POST /gyms/{id}/bulk/extend': OWNER,
+  'POST /gyms/{id}/bulk/invites': OWNER,
   'POST /gyms/{id}/bulk/cards': OWNER,
   'POST /gyms/{id}/bulk/invites.csv': OWNER,
   'POST /gyms/{id}/people/{pid}/invite': OWNER,

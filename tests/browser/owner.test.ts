@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { DAY, MINUTE } from '@gym/domain/time'
+import { signUp } from '../support/api.ts'
 import { testGym } from '../support/gym.ts'
+import { testMailServer } from '../support/mail.ts'
 import { addMembers } from '../support/sessions.ts'
 import { DESKTOP } from './support/profile.ts'
 import { serve, signedIn } from './support/site.ts'
@@ -89,7 +91,8 @@ test('after staff leave, the owner is shown the cards of the earlier key and rep
 test("a guardian shows their child's pass, offline too, and sees the visit in the child's history", async (t) => {
   const server = await serve(t)
   const gym = await testGym(server)
-  const [pat, kit] = [await gym.join('Pat Parent'), await gym.add('Kit Child')]
+  const pat = await gym.join('Pat Parent')
+  await gym.add('Kit Child')
   const owner = await signedIn(t, server, gym.owner)
   await owner.openTab('People')
   for (const button of [/^Kit Child/, 'Edit', 'Guardian: No guardian', /^Pat Parent/, 'Save'])
@@ -109,4 +112,30 @@ test("a guardian shows their child's pass, offline too, and sees the visit in th
   await parent.sees('No visits yet')
   await showKit().last().click()
   await parent.sees('Check-in')
+})
+
+test('invitations go by e-mail where they can, and the rest get a file of links', async (t) => {
+  const { env, letters } = await testMailServer(t)
+  const server = await serve(t, env)
+  const gym = await testGym(server)
+  for (let index = 0; index < 30; index++)
+    await gym.add(`Member ${index}`, { email: `m${index}@example.com` })
+  await gym.add('Bounces', { email: 'gone@refused.example' })
+  await gym.add('No Address')
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.openTab('People')
+  for (const button of [/^Select$/, 'Select all 33', 'Invite', 'E-mail 31 people']) await owner.press(button)
+  await owner.sees('Sent to 30 people')
+  await owner.sees('did not take the e-mail for 1 person')
+  assert.deepEqual((await saved(owner, 'Save links for the other 2')).match(/^"[^"]+"/gm), [
+    '"Bounces"',
+    '"No Address"',
+  ])
+
+  assert.equal(new Set(letters.map(({ to }) => `${to}`)).size, 30)
+  const [, token] = /https:\/\/gym.example\/join\/(\S+)/.exec(
+    letters.find(({ to }) => to[0] === 'm7@example.com').text,
+  )
+  const { person } = await (await signUp(server.url, 'M')).post('/invites/accept', { token })
+  assert.equal(person.name, 'Member 7')
 })

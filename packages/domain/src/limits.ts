@@ -2,6 +2,7 @@
 export const LIMITS = {
   peoplePerGym: 100_000,
   peoplePerAction: 10_000,
+  lettersPerRequest: 25,
   gymsPerAccount: 100,
   recordsPerPush: 500,
   /** Of a JSON body, after decompression. */

@@ -8,8 +8,8 @@ function runningClock() {
   return { now, iso: () => new Date(now()).toISOString(), advance: (by) => void (offset += by) }
 }
 
-export const serve = (t) =>
-  testServer(t, { clock: runningClock(), env: { GYM_WEB_DIR: process.env.GYM_WEB_DIR } })
+export const serve = (t, env = {}) =>
+  testServer(t, { clock: runningClock(), env: { GYM_WEB_DIR: process.env.GYM_WEB_DIR, ...env } })
 
 export async function signedIn(t, server, account, options) {
   const profile = await openProfile(t, server, options)

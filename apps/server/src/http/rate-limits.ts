@@ -17,6 +17,8 @@ const RATES = {
   guesses: { points: 10, duration: 15 * 60 },
   /** Failed sign-ins to one account from anywhere. */
   accountGuesses: { points: 100, duration: 60 * 60 },
+  /** Requests of one account that mail invitations, so that a stranger's gym cannot send spam without end. */
+  invitationMailings: { points: 400, duration: 24 * 60 * 60 },
   /** Sign-ins and sign-ups from one address. A whole gym may share its Wi-Fi. */
   addressAttempts: { points: 1000, duration: 15 * 60 },
   deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },

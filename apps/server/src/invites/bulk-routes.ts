@@ -1,10 +1,12 @@
 import { Readable } from 'node:stream'
-import { exportInvites } from '@gym/domain/api/bulk'
+import { exportInvites, mailInvites } from '@gym/domain/api/bulk'
 import { canBeInvited } from '@gym/domain/person'
 import type { Context } from '../context.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
+import { conflict } from '../http/errors.ts'
 import { publicUrl, route } from '../http/route.ts'
+import type { Letter } from '../mail/mailer.ts'
 import { requirePeople } from '../people/read-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
 import { csvStream, type CsvColumns } from '../reports/csv.ts'
@@ -26,12 +28,39 @@ export const bulkInviteRoutes = [
     const options = { decimal, calendar: context.calendarOf(caller.gym) }
     return { fileName: 'invitations.csv', content: csvStream(COLUMNS, Readable.from([invited]), options) }
   }),
+
+  route(mailInvites, async ({ caller, body: { personIds }, http }, context) => {
+    const { mail, rateLimits } = context
+    if (!mail) throw conflict('no_mail', 'This server sends no e-mail. Save the links instead.')
+    await rateLimits.invitationMailings.spend(caller.userId)
+    const invited = await inviteAll(
+      context,
+      caller,
+      personIds,
+      publicUrl(context, http),
+      ({ email }) => email !== null,
+    )
+    const taken = await Promise.all(invited.map((invite) => mail.send(letterFor(invite, caller.gym.name))))
+    return { sentTo: invited.filter((_, index) => taken[index]).map(({ personId }) => personId) }
+  }),
 ]
 
-const inviteAll = (context: Context, caller: GymCaller, ids: string[], origin: string): Promise<Invited[]> =>
+const letterFor = ({ person, url }: Invited, gymName: string): Letter => ({
+  to: person.email!,
+  subject: `Your pass for ${gymName}`,
+  text: `This link opens the pass of ${person.name} at ${gymName}:\n\n${url}\n\nIt works once, for 14 days.`,
+})
+
+const inviteAll = (
+  context: Context,
+  caller: GymCaller,
+  ids: string[],
+  origin: string,
+  isReachable = (_: StoredPerson): boolean => true,
+): Promise<Invited[]> =>
   writeGym(context, caller, async (write) => {
-    const people = (await requirePeople(write, write.gym.id, ids)).filter(({ userId, guardianId }) =>
-      canBeInvited({ authUid: userId, guardianId }),
+    const people = (await requirePeople(write, write.gym.id, ids)).filter(
+      (person) => canBeInvited({ ...person, authUid: person.userId }) && isReachable(person),
     )
     const invites = await createInvites(
       write,

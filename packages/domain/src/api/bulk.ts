@@ -60,3 +60,13 @@ export const exportInvites = endpoint({
   body: selection.extend(csvQuery),
   download: 'text/csv',
 })
+
+export const mailInvites = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/invites',
+  summary:
+    'E-mail a new invitation to each of them who has an address, and neither an account nor a guardian',
+  access: 'manage',
+  body: z.object({ personIds: z.array(id).min(1).max(LIMITS.lettersPerRequest) }),
+  response: z.object({ sentTo: z.array(id).describe('Those whose e-mail the mail server took') }),
+})

@@ -25,7 +25,7 @@ export function FirstSteps() {
               ? `${members.toLocaleString()} so far`
               : 'From a spreadsheet, or your old system’s export'
           }
-          onPress={() => navigation.navigate('AddPerson')}
+          onPress={() => navigation.navigate('ImportPeople')}
         />
         {members === 0 && (
           <Row

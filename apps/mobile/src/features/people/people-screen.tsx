@@ -1,15 +1,18 @@
 import type { PeopleFilter } from '@gym/client/gym/people-cache'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
+import Upload from 'lucide-react-native/icons/upload'
 import { useState } from 'react'
 import { useNavigate, useParams } from '../../navigation/routes'
 import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { FilterChips } from '../../ui/filter-chips'
+import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
 import { Inline } from '../../ui/stack'
+import { useLayout } from '../../ui/use-layout'
 import { BulkBar } from './bulk-bar'
 import { ROLE_OPTIONS, STATUS_OPTIONS } from './labels'
 import { PeopleList } from './people-list'
@@ -26,6 +29,8 @@ const OLD_KEY = { value: 'old-key', label: 'Earlier key' } as const
 export function PeopleScreen() {
   const navigation = useNavigate()
   const params = useParams('People') ?? {}
+  // Three buttons with words do not fit beside a phone's title.
+  const Lesser = useLayout().wide ? Button : IconButton
   const [text, setText] = useState('')
   const [selected, setSelected] = useState<ReadonlySet<string>>(new Set())
   const onOldKey = useLocalQuery(['old-key'], ({ people }) => people.count({ status: OLD_KEY.value })).data
@@ -49,8 +54,8 @@ export function PeopleScreen() {
           <Button label="Done" onPress={() => setSelecting(false)} />
         ) : (
           <>
-            <Button label="Import" onPress={() => navigation.navigate('ImportPeople')} />
-            <Button label="Select" icon={ListChecks} onPress={() => setSelecting(true)} />
+            <Lesser label="Import" icon={Upload} onPress={() => navigation.navigate('ImportPeople')} />
+            <Lesser label="Select" icon={ListChecks} onPress={() => setSelecting(true)} />
             <Button
               label="Add person"
               icon={Plus}
