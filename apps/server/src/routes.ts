@@ -1,7 +1,9 @@
 import { authRoutes } from './auth/routes.ts'
 import { cardRoutes } from './cards/routes.ts'
+import { exportRoute } from './export/export-gym.ts'
 import { gymRoutes } from './gyms/routes.ts'
 import type { Route } from './http/route.ts'
+import { importRoutes } from './import/routes.ts'
 import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
 import { bulkRoutes } from './people/bulk-routes.ts'
@@ -16,7 +18,9 @@ import { pushRoute } from './sync/push.ts'
 export const ROUTES: readonly Route[] = [
   ...authRoutes,
   ...cardRoutes,
+  exportRoute,
   ...gymRoutes,
+  ...importRoutes,
   ...inviteRoutes,
   ...bulkInviteRoutes,
   ...peopleRoutes,

@@ -3,6 +3,11 @@ export const LIMITS = {
   peoplePerGym: 100_000,
   peoplePerAction: 10_000,
   lettersPerRequest: 25,
+  importRows: 100_000,
+  importColumns: 500,
+  importBytes: 20 * 1024 * 1024,
+  /** Of an .xlsx file, which is a zip archive. */
+  importUnpackedBytes: 80 * 1024 * 1024,
   gymsPerAccount: 100,
   recordsPerPush: 500,
   /** Of a JSON body, after decompression. */

@@ -21,6 +21,8 @@ const RATES = {
   invitationMailings: { points: 400, duration: 24 * 60 * 60 },
   /** Sign-ins and sign-ups from one address. A whole gym may share its Wi-Fi. */
   addressAttempts: { points: 1000, duration: 15 * 60 },
+  /** Previews and confirmations by one gym. Each reads a whole file. */
+  imports: { points: 120, duration: 10 * 60 },
   deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },
 } satisfies Record<string, Rate>
 

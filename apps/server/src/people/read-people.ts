@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import type { Store } from '../db/engine.ts'
 import { notFound } from '../http/errors.ts'
 import { unsealPerson, type StoredPerson } from './stored-person.ts'
@@ -18,6 +19,23 @@ export async function requirePerson(store: Store, gymId: string, id: string): Pr
   const person = (await readPeople(store, gymId, [id])).get(id)
   if (!person) throw notFound('That person')
   return person
+}
+
+/** In the order of their last changes, deleted people too, in batches between which other requests get a turn. */
+export async function* peopleChangedAfter(
+  { db, vault }: Store,
+  gymId: string,
+  seq: number,
+): AsyncGenerator<StoredPerson[]> {
+  const people = db.selectFrom('people').selectAll().where('gymId', '=', gymId).orderBy('seq').limit(500)
+  for (;;) {
+    const rows = await people.where('seq', '>', seq).execute()
+    const last = rows.at(-1)
+    if (!last) return
+    yield rows.map((row) => unsealPerson(vault, row))
+    seq = last.seq
+    await setImmediate()
+  }
 }
 
 const byName = new Intl.Collator('en').compare

@@ -23,7 +23,9 @@ export type CsvColumns<Row> = Record<
 >
 
 // Spreadsheets also take the full-width signs, and some skip spaces first.
-const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/
+const FORMULA = /^'*(\s*[=+\-@＝＋－＠]|[\t\r])/
+/** The apostrophe put before such a cell. One that has its own gets another, so that an import can take one off. */
+export const ESCAPED_FORMULA = new RegExp(`^'(?=${FORMULA.source.slice(1)})`)
 
 /** A spreadsheet that is made as it is read, one batch at a time, so its size costs no memory. */
 export function csvStream<Row>(

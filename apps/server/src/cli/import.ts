@@ -1,0 +1,94 @@
+import { createReadStream } from 'node:fs'
+import { buffer } from 'node:stream/consumers'
+import {
+  FIELD_LABELS,
+  type Answers,
+  type Preview,
+  type PreviewLine,
+  type Question,
+} from '@gym/domain/api/imports'
+import { LIMITS } from '@gym/domain/limits'
+import { count, tooManyBytes, Unreadable } from '../import/file/refusals.ts'
+import type { List } from '../import/list/read-list.ts'
+import { isOpen } from '../import/questions.ts'
+import { readApart } from '../import/read-apart.ts'
+
+export interface ImportOptions {
+  dryRun?: boolean
+  json?: boolean
+  gym?: string
+  yes?: boolean
+  answer?: Answers
+}
+
+export async function importFile(path: string, options: ImportOptions): Promise<void> {
+  let list: List | undefined
+  let questions: Question[] = []
+  const refusals: string[] = []
+  try {
+    list = await readApart(await readLimited(path), options.answer ?? {})
+    questions = list.questions
+    if (!options.json) describe(list)
+    if (!questions.some(isOpen) && (options.gym || !options.dryRun))
+      questions = await (await import('./import-into-gym.ts')).importIntoGym(list, options)
+  } catch (error) {
+    if (!(error instanceof Unreadable)) throw error
+    refusals.push(error.message)
+  }
+
+  refusals.push(...questions.filter(isOpen).map(howToAnswer))
+  for (const message of refusals) console.error(message)
+  if (refusals.length > 0) process.exitCode = 1
+  if (options.json) console.log(JSON.stringify(asJson(refusals, refusals.length > 0 ? undefined : list)))
+}
+
+async function readLimited(path: string): Promise<Buffer> {
+  const bytes = await buffer(createReadStream(path, { end: LIMITS.importBytes })).catch((error: Error) => {
+    throw new Unreadable(`The file could not be read: ${error.message}`)
+  })
+  if (bytes.length > LIMITS.importBytes) throw tooManyBytes()
+  return bytes
+}
+
+const howToAnswer = ({ key, message, options }: Question): string =>
+  `${message} Add --answer ${key}=CHOICE, with one of: ${options.map(({ value }) => value).join(', ')}.`
+
+const problemsOf = ({ faulty, remarks }: List): PreviewLine[] =>
+  [...faulty.map((line) => ({ ...line, message: `Skipped. ${line.message}` })), ...remarks].sort(
+    (a, b) => a.row - b.row,
+  )
+
+const otherSheets = ({ questions }: List): string[] =>
+  questions.flatMap((question) =>
+    question.key === 'sheet'
+      ? howToAnswer({ ...question, message: `Only the sheet "${question.answer}" was read.` })
+      : [],
+  )
+
+const asJson = (refusals: string[], list?: List) => ({
+  people: (list?.people ?? []).map((person) => ({
+    name: person.name,
+    email: person.email ?? null,
+    status: person.status ?? 'active',
+    membershipEndsOn: person.membershipEndsOn ?? null,
+    tag: person.tag ?? null,
+  })),
+  problems: [
+    ...(list ? otherSheets(list) : refusals).map((message) => ({ row: null, message })),
+    ...(list ? problemsOf(list) : []).map(({ row, message }) => ({ row, message })),
+  ],
+})
+
+export const describeLine = ({ row, name, message }: PreviewLine): string =>
+  `  Row ${row}${name && `, ${name}`}${message ? `: ${message}` : ''}`.replace(/\p{Cc}/gu, ' ')
+
+const describeColumn = ({ letter, heading, field }: Preview['columns'][number]): string =>
+  `  ${letter} ${JSON.stringify(heading)}: ${field ? FIELD_LABELS[field] : 'not imported'}`
+
+function describe(list: List): void {
+  console.log(['Columns:', ...list.columns.map(describeColumn), ...otherSheets(list)].join('\n'))
+  if (list.questions.some(isOpen)) return
+  console.log(
+    [`People in the file: ${count(list.people.length)}`, ...problemsOf(list).map(describeLine)].join('\n'),
+  )
+}

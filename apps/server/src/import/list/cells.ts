@@ -1,0 +1,44 @@
+import { stripVTControlCharacters } from 'node:util'
+import { ESCAPED_FORMULA } from '../../reports/csv.ts'
+import { fold, statusMeant } from './words.ts'
+
+/** Without the apostrophe that keeps a spreadsheet from running it. */
+export const asWritten = (cell: string): string => cell.replace(ESCAPED_FORMULA, '').trim()
+
+/** Without what copying and pasting leaves in a cell. Joiners stay, as some scripts need them. */
+export const tidyLine = (cell: string): string =>
+  stripVTControlCharacters(asWritten(cell))
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize()
+
+/** Exports write `="0042"` or `'0042` to save the zeros from Excel, and some turn 42 into `42.0`. */
+export const tidyNumber = (text: string): string => text.replace(/^="(.*)"$|^'(.*)$|^(\d+)\.0+$/, '$1$2$3')
+
+/** Excel turns a long number into 1.23457E+11 and forgets the rest. */
+export const isRounded = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text)
+
+/** From `mailto:a@b.c`, `Ada <a@b.c>` or a list. */
+export const firstAddress = (text: string): string =>
+  text.split(/[\s<>,;:/()]+/).find((word) => word.includes('@')) ?? text
+
+const SUMS = `(grand |sub-?)?totals?|totale|totaal|totalt|summe|zwischensumme|gesamt|gesamtsumme|insgesamt|anzahl|sum|count|razem|toplam|итого|всего|合計|合计`
+const COUNTED = `records?|rows?|results?|members?|clients?|customers?|people|active|count|general|général|mitglieder|membres|socios`
+const NOT_A_NAME = new RegExp(
+  [
+    `^(${SUMS})( (${COUNTED}|number|of|de|des))*\\s*($|[:=(\\d])`,
+    `^\\d[\\d.,]* (total )?(${COUNTED})`,
+    `^(page|seite) \\d`,
+    `^(report )?(generated|exported|printed|created|erstellt|gedruckt)( (on|by|at|from|am|von)\\b|:| \\d)`,
+    `^(end of (report|list)|number of|powered by|copyright|©|confidential$)`,
+  ].join('|'),
+  'i',
+)
+
+/** A total, a page number or a line of small print. */
+export const isSummary = (text: string): boolean => NOT_A_NAME.test(text.slice(0, 100))
+
+/** For a line such as "Cancelled members", above the people that it describes. */
+export const statusOfSection = (text: string) =>
+  statusMeant(fold(text).replace(/(members|memberships|clients|customers)$/, ''))

@@ -1,0 +1,104 @@
+import { FIELDS, type Field } from '@gym/domain/api/imports'
+import { fold, wordsIn } from './words.ts'
+
+// The likeliest first, for files that have several. "Number", "No." and "#" only count rows, and are left out.
+const HEADINGS: Record<Field, string> = {
+  name: `full name, name, names, name and surname, first and last name, first name last name, display name, member,
+    client, customer, athlete, student, person, Vor- und Nachname, Name Vorname, Vorname Name, Vorname Nachname,
+    Nachname Vorname, Mitglied, Kunde, nom complet, nom et prénom, nom prénom, prénom nom, nom, adhérent, membre,
+    nombre completo, nombre y apellidos, nombre y apellido, apellidos y nombre, nombre, nome completo,
+    nome e cognome, cognome e nome, nominativo, nome, aluno, volledige naam, naam, namn, navn, nimi, imię i nazwisko,
+    jméno a příjmení, jméno, név, nume, ad soyad, adı soyadı, ФИО, имя, ПІБ, ονοματεπώνυμο, όνομα, 氏名, 名前, 姓名,
+    이름, 성명, الاسم, שם מלא, שם`,
+  firstName: `first name, first, given name, given names, forename, forenames, fname, Vorname, prénom, primeiro nome,
+    nombres, voornaam, förnamn, fornavn, etunimi, imię, keresztnév, prenume, ad, adı, 名, שם פרטי`,
+  lastName: `last name, last, surname, family name, lname, Nachname, Familienname, nom de famille, apellidos,
+    apellido, primer apellido, cognome, sobrenome, apelido, achternaam, efternamn, efternavn, etternavn, sukunimi,
+    nazwisko, příjmení, vezetéknév, soyad, soyadı, фамилия, прізвище, επώνυμο, 姓, שם משפחה`,
+  email: `email, email address, email 1, email id, mail, E-Mail-Adresse, Mailadresse, courriel, adresse e-mail,
+    adresse mail, correo electrónico, correo, indirizzo email, e-mailadres, e-post, e-postadress, sähköposti,
+    adres e-mail, e-posta, эл. почта, электронная почта, почта, メールアドレス, メール, 邮箱, 이메일`,
+  phone: `mobile phone, mobile, mobile number, mobile no, cell phone, cell, phone, phone number, phone no, phone 1,
+    telephone, telephone number, tel, contact number, home phone, Handy, Handynummer, Mobil, Mobiltelefon,
+    Telefon mobil, Telefon, Telefonnummer, Telefon privat, portable, móvil, celular, teléfono, cellulare, telemóvel,
+    telefone, mobiel, telefoon, telefoonnummer, puhelin, телефон, τηλέφωνο, 電話番号, 电话, 手机, 전화번호`,
+  role: 'role, user role, staff role, Rolle, rol, ruolo, função, roll, rola, роль',
+  status: `membership status, contract status, subscription status, plan status, mbr status, Vertragsstatus, status,
+    current status, Mitgliedsstatus, Mitgliederstatus, statut, état, estado, estatus, stato, situação, stav, tila,
+    durum, статус, κατάσταση, ステータス, 状態, 状态, 상태, active, is active, aktiv, actif, activo, attivo, ativo,
+    actief`,
+  stopped: `suspended, is suspended, frozen, on hold, paused, blocked, banned, inactive, cancelled, canceled, expired,
+    archived, deleted, gesperrt, gekündigt, inaktiv`,
+  membershipEndsOn: `membership ends, membership ends on, membership end, membership end date, membership expiry,
+    membership expiry date, membership expiration, membership expiration date, membership expires, end date,
+    expiry date, expiration date, expiry, expiration, expires, expires on, expires at, expire date, exp date, exp,
+    date of expiry, ends, ends on, end, valid until, valid till, valid to, valid through, valid thru, active until,
+    paid until, paid through, paid thru, paid to, until, Vertragsende, Mitgliedschaftsende, Mitgliedschaft bis,
+    Mitglied bis, Enddatum, Ablaufdatum, gültig bis, Laufzeitende, Ende, Ablauf, gekündigt zum, Austrittsdatum,
+    Austritt, date de fin, fin d'abonnement, fin de l'abonnement, fin d'adhésion, date d'expiration, échéance,
+    date d'échéance, valable jusqu'au, fin, fecha de vencimiento, fecha de fin, fecha fin, fecha de caducidad,
+    vencimiento, caducidad, vence, válido hasta, fecha de baja, data di scadenza, data scadenza,
+    scadenza abbonamento, scadenza, data fine, data de vencimento, data de término, data de fim, vencimento, validade,
+    einddatum, vervaldatum, geldig tot, slutdatum, giltig till, slutdato, udløbsdato, utløpsdato, päättymispäivä,
+    data ważności, data zakończenia, ważny do, platnost do, lejárat, bitiş tarihi, дата окончания, действует до,
+    ημερομηνία λήξης, λήξη, 有効期限, 到期日, 到期日期, 만료일, renewal date, renewal, renewal due`,
+  tag: `key tag, tag, key tag number, tag number, tag no, tag id, barcode, barcode id, barcode number, check-in code,
+    key fob, key fob number, fob, fob number, fob id, rfid, rfid tag, rfid number, access card, key card, scan code,
+    swipe card, badge, badge number, badge id, card number, card no, card id, card, chip, Kartennummer, Kartennr,
+    Chipnummer, Ausweisnummer, Transponder, Strichcode, code-barres, code barre, numéro de carte, numéro de badge,
+    código de barras, número de tarjeta, tarjeta, codice a barre, numero tessera, tessera, cartão, pasnummer,
+    streepjescode, kortnummer, numer karty, číslo karty, kart no, штрихкод, номер карты, バーコード, 卡号`,
+  memberId: `member id, member number, member no, member nr, member #, member code, member ref, membership number,
+    membership no, membership #, client id, client number, client no, client #, customer id, customer number,
+    customer no, customer #, account number, id, membership id, Mitgliedsnummer, Mitgliedsnr, Mitgliedernummer,
+    Mitglieds-ID, Kundennummer, Kundennr, numéro d'adhérent, n° adhérent, numéro de membre, número de socio,
+    nº socio, nº de socio, numero socio, codice socio, matrícula, lidnummer, medlemsnummer, medlemsnr, jäsennumero,
+    numer członka, üye no, 会員番号, 会员号, 회원번호`,
+  note: `note, notes, comment, comments, remark, remarks, memo, Notiz, Notizen, Bemerkung, Bemerkungen, Kommentar,
+    remarque, remarques, commentaire, commentaires, nota, notas, observaciones, observações, opmerking, opmerkingen,
+    anteckningar, uwagi, poznámka, notlar, примечание, комментарий, σημειώσεις, 備考, 备注, 메모`,
+  freezes: 'freeze periods',
+  personId: 'gym attendance id',
+  guardianId: "guardian's gym attendance id",
+}
+
+export interface Match {
+  field: Field
+  /** Lower is likelier. */
+  rank: number
+}
+
+/** "Member #" is not "Member". */
+const keyOf = (heading: string): string => fold(heading.replace(/(?<=\w ?)#\s*$/, ' number'))
+
+const KNOWN = new Map(
+  FIELDS.flatMap((field) =>
+    HEADINGS[field].split(',').map((heading, rank): [string, Match] => [keyOf(heading), { field, rank }]),
+  ),
+)
+
+const WHOSE = /^(member|client|customer|athlete|student|user|person|mbr|primary|account)s?/
+const OF_MEMBERSHIP = /^(current)?(membership|contract|subscription|plan|package|pass|agreement)/
+const SOMETHING_ELSE =
+  wordsIn(`card, waiver, medical, insurance, certificat, licen, passport, visa, marital, mail,
+  sms, marketing, payment, billing, invoice, lead, hold, freeze, suspen, trial, days, reason, change, update, attend,
+  weekend, send, friend, gender, calendar`)
+
+function loosely(key: string): Field | undefined {
+  if (SOMETHING_ELSE.some((word) => key.includes(word))) return undefined
+  if (/expir|enddate|validuntil/.test(key)) return 'membershipEndsOn'
+  return key.endsWith('status') ? 'status' : undefined
+}
+
+export function matchHeading(heading: string): Match | undefined {
+  const key = keyOf(heading.replace(/[([].{0,40}[)\]]/, ''))
+  const exact = KNOWN.get(key)
+  if (exact) return exact
+  const ofPerson = KNOWN.get(key.replace(WHOSE, ''))
+  if (ofPerson) return { ...ofPerson, rank: ofPerson.rank + 0.5 }
+  const ofMembership = KNOWN.get(key.replace(OF_MEMBERSHIP, ''))
+  if (ofMembership && ['status', 'membershipEndsOn', 'tag'].includes(ofMembership.field)) return ofMembership
+  // To overlook a status or an end date would make people active, so these two are looked for more widely.
+  const field = loosely(key)
+  return field && { field, rank: 1000 }
+}

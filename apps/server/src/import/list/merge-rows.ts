@@ -1,0 +1,75 @@
+import { normaliseTag, STATUSES } from '@gym/domain/person'
+import { searchText } from '@gym/domain/search-text'
+import type { Listed, Rows } from './read-rows.ts'
+
+type Known = Pick<Listed, 'name' | 'email' | 'phone' | 'tag' | 'memberId'>
+
+const nameKey = ({ name }: Known): string => searchText(name).replace(/\s+/g, ' ')
+const withName = (person: Known, contact: string | null | undefined) =>
+  contact && `${contact} ${nameKey(person)}`
+
+/** What a person can be told by. An e-mail or a phone counts only with the name: families share them. */
+export const KEYS = {
+  memberId: ({ memberId }) => memberId && normaliseTag(memberId),
+  tag: ({ tag }) => tag && normaliseTag(tag),
+  email: (person) => withName(person, person.email),
+  phone: (person) => withName(person, person.phone?.replace(/\D/g, '')),
+  name: nameKey,
+} satisfies Record<string, (person: Known) => string | null | undefined>
+export type Key = keyof typeof KEYS
+
+/** Both have one, and it is not the same. */
+export function differ(key: Key, a: Known, b: Known): boolean {
+  const [ours, theirs] = [KEYS[key](a), KEYS[key](b)]
+  return Boolean(ours && theirs && ours !== theirs)
+}
+
+/** Makes one person of the rows that are one person's, in the order of their first rows. */
+export function mergeRows({ people, ...lists }: Rows): Rows {
+  const leaders = people.map((_, index) => index)
+  function leaderOf(index: number): number {
+    while (leaders[index] !== index) index = leaders[index] = leaders[leaders[index] ?? 0] ?? 0
+    return index
+  }
+  const isNumbered = ({ tag, memberId }: Listed): boolean => Boolean(tag || memberId)
+
+  for (const key of ['memberId', 'tag', 'email', 'phone'] as const) {
+    const isContact = key === 'email' || key === 'phone'
+    const firsts = new Map<string, { index: number; person: Listed }>()
+    // People with numbers first, so that a row without any joins one of them and never bridges two.
+    for (const numbered of [true, false]) {
+      people.forEach((person, index) => {
+        const value = isNumbered(person) === numbered && !(isContact && person.personId) && KEYS[key](person)
+        if (!value) return
+        const first = firsts.get(value)
+        if (!first) firsts.set(value, { index, person })
+        else if (!isContact || (!numbered && !differ('email', person, first.person)))
+          leaders[leaderOf(index)] = leaderOf(first.index)
+      })
+    }
+  }
+
+  const groups = Map.groupBy(people, (_, index) => leaderOf(index))
+  return {
+    ...lists,
+    people: Array.from(groups.values(), (rows) => rows.reduce((a, b) => merged(a, b, lists))),
+  }
+}
+
+const rank = ({ status = 'active' }: Listed): number => STATUSES.indexOf(status)
+const lastDay = ({ membershipEndsOn }: Listed): string => membershipEndsOn ?? '9999'
+
+function merged(first: Listed, later: Listed, { passedOver, remarks }: Omit<Rows, 'people'>): Listed {
+  const isBetter =
+    rank(later) < rank(first) || (rank(later) === rank(first) && lastDay(later) > lastDay(first))
+  const [best, other] = isBetter ? [later, first] : [first, later]
+  const line = { row: later.row, name: later.name }
+  passedOver.push({ ...line, message: `The same person as row ${first.row}. The best membership is kept.` })
+  for (const key of ['name', 'tag', 'memberId'] as const) {
+    if (!differ(key, best, other)) continue
+    const message = `It is one person with row ${first.row}, so "${best[key]}" is kept and "${other[key]}" is not.`
+    remarks.push({ ...line, message })
+  }
+  const given = Object.entries(best).filter(([, value]) => value !== undefined)
+  return { ...other, ...(Object.fromEntries(given) as Listed), status: best.status, row: first.row }
+}

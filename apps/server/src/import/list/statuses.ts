@@ -1,0 +1,34 @@
+import type { Status } from '@gym/domain/person'
+import type { Ask } from '../questions.ts'
+import { fold, statusMeant, yesOrNo } from './words.ts'
+
+const OPTIONS = { active: 'Active', suspended: 'Suspended', expired: 'Expired', skip: 'Leave out' }
+/** Any more words are asked about once these are answered. */
+const MOST_OPEN = 20
+
+/** Asks about each word that it does not know, a blank included. Null is for one that waits for its answer. */
+export function statusReader(
+  cells: readonly string[],
+  heading: string,
+  column: string,
+  ask: Ask,
+): (cell: string) => Status | 'skip' | null {
+  const isFlag = statusMeant(fold(heading).replace(/^(member|client)?(is)?/, '')) === 'active'
+  const wordOf = (cell: string): string => (fold(cell) || cell).slice(0, 40)
+  const meanings = new Map<string, Status | 'skip' | null>()
+  let open = 0
+  for (const [word, same] of Map.groupBy(cells, wordOf)) {
+    const [cell = ''] = same
+    const flag = isFlag ? yesOrNo(cell) : undefined
+    let meaning: Status | 'skip' | null =
+      statusMeant(cell) ?? (flag ? (flag === 'yes' ? 'active' : 'expired') : null)
+    if (!meaning && open < MOST_OPEN) {
+      const rows = same.length === 1 ? '1 row' : `${same.length} rows`
+      const found = cell ? `says "${cell.slice(0, 80)}"` : 'is blank'
+      meaning = ask(`status:${word}`, `Column ${column} ${found} in ${rows}. Which status is that?`, OPTIONS)
+      if (!meaning) open++
+    }
+    meanings.set(word, meaning)
+  }
+  return (cell) => meanings.get(wordOf(cell)) ?? null
+}

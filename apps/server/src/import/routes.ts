@@ -1,0 +1,35 @@
+import { locks } from 'node:worker_threads'
+import { confirmImport, previewImport } from '@gym/domain/api/imports'
+import type { Context } from '../context.ts'
+import { HttpError } from '../http/errors.ts'
+import { route, type Request } from '../http/route.ts'
+import { Unreadable } from './file/refusals.ts'
+import { prepareImport, type PreparedImport } from './import-people.ts'
+import { readApart } from './read-apart.ts'
+
+/** One import at a time in a process, so that the memory limit of one is the limit of all. */
+async function importing<Result>(
+  { caller: { gym }, body, query: { answers } }: Request<typeof previewImport>,
+  context: Context,
+  finish: (prepared: PreparedImport) => Promise<Result>,
+): Promise<Result> {
+  await context.rateLimits.imports.spend(gym.id)
+  try {
+    return await locks.request('import', async () =>
+      finish(await prepareImport(context, gym, await readApart(body, answers), answers)),
+    )
+  } catch (error) {
+    throw error instanceof Unreadable ? new HttpError(422, 'unreadable', error.message) : error
+  }
+}
+
+export const importRoutes = [
+  route(previewImport, (request, context) => importing(request, context, async ({ preview }) => preview)),
+
+  route(confirmImport, (request, context) =>
+    importing(request, context, async ({ preview, confirm }) => {
+      await confirm(request.query.plan, request.caller.personId)
+      return { counts: preview.counts }
+    }),
+  ),
+]
