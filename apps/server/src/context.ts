@@ -1,11 +1,12 @@
 import { setMaxListeners } from 'node:events'
 import { createCalendar, type Calendar } from '@gym/domain/calendar'
 import { LRUCache } from 'lru-cache'
-import { pino, type Logger } from 'pino'
+import type { Logger } from 'pino'
 import { createAccessTokens, type AccessTokens } from './auth/access-tokens.ts'
 import type { Store } from './db/engine.ts'
 import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
+import { createLog } from './log.ts'
 import { createMailer, type Mailer } from './mail/mailer.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
@@ -28,7 +29,7 @@ export interface Context extends Store {
 }
 
 export async function openContext(settings: Settings, now: () => number = Date.now): Promise<Context> {
-  const log = pino({ level: settings.GYM_LOG_LEVEL, base: { pid: process.pid } }, process.stderr)
+  const log = createLog(settings)
   const { pool, ...store } = await openStore(settings, log)
   let changes = createChangeFeed()
   if (settings.DATABASE_URL) changes = await relayChanges(changes, settings.DATABASE_URL, log)

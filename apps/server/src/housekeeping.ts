@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { MINUTE } from '@gym/domain/time'
+import { keepDailyBackups } from './backup/daily-backups.ts'
 import type { Context } from './context.ts'
 import { forgetExpiredRateLimits } from './http/rate-limits.ts'
 import { takeKeysFromLapsedStaff } from './people/lapsed-staff.ts'
@@ -7,7 +8,11 @@ import { takeKeysFromLapsedStaff } from './people/lapsed-staff.ts'
 const EVERY = 10 * MINUTE
 
 /** Work that time alone makes due. Every server process runs each job, but never two at the same moment. */
-const JOBS: ((context: Context) => Promise<void>)[] = [takeKeysFromLapsedStaff, forgetExpiredRateLimits]
+const JOBS: ((context: Context) => Promise<void>)[] = [
+  takeKeysFromLapsedStaff,
+  forgetExpiredRateLimits,
+  keepDailyBackups,
+]
 
 export async function runHousekeeping(context: Context): Promise<void> {
   for (const job of JOBS) {

@@ -13,6 +13,8 @@ const variables = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// address' }).optional(),
   GYM_DATA_DIR: path.default(join(homedir(), '.local', 'share', 'gym-attendance')),
   GYM_KEY_FILE: path.default(join(homedir(), '.config', 'gym-attendance', 'master.key')),
+  GYM_BACKUP_DIR: path.optional(),
+  GYM_BACKUPS_KEPT: z.coerce.number('Must be a number of days').int().min(0).optional(),
   GYM_WEB_DIR: path.optional(),
   GYM_PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'Must be an address such as https://gym.example.com' })
@@ -59,6 +61,13 @@ const settings = variables
     path: ['GYM_KEY_FILE'],
     error: 'Must be outside GYM_DATA_DIR, so that a copy of the data does not hold its key',
   })
+  .refine(
+    ({ GYM_BACKUP_DIR, GYM_KEY_FILE }) => !GYM_BACKUP_DIR || !GYM_KEY_FILE.startsWith(GYM_BACKUP_DIR + sep),
+    {
+      path: ['GYM_KEY_FILE'],
+      error: 'Must be outside GYM_BACKUP_DIR, so that a copy of the backups does not hold their key',
+    },
+  )
   .refine(({ GYM_TLS_CERT, GYM_TLS_KEY }) => !GYM_TLS_CERT === !GYM_TLS_KEY, {
     path: ['GYM_TLS_KEY'],
     error: 'GYM_TLS_CERT and GYM_TLS_KEY go together',

@@ -17,6 +17,7 @@ export const AUDIT_ACTIONS = [
   'shift_scan_undone',
   'conflict_approved',
   'conflict_dismissed',
+  'backup_restored',
 ] as const
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number]

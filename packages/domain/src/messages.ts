@@ -70,6 +70,7 @@ export const AUDIT_MESSAGES: Record<AuditAction, string> = {
   shift_scan_undone: 'Shift scan undone',
   conflict_approved: 'Conflict approved',
   conflict_dismissed: 'Conflict dismissed',
+  backup_restored: 'Backup restored',
 }
 
 export const DELETED_PERSON = 'Deleted person'

@@ -38,6 +38,21 @@ function addAnswer(text: string, answers: object = {}): object {
   return { ...answers, [key]: choice }
 }
 
+program
+  .command('backup')
+  .description('write an encrypted backup; the server may be running')
+  .argument('[path]', 'a new file, or a folder (default: the backup folder)')
+  .action(async (path) => (await import('./backup.ts')).backup(path))
+
+program
+  .command('restore')
+  .description('load a backup into SQLite or PostgreSQL; stop the server first')
+  .argument('<file>', 'the backup')
+  .option('--check', 'only check that the backup is whole and that the key opens it')
+  .option('--replace', 'restore although there is data; a copy of that data is kept')
+  .option('--keep-sign-ins', 'keep devices signed in, if none was lost or revoked since the backup')
+  .action(async (file, options) => (await import('./backup.ts')).restore(file, options))
+
 try {
   await program.parseAsync()
 } catch (error) {

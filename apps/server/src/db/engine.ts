@@ -1,4 +1,4 @@
-import type { Expression, Kysely, SqlBool } from 'kysely'
+import type { Expression, Kysely, SelectQueryBuilder, SqlBool } from 'kysely'
 import type { Pool } from 'pg'
 import type { Vault } from '../crypto/vault.ts'
 import type { Tables } from './schema.ts'
@@ -15,6 +15,13 @@ export interface Engine {
   lockSchema(transaction: Database): Promise<void>
   /** Does the work while no other server process is doing any through here. */
   inTurn(db: Database, work: () => Promise<void>): Promise<void>
+  /** Reads the whole database as of one moment, and holds up no writer. Nothing else may be using `db`. */
+  readSnapshot<Result>(db: Database, work: (snapshot: Database) => Promise<Result>): Promise<Result>
+  /** The query's rows, of which only a few are ever in memory. */
+  streamRows<Row>(
+    snapshot: Database,
+    query: SelectQueryBuilder<Tables, keyof Tables, Row>,
+  ): AsyncIterable<Row>
 }
 
 /** Where data is read: the server's context, or a transaction. */

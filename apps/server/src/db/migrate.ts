@@ -1,4 +1,6 @@
-import { Migrator, type Migration } from 'kysely/migration'
+import { sql } from 'kysely'
+import { DEFAULT_MIGRATION_TABLE, Migrator, type Migration } from 'kysely/migration'
+import { SetupError } from '../settings.ts'
 import * as accounts from './migrations/001-accounts.ts'
 import * as gymsAndPeople from './migrations/002-gyms-and-people.ts'
 import * as attendance from './migrations/003-attendance.ts'
@@ -11,10 +13,30 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-attendance': attendance,
 }
 
+export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)
+
 /** Run it inside a transaction, so that an upgrade happens wholly or not at all. */
-export async function migrate(transaction: Database, engine: Engine): Promise<void> {
+export async function migrate(transaction: Database, engine: Engine, upTo?: string): Promise<void> {
   await engine.lockSchema(transaction)
-  const provider = { getMigrations: async () => MIGRATIONS }
-  const { error } = await new Migrator({ db: transaction, provider }).migrateToLatest()
+  await lastMigration(transaction)
+  const migrator = new Migrator({ db: transaction, provider: { getMigrations: async () => MIGRATIONS } })
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest())
   if (error) throw error
+}
+
+/** The newest migration that has run, if any has. Throws if this version does not know it. */
+export async function lastMigration(db: Database): Promise<string | undefined> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true })
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return undefined
+  const { rows } = await sql<{
+    name: string
+  }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db)
+  const name = rows
+    .map((row) => row.name)
+    .sort()
+    .at(-1)
+  if (name && !isKnownMigration(name)) {
+    throw new SetupError('This data was written by a newer version of Gym Attendance. Upgrade first.')
+  }
+  return name
 }

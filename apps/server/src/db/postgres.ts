@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from 'kysely'
+import { Kysely, PostgresDialect, sql, type Expression } from 'kysely'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import { loadMasterKey } from '../crypto/master-key.ts'
@@ -17,6 +17,24 @@ const engine: Engine = {
   placeholder: (position) => `$${position}`,
   lockSchema: (transaction) => lock(transaction, LOCKS.schema),
   inTurn: (db, work) => db.transaction().execute((transaction) => lock(transaction, LOCKS.turn).then(work)),
+  readSnapshot: (db, work) =>
+    db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
+  async *streamRows<Row>(snapshot: Database, query: Expression<Row>) {
+    await sql`declare streamed no scroll cursor for ${query}`.execute(snapshot)
+    for (;;) {
+      const { rows } = await sql<Row>`fetch 500 from streamed`.execute(snapshot)
+      if (rows.length === 0) break
+      yield* rows
+    }
+    await sql`close streamed`.execute(snapshot)
+  },
+}
+
+/** False while a server is running on the database. If true, none starts until the transaction ends. */
+export async function claimPostgres(transaction: Database): Promise<boolean> {
+  await lock(transaction, LOCKS.schema)
+  const claim = sql<{ claimed: boolean }>`select pg_try_advisory_xact_lock(${LOCKS.inUse}) as claimed`
+  return (await claim.execute(transaction)).rows.some(({ claimed }) => claimed)
 }
 
 export async function openPostgres(

@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3-multiple-ciphers'
 import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { loadMasterKey, wrongKey } from '../crypto/master-key.ts'
-import { createVault } from '../crypto/vault.ts'
+import { createVault, type Vault } from '../crypto/vault.ts'
 import type { Settings } from '../settings.ts'
 import type { Engine, Store } from './engine.ts'
 
@@ -16,6 +16,11 @@ const engine: Engine = {
   lockSchema: async () => {},
   // One server process has the file.
   inTurn: (_, work) => work(),
+  async readSnapshot(db, work) {
+    await sql`begin deferred`.execute(db)
+    return work(db).finally(() => sql`rollback`.execute(db))
+  },
+  streamRows: (_, query) => query.stream(),
 }
 
 // SQLite can change its schema inside a transaction, though Kysely's adapter says it cannot.
@@ -31,16 +36,24 @@ class Dialect extends SqliteDialect {
   }
 }
 
+export const SQLITE_FILE = 'gym.db'
+
+export const hasSqliteData = (folder: string): boolean =>
+  Boolean(statSync(join(folder, SQLITE_FILE), { throwIfNoEntry: false })?.size)
+
+function connect(folder: string, vault: Vault, timeout: number): Sqlite.Database {
+  const connection = new Sqlite(join(folder, SQLITE_FILE), { timeout })
+  connection.pragma("cipher = 'chacha20'")
+  connection.pragma(`key = 'raw:${vault.deriveKey('sqlite').toString('hex')}'`)
+  return connection
+}
+
 export function openSqlite({ GYM_DATA_DIR, GYM_KEY_FILE }: Settings): Store {
-  const file = join(GYM_DATA_DIR, 'gym.db')
-  const hasData = Boolean(statSync(file, { throwIfNoEntry: false })?.size)
-  const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasData))
+  const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasSqliteData(GYM_DATA_DIR)))
   mkdirSync(GYM_DATA_DIR, { recursive: true, mode: 0o700 })
 
-  const connection = new Sqlite(file, { timeout: 30_000 })
+  const connection = connect(GYM_DATA_DIR, vault, 30_000)
   try {
-    connection.pragma("cipher = 'chacha20'")
-    connection.pragma(`key = 'raw:${vault.deriveKey('sqlite').toString('hex')}'`)
     connection.pragma('journal_mode = wal')
   } catch (error) {
     connection.close()
@@ -54,12 +67,39 @@ export function openSqlite({ GYM_DATA_DIR, GYM_KEY_FILE }: Settings): Store {
   connection.pragma('secure_delete = fast')
   // Temporary files are not encrypted.
   connection.pragma('temp_store = memory')
+  return { ...queriesOver(connection), vault }
+}
 
+/** An empty database in memory. */
+export const openScratch = (): Omit<Store, 'vault'> => queriesOver(new Sqlite(':memory:'))
+
+/** Whether anything else has the database open. That shows even when the file is damaged or has another key. */
+export function isSqliteInUse(folder: string, vault: Vault): boolean {
+  const connection = connect(folder, vault, 0)
+  try {
+    connection.pragma('locking_mode = exclusive')
+    connection.exec('begin exclusive')
+    return false
+  } catch (error) {
+    return error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY'
+  } finally {
+    connection.close()
+  }
+}
+
+function queriesOver(connection: Sqlite.Database): Omit<Store, 'vault'> {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     // A deferred transaction that reads first fails, instead of waiting, when the command line is writing.
     memoMethod: (text) => connection.prepare(text === 'begin' ? 'begin immediate' : text),
   })
-  const database = { prepare: (text: string) => statements.memo(text), close: () => void connection.close() }
-  return { db: new Kysely({ dialect: new Dialect({ database }) }), engine, vault }
+  const database = {
+    prepare: (text: string) => statements.memo(text),
+    close: () => void connection.close(),
+    // A full disk ends a transaction by itself. Kysely must know, or its own rollback would hide the cause.
+    get inTransaction() {
+      return connection.inTransaction
+    },
+  }
+  return { db: new Kysely({ dialect: new Dialect({ database }) }), engine }
 }

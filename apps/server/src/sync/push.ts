@@ -1,17 +1,17 @@
 import { push, scanUpload, undoUpload, type Receipt } from '@gym/domain/api/sync'
 import { toIso } from '@gym/domain/time'
 import type { z } from 'zod'
+import { receiveWithStandIns } from '../backup/stand-ins.ts'
 import type { ScanRow } from '../db/schema.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import { describeFields, fieldsOf } from '../http/errors.ts'
 import { route } from '../http/route.ts'
-import { receiveScans } from '../scans/receive-scans.ts'
 import { receiveUndos } from '../scans/receive-undos.ts'
 
 /** The answer is sent only after the commit, so a stored record is on disk. */
 export const pushRoute = route(push, async ({ caller, body: { scans, undos = [] } }, context) => {
   const outcomes = await writeGym(context, caller, async (write) => [
-    ...(await receiveEach(scans, scanUpload, (valid) => receiveScans(write, caller, valid))),
+    ...(await receiveEach(scans, scanUpload, (valid) => receiveWithStandIns(write, caller, valid))),
     ...(await receiveEach(undos, undoUpload, (valid) => receiveUndos(write, caller, valid))),
   ])
   return { outcomes, serverTime: toIso(context.now()) }

@@ -1,0 +1,73 @@
+import { toIso } from '@gym/domain/time'
+import type { Logger } from 'pino'
+import { audit } from '../audit/audit.ts'
+import { openContext } from '../context.ts'
+import { loadMasterKey } from '../crypto/master-key.ts'
+import { createVault, type Vault } from '../crypto/vault.ts'
+import { newEpoch } from '../gyms/create-gym.ts'
+import { writeGym } from '../gyms/write-gym.ts'
+import { rotatePassKey } from '../people/save-people.ts'
+import type { Settings } from '../settings.ts'
+import { checkBackup, loadBackup } from './read-backup.ts'
+import { replaceData } from './replace-data.ts'
+import { noteRestore } from './stand-ins.ts'
+
+export interface RestoreOptions {
+  log: Logger
+  now?: () => number
+  replace?: boolean
+  keepSignIns?: boolean
+}
+
+export interface Restored {
+  madeAt: number
+  /** Where the data that was there before has gone. */
+  oldData: string | null
+}
+
+/** A backup is data, so a missing key is never made anew. */
+export const vaultForBackups = ({ GYM_KEY_FILE }: Settings): Vault =>
+  createVault(loadMasterKey(GYM_KEY_FILE, true))
+
+/**
+ * A backup cannot know which phones were lost, or which passes were shared, after it was made. So unless told
+ * otherwise this signs every device out and replaces each gym's pass key. Devices keep their outboxes through that.
+ */
+export async function restoreBackup(
+  settings: Settings,
+  file: string,
+  { log, now = Date.now, replace = false, keepSignIns = false }: RestoreOptions,
+): Promise<Restored> {
+  const vault = vaultForBackups(settings)
+  const manifest = await checkBackup(vault, file)
+  const { madeAt } = manifest
+
+  const oldData = await replaceData({
+    settings,
+    vault,
+    log,
+    replace,
+    now: now(),
+    async fill(store) {
+      await loadBackup(store, file, manifest)
+      await store.db.updateTable('gyms').set({ epoch: newEpoch() }).execute()
+      await noteRestore(store, madeAt, now())
+      if (keepSignIns) return
+      await store.db.updateTable('devices').set({ endedAt: now() }).where('endedAt', 'is', null).execute()
+      await store.db.deleteFrom('gymDevices').execute()
+    },
+  })
+
+  const context = await openContext(settings, now)
+  try {
+    for (const gym of await context.db.selectFrom('gyms').select('id').execute()) {
+      await writeGym(context, { gym, personId: null }, async (write) => {
+        await audit(write, [{ action: 'backup_restored', personId: null, to: toIso(madeAt) }])
+        if (!keepSignIns) await rotatePassKey(write)
+      })
+    }
+  } finally {
+    await context.close()
+  }
+  return { madeAt, oldData }
+}
