@@ -32,6 +32,32 @@ test('hours are split at the edge of a week', async (t) => {
   assert.equal((await hours('2027-01-04', '2027-01-10')).minutes, 360)
 })
 
+test('the week of the Shift tab starts on Monday, or on the day that the owner picks', async (t) => {
+  const { gym, tara, punch } = await payroll(t)
+  await punch('03T22:00', '04T06:00')
+  const thisWeek = async () => (await tara.get(`${gym.path}/my-shifts`)).minutes
+  assert.equal(await thisWeek(), 360)
+  await gym.owner.patch(gym.path, { weekStartsOn: 7 })
+  assert.equal(await thisWeek(), 480)
+})
+
+test('a shift can be corrected again, moved by weeks, or removed, and is paid where it ends up', async (t) => {
+  const { punch, hours, correct } = await payroll(t)
+  await punch('04T09:00', '04T17:00')
+  const december = { clockIn: '2026-12-01T09:00:00Z', clockOut: '2026-12-01T12:00:00Z' }
+  const [recorded] = (await hours('2027-01-04')).shifts
+  await correct({ shiftId: recorded.id, ...december })
+  const moved = await hours('2026-12-01')
+  assert.deepEqual([moved.minutes, await hours('2027-01-04')], [180, undefined])
+
+  await correct({ shiftId: moved.shifts[0].id, ...december, removed: true })
+  const { minutes, shifts } = await hours('2026-12-01', '2027-01-06')
+  assert.deepEqual(
+    [minutes, shifts.map(({ correction }) => correction.original.clockIn)],
+    [0, [recorded.clockIn]],
+  )
+})
+
 test('the night that the clocks go back is paid as elapsed time', async (t) => {
   const { punch, hours } = await payroll(t)
   await punch('2026-10-24T22:00:00+02:00', '2026-10-25T06:00:00+01:00')

@@ -111,3 +111,31 @@ test("a phone that was away all week still gets the rosters of that week's sessi
     assert.equal((await open.scans.attendance(session.id)).length, 1)
   }
 })
+
+test('offline admissions past capacity all count, each person once, and the session is flagged', async (t) => {
+  const { server, gym, trainer, members, phone, create, scan } = await studio(t)
+  const [session] = await create()
+  const desk = await testDevice(t, server, trainer)
+  for (const member of members.slice(0, 2)) await scan(member, session)
+  for (const { code } of members.slice(1))
+    await desk.gym.desk.scan(code, { mode: 'session', sessionId: session.id })
+  for (const each of [phone, desk]) await each.gym.sync.now()
+
+  const { rows } = await gym.owner.get(`${gym.path}/reports/sessions?from=2027-01-06&to=2027-01-06`)
+  assert.deepEqual(
+    rows.map(({ attended, overCapacity }) => [attended, overCapacity]),
+    [[3, true]],
+  )
+})
+
+test('a session with only refused scans can be deleted, and a cancelled one refuses scans', async (t) => {
+  const { trainer, members, phone, path, create, scan } = await studio(t)
+  const [session] = await create()
+  await trainer.post(`${path}/${session.id}/cancel`, {})
+  await phone.gym.sync.now()
+  assert.equal(await scan(members[0], session), 'session_cancelled')
+  await phone.gym.sync.now()
+  await trainer.delete(`${path}/${session.id}`)
+  await phone.gym.sync.now()
+  assert.equal(await phone.gym.sessions.byId(session.id), null)
+})

@@ -42,7 +42,7 @@ test('a name too long for the card ends in an ellipsis', () => {
   assert.match(linesOf(typesetter.fit('W'.repeat(200), box)).at(-1), /^W+…$/)
 })
 
-test('any text stays in its box and is never drawn as an empty box', () => {
+test('any text stays in its box and is never drawn as an empty box', async () => {
   const letters = fc.constantFrom(...'Wi -()1éΩжשعل١ि्कน้ำ王さ김\u0301\u200d\u202e😀')
   const text = fc.string({
     unit: fc.oneof(letters, letters, fc.string({ unit: 'grapheme', maxLength: 1 })),
@@ -63,5 +63,5 @@ test('any text stays in its box and is never drawn as an empty box', () => {
       assert.ok(y > box.y && y <= box.y + box.height)
     }
   }
-  fc.assert(fc.property(text, staysInside), { seed: 5, numRuns: 60 })
+  await fc.assert(fc.property(text, staysInside), { seed: 5, numRuns: 60 })
 })
