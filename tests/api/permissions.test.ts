@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { apiClient } from '../support/api.ts'
+import { apiClient, signIn } from '../support/api.ts'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
 
@@ -40,6 +40,9 @@ const ALLOWED = {
   'POST /gyms/{id}/bulk/invites': OWNER,
   'POST /gyms/{id}/bulk/cards': OWNER,
   'POST /gyms/{id}/bulk/invites.csv': OWNER,
+  'GET /gyms/{id}/people/{pid}/photo': SCANNERS,
+  'PUT /gyms/{id}/people/{pid}/photo': SCANNERS,
+  'DELETE /gyms/{id}/people/{pid}/photo': SCANNERS,
   'POST /gyms/{id}/people/{pid}/invite': OWNER,
   'GET /gyms/{id}/people/{pid}/scans': OWNER,
   'POST /gyms/{id}/people/{pid}/shifts': OWNER,
@@ -57,6 +60,7 @@ const ALLOWED = {
   'POST /gyms/{id}/scans/{scanId}/review': OWNER,
   'GET /gyms/{id}/my-shifts': SCANNERS,
   'POST /gyms/{id}/clock': SCANNERS,
+  'POST /gyms/{id}/kiosk': SCANNERS,
   'POST /gyms/{id}/sessions': TRAINERS,
   'PUT /gyms/{id}/sessions/{sid}': TRAINERS,
   'DELETE /gyms/{id}/sessions/{sid}': TRAINERS,
@@ -89,7 +93,9 @@ test('every route lets in the roles it should, and no others', async (t) => {
     const path = `${template.replace('{id}', gym.id).replace(/{\w+}/, randomUUID())}?gymId=${gym.id}`
     const admitted = []
     for (const [who, caller] of Object.entries(callers)) {
-      const { status } = await caller.request(method, path, method === 'GET' ? undefined : { gymId: gym.id })
+      // A kiosk stays one, so that route is tried from another device.
+      const by = route.endsWith('/kiosk') && caller.email ? await signIn(server.url, caller) : caller
+      const { status } = await by.request(method, path, method === 'GET' ? undefined : { gymId: gym.id })
       assert.ok(status < 500, `${route} failed for ${who}`)
       if (status !== 401 && status !== 403) admitted.push(who)
     }

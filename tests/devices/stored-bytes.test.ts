@@ -1,24 +1,10 @@
 import assert from 'node:assert/strict'
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
-
-const bytesIn = (folder) => Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))))
-
-/** Every value of every table, as a dump would hold it. */
-async function dump({ db }) {
-  const tables = await db.introspection.getTables()
-  const rows = await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute()))
-  return Buffer.concat(
-    rows
-      .flat()
-      .flatMap(Object.values)
-      .map((value) => (Buffer.isBuffer(value) ? value : Buffer.from(`${value}`))),
-  )
-}
+import { bytesIn, dump } from '../support/stored-bytes.ts'
 
 test("a known name is in neither the server's nor the device's stored bytes", async (t) => {
   const server = await testServer(t)

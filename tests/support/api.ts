@@ -43,3 +43,7 @@ export async function signUp(url, name) {
   const tokens = await apiClient(url).post('/auth/sign-up', { name, email, password: PASSWORD })
   return { ...apiClient(url, tokens), name, email, password: PASSWORD }
 }
+
+export async function signIn(url, { email, password }) {
+  return apiClient(url, await apiClient(url).post('/auth/sign-in', { email, password }))
+}

@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/routes.ts'
 import { cardRoutes } from './cards/routes.ts'
 import { exportRoute } from './export/export-gym.ts'
+import { lockToScanningRoute } from './gyms/lock-to-scanning.ts'
 import { gymRoutes } from './gyms/routes.ts'
 import type { Route } from './http/route.ts'
 import { importRoutes } from './import/routes.ts'
@@ -8,6 +9,7 @@ import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
 import { bulkRoutes } from './people/bulk-routes.ts'
 import { peopleRoutes } from './people/routes.ts'
+import { photoRoutes } from './photos/routes.ts'
 import { reportRoutes } from './reports/routes.ts'
 import { reviewConflictRoute } from './scans/review-conflict.ts'
 import { sessionRoutes } from './sessions/routes.ts'
@@ -23,7 +25,9 @@ export const ROUTES: readonly Route[] = [
   ...importRoutes,
   ...inviteRoutes,
   ...bulkInviteRoutes,
+  lockToScanningRoute,
   ...peopleRoutes,
+  ...photoRoutes,
   ...bulkRoutes,
   ...reportRoutes,
   reviewConflictRoute,

@@ -43,6 +43,8 @@ export interface Device {
   acceptInvite(token: string): Promise<void>
   /** Uploads the open gym's queue first, and does not leave if that fails. */
   leaveGym(): Promise<void>
+  /** Locks this sign-in to scanning in the open gym, and erases whatever else the device held. */
+  startKiosk(pin: string): Promise<void>
   /** Calls an endpoint as the signed-in account. */
   call: Call
   /** Calls endpoints that need no sign-in. */
@@ -177,6 +179,14 @@ export async function openDevice(ports: Ports): Promise<Device> {
       await gym.sync.upload()
       await call(leaveGym, { params: { id: gym.id } })
       await replaceGym(gym.id, [])
+    },
+    async startKiosk(pin) {
+      const { gym } = state.get()
+      if (!gym) return
+      // Afterwards the account's other gyms would refuse their queues.
+      await requireSignIn().handIn()
+      await gym.kiosk.start(pin)
+      await Promise.all([gym.sync.download(), refreshAccount()]).catch(ignoreServerFailure)
     },
     call,
     publicApi,

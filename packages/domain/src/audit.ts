@@ -5,6 +5,7 @@ export const AUDIT_ACTIONS = [
   'freezes',
   'guardian',
   'tag',
+  'photo',
   'account_linked',
   'account_unlinked',
   'person_deleted',

@@ -22,5 +22,8 @@ export const LIMITS = {
   emailLength: 254,
   phoneLength: 40,
   tagLength: 64,
+  /** In pixels. The app shrinks a picture to this before it is sent. */
+  photoSide: 360,
+  photoBytes: 512 * 1024,
   passwordLength: 256,
 } as const

@@ -58,6 +58,7 @@ export const AUDIT_MESSAGES: Record<AuditAction, string> = {
   freezes: 'Freezes changed',
   guardian: 'Guardian changed',
   tag: 'Key tag changed',
+  photo: 'Photo changed',
   account_linked: 'Account joined',
   account_unlinked: 'Account left',
   person_deleted: 'Person deleted',

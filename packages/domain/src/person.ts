@@ -43,3 +43,6 @@ export const canBeInvited = ({
   authUid?: string | null
   guardianId?: string | null
 }): boolean => !authUid && !guardianId
+
+/** All that a kiosk knows of a name. */
+export const firstName = (name: string): string => name.replace(/\s.*/s, '')

@@ -1,5 +1,6 @@
 import { getAccount, getOffers, health, refresh, signIn, signOut, signUp } from '@gym/domain/api/auth'
 import { toIso } from '@gym/domain/time'
+import { accountForKiosk } from '../gyms/lock-to-scanning.ts'
 import { listMemberships } from '../gyms/memberships.ts'
 import { HttpError } from '../http/errors.ts'
 import { route } from '../http/route.ts'
@@ -51,9 +52,9 @@ export const authRoutes = [
 
   route(signOut, ({ caller }, context) => signOutDevice(context, caller.deviceId)),
 
-  route(getAccount, async ({ caller: { userId } }, context) => ({
-    userId,
-    ...(await readUserDetails(context, userId)),
-    gyms: await listMemberships(context, userId),
-  })),
+  route(getAccount, async ({ caller: { userId, scanOnlyGymId } }, context) => {
+    const gyms = await listMemberships(context, userId)
+    const account = { userId, ...(await readUserDetails(context, userId)), gyms }
+    return scanOnlyGymId ? accountForKiosk(account, scanOnlyGymId) : account
+  }),
 ]

@@ -210,6 +210,7 @@ export interface Tables {
   gyms: GymRow
   passKeys: PassKeyRow
   people: PersonRow
+  photos: { personId: string; gymId: string; image: Sealed }
   standings: StandingRow
   gymDevices: GymDeviceRow
   formerScanners: FormerScannerRow

@@ -12,6 +12,8 @@ const HAND_IN_PERIOD = 7 * DAY
 export interface AccountCaller {
   userId: string
   deviceId: string
+  /** Of a kiosk: the one gym that it may know of. */
+  scanOnlyGymId?: string | null
 }
 
 export interface GymCaller extends AccountCaller {
@@ -45,7 +47,7 @@ export async function admitAccount(
   const device = await liveDevice(context, deviceId).executeTakeFirst()
   if (!device) throw signedOut()
   if (device.scanOnlyGymId && !endpoint.scanOnly) throw lockedToScanning()
-  return { userId: device.userId, deviceId }
+  return { ...device, deviceId }
 }
 
 /** Reads role and status afresh, so a change of either holds from the very next request. */

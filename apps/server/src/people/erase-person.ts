@@ -31,6 +31,7 @@ export async function erasePerson(write: GymWrite, person: StoredPerson): Promis
 
   // Devices null their own copies when they pull the deletion, so these rows keep their place in the feed.
   await db.updateTable('scans').set({ personId: null, note: null }).where('personId', '=', id).execute()
+  await db.deleteFrom('photos').where('personId', '=', id).execute()
   await db.deleteFrom('invites').where('personId', '=', id).execute()
   await db.deleteFrom('gymDevices').where('gymId', '=', gym.id).where('personId', '=', id).execute()
   // Nothing can clock them out any more.

@@ -1,4 +1,5 @@
 import type { Person } from '@gym/domain/api/records'
+import { firstName } from '@gym/domain/person'
 import { toIso, toIsoOrNull } from '@gym/domain/time'
 import type { StoredPerson } from './stored-person.ts'
 
@@ -28,7 +29,7 @@ export function personForScanner(person: StoredPerson): Person {
 }
 
 export const personForKiosk = (person: StoredPerson): Person =>
-  Object.assign(personForScanner(person), { name: person.name.split(/\s/, 1)[0] })
+  Object.assign(personForScanner(person), { name: firstName(person.name) })
 
 export const personForOwner = (person: StoredPerson): Person =>
   Object.assign(personForScanner(person), {

@@ -49,6 +49,7 @@ function auditEntries({ before, after }: PersonChange): AuditEntry[] {
   const note = (action: AuditAction): unknown => entries.push({ personId, action })
   if (before.codeVersion !== after.codeVersion) note('pass_reissued')
   if (before.tag !== after.tag) note('tag')
+  if (before.photoVersion !== after.photoVersion) note('photo')
   if (before.guardianId !== after.guardianId) note('guardian')
   if (before.userId !== after.userId) note(after.userId ? 'account_linked' : 'account_unlinked')
   return entries

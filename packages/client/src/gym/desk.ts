@@ -1,12 +1,12 @@
 import type { Person, Scan } from '@gym/domain/api/records'
-import { verifyPass } from '@gym/domain/pass'
 import type { Method, Mode } from '@gym/domain/scan'
 import { toIso } from '@gym/domain/time'
-import { ENTRY_WINDOW, judge, type Credential, type Door, type Verdict } from '@gym/domain/verdict'
+import { ENTRY_WINDOW, judge, type Door, type Verdict } from '@gym/domain/verdict'
 import { NotPossible } from '../errors.ts'
 import { createQueue } from '../queue.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import type { GymContext } from './gym-state.ts'
+import { identify, identifyTyped, type Identity } from './identify.ts'
 import type { PeopleCache } from './people-cache.ts'
 import type { ScanCache } from './scan-cache.ts'
 import type { ServerClock } from './server-clock.ts'
@@ -27,8 +27,10 @@ export interface ScanResult {
 
 /** Every call resolves once its event is committed on the device, and none waits for the network. */
 export interface Desk {
-  /** Judges what a camera or a hardware scanner read: a pass, a key tag or junk. */
+  /** Judges what a camera read: a pass, a key tag or junk. */
   scan(code: string, target?: Target): Promise<ScanResult>
+  /** Judges the readings of what a hardware scanner typed, which may be several tags run together. */
+  scanTyped(readings: readonly string[], target?: Target): Promise<ScanResult[]>
   /** Manual lookup, or a name tapped on a roster. */
   choose(personId: string, target?: Target): Promise<ScanResult>
   /** Admits the person of a refused scan, as a new scan that the owner sees listed with the reason. */
@@ -48,22 +50,12 @@ export interface DeskParts {
   onRecorded(cacheBehind: boolean): void
 }
 
-type Identity = [credential: Credential, person: Person | null]
-
 const ENTRY: Target = { mode: 'entry' }
 
 export function createDesk({ state }: GymContext, parts: DeskParts): Desk {
   const { people, sessions, scans, clock, local, deviceId, newId, onRecorded } = parts
   // Each verdict must see the scan before it.
   const inTurn = createQueue()
-
-  async function identify(code: string): Promise<Identity> {
-    const { gym, keys } = state.get()
-    const pass = verifyPass(code, gym.id, keys)
-    if (pass) return [{ method: 'pass', pass }, await people.byId(pass.personId)]
-    const tagged = await people.byTag(code)
-    return tagged ? [{ method: 'tag' }, tagged] : [{ method: 'pass', pass: null }, null]
-  }
 
   async function doorFor(target: Target, person: Person | null, since: number): Promise<Door> {
     if (!person) return { mode: 'entry', enteredAt: [] }
@@ -119,7 +111,16 @@ export function createDesk({ state }: GymContext, parts: DeskParts): Desk {
   }
 
   return {
-    scan: (code, target = ENTRY) => inTurn(async () => decide(await identify(code.trim()), target)),
+    scan: (code, target = ENTRY) =>
+      inTurn(async () => decide(await identify(state.get(), people, [code]), target)),
+    scanTyped: (readings, target = ENTRY) =>
+      inTurn(async () => {
+        const results: ScanResult[] = []
+        for (const identity of await identifyTyped(state.get(), people, readings)) {
+          results.push(await decide(identity, target))
+        }
+        return results
+      }),
     choose: (personId, target = ENTRY) =>
       inTurn(async () => decide([{ method: 'manual' }, await people.byId(personId)], target)),
     letIn: ({ personId, sessionId }, reason) =>

@@ -3,6 +3,7 @@ import type { PassKey } from '@gym/domain/pass'
 import type { Role } from '@gym/domain/person'
 import type { Statement } from '../ports.ts'
 import { CREATE_FACTS, type Migrations } from '../tables.ts'
+import type { KioskLock } from './kiosk.ts'
 
 // `body` holds a record's JSON. The columns beside it are what it is looked up by.
 export const GYM_MIGRATIONS: Migrations = [
@@ -27,6 +28,9 @@ export const GYM_MIGRATIONS: Migrations = [
       body text not null, state text not null default 'pending', problem text, uploaded_at integer)`,
     "create index outbox_pending on outbox (position) where state = 'pending'",
     "create index outbox_rejected on outbox (position) where state = 'rejected'",
+    'create table photos (person_id text primary key, version integer not null, image blob)',
+    'create index photos_missing on photos (person_id, version) where image is null',
+    'create table unsent_photos (person_id text primary key, image blob not null)',
   ],
 ]
 
@@ -41,12 +45,14 @@ export interface GymFacts {
   /** The server's, as last seen. Another one means it was restored and may lack our uploads. */
   epoch: string
   clockOffset: number
+  kiosk: KioskLock
 }
 
 /** Drops what was pulled. The outbox, and the scans it stands for, are never touched. */
 export const CLEAR_CACHE: Statement[] = [
   'delete from people',
   'delete from sessions',
+  'delete from photos',
   'delete from scans where id not in (select id from outbox)',
-  "delete from facts where name not in ('epoch', 'clockOffset')",
+  "delete from facts where name not in ('epoch', 'clockOffset', 'kiosk')",
 ].map((sql) => ({ sql }))

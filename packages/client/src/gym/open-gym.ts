@@ -13,13 +13,15 @@ import { commit, openTables, readFacts } from '../tables.ts'
 import { createDesk, type Desk } from './desk.ts'
 import { initialState, type GymContext, type GymState, type SyncStatus } from './gym-state.ts'
 import { CLEAR_CACHE, GYM_MIGRATIONS, type GymFacts } from './gym-tables.ts'
+import { createKiosk, type Kiosk } from './kiosk.ts'
 import { createOutbox, type Outbox } from './outbox.ts'
 import { createPeopleCache, type PeopleCache } from './people-cache.ts'
+import { createPhotoCache, type PhotoCache } from './photo-cache.ts'
 import { createScanCache, type ScanCache } from './scan-cache.ts'
 import { createServerClock } from './server-clock.ts'
 import { createSessionCache, type SessionCache } from './session-cache.ts'
 
-/** One account's view of one gym on this device. Only `call`, `authorise` and `sync` use the network. */
+/** One account's view of one gym on this device. Its desk and its reads never use the network. */
 export interface OpenGym {
   id: string
   state: Observable<GymState>
@@ -31,6 +33,8 @@ export interface OpenGym {
   people: PeopleCache
   sessions: SessionCache
   scans: ScanCache
+  photos: PhotoCache
+  kiosk: Kiosk
   outbox: Outbox
   local: SyncStore
   sync: Sync
@@ -99,6 +103,8 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     now: clock.now,
     desk,
     ...caches,
+    photos: createPhotoCache(context, call as Call<'id'>),
+    kiosk: createKiosk(context, connection, facts.kiosk),
     outbox,
     local,
     sync,

@@ -19,7 +19,8 @@ export interface PeopleFilter {
 export interface PeopleCache {
   byId(id: string): Promise<Person | null>
   byIds(ids: readonly string[]): Promise<Person[]>
-  byTag(tag: string): Promise<Person | null>
+  /** Who holds each of these tags, in their order. Give them as `normaliseTag` does. */
+  byTags(tags: readonly string[]): Promise<Map<string, Person>>
   /** In name order, or for `ending` the soonest first. */
   search(filter: PeopleFilter, page?: { limit?: number; offset?: number }): Promise<Person[]>
   count(filter: PeopleFilter): Promise<number>
@@ -79,7 +80,11 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
     byId: async (id) => (await read('where id = ?', [id]))[0] ?? null,
     byIds: (ids) =>
       read('where id in (select value from json_each(?)) order by search', [JSON.stringify(ids)]),
-    byTag: async (tag) => (await read('where tag = ?', [normaliseTag(tag)]))[0] ?? null,
+    async byTags(tags) {
+      const found = await read('where tag in (select value from json_each(?))', [JSON.stringify(tags)])
+      const holders = found.map((person) => [normaliseTag(person.tag ?? ''), person] as const)
+      return new Map(holders.sort(([a], [b]) => tags.indexOf(a) - tags.indexOf(b)))
+    },
     withPasses: () => read('where has_code = 1 order by search', []),
     search(filter, { limit = 50, offset = 0 } = {}) {
       const [sql, parameters] = where(filter)

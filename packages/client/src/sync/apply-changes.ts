@@ -5,6 +5,7 @@ import type { GymContext } from '../gym/gym-state.ts'
 import { CLEAR_CACHE, type GymFacts } from '../gym/gym-tables.ts'
 import { SEND_ALL_AGAIN } from '../gym/outbox.ts'
 import { savePeople } from '../gym/people-cache.ts'
+import { trackPhotos } from '../gym/photo-cache.ts'
 import { saveScans } from '../gym/scan-cache.ts'
 import { saveSessions } from '../gym/session-cache.ts'
 import type { Statement } from '../ports.ts'
@@ -33,6 +34,7 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
     ...(page.reset ? CLEAR_CACHE : []),
     ...(restored ? [SEND_ALL_AGAIN] : []),
     savePeople(page.people),
+    ...trackPhotos(page),
     saveSessions(page.sessions),
     saveScans(page.scans),
     { sql: 'delete from people where id = ?', rows: deletedPeople },

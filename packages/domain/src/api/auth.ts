@@ -100,5 +100,6 @@ export const getAccount = endpoint({
   path: '/me',
   summary: 'The signed-in account and the gyms it belongs to',
   access: 'account',
+  scanOnly: true,
   response: account,
 })

@@ -42,6 +42,8 @@ export async function up(db: AnyDatabase): Promise<void> {
     await createIndex(db, 'people', [column], { where: `"${column}" is not null` })
   }
 
+  await createTable(db, 'photos', ['personId'], { personId: 'text', gymId: 'text', image: 'bytea' })
+
   await createTable(db, 'standings', ['personId', 'seq'], {
     gymId: 'text',
     personId: 'text',

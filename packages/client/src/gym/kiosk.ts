@@ -1,0 +1,82 @@
+import { lockToScanning } from '@gym/domain/api/kiosk'
+import { HOUR, MINUTE } from '@gym/domain/time'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import type { Connection } from '../connection.ts'
+import { NotPossible } from '../errors.ts'
+import { createStore, type Observable } from '../observable.ts'
+import { createQueue } from '../queue.ts'
+import { commit, saveFacts } from '../tables.ts'
+import type { GymContext } from './gym-state.ts'
+
+export interface KioskLock {
+  /** The sign-in that was locked. A later one is no kiosk. */
+  deviceId: string
+  pinDigest: string
+  wrongPins: number
+  /** No PIN is tried before this. */
+  waitUntil: number
+}
+
+/** `attended` is a kiosk whose PIN has been given. It can still only scan, and every start locks it again. */
+export type KioskMode = 'off' | 'locked' | 'attended'
+
+export interface Kiosk {
+  state: Observable<{ mode: KioskMode }>
+  /** Needs the server, which takes away everything but scanning. Use `Device.startKiosk`. */
+  start(pin: string): Promise<void>
+  /** Works offline. Throws for a wrong PIN, and for any PIN while there have been too many. */
+  unlock(pin: string): Promise<void>
+  lock(): void
+}
+
+const TRIES = 5
+
+/** A minute after the last free try, then twice as long each time, up to an hour. */
+const waitAfter = (wrongPins: number): number =>
+  wrongPins < TRIES ? 0 : Math.min(2 ** (wrongPins - TRIES) * MINUTE, HOUR)
+
+export function createKiosk(context: GymContext, connection: Connection, stored?: KioskLock): Kiosk {
+  const { database, now } = context
+  const { deviceId } = connection
+  let lock = stored?.deviceId === deviceId ? stored : undefined
+  const state = createStore<{ mode: KioskMode }>({ mode: lock ? 'locked' : 'off' })
+  const inTurn = createQueue()
+  const digest = (pin: string): string => bytesToHex(sha256(utf8ToBytes(`${deviceId} ${pin}`)))
+
+  async function save(pinDigest: string, wrongPins: number): Promise<void> {
+    const wait = waitAfter(wrongPins)
+    const kiosk = { deviceId, pinDigest, wrongPins, waitUntil: wait && now() + wait }
+    await commit(database, [saveFacts({ kiosk })])
+    lock = kiosk
+  }
+
+  function refuseWhileWaiting(): void {
+    const minutes = Math.ceil(((lock?.waitUntil ?? 0) - now()) / MINUTE)
+    if (minutes > 0) throw new NotPossible(`Too many wrong PINs. Try again in ${minutes} min.`)
+  }
+
+  return {
+    state,
+    async start(pin) {
+      if (lock) throw new NotPossible('This device is already a kiosk.')
+      await connection.call(lockToScanning, { params: { id: context.state.get().gym.id } })
+      await save(digest(pin), 0)
+      state.set({ mode: 'locked' })
+    },
+    unlock: (pin) =>
+      inTurn(async () => {
+        if (!lock) return
+        refuseWhileWaiting()
+        const isRight = digest(pin) === lock.pinDigest
+        // Stored before it is answered, so that a reload gives no try back.
+        await save(lock.pinDigest, isRight ? 0 : lock.wrongPins + 1)
+        if (isRight) return state.set({ mode: 'attended' })
+        refuseWhileWaiting()
+        throw new NotPossible('Wrong PIN.')
+      }),
+    lock() {
+      if (lock) state.set({ mode: 'locked' })
+    },
+  }
+}
