@@ -8,7 +8,8 @@ import { inspect } from './support/tour.ts'
 
 const LOOKS = [
   { name: 'phone', viewport: PHONE, colorScheme: 'light' },
-  { name: 'desktop', viewport: DESKTOP, colorScheme: 'dark' },
+  { name: 'tablet', viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
+  { name: 'desktop', viewport: DESKTOP, colorScheme: 'light' },
 ]
 const REPORTS = [
   'hours',
@@ -41,12 +42,12 @@ const OWNER = [
 async function tour(profile, who, stops) {
   const { page, problems } = profile
   page.on('console', (message) => problems.push(message.text()))
-  for (const { name, viewport, colorScheme } of LOOKS) {
-    await page.setViewportSize(viewport)
-    await page.emulateMedia({ colorScheme })
-    for (const [address, ...presses] of stops) {
-      await page.goto(new URL(`/${address}`, page.url()).href)
-      for (const words of presses) await page.getByText(words).filter({ visible: true }).first().click()
+  for (const [address, ...presses] of stops) {
+    await page.goto(new URL(`/${address}`, page.url()).href)
+    for (const words of presses) await page.getByText(words).filter({ visible: true }).first().click()
+    for (const { name, viewport, colorScheme } of LOOKS) {
+      await page.setViewportSize(viewport)
+      await page.emulateMedia({ colorScheme })
       problems.push(...(await inspect(page, `${name} ${who} ${address} ${presses}`)))
     }
   }

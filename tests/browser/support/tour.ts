@@ -5,6 +5,8 @@ import axe from 'axe-core'
 /** Waits until the screen has its data and its charts. */
 export async function settled(page) {
   await page.getByRole('heading').filter({ visible: true }).first().waitFor()
+  // A change of size or theme takes a frame to lay out and one to draw.
+  await page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))))
   await page.waitForFunction(() => {
     const shown = (selector) =>
       [...document.querySelectorAll(selector)].filter((each) => each.checkVisibility())
