@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native'
+import { createContext, use } from 'react'
 
 const light = {
   page: '#FAF7EF',
@@ -59,9 +59,10 @@ export const themes: Record<Theme['scheme'], Theme> = {
   dark: { scheme: 'dark', colors: dark },
 }
 
-export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light
-}
+/** Only the app's root listens to the system: a listener in every piece of text is slow, and can miss a change. */
+export const ThemeContext = createContext(themes.light)
+
+export const useTheme = (): Theme => use(ThemeContext)
 
 /** What a colour says. Each tone is a text colour on its own wash. */
 export const tones = {
