@@ -12,13 +12,20 @@ const IN_GYM = [...SCANNERS, 'member', 'suspended']
 const SIGNED_IN = [...IN_GYM, 'stranger']
 const ANYONE = [...SIGNED_IN, 'nobody']
 
-// Who gets past each route's access rule. The last two end the caller's access.
+// Who gets past each route's access rule. The last three end the caller's access.
 const ALLOWED = {
   'GET /health': ANYONE,
   'GET /auth/options': ANYONE,
   'POST /auth/sign-up': ANYONE,
   'POST /auth/sign-in': ANYONE,
   'POST /auth/refresh': ANYONE,
+  'POST /auth/forgot-password': ANYONE,
+  'POST /auth/reset-password': ANYONE,
+  'POST /auth/provider/start': ANYONE,
+  'GET /auth/provider/callback': ANYONE,
+  'POST /auth/provider/finish': ANYONE,
+  'POST /me/password': SIGNED_IN,
+  'POST /me/delete': SIGNED_IN,
   'GET /me': SIGNED_IN,
   'POST /gyms': SIGNED_IN,
   'POST /invites/accept': SIGNED_IN,
@@ -26,6 +33,8 @@ const ALLOWED = {
   'POST /sync/push': SCANNERS,
   'PATCH /gyms/{id}': OWNER,
   'GET /gyms/{id}/pass-key': SCANNERS,
+  'GET /gyms/{id}/devices': OWNER,
+  'DELETE /gyms/{id}/devices/{deviceId}': OWNER,
   'GET /gyms/{id}/dashboard': OWNER,
   'POST /gyms/{id}/people': OWNER,
   'PATCH /gyms/{id}/people/{pid}': OWNER,
@@ -68,6 +77,7 @@ const ALLOWED = {
   'GET /gyms/{id}/sessions/{sid}/regulars': TRAINERS,
   'POST /gyms/{id}/leave': IN_GYM,
   'POST /auth/sign-out': SIGNED_IN,
+  'POST /auth/sign-out-everywhere': SIGNED_IN,
 }
 
 test('every route lets in the roles it should, and no others', async (t) => {
@@ -92,6 +102,11 @@ test('every route lets in the roles it should, and no others', async (t) => {
     const [method, template] = route.split(' ')
     const path = `${template.replace('{id}', gym.id).replace(/{\w+}/, randomUUID())}?gymId=${gym.id}`
     const admitted = []
+    if (template === '/auth/sign-out-everywhere') {
+      for (const { tokens, email, password } of Object.values(callers).filter(({ email }) => email)) {
+        Object.assign(tokens, await callers.nobody.post('/auth/sign-in', { email, password }))
+      }
+    }
     for (const [who, caller] of Object.entries(callers)) {
       // A kiosk stays one, so that route is tried from another device.
       const by = route.endsWith('/kiosk') && caller.email ? await signIn(server.url, caller) : caller

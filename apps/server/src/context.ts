@@ -3,6 +3,7 @@ import { createCalendar, type Calendar } from '@gym/domain/calendar'
 import { LRUCache } from 'lru-cache'
 import type { Logger } from 'pino'
 import { createAccessTokens, type AccessTokens } from './auth/access-tokens.ts'
+import { createProvider, type Provider } from './auth/provider.ts'
 import type { Store } from './db/engine.ts'
 import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
@@ -23,6 +24,7 @@ export interface Context extends Store {
   rateLimits: RateLimits
   /** Null when no mail server is set. */
   mail: Mailer | null
+  provider: Provider | null
   /** Aborted when the server starts to shut down. */
   stopping: AbortController
   close(): Promise<void>
@@ -48,7 +50,12 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     accessTokens: await createAccessTokens(store.vault, now),
     rateLimits: createRateLimits(store.vault, pool),
     mail,
+    provider: createProvider(settings),
     stopping,
-    close: () => changes.close().then(() => store.db.destroy()),
+    async close() {
+      mail?.close()
+      await changes.close()
+      await store.db.destroy()
+    },
   }
 }

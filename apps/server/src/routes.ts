@@ -1,8 +1,11 @@
+import { accountRoutes } from './auth/account-routes.ts'
+import { providerRoutes } from './auth/provider-routes.ts'
 import { authRoutes } from './auth/routes.ts'
 import { cardRoutes } from './cards/routes.ts'
 import { exportRoute } from './export/export-gym.ts'
 import { lockToScanningRoute } from './gyms/lock-to-scanning.ts'
 import { gymRoutes } from './gyms/routes.ts'
+import { scannerRoutes } from './gyms/scanner-routes.ts'
 import type { Route } from './http/route.ts'
 import { importRoutes } from './import/routes.ts'
 import { bulkInviteRoutes } from './invites/bulk-routes.ts'
@@ -19,10 +22,13 @@ import { pushRoute } from './sync/push.ts'
 
 export const ROUTES: readonly Route[] = [
   ...authRoutes,
+  ...accountRoutes,
+  ...providerRoutes,
   ...cardRoutes,
   exportRoute,
   ...gymRoutes,
   ...importRoutes,
+  ...scannerRoutes,
   ...inviteRoutes,
   ...bulkInviteRoutes,
   lockToScanningRoute,

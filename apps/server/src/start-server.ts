@@ -18,6 +18,9 @@ export interface RunningServer {
   close(): Promise<void>
 }
 
+export const listeningUrl = ({ HOST, GYM_TLS_CERT }: Settings, port: number): string =>
+  `${GYM_TLS_CERT ? 'https' : 'http'}://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`
+
 export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
   const context = await openContext(settings, now)
   const server = await listen(context).catch(async (error: unknown) => {
@@ -25,11 +28,10 @@ export async function startServer(settings: Settings, now?: () => number): Promi
     throw error
   })
   const housekeeping = startHousekeeping(context)
-  const { HOST, GYM_TLS_CERT } = settings
   const { port } = server.address() as AddressInfo
 
   return {
-    url: `${GYM_TLS_CERT ? 'https' : 'http'}://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`,
+    url: listeningUrl(settings, port),
     context,
     async close() {
       context.stopping.abort()

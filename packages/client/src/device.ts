@@ -1,7 +1,9 @@
+import { deleteAccount, signOutEverywhere } from '@gym/domain/api/account'
 import { signIn, signUp, type Account, type Tokens } from '@gym/domain/api/auth'
 import type { Endpoint } from '@gym/domain/api/endpoint'
 import { createGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
+import { finishProviderSignIn } from '@gym/domain/api/provider'
 import type { Membership } from '@gym/domain/api/records'
 import { TOKENS_SECRET } from './connection.ts'
 import { openDeviceFacts } from './device-facts.ts'
@@ -32,9 +34,13 @@ export interface Device {
   state: Observable<DeviceState>
   signIn(server: string, body: BodyOf<typeof signIn>): Promise<void>
   signUp(server: string, body: BodyOf<typeof signUp>): Promise<void>
-  /** Signs in with tokens that were got another way, such as from an identity provider. */
+  finishProviderSignIn(server: string, body: BodyOf<typeof finishProviderSignIn>): Promise<void>
+  /** Signs in with tokens that were got another way. */
   adopt(server: string, tokens: Tokens): Promise<void>
   signOut(): Promise<void>
+  /** These two need the server, and upload the queues first. */
+  signOutEverywhere(): Promise<void>
+  deleteAccount(body: BodyOf<typeof deleteAccount>): Promise<void>
   /** Fetches the account's gyms again, and uploads what any of them has pending. */
   refreshAccount(): Promise<void>
   /** Null returns to the gym picker. */
@@ -153,6 +159,14 @@ export async function openDevice(ports: Ports): Promise<Device> {
   const join = (membership: Membership): Promise<void> => replaceGym(membership.gym.id, [membership])
   const { deviceName } = ports
 
+  const endAfter = (request: () => Promise<void>): Promise<void> =>
+    inTurn(async () => {
+      await state.get().gym?.sync.upload()
+      await requireSignIn().handIn()
+      await request()
+      await end(current, false)
+    })
+
   if (server && account && storedTokens) {
     current = begin(server, JSON.parse(storedTokens) as Tokens)
     const ids = account.gyms.map(({ gym }) => gym.id)
@@ -163,12 +177,16 @@ export async function openDevice(ports: Ports): Promise<Device> {
     state,
     signIn: (origin, body) => enter(origin, publicApi(origin)(signIn, { body: { ...body, deviceName } })),
     signUp: (origin, body) => enter(origin, publicApi(origin)(signUp, { body: { ...body, deviceName } })),
+    finishProviderSignIn: (origin, body) =>
+      enter(origin, publicApi(origin)(finishProviderSignIn, { body: { ...body, deviceName } })),
     adopt,
     signOut: () =>
       inTurn(async () => {
         await current?.sayGoodbye()
         await end(current, false)
       }),
+    signOutEverywhere: () => endAfter(() => call(signOutEverywhere)),
+    deleteAccount: (body) => endAfter(() => call(deleteAccount, { body })),
     refreshAccount,
     selectGym: (id) => inTurn(() => select(id)),
     createGym: (body) => call(createGym, { body }).then(join),

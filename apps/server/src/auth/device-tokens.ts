@@ -29,6 +29,7 @@ export async function signInDevice(context: Context, userId: string, name?: stri
     salt: randomBytes(16).toString('base64url'),
     generation: 0,
     scanOnlyGymId: null,
+    shutOutOf: '',
     createdAt: context.now(),
     endedAt: null,
   }

@@ -4,11 +4,15 @@ import { accountForKiosk } from '../gyms/lock-to-scanning.ts'
 import { listMemberships } from '../gyms/memberships.ts'
 import { HttpError } from '../http/errors.ts'
 import { route } from '../http/route.ts'
+import { createAccount, needsInvitation } from './create-account.ts'
 import { rotateTokens, signInDevice } from './device-tokens.ts'
-import { hashPassword, verifyPassword } from './passwords.ts'
+import { tryPassword } from './guesses.ts'
+import { hashPassword } from './passwords.ts'
 import { signOutDevice } from './revoke-devices.ts'
-import { needsInvitation } from './sign-up-rule.ts'
-import { createUser, findUserByEmail, readUserDetails } from './users.ts'
+import { detailsOf, requireUser } from './users.ts'
+
+const wrongPassword = (): HttpError =>
+  new HttpError(401, 'wrong_password', 'Wrong password or e-mail address.')
 
 export const authRoutes = [
   route(health, async (_, { db, now }) => {
@@ -16,45 +20,43 @@ export const authRoutes = [
     return { status: 'ok' as const, serverTime: toIso(now()) }
   }),
 
-  route(getOffers, async (_, context) => {
-    const { GYM_OIDC_ISSUER, GYM_OIDC_NAME, GYM_SENTRY_DSN = null } = context.settings
-    return {
-      signUp: (await needsInvitation(context)) ? ('invited' as const) : ('open' as const),
-      mail: context.mail !== null,
-      provider: GYM_OIDC_ISSUER ? GYM_OIDC_NAME : null,
-      sentryDsn: GYM_SENTRY_DSN,
-    }
-  }),
+  route(getOffers, async (_, context) => ({
+    signUp: (await needsInvitation(context, context.settings)) ? ('invited' as const) : ('open' as const),
+    mail: context.mail !== null,
+    provider: context.provider?.name ?? null,
+    sentryDsn: context.settings.GYM_SENTRY_DSN ?? null,
+  })),
 
-  route(signUp, async ({ body, http }, context) => {
+  route(signUp, async ({ body: { name, email, password, invitation, deviceName }, http }, context) => {
     await context.rateLimits.addressAttempts.spend(http.ip)
-    const userId = await createUser(context, body, await hashPassword(body.password))
-    return signInDevice(context, userId, body.deviceName)
+    const user = { name, email, passwordHash: await hashPassword(password) }
+    return signInDevice(context, await createAccount(context, user, invitation), deviceName)
   }),
 
-  route(signIn, async ({ body: { email, password, deviceName }, http }, context) => {
-    const { addressAttempts, guesses, accountGuesses } = context.rateLimits
-    const guesser = `${http.ip} ${email}`
-    // Spent before the check and given back after it, so that guesses sent together are all counted.
-    await addressAttempts.spend(http.ip)
-    await guesses.spend(guesser)
-    await accountGuesses.spend(email)
-
-    const user = await findUserByEmail(context, email)
-    if (!(await verifyPassword(password, user?.passwordHash)) || !user) {
-      throw new HttpError(401, 'wrong_password', 'Wrong password or e-mail address.')
-    }
-    await Promise.all([guesses.refund(guesser), accountGuesses.refund(email)])
-    return signInDevice(context, user.id, deviceName)
+  route(signIn, async ({ body, http }, context) => {
+    const user = await tryPassword(context, { ...body, ip: http.ip })
+    if (!user) throw wrongPassword()
+    const tokens = await signInDevice(context, user.id, body.deviceName)
+    // A change of password during the check has revoked every device but this one.
+    if ((await requireUser(context, user.id)).passwordHash !== user.passwordHash) throw wrongPassword()
+    return tokens
   }),
 
   route(refresh, ({ body }, context) => rotateTokens(context, body.refreshToken)),
 
   route(signOut, ({ caller }, context) => signOutDevice(context, caller.deviceId)),
 
-  route(getAccount, async ({ caller: { userId, scanOnlyGymId } }, context) => {
+  route(getAccount, async ({ caller: { userId, shutOutOf, scanOnlyGymId } }, context) => {
+    const user = await requireUser(context, userId)
     const gyms = await listMemberships(context, userId)
-    const account = { userId, ...(await readUserDetails(context, userId)), gyms }
+    const account = {
+      userId,
+      ...detailsOf(context, user),
+      hasPassword: user.passwordHash !== null,
+      // A membership holds the pass.
+      gyms: gyms.filter(({ gym }) => !shutOutOf.includes(gym.id)),
+      revokedBy: gyms.flatMap(({ gym }) => (shutOutOf.includes(gym.id) ? gym.name : [])),
+    }
     return scanOnlyGymId ? accountForKiosk(account, scanOnlyGymId) : account
   }),
 ]

@@ -1,14 +1,18 @@
 import { v7 as uuid } from 'uuid'
-import type { Context } from '../context.ts'
 import type { Store } from '../db/engine.ts'
 import type { UserRow } from '../db/schema.ts'
-import { conflict } from '../http/errors.ts'
+import { conflict, signedOut } from '../http/errors.ts'
 
 export interface UserDetails {
   name: string
   email: string | null
 }
 
+/** An account is found by one of the two, and never by both. */
+export type NewUser =
+  { name: string; email: string; passwordHash: string } | (UserDetails & { identityDigest: string })
+
+/** Only accounts with a password are found this way. */
 export const findUserByEmail = ({ db, vault }: Store, email: string): Promise<UserRow | undefined> =>
   db
     .selectFrom('users')
@@ -16,26 +20,26 @@ export const findUserByEmail = ({ db, vault }: Store, email: string): Promise<Us
     .where('emailDigest', '=', vault.digest('email', email))
     .executeTakeFirst()
 
-export async function readUserDetails({ db, vault }: Store, userId: string): Promise<UserDetails> {
-  const { details } = await db
-    .selectFrom('users')
-    .select('details')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow()
-  return vault.unseal(details, userId)
-}
+export const requireUser = ({ db }: Store, userId: string): Promise<UserRow> =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(signedOut)
 
-export async function createUser(
-  { db, vault, now }: Context,
-  { name, email }: { name: string; email: string },
-  passwordHash: string,
-): Promise<string> {
+export const detailsOf = ({ vault }: Store, { id, details }: UserRow): UserDetails =>
+  vault.unseal(details, id)
+
+export const readUserDetails = async (store: Store, userId: string): Promise<UserDetails> =>
+  detailsOf(store, await requireUser(store, userId))
+
+export async function insertUser({ db, vault }: Store, user: NewUser, createdAt: number): Promise<string> {
   const id = uuid()
-  const details = vault.seal({ name, email } satisfies UserDetails, id)
+  const details = vault.seal({ name: user.name, email: user.email } satisfies UserDetails, id)
+  const credentials =
+    'passwordHash' in user
+      ? { emailDigest: vault.digest('email', user.email), passwordHash: user.passwordHash }
+      : { identityDigest: user.identityDigest }
   const created = await db
     .insertInto('users')
-    .values({ id, emailDigest: vault.digest('email', email), passwordHash, details, createdAt: now() })
-    .onConflict((taken) => taken.column('emailDigest').doNothing())
+    .values({ id, details, createdAt, ...credentials })
+    .onConflict((taken) => taken.doNothing())
     .returning('id')
     .executeTakeFirst()
   if (!created) throw conflict('email_taken', 'This e-mail address already has an account.', 'email')

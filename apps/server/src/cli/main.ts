@@ -53,6 +53,12 @@ program
   .option('--keep-sign-ins', 'keep devices signed in, if none was lost or revoked since the backup')
   .action(async (file, options) => (await import('./backup.ts')).restore(file, options))
 
+program
+  .command('reset-password')
+  .description('print a link with which someone chooses a new password')
+  .argument('<email>', 'the address that they sign in with')
+  .action(async (email: string) => (await import('./reset-password.ts')).resetPassword(email))
+
 try {
   await program.parseAsync()
 } catch (error) {

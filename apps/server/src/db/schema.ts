@@ -15,6 +15,10 @@ export interface UserRow {
   id: string
   emailDigest: string | null
   passwordHash: string | null
+  /** Of the provider's issuer and subject, for an account without a password. */
+  identityDigest: string | null
+  resetDigest: string | null
+  resetExpiresAt: number | null
   details: Sealed
   createdAt: number
 }
@@ -29,6 +33,8 @@ export interface DeviceRow {
   generation: number
   /** Set once the device is locked to scanning for that gym. */
   scanOnlyGymId: string | null
+  /** The ids of the gyms whose owners have revoked it, each after a space. */
+  shutOutOf: string
   createdAt: number
   endedAt: number | null
 }

@@ -14,6 +14,8 @@ export interface AccountCaller {
   deviceId: string
   /** Of a kiosk: the one gym that it may know of. */
   scanOnlyGymId?: string | null
+  /** Holds the id of each gym that has revoked this device. */
+  shutOutOf: string
 }
 
 export interface GymCaller extends AccountCaller {
@@ -37,7 +39,7 @@ const liveDevice = ({ db }: Context, deviceId: string) =>
     .selectFrom('devices')
     .where('devices.id', '=', deviceId)
     .where('endedAt', 'is', null)
-    .select(['devices.userId', 'scanOnlyGymId'])
+    .select(['devices.userId', 'scanOnlyGymId', 'shutOutOf'])
 
 export async function admitAccount(
   context: Context,
@@ -81,6 +83,7 @@ export async function admitToGym(
   const {
     userId,
     scanOnlyGymId,
+    shutOutOf,
     personId,
     role,
     status,
@@ -90,10 +93,17 @@ export async function admitToGym(
     hasKey,
     ...rest
   } = row
+  if (shutOutOf.includes(gymId)) {
+    throw new HttpError(
+      403,
+      'device_revoked',
+      'The gym has revoked this device. Sign out, and sign in again.',
+    )
+  }
   const scanOnly = scanOnlyGymId !== null
   if (scanOnly && !(endpoint.scanOnly && scanOnlyGymId === gymId)) throw lockedToScanning()
   const gym = rest as GymRow
-  const caller = { userId, deviceId, gym, scanOnly, lastSyncAt, hasKey, removed: false }
+  const caller = { userId, deviceId, shutOutOf, gym, scanOnly, lastSyncAt, hasKey, removed: false }
   const permission = endpoint.access === 'hand-in' ? 'scan' : endpoint.access
 
   if (personId && role && status && freezes && permission !== 'public' && permission !== 'account') {

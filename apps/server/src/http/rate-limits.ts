@@ -23,6 +23,8 @@ const RATES = {
   addressAttempts: { points: 1000, duration: 15 * 60 },
   /** Previews and confirmations by one gym. Each reads a whole file. */
   imports: { points: 120, duration: 10 * 60 },
+  /** Links for a new password, to one e-mail address. */
+  resetLetters: { points: 5, duration: 60 * 60 },
   deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },
 } satisfies Record<string, Rate>
 
@@ -30,6 +32,7 @@ export interface RateLimit {
   /** Throws a 429 once the key has no points left. */
   spend(key: string): Promise<void>
   refund(key: string): Promise<void>
+  clear(key: string): Promise<void>
 }
 
 export type RateLimits = Record<keyof typeof RATES, RateLimit>
@@ -43,6 +46,7 @@ export function createRateLimits(vault: Vault, pool?: Pool): RateLimits {
       {
         spend: async (key) => void (await counter.consume(vault.digest(name, key)).catch(refuse)),
         refund: async (key) => void (await counter.reward(vault.digest(name, key))),
+        clear: async (key) => void (await counter.delete(vault.digest(name, key))),
       },
     ]
   })
@@ -52,6 +56,7 @@ export function createRateLimits(vault: Vault, pool?: Pool): RateLimits {
 interface Counter {
   consume(key: string): Promise<unknown>
   reward(key: string): Promise<unknown>
+  delete(key: string): Promise<unknown>
 }
 
 function sharedCounter(pool: Pool, { points, duration, sharedEvery }: Rate): Counter {
@@ -77,6 +82,7 @@ function sharedCounter(pool: Pool, { points, duration, sharedEvery }: Rate): Cou
       })
     },
     reward: (key) => local.reward(key),
+    delete: (key) => Promise.all([local.delete(key), shared.delete(key)]),
   }
 }
 

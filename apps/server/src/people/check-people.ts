@@ -1,4 +1,5 @@
 import { LIMITS } from '@gym/domain/limits'
+import type { Store } from '../db/engine.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { conflict, invalid } from '../http/errors.ts'
 import { readPeople } from './read-people.ts'
@@ -30,17 +31,23 @@ export async function checkPeople(write: GymWrite, changes: readonly PersonChang
 
 const runsTheGym = (person: StoredPerson | null): boolean => person?.role === 'owner' && person.holdsKey
 
-async function checkAnOwnerRemains({ db, gym }: GymWrite, changes: readonly PersonChange[]): Promise<void> {
-  if (!changes.some(({ before, after }) => runsTheGym(before) && !runsTheGym(after))) return
+export async function hasActiveOwner({ db }: Store, gymId: string, exceptId = ''): Promise<boolean> {
   const owner = await db
     .selectFrom('people')
     .select('id')
-    .where('gymId', '=', gym.id)
+    .where('gymId', '=', gymId)
     .where('role', '=', 'owner')
     .where('holdsKey', '=', 1)
+    .where('id', '<>', exceptId)
     .limit(1)
     .executeTakeFirst()
-  if (!owner) throw conflict('last_owner', 'A gym needs an active owner. Make someone else an owner first.')
+  return owner !== undefined
+}
+
+async function checkAnOwnerRemains(write: GymWrite, changes: readonly PersonChange[]): Promise<void> {
+  if (!changes.some(({ before, after }) => runsTheGym(before) && !runsTheGym(after))) return
+  if (await hasActiveOwner(write, write.gym.id)) return
+  throw conflict('last_owner', 'A gym needs an active owner. Make someone else an owner first.')
 }
 
 async function checkUnique(

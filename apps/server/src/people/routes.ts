@@ -5,12 +5,10 @@ import {
   reissuePass,
   updatePerson,
 } from '@gym/domain/api/people'
-import { liveDeviceIds, revokeDevices } from '../auth/revoke-devices.ts'
-import type { Context } from '../context.ts'
+import { liveDeviceIds, shutOutOfGym } from '../auth/revoke-devices.ts'
 import { pageByTime } from '../db/paging.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
-import type { GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
 import { scanForScanner, withSessionTitles } from '../scans/scan-views.ts'
 import { erasePerson } from './erase-person.ts'
@@ -44,16 +42,16 @@ export const peopleRoutes = [
     ),
   ),
 
-  route(reissuePass, async ({ caller, params, body }, context) => {
-    if (body.lostPhone) await signOutPassHolders(context, caller, params.pid)
-    return writeGym(context, caller, async (write) => {
+  route(reissuePass, ({ caller, params, body }, context) =>
+    writeGym(context, caller, async (write) => {
+      if (body.lostPhone) await shutOutPassHolders(write, params.pid, caller.deviceId)
       const person = await requirePerson(write, params.id, params.pid)
       return withCode(
         write,
         await savePerson(write, person, { ...withNewPass(person, write.gym), tag: null }),
       )
-    })
-  }),
+    }),
+  ),
 
   route(getPersonHistory, async ({ params, query }, context) => {
     await requirePerson(context, params.id, params.pid)
@@ -64,16 +62,9 @@ export const peopleRoutes = [
 ]
 
 /** Everyone whose app shows this pass, except on the device that the owner is using. */
-async function signOutPassHolders(context: Context, caller: GymCaller, personId: string): Promise<void> {
-  const person = await requirePerson(context, caller.gym.id, personId)
-  const guardian = person.guardianId ? await requirePerson(context, caller.gym.id, person.guardianId) : null
-  const devices = await liveDeviceIds(
-    context,
-    [person, guardian].flatMap((holder) => holder?.userId ?? []),
-  )
-  await revokeDevices(
-    context,
-    devices.filter((id) => id !== caller.deviceId),
-    caller,
-  )
+async function shutOutPassHolders(write: GymWrite, personId: string, ownDeviceId: string): Promise<void> {
+  const person = await requirePerson(write, write.gym.id, personId)
+  const guardian = person.guardianId ? await requirePerson(write, write.gym.id, person.guardianId) : null
+  const userIds = [person, guardian].flatMap((holder) => holder?.userId ?? [])
+  await shutOutOfGym(write, await liveDeviceIds(write, userIds, ownDeviceId))
 }

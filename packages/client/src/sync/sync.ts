@@ -60,7 +60,8 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   /** Someone who may not hand scans in at all has each of them listed as rejected, not stuck. */
   const send = (batch: Queued[]): Promise<Receipt[]> =>
     remote.push(batch).catch((error: unknown) => {
-      if (!isRefused(error, 403)) throw error
+      // A revoked device keeps its queue for the next sign-in.
+      if (!isRefused(error, 403) || error.code === 'device_revoked') throw error
       return batch.map(({ event }) => ({ id: event.id, status: 'rejected', problem: error.message }))
     })
 

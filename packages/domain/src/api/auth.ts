@@ -18,7 +18,9 @@ export const deviceName = line(LIMITS.nameLength).optional()
 
 export const token = z.string().min(1).max(512)
 
-export const invitation = token.optional().describe("An invitation's token, where sign-up needs one")
+export const invitation = token
+  .optional()
+  .describe("An invitation's token. A new account joins its gym at once")
 
 export const tokens = z.object({
   userId: id,
@@ -91,7 +93,9 @@ export const account = z.object({
   userId: id,
   name: z.string(),
   email: z.string().nullable(),
+  hasPassword: z.boolean(),
   gyms: z.array(membership),
+  revokedBy: z.array(z.string()).describe('The names of the gyms left out because they revoked this device'),
 })
 export type Account = z.output<typeof account>
 

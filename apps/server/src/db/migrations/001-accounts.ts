@@ -8,10 +8,15 @@ export async function up(db: AnyDatabase): Promise<void> {
     id: 'text',
     emailDigest: 'text?',
     passwordHash: 'text?',
+    identityDigest: 'text?',
+    resetDigest: 'text?',
+    resetExpiresAt: 'bigint?',
     details: 'bytea',
     createdAt: 'bigint',
   })
-  await createIndex(db, 'users', ['emailDigest'], { unique: true })
+  for (const column of ['emailDigest', 'identityDigest', 'resetDigest']) {
+    await createIndex(db, 'users', [column], { unique: true })
+  }
 
   await createTable(db, 'devices', ['id'], {
     id: 'text',
@@ -20,6 +25,7 @@ export async function up(db: AnyDatabase): Promise<void> {
     salt: 'text',
     generation: 'integer',
     scanOnlyGymId: 'text?',
+    shutOutOf: 'text',
     createdAt: 'bigint',
     endedAt: 'bigint?',
   })

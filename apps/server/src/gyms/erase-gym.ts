@@ -1,0 +1,30 @@
+import type { Tables } from '../db/schema.ts'
+import type { GymWrite } from './write-gym.ts'
+
+type GymTable = {
+  [Name in keyof Tables]: Tables[Name] extends { gymId: string } ? Name : never
+}[keyof Tables]
+
+/** A record, so that a new table does not compile until it is listed. */
+const GYM_TABLES: Record<GymTable, true> = {
+  audit: true,
+  checkInCounts: true,
+  formerScanners: true,
+  gymDevices: true,
+  invites: true,
+  passKeys: true,
+  people: true,
+  scans: true,
+  sessions: true,
+  shiftCorrections: true,
+  shifts: true,
+  standings: true,
+  undos: true,
+}
+
+export async function eraseGym({ db, gym }: GymWrite): Promise<void> {
+  for (const table of Object.keys(GYM_TABLES) as GymTable[]) {
+    await db.deleteFrom(table).where('gymId', '=', gym.id).execute()
+  }
+  await db.deleteFrom('gyms').where('id', '=', gym.id).execute()
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod'
+import { newPassword, password, token } from './auth.ts'
+import { endpoint } from './endpoint.ts'
+import { email } from './fields.ts'
+
+export const changePassword = endpoint({
+  method: 'POST',
+  path: '/me/password',
+  summary: 'Change the password, and sign out every other device',
+  access: 'account',
+  body: z.object({ password, newPassword }),
+})
+
+export const forgotPassword = endpoint({
+  method: 'POST',
+  path: '/auth/forgot-password',
+  summary: 'E-mail a link for a new password. The answer is the same for an address with no account',
+  access: 'public',
+  body: z.object({ email }),
+})
+
+export const resetPassword = endpoint({
+  method: 'POST',
+  path: '/auth/reset-password',
+  summary: 'Set a new password with the token of a link, and sign out every device',
+  access: 'public',
+  body: z.object({ token, newPassword }),
+})
+
+export const signOutEverywhere = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out-everywhere',
+  summary: 'Sign out every device, and replace the passes that only they showed',
+  access: 'account',
+})
+
+export const deleteAccount = endpoint({
+  method: 'POST',
+  path: '/me/delete',
+  summary: 'Leave every gym, erase any gym that holds nobody else, and erase the account',
+  access: 'account',
+  body: z.object({ password: password.optional().describe('Needed if the account has one') }),
+})
