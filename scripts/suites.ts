@@ -6,7 +6,12 @@ import { fail, filesMatching, mobile, root } from './workspace.ts'
 const againstServer = ['tests/{api,devices,simulation}/**/*.test.ts']
 
 export const SUITES = {
-  node: ['{packages/*/src,apps/server/src,scripts,bench}/**/*.test.ts', 'tests/*.test.ts', ...againstServer],
+  node: [
+    '{packages/*/src,apps/server/src,scripts,bench}/**/*.test.ts',
+    'tests/*.test.ts',
+    'tests/server/*.test.ts',
+    ...againstServer,
+  ],
   app: ['apps/mobile/**/*.test.{ts,tsx}'],
   install: ['tests/install/*.test.ts'],
   browser: ['tests/browser/**/*.test.ts'],

@@ -46,20 +46,28 @@ export async function startServer(settings: Settings, now?: () => number): Promi
   }
 }
 
-async function listen(context: Context): Promise<http.Server> {
-  const { HOST, PORT, GYM_TLS_CERT, GYM_TLS_KEY } = context.settings
+function createServer(context: Context): http.Server {
+  const { GYM_TLS_CERT, GYM_TLS_KEY } = context.settings
   const handle = createApp(context).callback()
   const listener: http.RequestListener = (request, response) => void handle(request, response)
   // Longer than a long poll, and than the two minutes for which Caddy keeps an idle connection.
   const options = { keepAliveTimeout: 130 * SECOND }
+  if (!GYM_TLS_CERT || !GYM_TLS_KEY) return http.createServer(options, listener)
   try {
-    const server =
-      GYM_TLS_CERT && GYM_TLS_KEY
-        ? https.createServer(
-            { ...options, cert: readFileSync(GYM_TLS_CERT), key: readFileSync(GYM_TLS_KEY) },
-            listener,
-          )
-        : http.createServer(options, listener)
+    const files = { cert: readFileSync(GYM_TLS_CERT), key: readFileSync(GYM_TLS_KEY) }
+    return https.createServer({ ...options, ...files }, listener)
+  } catch (cause) {
+    const problem = (cause as Error).message
+    throw new SetupError(`GYM_TLS_CERT and GYM_TLS_KEY must be a PEM certificate and its key: ${problem}`, {
+      cause,
+    })
+  }
+}
+
+async function listen(context: Context): Promise<http.Server> {
+  const { HOST, PORT } = context.settings
+  const server = createServer(context)
+  try {
     await once(server.listen(PORT, HOST), 'listening')
     return server
   } catch (cause) {

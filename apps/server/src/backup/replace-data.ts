@@ -10,8 +10,9 @@ import { lastMigration } from '../db/migrate.ts'
 import { claimPostgres, openPostgres } from '../db/postgres.ts'
 import { hasSqliteData, isSqliteInUse, openSqlite, SQLITE_FILE } from '../db/sqlite.ts'
 import { SetupError, type Settings } from '../settings.ts'
+import { syncFolder } from '../sync-folder.ts'
 import { layoutAt } from './layout.ts'
-import { backupFolder, EXTENSION, stamp, syncFolder, writeBackup } from './write-backup.ts'
+import { backupFolder, EXTENSION, stamp, writeBackup } from './write-backup.ts'
 
 export interface Replacement {
   settings: Settings
@@ -63,7 +64,7 @@ async function replaceFile({ settings, vault, now, replace, fill }: Replacement)
     const keptIn = old.length > 0 ? await mkdtemp(join(folder, `replaced-${stamp(now)}-`)) : null
     if (keptIn) for (const name of old) await rename(join(folder, name), join(keptIn, name))
     await rename(join(draft, SQLITE_FILE), join(folder, SQLITE_FILE))
-    await syncFolder(folder)
+    syncFolder(folder)
     return keptIn
   } finally {
     await rm(draft, { recursive: true })

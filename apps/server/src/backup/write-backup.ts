@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises'
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { toIso } from '@gym/domain/time'
 import { sql } from 'kysely'
@@ -10,6 +10,7 @@ import { lastMigration } from '../db/migrate.ts'
 import { checkKey, connectStore } from '../db/open-store.ts'
 import { hasSqliteData } from '../db/sqlite.ts'
 import { SetupError, type Settings } from '../settings.ts'
+import { syncFolder } from '../sync-folder.ts'
 import { layoutAt, type Manifest } from './layout.ts'
 import { sealFrames } from './sealed-file.ts'
 
@@ -69,17 +70,10 @@ export async function writeBackup(
     const bytes = sealFrames(snapshot.vault, textsOf(snapshot, { madeAt, migration, tables }))
     await writeFile(draft, bytes, { mode: 0o600, flush: true, signal })
     await rename(draft, file)
-    await syncFolder(dirname(file))
+    syncFolder(dirname(file))
   } finally {
     await rm(draft, { force: true })
   }
-}
-
-/** A new name survives a power cut only once its folder is on disk. Windows has no way to ask for that. */
-export async function syncFolder(path: string): Promise<void> {
-  if (process.platform === 'win32') return
-  await using folder = await open(path)
-  await folder.sync()
 }
 
 async function* textsOf({ db, engine }: Store, manifest: Manifest): AsyncGenerator<string> {

@@ -6,6 +6,7 @@ import { answerErrors } from './answer-errors.ts'
 import { createApiRouter } from './api-router.ts'
 import { notFound } from './errors.ts'
 import { describeApi } from './openapi.ts'
+import { requireTls } from './require-tls.ts'
 import { securityHeaders } from './security-headers.ts'
 import { serveWebApp } from './web-app.ts'
 
@@ -24,6 +25,7 @@ export function createApp(context: Context): Koa {
   app.use(securityHeaders)
   app.use(compress({ threshold: 4096, gzip: { level: 1 }, br: false, zstd: false, deflate: false }))
   app.use(answerErrors(context))
+  if (GYM_BEHIND_TLS_PROXY) app.use(requireTls)
   app.use(router.routes())
   if (GYM_WEB_DIR) app.use(serveWebApp(GYM_WEB_DIR))
   app.use(() => {
