@@ -8,6 +8,7 @@ const hardware = {
   'expo-file-system': 'disk',
   'expo-haptics': 'motor',
   'expo-keep-awake': 'display',
+  'expo-key-event': 'keyboard',
   'expo-secure-store': 'keychain',
   'expo-sharing': 'sheets',
 }

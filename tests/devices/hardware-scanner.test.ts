@@ -18,7 +18,8 @@ test('a scanner that types like a keyboard', async (t) => {
   phone.network.set('down')
 
   const scans = []
-  const reader = createKeyReader((readings) => scans.push(phone.gym.desk.scanTyped(readings)))
+  const reader = createKeyReader()
+  reader.onScan((readings) => scans.push(phone.gym.desk.scanTyped(readings)))
   let at = 0
   const press = (text, { pace = 5, takeBack = undefined, ...layouts } = {}) =>
     keysFor(text, layouts).map((key) => reader.press({ ...key, at: (at += pace), takeBack }))

@@ -23,6 +23,7 @@ expose({
     context.drawImage(frame, 0, 0)
     frame.close()
     const codes = await readBarcodes(context.getImageData(0, 0, width, height), options)
-    return codes.map((code) => code.text)
+    // The library spells UPC-E out to 13 digits. A tag has the 8 printed on it.
+    return codes.map(({ format, text, extra }) => (format === 'UPCE' ? JSON.parse(extra).UPCE : text))
   },
 } satisfies DecoderWorker)

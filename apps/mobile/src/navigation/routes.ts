@@ -35,6 +35,7 @@ export type Routes = TabRoutes & {
   GymPicker: undefined
   CreateGym: undefined
   Join: undefined
+  Kiosk: undefined
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Person: { id: string }
   Session: { id: string }

@@ -73,6 +73,15 @@ export const JOINING: ScreenEntry[] = [
   },
 ]
 
+export const KIOSK: ScreenEntry[] = [
+  {
+    name: 'Kiosk',
+    title: 'Kiosk',
+    path: 'kiosk',
+    component: load('KioskScreen', () => import('../features/kiosk/kiosk-screen')),
+  },
+]
+
 /** In tab order. */
 const DESTINATIONS: Destination[] = [
   {
@@ -149,6 +158,8 @@ const DESTINATIONS: Destination[] = [
     component: load('SettingsScreen', () => import('../features/settings/settings-screen')),
   },
 ]
+
+export const ATTENDED_KIOSK: ScreenEntry[] = DESTINATIONS.filter(({ name }) => name === 'Scanner')
 
 const DETAILS: (ScreenEntry & { needs: Permission })[] = [
   {

@@ -1,3 +1,4 @@
+import { NotPossible } from '@gym/client/errors'
 import { transfer, wrap } from 'comlink'
 import type { DecoderWorker } from './worker-contracts'
 
@@ -22,6 +23,13 @@ export function setTorch(stream: MediaStream, torch: boolean): void {
       advanced: [{ torch } as MediaTrackConstraintSet],
     })
   }
+}
+
+export async function takePicture(video: HTMLVideoElement): Promise<string> {
+  if (video.videoWidth === 0) throw new NotPossible('The camera has no picture yet. Try again.')
+  const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight)
+  canvas.getContext('2d')?.drawImage(video, 0, 0)
+  return URL.createObjectURL(await canvas.convertToBlob())
 }
 
 /** Reports every code in the video's frames until the signal aborts. */

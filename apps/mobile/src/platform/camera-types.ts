@@ -1,10 +1,17 @@
+import type { Ref } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
+
+export interface Shutter {
+  /** The address of a temporary picture, for `toPortrait`. */
+  takePicture(): Promise<string | undefined>
+}
 
 export interface ScannerCameraProps {
   /** While false the camera is off and nothing is reported. */
   active: boolean
   facing: 'front' | 'back'
   torch: boolean
+  shutter?: Ref<Shutter>
   /** Called for every sighting, so again and again while a code is held up. */
   onCode(text: string): void
   /** The camera is missing, was unplugged, or is in use by another program. */

@@ -1,5 +1,5 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera'
-import type { ReactElement } from 'react'
+import { useImperativeHandle, useRef, type ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import type { ScannerCameraProps } from './camera-types'
 
@@ -14,11 +14,16 @@ const barcodes: BarcodeSettings = {
 const IPHONE_ZOOM = 0.12
 
 export function ScannerCamera(props: ScannerCameraProps): ReactElement | null {
-  const { active, facing, torch, onCode, onUnavailable, style = StyleSheet.absoluteFill } = props
+  const { active, facing, torch, shutter, onCode, onUnavailable, style = StyleSheet.absoluteFill } = props
+  const view = useRef<CameraView>(null)
+  useImperativeHandle(shutter, () => ({
+    takePicture: async () => (await view.current?.takePictureAsync())?.uri,
+  }))
   // CameraView's own `active` works on iOS only. Unmounting frees the camera on both systems.
   if (!active) return null
   return (
     <CameraView
+      ref={view}
       style={style}
       facing={facing}
       enableTorch={torch}

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { openStream, readCodes, setTorch, stopStream } from './camera-stream.web'
+import { openStream, readCodes, setTorch, stopStream, takePicture } from './camera-stream.web'
 import type { ScannerCameraProps } from './camera-types'
 
 export { useCameraPermission } from './camera-permission'
@@ -10,11 +10,14 @@ export function ScannerCamera(props: ScannerCameraProps): ReactElement | null {
 }
 
 function RunningCamera(props: ScannerCameraProps): ReactElement {
-  const { facing, torch, onCode, onUnavailable, style = StyleSheet.absoluteFill } = props
+  const { facing, torch, shutter, onCode, onUnavailable, style = StyleSheet.absoluteFill } = props
   const videoRef = useRef<HTMLVideoElement>(null)
   const [stream, setStream] = useState<MediaStream>()
   const reportCode = useEffectEvent(onCode)
   const reportUnavailable = useEffectEvent(() => onUnavailable?.())
+  useImperativeHandle(shutter, () => ({
+    takePicture: async () => (videoRef.current ? takePicture(videoRef.current) : undefined),
+  }))
 
   useEffect(() => {
     const unmounted = new AbortController()

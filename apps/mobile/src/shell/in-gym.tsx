@@ -1,11 +1,13 @@
+import { can } from '@gym/domain/permissions'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
 import { GymTabs } from '../navigation/gym-tabs'
 import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
-import { destinationsFor, detailsFor, type ScreenEntry } from '../navigation/screens'
+import { ATTENDED_KIOSK, destinationsFor, detailsFor, KIOSK, type ScreenEntry } from '../navigation/screens'
 import { SidebarLayout } from '../navigation/sidebar-layout'
-import { useGym, useGymState } from '../state/gym'
+import { useGym, useGymState, useKioskMode } from '../state/gym'
 import { createQueryClient, keepQueriesFresh } from '../state/queries'
+import { OverlayHost } from '../ui/overlay'
 
 const TABS: ScreenEntry = { name: 'Tabs', title: '', path: '', component: GymTabs }
 const withSidebar = (props: StackLayoutProps) => <SidebarLayout {...props} />
@@ -14,6 +16,7 @@ const withSidebar = (props: StackLayoutProps) => <SidebarLayout {...props} />
 export function InGym() {
   const gym = useGym()
   const { role } = useGymState()
+  const kiosk = useKioskMode()
   const [queries] = useState(createQueryClient)
   const screens = useMemo(() => [TABS, ...detailsFor(role)], [role])
   const tabs = useMemo(() => [...destinationsFor(role), { name: 'More' as const, path: 'more' }], [role])
@@ -21,10 +24,17 @@ export function InGym() {
   useEffect(() => keepQueriesFresh(queries, gym), [queries, gym])
   // The device stops the sync when it leaves the gym.
   useEffect(() => gym.sync.start(), [gym])
+  useEffect(() => (can(role, 'scan') ? gym.photos.keepCurrent() : undefined), [gym, role])
 
   return (
     <QueryClientProvider client={queries}>
-      <ScreenStack key={role} screens={screens} tabs={tabs} layout={withSidebar} />
+      <OverlayHost>
+        {kiosk === 'off' ? (
+          <ScreenStack key={role} screens={screens} tabs={tabs} layout={withSidebar} />
+        ) : (
+          <ScreenStack key={kiosk} screens={kiosk === 'locked' ? KIOSK : ATTENDED_KIOSK} />
+        )}
+      </OverlayHost>
     </QueryClientProvider>
   )
 }

@@ -17,7 +17,9 @@ export function OnDevice() {
   useCatchingUp()
 
   if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} />
-  if (invitation) return <ScreenStack key="joining" screens={JOINING} />
+  // No link leads out of a kiosk.
+  const isKiosk = gym && gym.kiosk.state.get().mode !== 'off'
+  if (invitation && !isKiosk) return <ScreenStack key="joining" screens={JOINING} />
   if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} />
   return (
     <GymContext key={gym.id} value={gym}>

@@ -1,4 +1,5 @@
 import type { GymState, SyncStatus } from '@gym/client/gym/gym-state'
+import type { KioskMode } from '@gym/client/gym/kiosk'
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import { createContext } from 'react'
 import { useObserved, useProvided } from './provided'
@@ -10,3 +11,5 @@ export const useGym = (): OpenGym => useProvided(GymContext)
 export const useGymState = (): GymState => useObserved(useGym().state)
 
 export const useSyncStatus = (): SyncStatus => useObserved(useGym().status)
+
+export const useKioskMode = (): KioskMode => useObserved(useGym().kiosk.state).mode

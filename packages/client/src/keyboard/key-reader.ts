@@ -1,5 +1,6 @@
 import { looksLikePass } from '@gym/domain/pass'
 import { SECOND } from '@gym/domain/time'
+import { createSignal } from '../observable.ts'
 import { isPrintable, readingsOf, type Keystroke } from './readings.ts'
 
 /** No person keeps up fewer milliseconds than this between keys. */
@@ -17,11 +18,13 @@ const ENDINGS = ['Enter', 'NumpadEnter', 'Tab']
 export interface KeyReader {
   /** True if the key belongs to a scan, and so must not press a button or move the focus. */
   press(key: Keystroke): boolean
-  stop(): void
+  /** Listeners are given each scan's possible readings. */
+  onScan(listener: (readings: string[]) => void): () => void
 }
 
-/** Turns the keys of a scanner that types like a keyboard into scans, each with its possible readings. */
-export function createKeyReader(onScan: (readings: string[]) => void): KeyReader {
+/** Turns the keys of a scanner that types like a keyboard into scans. */
+export function createKeyReader(): KeyReader {
+  const scans = createSignal<string[]>()
   let keys: Keystroke[] = []
   let lastKeyAt = -Infinity
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -29,7 +32,7 @@ export function createKeyReader(onScan: (readings: string[]) => void): KeyReader
   function report(scan: Keystroke[], readings = readingsOf(scan)): void {
     keys = []
     scan[0]?.takeBack?.()
-    onScan(readings)
+    scans.emit(readings)
   }
 
   function end(key: Keystroke): boolean {
@@ -71,7 +74,7 @@ export function createKeyReader(onScan: (readings: string[]) => void): KeyReader
       if (focusMoved || key.at - lastKeyAt > FORGET_AFTER) keys = []
       return isEnding ? end(key) : type(key)
     },
-    stop: () => clearTimeout(timer),
+    onScan: scans.subscribe,
   }
 }
 

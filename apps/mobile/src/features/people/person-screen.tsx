@@ -8,7 +8,9 @@ import { QueryState } from '../../ui/query-state'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
 import { Text } from '../../ui/text'
+import { FreezesSection } from '../freezes/freezes-section'
 import { describeScan } from '../pass/describe-scan'
+import { PersonPhoto } from '../photos/person-photo'
 import { ROLE_LABELS } from './labels'
 import { PersonActions } from './person-actions'
 import { PersonPage } from './person-page'
@@ -20,6 +22,7 @@ export function PersonScreen() {
     <PersonPage id={id}>
       {(person) => (
         <>
+          <PersonPhoto person={person} />
           <Facts
             facts={{
               Role: ROLE_LABELS[person.role],
@@ -34,6 +37,7 @@ export function PersonScreen() {
             }}
           />
           <PersonActions person={person} />
+          <FreezesSection person={person} />
           <Section title="History" flush>
             <History pid={id} />
           </Section>

@@ -1,96 +1,106 @@
-import { isStale } from '@gym/client/gym/gym-state'
-import { createSightingFilter } from '@gym/client/gym/held-codes'
 import type { Person } from '@gym/domain/api/records'
 import { useIsFocused } from '@react-navigation/native'
-import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Search from 'lucide-react-native/icons/search'
+import Tablet from 'lucide-react-native/icons/tablet'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useState } from 'react'
-import { View } from 'react-native'
-import { useKeepAwake } from '../../platform/keep-awake'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
-import { useGym, useSyncStatus } from '../../state/gym'
-import { Banner } from '../../ui/banner'
+import { useGym, useKioskMode } from '../../state/gym'
 import { Button } from '../../ui/button'
-import { Chip } from '../../ui/chip'
 import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
+import { Stack } from '../../ui/stack'
+import { space } from '../../ui/theme'
+import { AttendedBanner } from '../kiosk/attended-banner'
+import { StartKioskDialog } from '../kiosk/start-kiosk-dialog'
 import { PeopleList } from '../people/people-list'
+import { FollowUpDialog } from './follow-up-dialog'
+import { OfflineChip, StaleBanner } from './offline-notices'
+import { RecentScans, type FollowUp } from './recent-scans'
+import { useScanning } from './use-scanning'
 import { useTarget } from './use-target'
-import { useVerdicts } from './use-verdicts'
-import { VerdictOverlay } from './verdict-overlay'
 import { Viewfinder } from './viewfinder'
 
 export function ScannerScreen() {
-  const device = useDevice()
-  const { desk, now } = useGym()
-  const status = useSyncStatus()
+  const gym = useGym()
   const focused = useIsFocused()
-  const muted = useDeviceState().preferences.muted === true
-  const toggleMute = useAction(() => device.setPreference('muted', !muted))
+  const isKiosk = useKioskMode() !== 'off'
+  const { width, height } = useWindowDimensions()
   const { target, controls } = useTarget()
-  const { shown, show } = useVerdicts(muted)
-  const [isNewSighting] = useState(() => createSightingFilter(Date.now))
   const [lookUp, setLookUp] = useState<string | null>(null)
-  useKeepAwake(focused)
+  const [followUp, setFollowUp] = useState<FollowUp | null>(null)
+  const [startingKiosk, setStartingKiosk] = useState(false)
+  // The photo dialog needs the camera, and a PIN is not for a scanner to finish.
+  const active = focused && target !== null && followUp?.kind !== 'photo' && !startingKiosk
+  const typing = lookUp !== null || followUp !== null
+  const { onCode, show, overlay } = useScanning(active ? target : null, { typing })
 
-  function onCode(code: string): void {
-    if (target && isNewSighting(code)) show(desk.scan(code, target))
-  }
   function choose({ id }: Person): void {
     setLookUp(null)
     // A shift needs a pass, so there a name is an entry.
-    show(desk.choose(id, target?.mode === 'session' ? target : undefined))
+    show(gym.desk.choose(id, target?.mode === 'session' ? target : undefined))
   }
 
   return (
-    <View style={{ flex: 1 }}>
-      <Screen
-        title="Scanner"
-        scroll={false}
-        actions={
-          <>
-            {status.offline && (
-              <Chip tone="warn" icon={CloudOff} label={`Offline – ${status.pending} pending`} />
-            )}
-            <IconButton
-              icon={muted ? VolumeX : Volume2}
-              label={muted ? 'Unmute' : 'Mute'}
-              onPress={toggleMute.onPress}
-            />
-          </>
-        }
-        footer={
-          lookUp === null ? (
-            <Button label="Look up by name" icon={Search} disabled={!target} onPress={() => setLookUp('')} />
-          ) : (
-            <Button label="Back to the camera" onPress={() => setLookUp(null)} />
-          )
-        }
-      >
-        {isStale(status, now()) && (
-          <Banner
-            tone="warn"
-            message="Last synced over 24 hours ago."
-            detail="Scanning still works. Connect to get recent changes."
-          />
-        )}
-        {lookUp === null ? (
-          <>
-            {controls}
-            <Viewfinder active={focused && target !== null} onCode={onCode} />
-          </>
+    <Screen
+      title="Scanner"
+      scroll={false}
+      actions={
+        <>
+          <OfflineChip />
+          <MuteButton />
+          {!isKiosk && <IconButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />}
+        </>
+      }
+      footer={
+        lookUp === null ? (
+          <Button label="Look up by name" icon={Search} disabled={!target} onPress={() => setLookUp('')} />
         ) : (
-          <>
-            <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
-            <PeopleList filter={{ text: lookUp }} onPress={choose} />
-          </>
-        )}
-      </Screen>
-      {shown && <VerdictOverlay {...shown} />}
-    </View>
+          <Button label="Back to the camera" onPress={() => setLookUp(null)} />
+        )
+      }
+    >
+      {isKiosk && <AttendedBanner />}
+      <StaleBanner />
+      {lookUp === null ? (
+        <View style={[styles.desk, width > height && styles.sideBySide]}>
+          <Stack gap="md" style={styles.camera}>
+            {controls}
+            <Viewfinder
+              active={active}
+              onCode={onCode}
+              otherwise="A USB or Bluetooth scanner works without it, and so does looking up by name."
+            />
+          </Stack>
+          <RecentScans takesPhotos={!isKiosk} onFollowUp={setFollowUp} style={styles.list} />
+        </View>
+      ) : (
+        <>
+          <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
+          <PeopleList filter={{ text: lookUp }} onPress={choose} />
+        </>
+      )}
+      {followUp && <FollowUpDialog {...followUp} onVerdict={show} onClose={() => setFollowUp(null)} />}
+      {startingKiosk && <StartKioskDialog onClose={() => setStartingKiosk(false)} />}
+      {overlay}
+    </Screen>
   )
 }
+
+function MuteButton() {
+  const device = useDevice()
+  const muted = useDeviceState().preferences.muted === true
+  const { onPress } = useAction(() => device.setPreference('muted', !muted))
+  return <IconButton icon={muted ? VolumeX : Volume2} label={muted ? 'Unmute' : 'Mute'} onPress={onPress} />
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, rowGap: space.md, columnGap: space.xl },
+  sideBySide: { flexDirection: 'row' },
+  camera: { flex: 7 },
+  list: { flex: 4, minWidth: 280 },
+})

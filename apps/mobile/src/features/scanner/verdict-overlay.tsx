@@ -1,38 +1,68 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import CircleX from 'lucide-react-native/icons/circle-x'
 import Repeat from 'lucide-react-native/icons/repeat'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Inline, Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { space, verdictColors } from '../../ui/theme'
+import { radius, space, verdictColors } from '../../ui/theme'
+import { Photo, usePhoto } from '../photos/photo'
 import type { Shown } from './describe-verdict'
 
 const GLYPHS = { accepted: CircleCheck, duplicate: Repeat, refused: CircleX }
 
-export function VerdictOverlay({ signal, headline, line }: Shown) {
+/** Drawn for a phone of this width, and larger on a larger screen, which is further away. */
+const PHONE_WIDTH = 390
+const LARGEST_SCALE = 1.8
+
+/** A touch clears it early, to reach the list behind. */
+export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): void }) {
+  const { signal, headline, line, notes, person } = shown
   const { background, text: color } = verdictColors[signal]
   const Glyph = GLYPHS[signal]
+  const { width, height } = useWindowDimensions()
+  const photo = usePhoto(person)
+  const hasPhoto = Boolean(photo ?? person?.photoVersion)
+  const isSideways = width > height
+  const scale = Math.min(Math.min(width, height * 0.85) / PHONE_WIDTH, LARGEST_SCALE)
+  const type = (size: number) => ({ fontSize: size * scale, lineHeight: size * scale * 1.15 })
+
   return (
-    <View
+    <Pressable
       testID={`verdict-${signal}`}
-      style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: background }]}
+      accessible={false}
+      tabIndex={-1}
+      onPress={onDismiss}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.overlay,
+        { backgroundColor: background, flexDirection: isSideways ? 'row' : 'column' },
+      ]}
     >
-      <Glyph color={color} size={160} strokeWidth={1.75} />
-      <Text variant="verdict" align="center" numberOfLines={3} style={{ color }}>
-        {headline}
-      </Text>
-      <Text variant="title" align="center" style={{ color }}>
-        {line}
-      </Text>
-    </View>
+      {hasPhoto && <Photo uri={photo} name={headline} size={220 * scale} />}
+      <Stack gap="md" align="center" style={styles.words}>
+        <Glyph color={color} size={(hasPhoto ? 80 : 140) * scale} strokeWidth={1.75} />
+        <Text variant="verdict" align="center" numberOfLines={2} style={[type(44), { color }]}>
+          {headline}
+        </Text>
+        <Text variant="title" align="center" style={[type(28), { color }]}>
+          {line}
+        </Text>
+        <Inline wrap justify="center">
+          {notes.map((note) => (
+            <View key={note} style={[styles.note, { backgroundColor: color }]}>
+              <Text variant="title" align="center" style={[type(22), { color: background }]}>
+                {note}
+              </Text>
+            </View>
+          ))}
+        </Inline>
+      </Stack>
+    </Pressable>
   )
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
-    padding: space.xl,
-    pointerEvents: 'none',
-  },
+  overlay: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
+  words: { flexShrink: 1, maxWidth: '100%' },
+  note: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius },
 })

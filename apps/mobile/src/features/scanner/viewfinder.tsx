@@ -1,43 +1,51 @@
 import CameraOff from 'lucide-react-native/icons/camera-off'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import SwitchCamera from 'lucide-react-native/icons/switch-camera'
-import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useState, type ComponentProps } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { ScannerCamera } from '../../platform/camera'
 import { useCameraPermission } from '../../platform/camera-permission'
+import type { ScannerCameraProps } from '../../platform/camera-types'
 import { Button } from '../../ui/button'
 import { EmptyState } from '../../ui/empty-state'
 import { IconButton } from '../../ui/icon-button'
 import { Inline } from '../../ui/stack'
 import { radius, space, useTheme } from '../../ui/theme'
 
-export function Viewfinder({ active, onCode }: { active: boolean; onCode(code: string): void }) {
+interface ViewfinderProps extends Pick<ScannerCameraProps, 'active' | 'shutter'> {
+  onCode?(code: string): void
+  /** Faces the public: the front camera, no controls, and no way into the system's settings. */
+  unattended?: boolean
+  /** What works without a camera. */
+  otherwise: string
+}
+
+export function Viewfinder({ active, onCode, shutter, unattended = false, otherwise }: ViewfinderProps) {
   const { colors } = useTheme()
   const { status, request, canOpenSettings, openSettings } = useCameraPermission()
-  const [front, setFront] = useState(false)
+  const [front, setFront] = useState(unattended)
   const [torch, setTorch] = useState(false)
   const [broken, setBroken] = useState(false)
   useEffect(() => {
     if (status === 'undetermined') void request()
   }, [status, request])
 
-  if (broken || status === 'unavailable') {
+  const isRefused = status === 'denied' || status === 'undetermined'
+  if (broken || status === 'unavailable' || (isRefused && unattended)) {
     const retry = (): void => void request().then(() => setBroken(false))
     return (
-      <EmptyState
-        icon={CameraOff}
+      <NoPicture
         title="No camera"
-        message="Connect one, or look people up by name."
+        message={otherwise}
         action={<Button label="Try again" onPress={retry} />}
       />
     )
   }
-  if (status === 'denied' || status === 'undetermined') {
+  if (isRefused) {
     return (
-      <EmptyState
-        icon={CameraOff}
+      <NoPicture
         title="Camera access needed"
-        message={`Allow the camera ${canOpenSettings ? 'in settings' : 'beside the address bar'}, or look people up by name.`}
+        message={`Allow it ${canOpenSettings ? 'in settings' : 'beside the address bar'}. ${otherwise}`}
         action={<Button label="Open settings" onPress={() => void openSettings()} />}
       />
     )
@@ -49,22 +57,31 @@ export function Viewfinder({ active, onCode }: { active: boolean; onCode(code: s
           active={active && status === 'granted'}
           facing={front ? 'front' : 'back'}
           torch={torch}
-          onCode={onCode}
+          shutter={shutter}
+          onCode={(code) => onCode?.(code)}
           onUnavailable={() => setBroken(true)}
         />
       </View>
-      <View style={[styles.guide, { borderColor: colors.brass }]} />
-      <Inline gap="xs" style={[styles.controls, { backgroundColor: colors.surface }]}>
-        <IconButton
-          icon={Flashlight}
-          label={torch ? 'Torch off' : 'Torch on'}
-          onPress={() => setTorch(!torch)}
-        />
-        <IconButton icon={SwitchCamera} label="Switch camera" onPress={() => setFront(!front)} />
-      </Inline>
+      {onCode && <View style={[styles.guide, { borderColor: colors.brass }]} />}
+      {!unattended && (
+        <Inline gap="xs" style={[styles.controls, { backgroundColor: colors.surface }]}>
+          <IconButton
+            icon={Flashlight}
+            label={torch ? 'Torch off' : 'Torch on'}
+            onPress={() => setTorch(!torch)}
+          />
+          <IconButton icon={SwitchCamera} label="Switch camera" onPress={() => setFront(!front)} />
+        </Inline>
+      )}
     </View>
   )
 }
+
+const NoPicture = (props: ComponentProps<typeof EmptyState>) => (
+  <ScrollView tabIndex={0} contentContainerStyle={styles.centred}>
+    <EmptyState icon={CameraOff} {...props} />
+  </ScrollView>
+)
 
 const styles = StyleSheet.create({
   finder: {
@@ -74,6 +91,7 @@ const styles = StyleSheet.create({
     borderRadius: radius,
     overflow: 'hidden',
   },
-  guide: { width: 220, height: 220, borderWidth: 3, borderRadius: radius },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+  guide: { height: '66%', maxHeight: 320, aspectRatio: 1, borderWidth: 3, borderRadius: radius },
   controls: { position: 'absolute', right: space.sm, bottom: space.sm, borderRadius: radius },
 })

@@ -1,0 +1,118 @@
+import type { Person, Scan } from '@gym/domain/api/records'
+import { METHOD_NAMES, OUTCOME_NAMES, REASON_MESSAGES } from '@gym/domain/messages'
+import { HOUR } from '@gym/domain/time'
+import { memo } from 'react'
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native'
+import { useFormat } from '../../state/format'
+import { useLocalQuery } from '../../state/queries'
+import { Button } from '../../ui/button'
+import { Row } from '../../ui/row'
+import { Section } from '../../ui/section'
+import { Tappable } from '../../ui/tappable'
+import { space, touchTarget } from '../../ui/theme'
+import { Photo, usePhoto } from '../photos/photo'
+
+const MOST_LISTED = 20
+const LISTED_FOR = 12 * HOUR
+const COUNTED = { entry: 'Checked in', session: 'Session', shift: 'Shift' }
+
+/** What staff may do about a scan of someone known. */
+export interface FollowUp {
+  kind: 'undo' | 'letIn' | 'photo'
+  scan: Scan
+  person: Person
+}
+
+interface RecentScansProps {
+  /** Left out of a kiosk, which may not send one. */
+  takesPhotos: boolean
+  onFollowUp(followUp: FollowUp): void
+  style?: StyleProp<ViewStyle>
+}
+
+/** This device's last scans. A verdict does not wait for them to be drawn again. */
+export const RecentScans = memo(function RecentScans({ style, ...props }: RecentScansProps) {
+  const { data: rows } = useLocalQuery(['recent scans'], async (gym) => {
+    const made = await gym.scans.madeHere(MOST_LISTED)
+    const scans = made.filter(({ scannedAt }) => Date.parse(scannedAt) > gym.now() - LISTED_FOR)
+    const people = await gym.people.byIds(scans.flatMap(({ personId }) => personId ?? []))
+    return scans.map((scan, index) => ({
+      scan,
+      person: people.find(({ id }) => id === scan.personId),
+      remedy: remedyFor(scan, scans.slice(0, index)),
+    }))
+  })
+  return (
+    <Section title="Last scans" flush style={style}>
+      <ScrollView role="group" aria-label="Last scans" tabIndex={0}>
+        {rows?.length === 0 && (
+          <Row title="No scans yet" subtitle="Use the camera, or a USB or Bluetooth scanner." />
+        )}
+        {rows?.map((row) => (
+          <RecentScan key={row.scan.id} {...row} {...props} />
+        ))}
+      </ScrollView>
+    </Section>
+  )
+})
+
+function remedyFor({ personId, sessionId, mode, outcome }: Scan, later: Scan[]): 'undo' | 'letIn' | null {
+  if (outcome === 'counted' || outcome === 'conflict') return 'undo'
+  const isInSince = later.some(
+    (other) => other.personId === personId && other.sessionId === sessionId && other.outcome === 'counted',
+  )
+  return outcome === 'refused' && mode !== 'shift' && !isInSince ? 'letIn' : null
+}
+
+interface RecentScanProps extends Omit<RecentScansProps, 'style'> {
+  scan: Scan
+  person: Person | undefined
+  remedy: 'undo' | 'letIn' | null
+}
+
+function RecentScan({ scan, person, remedy, takesPhotos, onFollowUp }: RecentScanProps) {
+  const { scannedAt, outcome, reason, mode, method } = scan
+  const format = useFormat()
+  const photo = usePhoto(person ?? null)
+  const follow = (kind: FollowUp['kind']) => () => person && onFollowUp({ kind, scan, person })
+  const what =
+    outcome === 'counted' ? COUNTED[mode] : reason ? REASON_MESSAGES[reason] : OUTCOME_NAMES[outcome]
+  const picture = <Photo uri={photo} size={touchTarget} offersCamera={person && takesPhotos} />
+  return (
+    <Row
+      title={person?.name ?? 'Nobody known'}
+      subtitle={[format.time(scannedAt), what, ...(method === 'pass' ? [] : [METHOD_NAMES[method]])].join(
+        ' · ',
+      )}
+      danger={outcome === 'refused'}
+      leading={
+        person && takesPhotos ? (
+          <Tappable
+            aria-label={`Photo of ${person.name}`}
+            highlight={null}
+            onPress={follow('photo')}
+            style={beside}
+          >
+            {picture}
+          </Tappable>
+        ) : (
+          <View style={beside}>{picture}</View>
+        )
+      }
+      trailing={
+        person &&
+        remedy && (
+          <Button
+            label={remedy === 'undo' ? 'Undo' : 'Let in anyway'}
+            variant="quiet"
+            onPress={follow(remedy)}
+            style={compact}
+          />
+        )
+      }
+    />
+  )
+}
+
+const beside = { marginRight: space.md }
+const compact = { paddingHorizontal: space.sm }

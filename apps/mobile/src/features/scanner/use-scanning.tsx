@@ -1,0 +1,77 @@
+import type { ScanResult, Target } from '@gym/client/gym/desk'
+import { createSightingFilter } from '@gym/client/gym/held-codes'
+import { createKeyReader } from '@gym/client/keyboard/key-reader'
+import { useEffect, useState, type ReactNode } from 'react'
+import { announce } from '../../platform/announce'
+import { useFeedback } from '../../platform/feedback'
+import { useKeepAwake } from '../../platform/keep-awake'
+import { useKeystrokes } from '../../platform/keystrokes'
+import { useDeviceState } from '../../state/device'
+import { useFormat } from '../../state/format'
+import { useGym, useGymState, useKioskMode } from '../../state/gym'
+import { describeFailure } from '../../ui/failure'
+import { Overlay } from '../../ui/overlay'
+import { describeVerdict, type Shown } from './describe-verdict'
+import { VerdictOverlay } from './verdict-overlay'
+
+const SHOWN_FOR = 2000
+
+export interface Scanning {
+  /** For the camera. */
+  onCode(code: string): void
+  /** Shows, sounds and speaks a verdict. A scan that could not be stored is never green. */
+  show(scan: Promise<ScanResult | ScanResult[]>): void
+  overlay: ReactNode
+}
+
+/** Judges what the camera and any hardware scanner read. Without a target, nothing is read. */
+export function useScanning(target: Target | null, { typing }: { typing: boolean }): Scanning {
+  const { desk } = useGym()
+  const { show, overlay } = useVerdicts()
+  const [isNewSighting] = useState(() => createSightingFilter(Date.now))
+  const [keys] = useState(createKeyReader)
+  useEffect(() => keys.onScan((readings) => target && show(desk.scanTyped(readings, target))))
+  useKeystrokes(keys.press, { active: target !== null, typing })
+  useKeepAwake(target !== null)
+
+  function onCode(code: string): void {
+    if (target && isNewSighting(code)) show(desk.scan(code, target))
+  }
+  return { onCode, show, overlay }
+}
+
+function useVerdicts(): Omit<Scanning, 'onCode'> {
+  const format = useFormat()
+  const feedback = useFeedback()
+  const { calendar } = useGymState()
+  const unattended = useKioskMode() === 'locked'
+  const muted = useDeviceState().preferences.muted === true
+  const [shown, setShown] = useState<Shown | null>(null)
+
+  useEffect(() => {
+    if (!shown) return
+    const timer = setTimeout(() => setShown(null), SHOWN_FOR)
+    return () => clearTimeout(timer)
+  }, [shown])
+
+  function present(next: Shown): void {
+    setShown(next)
+    feedback(next.signal, { muted })
+    announce([next.headline, next.line, ...next.notes].join('. '))
+  }
+  const presentResult = (result: ScanResult): void =>
+    present(describeVerdict(result, { format, unattended, today: calendar.dayOf(result.at) }))
+  function presentFailure(error: unknown): void {
+    const line = describeFailure(error).message
+    present({ signal: 'refused', headline: 'Not recorded', line, notes: [], person: null })
+  }
+
+  return {
+    show: (scan) => void scan.then((results) => [results].flat().forEach(presentResult), presentFailure),
+    overlay: shown && (
+      <Overlay>
+        <VerdictOverlay {...shown} onDismiss={() => setShown(null)} />
+      </Overlay>
+    ),
+  }
+}

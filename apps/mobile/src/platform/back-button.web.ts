@@ -1,0 +1,2 @@
+/** A page cannot turn a browser's Back button off. */
+export function useBackButtonOff(): void {}

@@ -1,0 +1,27 @@
+import type { Keystroke } from '@gym/client/keyboard/readings'
+import { useKeyEventListener } from 'expo-key-event'
+
+export interface Listening {
+  active: boolean
+  /** A dialog or a text field is open. */
+  typing: boolean
+}
+
+/** Hears hardware keys. `onKey` answers whether the key belonged to a scan. */
+export function useKeystrokes(onKey: (key: Keystroke) => boolean, { active, typing }: Listening): void {
+  // The library hears keys through a view that takes the focus as it starts, so it starts anew after any typing.
+  const listening = active && !typing
+  const { startListening, stopListening } = useKeyEventListener(
+    ({ key, character, shiftKey = false, ctrlKey, metaKey, repeat }) => {
+      if (!listening || ctrlKey || metaKey || repeat) return
+      // The library has no name for the number pad's Enter.
+      const code = character === '\r' || character === '\n' ? 'Enter' : key
+      const wasScan = onKey({ code, character: character || null, shift: shiftKey, at: Date.now() })
+      if (!wasScan || code !== 'Tab') return
+      // Android has moved the focus on.
+      stopListening()
+      startListening()
+    },
+    { listenOnMount: listening, captureModifiers: true, preventReload: true },
+  )
+}
