@@ -14,6 +14,7 @@ const GYM_TABLES: Record<GymTable, true> = {
   invites: true,
   passKeys: true,
   people: true,
+  photos: true,
   scans: true,
   sessions: true,
   shiftCorrections: true,

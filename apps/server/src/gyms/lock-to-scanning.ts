@@ -17,6 +17,7 @@ export const accountForKiosk = (account: Account, gymId: string): Account => ({
   ...account,
   name: firstName(account.name),
   email: null,
+  revokedBy: [],
   gyms: account.gyms
     .filter(({ gym }) => gym.id === gymId)
     .map(({ gym, person }) => ({
