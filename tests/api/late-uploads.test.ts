@@ -132,3 +132,10 @@ test("a deleted person's counted scans and duplicates stay as they were, without
   )
   assert.equal(await gym.checkIns(), 3)
 })
+
+test('a scan from a year that no report could write is rejected', async (t) => {
+  const { mia, outcome } = await setUp(t)
+  for (const scannedAt of ['0000-01-01T00:00:00+01:00', '9999-12-31T23:59:59-01:00']) {
+    assert.match(await outcome(mia, 0, { scannedAt }), /^scannedAt: Must be between the years/)
+  }
+})

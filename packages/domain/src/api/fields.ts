@@ -4,11 +4,15 @@ import { LIMITS } from '../limits.ts'
 
 export const id = z.guid('Must be a UUID').toLowerCase()
 
-export const instant = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+/** Leaves room for an offset or a day to be added without leaving the four digits of a year. */
+const isInOurEra = (value: string): boolean => value >= '1900' && value < '9999'
+const OUR_ERA = 'Must be between the years 1900 and 9998'
 
-export const day = z.iso
-  .date('Must be a date, as YYYY-MM-DD')
-  .refine((value) => value >= '1900' && value < '9999', 'Must be between the years 1900 and 9998')
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+  .refine(isInOurEra, OUR_ERA)
+
+export const day = z.iso.date('Must be a date, as YYYY-MM-DD').refine(isInOurEra, OUR_ERA)
 
 const tooLong = (max: number): string => `Use at most ${max} characters`
 
