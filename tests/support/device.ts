@@ -53,6 +53,7 @@ export async function testDevice(t, server, account) {
 
   const phone = {
     folder,
+    key,
     keychain,
     databases,
     network,
