@@ -1,75 +1,82 @@
 import assert from 'node:assert/strict'
-import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { globSync, mkdtempSync, rmSync } from 'node:fs'
+import { globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
-import { delimiter, dirname, join } from 'node:path'
+import { join } from 'node:path'
 import { after, before, describe, test } from 'node:test'
-import { promisify } from 'node:util'
 import manifest from '../../package.json' with { type: 'json' }
 import { freePort } from '../../scripts/free-port.ts'
-import { root } from '../../scripts/workspace.ts'
+import { testGym } from '../support/gym.ts'
+import { currentNode, gitUrl, hostNode, shellWith, tarball } from './installed.ts'
 
-// A user's shell: the Node that ran npm, however old, and nothing of this checkout.
-const hostNode = process.env.npm_node_execpath ?? process.execPath
-const shell = {
-  ...Object.fromEntries(
-    Object.entries(process.env).filter(
-      ([name]) => !/^(npm_|GYM_|NODE_TEST_|INIT_CWD|DATABASE_URL)/.test(name),
-    ),
-  ),
-  PATH: [
-    dirname(hostNode),
-    ...process.env.PATH.split(delimiter).filter((path) => !path.startsWith(root)),
-  ].join(delimiter),
-  SENTRYCLI_SKIP_DOWNLOAD: '1',
-}
-const run = async (cwd, program, ...args) =>
-  (await promisify(execFile)(program, args, { cwd, env: shell })).stdout.trim()
+// Building is what takes time, so each Node installs from one source. Both then run both.
+const SOURCES = [
+  { name: 'a tarball', make: tarball, installer: currentNode },
+  { name: 'a git URL', make: gitUrl, installer: hostNode },
+]
 
-const pack = async (folder) =>
-  join(folder, await run(root, 'npm', 'pack', '--silent', '--pack-destination', folder))
+for (const { name, make, installer } of SOURCES) {
+  describe(`installed from ${name}`, () => {
+    const folder = mkdtempSync(join(tmpdir(), 'gym-install-'))
+    const command = join(folder, 'bin', 'gym-attendance')
+    const storage = { GYM_DATA_DIR: join(folder, 'data'), GYM_KEY_FILE: join(folder, 'master.key') }
+    const shell = (settings, node = hostNode) =>
+      shellWith(node, folder, { HOST: '127.0.0.1', ...storage, ...settings })
 
-describe('installed from a tarball', () => {
-  const folder = mkdtempSync(join(tmpdir(), 'gym-install-'))
-  const command = join(folder, 'bin', 'gym-attendance')
-  before(async () => run(folder, 'npm', 'install', '--global', '--prefix', folder, await pack(folder)))
-  after(() => rmSync(folder, { recursive: true, force: true }))
-
-  test('brings no development tools and nothing for building phone apps', () => {
-    const installed = (names) => globSync(`lib/**/node_modules/${names}`, { cwd: folder })
-    assert.equal(installed('pdfkit').length, 1)
-    assert.deepEqual(installed('{expo,react-native,typescript,esbuild,eslint}'), [])
-  })
-
-  test('gives its version and its commands', async () => {
-    assert.equal(await run(folder, command, '--version'), manifest.version)
-    assert.match(await run(folder, command, '--help'), /\bserve\b/)
-  })
-
-  test('serves the API and the browser app, and stops cleanly when told to', async (t) => {
-    const port = await freePort()
-    const settings = {
-      PORT: `${port}`,
-      HOST: '127.0.0.1',
-      GYM_DATA_DIR: join(folder, 'data'),
-      GYM_KEY_FILE: join(folder, 'master.key'),
-    }
-    const server = spawn(command, ['serve'], {
-      cwd: folder,
-      env: { ...shell, ...settings },
-      stdio: ['ignore', 'ignore', 'inherit'],
+    before(async () => {
+      const installing = shellWith(installer, folder)
+      await installing.run('npm', 'install', '--global', '--prefix', folder, await make(installing))
     })
-    t.after(() => server.kill())
-    const get = (path, accept = '*/*') => fetch(`http://127.0.0.1:${port}${path}`, { headers: { accept } })
-    await t.waitFor(async () => assert.equal((await get('/health')).status, 200), { timeout: 120_000 })
+    after(() => rmSync(folder, { recursive: true, force: true }))
 
-    const page = await (await get('/', 'text/html')).text()
-    const script = await get(/<script[^>]* src="([^"]+)"/.exec(page)[1])
-    assert.match(script.headers.get('content-type'), /javascript/)
-    assert.ok((await script.text()).length > 0)
+    test('brings no development tools and nothing for building phone apps', () => {
+      const installed = (names) => globSync(`lib/**/node_modules/${names}`, { cwd: folder })
+      assert.equal(installed('pdfkit').length, 1)
+      assert.deepEqual(installed('{expo,react-native,typescript,esbuild,eslint}'), [])
+    })
 
-    server.kill('SIGTERM')
-    assert.deepEqual(await once(server, 'exit'), [0, null])
+    test('gives its version and its commands', async () => {
+      assert.equal(await shell().run(command, '--version'), manifest.version)
+      assert.match(await shell().run(command, '--help'), /\bserve\b/)
+    })
+
+    test('names a bad setting in one line', async () => {
+      const refusal = { code: 1, stderr: /^PORT: Must be a number from 0 to 65535\n$/ }
+      await assert.rejects(shell({ PORT: 'eighty' }, currentNode).run(command, 'serve'), refusal)
+    })
+
+    test('says what to do about a port that is taken', async (t) => {
+      const other = createServer().listen(0, '127.0.0.1')
+      t.after(() => other.close())
+      await once(other, 'listening')
+      const { port } = other.address()
+      const refusal = { code: 1, stderr: new RegExp(`^Port ${port} is already in use\\..* set PORT .*\n$`) }
+      await assert.rejects(shell({ PORT: `${port}` }, currentNode).run(command, 'serve'), refusal)
+    })
+
+    for (const node of new Set([hostNode, currentNode])) {
+      test(`serves the browser app, prints a card and stops cleanly, started by ${node}`, async (t) => {
+        const port = await freePort()
+        const url = `http://127.0.0.1:${port}`
+        const server = shell({ PORT: `${port}`, GYM_LOG_LEVEL: 'warn' }, node).start(command, 'serve')
+        t.after(() => server.kill())
+        await t.waitFor(async () => assert.ok((await fetch(`${url}/health`)).ok), { timeout: 120_000 })
+
+        const page = await (await fetch(url, { headers: { accept: 'text/html' } })).text()
+        const script = await fetch(url + /<script[^>]* src="([^"]+)"/.exec(page)[1])
+        assert.match(script.headers.get('content-type'), /javascript/)
+        assert.ok((await script.text()).length > 0)
+
+        const gym = await testGym({ url })
+        const { id } = await gym.add('Zoë Ελένη 王')
+        const cards = await gym.owner.post(`${gym.path}/bulk/cards`, { personIds: [id] })
+        writeFileSync(join(folder, 'cards.pdf'), cards)
+        assert.match(await shell().run('pdftotext', 'cards.pdf', '-'), /Zoë\s+Ελένη\s+王/)
+
+        server.kill('SIGTERM')
+        assert.deepEqual(await once(server, 'exit'), [0, null])
+      })
+    }
   })
-})
+}
