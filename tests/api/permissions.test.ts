@@ -24,6 +24,7 @@ const ALLOWED = {
   'POST /auth/provider/start': ANYONE,
   'GET /auth/provider/callback': ANYONE,
   'POST /auth/provider/finish': ANYONE,
+  'POST /faults': ANYONE,
   'POST /me/password': SIGNED_IN,
   'POST /me/delete': SIGNED_IN,
   'GET /me': SIGNED_IN,

@@ -12,7 +12,7 @@ const times = (count, work) => Promise.all(Array.from({ length: count }, (_, ind
 async function signInFrom(server, address, email, password) {
   const answer = await fetch(`${server.url}/auth/sign-in`, {
     method: 'POST',
-    headers: { 'x-forwarded-for': address },
+    headers: { 'x-forwarded-for': address, 'x-forwarded-proto': 'https' },
     body: JSON.stringify({ email, password }),
   })
   return { status: answer.status, body: await answer.json() }

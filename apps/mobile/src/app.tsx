@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorBoundary } from './shell/error-boundary'
 import { OnDevice } from './shell/on-device'
 import { WithDevice } from './shell/with-device'
+import { WithMonitor } from './shell/with-monitor'
 import { InvitationContext, useInvitationLinks } from './state/invitation'
 import { createQueryClient } from './state/queries'
 import { ConfirmProvider } from './ui/confirm'
@@ -26,9 +27,11 @@ export function App() {
               <InvitationContext value={invitation}>
                 <ToastProvider>
                   <ConfirmProvider>
-                    <ErrorBoundary>
-                      <OnDevice />
-                    </ErrorBoundary>
+                    <WithMonitor>
+                      <ErrorBoundary>
+                        <OnDevice />
+                      </ErrorBoundary>
+                    </WithMonitor>
                   </ConfirmProvider>
                 </ToastProvider>
               </InvitationContext>

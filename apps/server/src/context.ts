@@ -9,6 +9,7 @@ import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
 import { createLog } from './log.ts'
 import { createMailer, type Mailer } from './mail/mailer.ts'
+import { openMonitor, type Monitor } from './monitoring/monitor.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
 import { relayChanges } from './sync/change-relay.ts'
@@ -17,6 +18,7 @@ import { relayChanges } from './sync/change-relay.ts'
 export interface Context extends Store {
   settings: Settings
   log: Logger
+  monitor: Monitor
   now(): number
   calendarOf(gym: { timeZone: string }): Calendar
   changes: ChangeFeed
@@ -39,11 +41,13 @@ export async function openContext(settings: Settings, now: () => number = Date.n
   const stopping = new AbortController()
   // Every long poll listens.
   setMaxListeners(0, stopping.signal)
+  const monitor = await openMonitor(settings)
   const mail = createMailer(settings, log)
   return {
     ...store,
     settings,
     log,
+    monitor,
     now,
     calendarOf: ({ timeZone }) => calendars.memo(timeZone),
     changes,
@@ -54,7 +58,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     stopping,
     async close() {
       mail?.close()
-      await changes.close()
+      await Promise.all([changes.close(), monitor.flush()])
       await store.db.destroy()
     },
   }

@@ -10,6 +10,7 @@ import type { Route } from './http/route.ts'
 import { importRoutes } from './import/routes.ts'
 import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
+import { reportFaultRoute } from './monitoring/routes.ts'
 import { bulkRoutes } from './people/bulk-routes.ts'
 import { peopleRoutes } from './people/routes.ts'
 import { photoRoutes } from './photos/routes.ts'
@@ -32,6 +33,7 @@ export const ROUTES: readonly Route[] = [
   ...inviteRoutes,
   ...bulkInviteRoutes,
   lockToScanningRoute,
+  reportFaultRoute,
   ...peopleRoutes,
   ...photoRoutes,
   ...bulkRoutes,

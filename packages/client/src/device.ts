@@ -3,7 +3,6 @@ import { signIn, signUp, type Account, type Tokens } from '@gym/domain/api/auth'
 import type { Endpoint } from '@gym/domain/api/endpoint'
 import { createGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
-import { finishProviderSignIn } from '@gym/domain/api/provider'
 import type { Membership } from '@gym/domain/api/records'
 import { TOKENS_SECRET } from './connection.ts'
 import { openDeviceFacts } from './device-facts.ts'
@@ -27,15 +26,14 @@ export interface DeviceState {
   preferences: Record<string, unknown>
 }
 
-type BodyOf<E extends Endpoint> = Input<E> extends { body: infer Body } ? Body : never
+type BodyOf<E extends Endpoint> = Input<E> extends { body?: infer Body } ? Body : never
 
 /** The app without its screens. Opening it uses no network. */
 export interface Device {
   state: Observable<DeviceState>
   signIn(server: string, body: BodyOf<typeof signIn>): Promise<void>
   signUp(server: string, body: BodyOf<typeof signUp>): Promise<void>
-  finishProviderSignIn(server: string, body: BodyOf<typeof finishProviderSignIn>): Promise<void>
-  /** Signs in with tokens that were got another way. */
+  /** Signs in with tokens that were got another way, such as from an identity provider. */
   adopt(server: string, tokens: Tokens): Promise<void>
   signOut(): Promise<void>
   /** These two need the server, and upload the queues first. */
@@ -177,8 +175,6 @@ export async function openDevice(ports: Ports): Promise<Device> {
     state,
     signIn: (origin, body) => enter(origin, publicApi(origin)(signIn, { body: { ...body, deviceName } })),
     signUp: (origin, body) => enter(origin, publicApi(origin)(signUp, { body: { ...body, deviceName } })),
-    finishProviderSignIn: (origin, body) =>
-      enter(origin, publicApi(origin)(finishProviderSignIn, { body: { ...body, deviceName } })),
     adopt,
     signOut: () =>
       inTurn(async () => {

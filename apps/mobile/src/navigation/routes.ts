@@ -32,6 +32,10 @@ export type TabRoutes = Record<
 export type Routes = TabRoutes & {
   SignIn: undefined
   SignUp: undefined
+  SigningIn: undefined
+  NewPassword: { token: string }
+  Account: undefined
+  Scanners: undefined
   GymPicker: undefined
   CreateGym: undefined
   Join: undefined

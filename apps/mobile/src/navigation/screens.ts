@@ -34,6 +34,20 @@ const load = <Name extends string>(
   from: () => Promise<Record<Name, ComponentType>>,
 ): ComponentType => lazy(async () => ({ default: (await from())[name] as ComponentType }))
 
+const NEW_PASSWORD: ScreenEntry = {
+  name: 'NewPassword',
+  title: 'Choose a password',
+  path: 'new-password/:token',
+  component: load('NewPasswordScreen', () => import('../features/account/new-password-screen')),
+}
+
+const ACCOUNT: ScreenEntry = {
+  name: 'Account',
+  title: 'Account',
+  path: 'settings/account',
+  component: load('AccountScreen', () => import('../features/account/account-screen')),
+}
+
 export const SIGNED_OUT: ScreenEntry[] = [
   {
     name: 'SignIn',
@@ -47,6 +61,13 @@ export const SIGNED_OUT: ScreenEntry[] = [
     path: 'sign-up',
     component: load('SignUpScreen', () => import('../features/account/sign-up-screen')),
   },
+  {
+    name: 'SigningIn',
+    title: 'Signing in',
+    path: 'signing-in',
+    component: load('SigningInScreen', () => import('../features/account/signing-in-screen')),
+  },
+  NEW_PASSWORD,
 ]
 
 export const CHOOSING_GYM: ScreenEntry[] = [
@@ -62,6 +83,8 @@ export const CHOOSING_GYM: ScreenEntry[] = [
     path: 'new-gym',
     component: load('CreateGymScreen', () => import('../features/gyms/create-gym-screen')),
   },
+  ACCOUNT,
+  NEW_PASSWORD,
 ]
 
 export const JOINING: ScreenEntry[] = [
@@ -162,6 +185,15 @@ const DESTINATIONS: Destination[] = [
 export const ATTENDED_KIOSK: ScreenEntry[] = DESTINATIONS.filter(({ name }) => name === 'Scanner')
 
 const DETAILS: (ScreenEntry & { needs: Permission })[] = [
+  { ...ACCOUNT, needs: 'belong' },
+  { ...NEW_PASSWORD, needs: 'belong' },
+  {
+    name: 'Scanners',
+    title: 'Devices',
+    path: 'settings/devices',
+    needs: 'manage',
+    component: load('ScannersScreen', () => import('../features/settings/scanners-screen')),
+  },
   {
     name: 'SessionForm',
     title: 'Session',

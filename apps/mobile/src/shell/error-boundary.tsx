@@ -1,13 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { Component, type ReactNode } from 'react'
+import { MonitorContext, type Monitor } from '../state/monitor'
 import { Button } from '../ui/button'
 import { EmptyState } from '../ui/empty-state'
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  static override contextType = MonitorContext
   override state = { failed: false }
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true }
+  }
+
+  override componentDidCatch(error: Error): void {
+    const monitor = this.context as Monitor
+    monitor.report(error)
   }
 
   override render(): ReactNode {

@@ -9,6 +9,7 @@ export interface Invitation {
 
 interface OpenedInvitation {
   invitation: Invitation | null
+  hold(invitation: Invitation | null): void
   clear(): void
 }
 
@@ -37,5 +38,5 @@ export function useInvitationLinks(): OpenedInvitation {
     const subscription = Linking.addEventListener('url', ({ url }) => open(url))
     return () => subscription?.remove()
   }, [])
-  return useMemo(() => ({ invitation, clear: () => setInvitation(null) }), [invitation])
+  return useMemo(() => ({ invitation, hold: setInvitation, clear: () => setInvitation(null) }), [invitation])
 }

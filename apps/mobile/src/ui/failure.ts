@@ -7,11 +7,14 @@ export interface Failure {
   fields: Record<string, string>
 }
 
+/** An expected failure, with a message fit to show. Any other is a fault of the app or the device. */
+export const isWorded = (error: unknown): error is Error =>
+  error instanceof Refused || error instanceof Unreachable || error instanceof NotPossible
+
 /** Words for a person, from whatever was thrown. */
 export function describeFailure(error: unknown): Failure {
-  const isWorded = error instanceof Refused || error instanceof Unreachable || error instanceof NotPossible
   return {
-    message: isWorded
+    message: isWorded(error)
       ? error.message
       : 'Something went wrong on this device. Check its free space, and try again.',
     offline: error instanceof Unreachable,

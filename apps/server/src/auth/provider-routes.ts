@@ -48,7 +48,8 @@ export const providerRoutes = [
       throw new HttpError(400, 'no_ticket', 'That sign-in took too long. Start again.')
     }
     const identity = await ask(context, (provider) => provider.identify(ticket, body.answer))
-    return signInDevice(context, await accountOf(context, identity, body.invitation), body.deviceName)
+    const { userId, isNew } = await accountOf(context, identity, body.invitation)
+    return { ...(await signInDevice(context, userId, body.deviceName)), isNew }
   }),
 ]
 
@@ -78,7 +79,11 @@ async function ask<Answer>(
   }
 }
 
-async function accountOf(context: Context, identity: Identity, invitation?: string): Promise<string> {
+async function accountOf(
+  context: Context,
+  identity: Identity,
+  invitation?: string,
+): Promise<{ userId: string; isNew: boolean }> {
   const { issuer, subject, name, email } = identity
   const identityDigest = context.vault.digest('identity', JSON.stringify([issuer, subject]))
   const known = await context.db
@@ -86,10 +91,10 @@ async function accountOf(context: Context, identity: Identity, invitation?: stri
     .select('id')
     .where('identityDigest', '=', identityDigest)
     .executeTakeFirst()
-  if (known) return known.id
+  if (known) return { userId: known.id, isNew: false }
   // Not linked even so: nobody verified the address of the account with the password, which may be a stranger's.
   if (email && (await findUserByEmail(context, email))) {
     throw conflict('email_taken', `${email} already has an account here. Sign in with its password.`)
   }
-  return createAccount(context, { name, email, identityDigest }, invitation)
+  return { userId: await createAccount(context, { name, email, identityDigest }, invitation), isNew: true }
 }

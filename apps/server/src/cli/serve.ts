@@ -4,10 +4,21 @@ import { startServer, type RunningServer } from '../start-server.ts'
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env)
   const server = await startServer(settings)
+  if (settings.GYM_SENTRY_DSN) reportCrash(server)
   const stopped = untilStopped(server)
   console.log(`Gym Attendance is at ${server.url}`)
   console.log(`Its data cannot be read without ${settings.GYM_KEY_FILE}. Keep a copy of that file.`)
   await stopped
+}
+
+/** The process still ends, as it would have. */
+function reportCrash({ context: { log, monitor } }: RunningServer): void {
+  process.once('uncaughtException', (error) => {
+    log.fatal({ err: error }, 'The server crashed')
+    monitor.report(error, { handled: false })
+    process.exitCode = 1
+    void monitor.flush().finally(() => process.exit())
+  })
 }
 
 export async function untilStopped(server: RunningServer): Promise<void> {

@@ -34,7 +34,9 @@ export function createVault(masterKey: Buffer): Vault {
   }
 
   function unsealBytes(sealed: Uint8Array, rowId: string): Buffer {
-    const decipher = createDecipheriv('aes-256-gcm', sealingKey, sealed.subarray(0, NONCE_BYTES))
+    const decipher = createDecipheriv('aes-256-gcm', sealingKey, sealed.subarray(0, NONCE_BYTES), {
+      authTagLength: TAG_BYTES,
+    })
     decipher.setAAD(Buffer.from(rowId)).setAuthTag(sealed.subarray(-TAG_BYTES))
     const bytes = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES))
     decipher.final()

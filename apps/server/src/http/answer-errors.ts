@@ -4,7 +4,7 @@ import { HttpError } from './errors.ts'
 
 /** Turns whatever was thrown into a `Problem`, and logs the request by its route: paths can hold tokens. */
 export const answerErrors =
-  ({ log }: Context): Koa.Middleware =>
+  ({ log, monitor }: Context): Koa.Middleware =>
   async (http, next) => {
     const started = performance.now()
     let failure: unknown
@@ -20,6 +20,8 @@ export const answerErrors =
     }
     const { method, status } = http
     const line = { method, route: http.routerPath, status, ms: Math.round(performance.now() - started) }
-    if (failure) log.error({ ...line, err: failure }, 'Request failed')
-    else log[status < 400 ? 'debug' : 'info'](line, 'Request')
+    if (!failure) return log[status < 400 ? 'debug' : 'info'](line, 'Request')
+    log.error({ ...line, err: failure }, 'Request failed')
+    const pushed = http.request.body as { scans?: { mode?: unknown }[] } | undefined
+    monitor.report(failure, { route: http.routerPath, role: http.state.role, mode: pushed?.scans?.[0]?.mode })
   }

@@ -37,6 +37,7 @@ async function admit(context: Context, endpoint: Endpoint, http: RouterContext):
     if (!params.id) body = await readBody(http, endpoint)
     const gymId = params.id ?? parse(namesGym, body ?? http.query, 'body').gymId
     caller = await admitToGym(context, endpoint, deviceId, gymId)
+    http.state.role = caller.role
   }
   body ??= await readBody(http, endpoint)
 

@@ -25,6 +25,8 @@ const RATES = {
   imports: { points: 120, duration: 10 * 60 },
   /** Links for a new password, to one e-mail address. */
   resetLetters: { points: 5, duration: 60 * 60 },
+  /** Reports of the browser app's faults from one address. */
+  faults: { points: 60, duration: 60 * 60 },
   deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },
 } satisfies Record<string, Rate>
 

@@ -36,5 +36,5 @@ export const finishProviderSignIn = endpoint({
     deviceName,
     invitation,
   }),
-  response: tokens,
+  response: tokens.extend({ isNew: z.boolean().describe('If not, the invitation was left unused') }),
 })

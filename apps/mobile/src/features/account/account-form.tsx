@@ -1,28 +1,62 @@
 import { signIn, signUp } from '@gym/domain/api/auth'
-import { useEffect, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { serverAddress } from '../../platform/server-address'
+import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
 import { useInvitation } from '../../state/invitation'
+import { useOffers } from '../../state/offers'
 import { Banner } from '../../ui/banner'
+import { Button } from '../../ui/button'
 import { Form } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
 import { Screen } from '../../ui/screen'
+import { Stack } from '../../ui/stack'
+import { readPasted, tokenFor } from '../gyms/invitation'
+import { ForgotPasswordDialog } from './forgot-password-dialog'
+import { useProviderSignIn } from './use-provider-sign-in'
 
-const server = z.string().min(1)
-const SIGN_IN = signIn.body.extend({ server, name: z.string() })
-const SIGN_UP = signUp.body.extend({ server })
+const extras = { server: z.string().min(1), link: z.string() }
+const SIGN_IN = signIn.body.extend({ ...extras, name: z.string() })
+const SIGN_UP = signUp.body.extend(extras)
 
 export function AccountForm({ isNew, children }: { isNew: boolean; children?: ReactNode }) {
   const device = useDevice()
   const { server: lastServer, wasSignedOut } = useDeviceState()
-  const { invitation } = useInvitation()
+  const { invitation, clear } = useInvitation()
   const known = serverAddress ?? invitation?.server ?? lastServer ?? ''
-  const form = useForm(isNew ? SIGN_UP : SIGN_IN, { server: known, name: '', email: '', password: '' })
+  const form = useForm(isNew ? SIGN_UP : SIGN_IN, {
+    server: known,
+    link: '',
+    name: '',
+    email: '',
+    password: '',
+  })
   const { control, setValue } = form
   useEffect(() => setValue('server', known), [known, setValue])
   const title = isNew ? 'Create account' : 'Sign in'
+  const server = useWatch({ control, name: 'server' })
+  const offers = useOffers(server)
+  const byInvitation = offers?.signUp === 'invited'
+  const [forgot, setForgot] = useState(false)
+  const provider = useProviderSignIn()
+  const viaProvider = useAction(async () => provider.start(server, neededToken()))
+
+  /** Where sign-up is open, an invitation waits to be accepted on its own screen. */
+  function neededToken(): string | undefined {
+    const link = form.getValues('link')
+    const given = link ? readPasted(link) : invitation
+    return byInvitation && given ? tokenFor(server, given) : undefined
+  }
+
+  async function submit({ name, email, password }: z.output<typeof SIGN_IN>): Promise<void> {
+    if (!isNew) return device.signIn(server, { email, password })
+    const token = neededToken()
+    await device.signUp(server, { name, email, password, invitation: token })
+    if (token) clear()
+  }
 
   return (
     <Screen title={title} subtitle="Gym Attendance" width="narrow">
@@ -36,15 +70,17 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
           detail="Scans waiting on this device upload when you sign in again."
         />
       )}
-      <Form
-        form={form}
-        guard={false}
-        submitLabel={title}
-        onSubmit={({ server: origin, ...body }) =>
-          isNew ? device.signUp(origin, body) : device.signIn(origin, body)
-        }
-      >
+      <Form form={form} guard={false} submitLabel={title} onSubmit={submit}>
         {!serverAddress && <TextField control={control} name="server" label="Server address" kind="url" />}
+        {isNew && byInvitation && !invitation && (
+          <TextField
+            control={control}
+            name="link"
+            label="Invitation link"
+            hint="New accounts here need one from the gym."
+            kind="url"
+          />
+        )}
         {isNew && <TextField control={control} name="name" label="Name" kind="name" />}
         <TextField control={control} name="email" label="E-mail" kind="email" />
         <TextField
@@ -54,7 +90,18 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
           kind={isNew ? 'newPassword' : 'password'}
         />
       </Form>
-      {children}
+      <Stack gap="sm">
+        {offers?.provider ? <Button label={`Continue with ${offers.provider}`} {...viaProvider} /> : null}
+        {!isNew && <Button label="Forgot your password?" variant="quiet" onPress={() => setForgot(true)} />}
+        {children}
+      </Stack>
+      {forgot && (
+        <ForgotPasswordDialog
+          server={server}
+          email={form.getValues('email')}
+          onClose={() => setForgot(false)}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,4 +1,3 @@
-import { NotPossible } from '@gym/client/errors'
 import type { Membership } from '@gym/domain/api/records'
 import Plus from 'lucide-react-native/icons/plus'
 import { View } from 'react-native'
@@ -6,7 +5,7 @@ import { z } from 'zod'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
-import { parseInvitation } from '../../state/invitation'
+import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Form } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
@@ -16,7 +15,7 @@ import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Text } from '../../ui/text'
 import { ROLE_LABELS } from '../people/labels'
-import { accept } from './invitation'
+import { accept, readPasted } from './invitation'
 
 const pasted = z.object({ link: z.string().min(1) })
 
@@ -28,19 +27,26 @@ export function GymPickerScreen() {
   const form = useForm(pasted, { link: '' })
   const signOut = useAction(device.signOut)
 
-  async function join({ link }: { link: string }): Promise<void> {
-    const invitation = parseInvitation(link)
-    if (!invitation) throw new NotPossible('That is not an invitation link. Paste the whole link.')
-    await accept(device, invitation)
-  }
-
   return (
     <Screen
       title="Your gyms"
       subtitle={account?.email ?? undefined}
       width="narrow"
-      actions={<Button label="Sign out" variant="quiet" {...signOut} />}
+      actions={
+        <>
+          <Button label="Account" variant="quiet" onPress={() => navigation.navigate('Account')} />
+          <Button label="Sign out" variant="quiet" {...signOut} />
+        </>
+      }
     >
+      {account?.revokedBy.map((name) => (
+        <Banner
+          key={name}
+          tone="warn"
+          message={`${name} has revoked this device.`}
+          detail="To use it there again, sign out and sign in."
+        />
+      ))}
       <View>
         {gyms.length === 0 && (
           <Text color="muted">You do not belong to a gym yet. Create one, or use an invitation.</Text>
@@ -51,7 +57,12 @@ export function GymPickerScreen() {
       </View>
       <Button label="Create gym" icon={Plus} onPress={() => navigation.navigate('CreateGym')} />
       <Section title="Join a gym">
-        <Form form={form} guard={false} submitLabel="Join" onSubmit={join}>
+        <Form
+          form={form}
+          guard={false}
+          submitLabel="Join"
+          onSubmit={({ link }) => accept(device, readPasted(link))}
+        >
           <TextField control={form.control} name="link" label="Invitation link" kind="url" />
         </Form>
       </Section>

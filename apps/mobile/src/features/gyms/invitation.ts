@@ -2,12 +2,21 @@ import type { Device } from '@gym/client/device'
 import { NotPossible } from '@gym/client/errors'
 import { parseServerAddress } from '@gym/client/server-address'
 import { serverAddress } from '../../platform/server-address'
-import type { Invitation } from '../../state/invitation'
+import { parseInvitation, type Invitation } from '../../state/invitation'
+
+export function readPasted(link: string): Invitation {
+  const invitation = parseInvitation(link)
+  if (!invitation) throw new NotPossible('That is not an invitation link. Paste the whole link.')
+  return invitation
+}
 
 /** A token is a secret of the server that made it, and is sent to no other. */
-export async function accept(device: Device, { token, server }: Invitation): Promise<void> {
-  if (server && parseServerAddress(server) !== (serverAddress ?? device.state.get().server)) {
-    throw new NotPossible(`This invitation is for ${server}. Sign out, and sign in there.`)
+export function tokenFor(address: string, { token, server }: Invitation): string {
+  if (server && parseServerAddress(server) !== parseServerAddress(address)) {
+    throw new NotPossible(`This invitation is for ${server}. Sign in there to use it.`)
   }
-  await device.acceptInvite(token)
+  return token
 }
+
+export const accept = async (device: Device, invitation: Invitation): Promise<void> =>
+  device.acceptInvite(tokenFor(serverAddress ?? device.state.get().server ?? '', invitation))

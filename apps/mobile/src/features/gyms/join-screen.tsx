@@ -15,7 +15,7 @@ export function JoinScreen() {
   const signOut = useAction(device.signOut)
   return (
     <Screen title="Invitation" width="narrow">
-      <Text>Join the gym as {account?.email}, and your pass appears here.</Text>
+      <Text>Join the gym as {account?.email ?? account?.name}, and your pass appears here.</Text>
       <Stack gap="sm">
         <Button label="Accept invitation" variant="primary" {...join} />
         <Button label="Use another account" {...signOut} />

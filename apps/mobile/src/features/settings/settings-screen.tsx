@@ -1,11 +1,16 @@
 import { updateGym } from '@gym/domain/api/gyms'
 import { can } from '@gym/domain/permissions'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import Tablet from 'lucide-react-native/icons/tablet-smartphone'
+import { View } from 'react-native'
+import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
 import { useGym, useGymState, useSyncStatus } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { useConfirm } from '../../ui/confirm'
 import { Facts } from '../../ui/facts'
+import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Inline } from '../../ui/stack'
@@ -16,8 +21,9 @@ import { SyncSection } from './sync-section'
 
 export function SettingsScreen() {
   const device = useDevice()
+  const navigation = useNavigate()
   const { call } = useGym()
-  const { account, server } = useDeviceState()
+  const { account } = useDeviceState()
   const { gym, me, role } = useGymState()
   const { pending } = useSyncStatus()
   const confirm = useConfirm()
@@ -43,12 +49,23 @@ export function SettingsScreen() {
       {can(role, 'manage') && (
         <Section title="Gym">
           <GymForm gym={gym} onSubmit={(body) => call(updateGym, { body }).then(() => toast('Saved.'))} />
+          <Row
+            icon={Tablet}
+            title="Devices"
+            subtitle="See the scanners, and revoke a lost one"
+            onPress={() => navigation.navigate('Scanners')}
+          />
         </Section>
       )}
       <Section title="Account">
-        <Facts
-          facts={{ 'E-mail': account?.email, Gym: gym.name, Role: ROLE_LABELS[me.role], Server: server }}
-        />
+        <View>
+          <Facts facts={{ 'E-mail': account?.email, Gym: gym.name, Role: ROLE_LABELS[me.role] }} />
+          <Row
+            icon={ShieldCheck}
+            title="Account and security"
+            onPress={() => navigation.navigate('Account')}
+          />
+        </View>
         <Inline wrap>
           <Button label="Switch gym" {...switchGym} />
           <Button label="Sign out" {...signOut} />

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode } from 'react'
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
+import { useMonitor } from '../../state/monitor'
 import { Banner } from '../banner'
 import { Button } from '../button'
 import { describeFailure } from '../failure'
@@ -25,8 +26,10 @@ interface FormProps<Input extends FieldValues, Output> {
 export function Form<Input extends FieldValues, Output>(props: FormProps<Input, Output>) {
   const { form, onSubmit, submitLabel, danger, guard = true, offlineMessage, children } = props
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
+  const monitor = useMonitor()
 
   function showFailure(error: unknown) {
+    monitor.report(error)
     const failure = describeFailure(error)
     const ours = Object.entries(failure.fields).filter(([name]) => name in form.getValues())
     for (const [name, message] of ours) form.setError(name as Path<Input>, { message }, { shouldFocus: true })
