@@ -28,6 +28,7 @@ const OWNER = [
   ['dashboard'],
   ['people'],
   ['people/new'],
+  ['people/import'],
   ['reports'],
   ...REPORTS.map((report) => [`reports?report=${report}`]),
   ['scanner'],

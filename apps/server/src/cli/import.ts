@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
 import {
   FIELD_LABELS,
+  isOffer,
   type Answers,
   type Preview,
   type PreviewLine,
@@ -58,12 +59,8 @@ const problemsOf = ({ faulty, remarks }: List): PreviewLine[] =>
     (a, b) => a.row - b.row,
   )
 
-const otherSheets = ({ questions }: List): string[] =>
-  questions.flatMap((question) =>
-    question.key === 'sheet'
-      ? howToAnswer({ ...question, message: `Only the sheet "${question.answer}" was read.` })
-      : [],
-  )
+const describeOffer = (offer: Question): string =>
+  howToAnswer({ ...offer, message: `${offer.message}: "${offer.answer}" was read.` })
 
 const asJson = (refusals: string[], list?: List) => ({
   people: (list?.people ?? []).map((person) => ({
@@ -74,7 +71,9 @@ const asJson = (refusals: string[], list?: List) => ({
     tag: person.tag ?? null,
   })),
   problems: [
-    ...(list ? otherSheets(list) : refusals).map((message) => ({ row: null, message })),
+    ...(list ? list.questions.filter(({ key }) => key === 'sheet').map(describeOffer) : refusals).map(
+      (message) => ({ row: null, message }),
+    ),
     ...(list ? problemsOf(list) : []).map(({ row, message }) => ({ row, message })),
   ],
 })
@@ -86,7 +85,13 @@ const describeColumn = ({ letter, heading, field }: Preview['columns'][number]):
   `  ${letter} ${JSON.stringify(heading)}: ${field ? FIELD_LABELS[field] : 'not imported'}`
 
 function describe(list: List): void {
-  console.log(['Columns:', ...list.columns.map(describeColumn), ...otherSheets(list)].join('\n'))
+  console.log(
+    [
+      'Columns:',
+      ...list.columns.map(describeColumn),
+      ...list.questions.filter(isOffer).map(describeOffer),
+    ].join('\n'),
+  )
   if (list.questions.some(isOpen)) return
   console.log(
     [`People in the file: ${count(list.people.length)}`, ...problemsOf(list).map(describeLine)].join('\n'),

@@ -1,7 +1,7 @@
 import type { StoredPerson } from '../people/stored-person.ts'
 import { count } from './file/refusals.ts'
 import { differ, KEYS, type Key } from './list/merge-rows.ts'
-import type { Listed } from './list/read-rows.ts'
+import type { Listed } from './list/listed.ts'
 import type { Ask } from './questions.ts'
 import { inTurns } from './in-turns.ts'
 

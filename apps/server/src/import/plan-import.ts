@@ -15,7 +15,7 @@ import { newPerson, withFields, type StoredPerson } from '../people/stored-perso
 import { inTurns } from './in-turns.ts'
 import { KEYS } from './list/merge-rows.ts'
 import type { List } from './list/read-list.ts'
-import type { Listed } from './list/read-rows.ts'
+import type { Listed } from './list/listed.ts'
 import { inRow, matchPeople, some } from './match-people.ts'
 import { asker, isOpen, type Ask } from './questions.ts'
 
@@ -80,7 +80,10 @@ export async function planImport(
   for (const line of remarks.sort(byRow)) report('remarks', line)
 
   const plan = questions.some(isOpen) ? null : digest.digest('base64url')
-  return { changes, preview: { columns: list.columns, questions, counts, lines, plan } }
+  return {
+    changes,
+    preview: { columns: list.columns, questions, counts, faulty: list.faulty.length, lines, plan },
+  }
 }
 
 const STANDING = ['role', 'status', 'membershipEndsOn', 'freezes'] as const

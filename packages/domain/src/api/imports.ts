@@ -37,6 +37,9 @@ const question = z.object({
 })
 export type Question = z.output<typeof question>
 
+/** These two have an answer from the start, which can be changed. */
+export const isOffer = ({ key }: Question): boolean => key === 'sheet' || key === 'encoding'
+
 export const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped', 'remarks'] as const
 export type Outcome = (typeof OUTCOMES)[number]
 
@@ -63,6 +66,7 @@ const preview = z.object({
   ),
   questions: z.array(question),
   counts: z.record(z.enum(OUTCOMES), z.int()),
+  faulty: z.int().describe('How many of the skipped rows should have been people. They are listed first'),
   lines: z.record(z.enum(OUTCOMES), z.array(line)).describe(`The first ${LINES_LISTED} of each`),
   plan: z.string().nullable().describe('Confirms exactly these changes. Null while a question is open'),
 })

@@ -16,6 +16,7 @@ import { Section } from '../../ui/section'
 import { Inline } from '../../ui/stack'
 import { useToast } from '../../ui/toast'
 import { GymForm } from '../gyms/gym-form'
+import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
 import { SyncSection } from './sync-section'
 
@@ -57,6 +58,7 @@ export function SettingsScreen() {
           />
         </Section>
       )}
+      {can(role, 'manage') && <ExportSection />}
       <Section title="Account">
         <View>
           <Facts facts={{ 'E-mail': account?.email, Gym: gym.name, Role: ROLE_LABELS[me.role] }} />

@@ -25,14 +25,22 @@ export const ENCODINGS: Record<string, string> = {
 }
 const UNICODE = ['ascii', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32']
 
+/** A short list is thin evidence, and Peña can pass for Peńa, so the commonest set wins when it comes this close. */
+const CLOSE = 0.8
+
 export function detectEncoding(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, {
+  const [best, ...others] = chardet.detectAll(bytes, {
     includeEncodings: [...Object.keys(ENCODINGS), ...UNICODE],
     compatNames: false,
+    ignoreThreshold: true,
     maxBytes: bytes.length,
   })
-  if (!encoding) throw notATable()
-  return encoding.replace(/^(ascii|utf-8-sig)$/, 'utf-8')
+  if (!best?.encoding) throw notATable()
+  if (/^(ascii|utf-8)/.test(best.encoding)) return 'utf-8'
+  const isClose = others.some(
+    ({ encoding, confidence }) => encoding === 'cp1252' && confidence >= CLOSE * best.confidence,
+  )
+  return isClose ? 'cp1252' : best.encoding
 }
 
 const SEPARATORS = [',', ';', '\t', '|']
@@ -40,9 +48,7 @@ const MARKUP = /^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[[{])/i
 
 /** `score` rates the top rows as each separator splits them, since titles mislead a guess from counts alone. */
 export function readText(bytes: Uint8Array, encoding: string, score: (top: Row[]) => number): Row[] {
-  const text = iconv
-    .decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), encoding)
-    .replace(/\r\n?/g, '\n')
+  const text = iconv.decode(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), encoding)
   if (MARKUP.test(text)) throw notATable('This file is a web page, XML or JSON, whatever its name says.')
 
   const [best] = SEPARATORS.map((separator) => {
@@ -63,8 +69,10 @@ function split(text: string, delimiter: string, most = Infinity): { rows: Row[];
   const rows: Row[] = []
   let number = 0
   let badQuoteAt: number | undefined
-  // Lists typed by hand have a space before an opening quote, where the parser would not see it.
-  const tight = text.replace(new RegExp(`([${delimiter}]) +"(?!"[^${delimiter}\\n])`, 'g'), '$1"')
+  // Outside quotes, the parser knows only one kind of line end, and no space before an opening quote.
+  const tight = text.replace(new RegExp(`"[^"]*"|\\r(?!\\n)|(?<=[${delimiter}]) +(?=")`, 'g'), (found) =>
+    found === '\r' ? '\n' : found.trim(),
+  )
   Papa.parse<string[]>(tight, {
     delimiter,
     newline: '\n',

@@ -1,16 +1,18 @@
 import { LIMITS } from '@gym/domain/limits'
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
+import { strFromU8, unzipSync, zipSync } from 'fflate'
 import readXlsxFile from 'read-excel-file/universal'
 import { notATable, tooManyUnpackedBytes, Unreadable } from './refusals.ts'
 import { addRow, type Row, type Sheet } from './sheet.ts'
 
 const STYLES = 'xl/styles.xml'
+const ERROR_TYPE = ' t="e">'
+const PIECE_BYTES = 64 * 1024
 /** Excel keeps 15 digits of a number. */
 const FIRST_ROUNDED = 1e15
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(new Blob([withLeadingZeros(bytes) as Uint8Array<ArrayBuffer>]), {
+    const sheets = await readXlsxFile(new Blob([asShown(bytes) as Uint8Array<ArrayBuffer>]), {
       trim: false,
     })
     return sheets.map(({ sheet, data }) => {
@@ -31,37 +33,49 @@ function asText(value: unknown): string {
 }
 
 /** Unpacking allocates the sizes that the archive states, so their sum bounds it. */
-function unpack(bytes: Uint8Array, wanted: (name: string) => boolean): Record<string, Uint8Array> {
+function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   let total = 0
   return unzipSync(bytes, {
     filter({ name, originalSize }) {
       total += originalSize
       if (total > LIMITS.importUnpackedBytes) throw tooManyUnpackedBytes()
-      return wanted(name)
+      return /\.(xml|rels)$/.test(name)
     },
   })
 }
 
-/** Tag 0042 is often the number 42 in the format `0000`. The reader drops formats, so such cells become text first. */
-function withLeadingZeros(bytes: Uint8Array): Uint8Array {
-  const styles = unpack(bytes, (name) => name === STYLES)[STYLES]
-  const widths = styles ? widthsByStyle(strFromU8(styles)) : []
-  if (!widths.some(Boolean)) return bytes
+/**
+ * The reader gives tag 0042, kept as 42 in the format `0000`, without its zeros, and an end date of #REF! as none.
+ * So such cells are first made the text that Excel shows.
+ */
+function asShown(bytes: Uint8Array): Uint8Array {
+  const parts = unpack(bytes)
+  const widths = widthsByStyle(strFromU8(parts[STYLES] ?? new Uint8Array()))
+  let isChanged = false
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = Buffer.from(part.buffer, part.byteOffset, part.length)
+    if (!name.startsWith('xl/worksheets/') || !(widths.some(Boolean) || xml.includes(ERROR_TYPE))) continue
+    const pieces: Buffer[] = []
+    for (let start = 0, end = 0; start < xml.length; start = end) {
+      end = xml.indexOf('</row>', start + PIECE_BYTES) + 1 || xml.length
+      pieces.push(Buffer.from(cellsAsShown(xml.toString('latin1', start, end), widths), 'latin1'))
+    }
+    parts[name] = Buffer.concat(pieces)
+    isChanged = true
+  }
+  return isChanged ? zipSync(parts, { level: 1, mem: 4 }) : bytes
+}
 
-  const parts = unpack(bytes, (name) => /\.(xml|rels)$/.test(name))
-  for (const [name, xml] of Object.entries(parts)) {
-    if (!name.startsWith('xl/worksheets/')) continue
-    const padded = strFromU8(xml).replace(
+const cellsAsShown = (xml: string, widths: (number | undefined)[]): string =>
+  xml
+    .replaceAll(ERROR_TYPE, ' t="str">')
+    .replace(
       /<c (r="\w+") s="(\d+)"(?: t="n")?><v>(\d+)(?:\.0)?<\/v>/g,
       (cell, address: string, style: string, digits: string) => {
         const width = widths[Number(style)]
         return width ? `<c ${address} t="str"><v>${digits.padStart(width, '0')}</v>` : cell
       },
     )
-    parts[name] = strToU8(padded)
-  }
-  return zipSync(parts, { level: 1 })
-}
 
 function widthsByStyle(styles: string): (number | undefined)[] {
   const formatId = (tag: string): string | undefined => /numFmtId="(\d+)"/.exec(tag)?.[1]

@@ -13,8 +13,12 @@ export const tidyLine = (cell: string): string =>
     .trim()
     .normalize()
 
-/** Exports write `="0042"` or `'0042` to save the zeros from Excel, and some turn 42 into `42.0`. */
-export const tidyNumber = (text: string): string => text.replace(/^="(.*)"$|^'(.*)$|^(\d+)\.0+$/, '$1$2$3')
+/** Exports write `="0042"` or `'0042` to save the zeros from Excel, and some turn 4200 into `4200.0` or `4,200`. */
+export const tidyNumber = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/^="(.*)"$|^'(.*)$|^(\d+)[.,]00?$/, '$1$2$3')
+    .replace(/^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/, (grouped) => grouped.replace(/\D/g, ''))
 
 /** Excel turns a long number into 1.23457E+11 and forgets the rest. */
 export const isRounded = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text)

@@ -1,6 +1,6 @@
 import { normaliseTag, STATUSES } from '@gym/domain/person'
 import { searchText } from '@gym/domain/search-text'
-import type { Listed, Rows } from './read-rows.ts'
+import type { Listed, Rows } from './listed.ts'
 
 type Known = Pick<Listed, 'name' | 'email' | 'phone' | 'tag' | 'memberId'>
 

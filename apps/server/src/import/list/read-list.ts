@@ -5,8 +5,9 @@ import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'
 import type { Row } from '../file/sheet.ts'
 import { asker, isOpen, type Ask } from '../questions.ts'
 import { findHeadings, findTable, hasNames } from './find-table.ts'
+import { noRows, type Rows } from './listed.ts'
 import { mergeRows } from './merge-rows.ts'
-import { readRows, type Rows } from './read-rows.ts'
+import { readRows } from './read-rows.ts'
 
 /** What a file says, whichever gym it is for. It lists nobody while a question is open. */
 export interface List extends Rows {
@@ -23,7 +24,7 @@ export async function readList(bytes: Uint8Array, answers: Answers = {}): Promis
   const { columns } = table
   if (table.rows.length === 0) throw new Unreadable('The file has only headings, and no people.')
 
-  const nobody = { columns, questions, people: [], faulty: [], passedOver: [], remarks: [] }
+  const nobody = { columns, questions, ...noRows() }
   if (!hasNames(table.mapping)) {
     const options = columns.map(({ letter, heading, sample }) => [letter, heading || sample])
     ask('name', 'No column of names was found. Which one holds them?', Object.fromEntries(options))

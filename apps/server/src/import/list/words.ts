@@ -67,7 +67,9 @@ export const meansNothing = (text: string): boolean => text.length < 12 && NOTHI
 
 /** Taken for a tag, one of these would join everyone who has it into one person. */
 export const meansNoNumber = (text: string): boolean =>
-  /^0+$/.test(text) || (!/\d/.test(text) && (meansNothing(text) || NO_NUMBER.has(fold(text))))
+  /^(0+|#DIV\/0!)$/.test(text) ||
+  (!/\d/.test(text) && (text.startsWith('#') || meansNothing(text) || NO_NUMBER.has(fold(text))))
 
+/** Not `?` or `#N/A`, which stand for a date that is unknown. */
 export const meansNoEnd = (text: string): boolean =>
-  meansNothing(text) || NO_END.has(fold(text)) || /^[-0/.: ]+$/.test(text)
+  !/[#?]|unknown/i.test(text) && (meansNothing(text) || NO_END.has(fold(text)) || /^[-0/.: ]+$/.test(text))

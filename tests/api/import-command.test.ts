@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict'
+import { execFile } from 'node:child_process'
+import { existsSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { tempFolder } from '../support/cleanup.ts'
+import { testGym } from '../support/gym.ts'
+import { testServer } from '../support/server.ts'
+
+const main = fileURLToPath(import.meta.resolve('@gym/server/cli/main'))
+
+function run(t, env, text, ...options) {
+  const file = join(tempFolder(t), 'members.csv')
+  writeFileSync(file, text)
+  return new Promise((resolve) =>
+    execFile(process.execPath, [main, 'import', ...options, file], { env }, (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    ),
+  )
+}
+
+test('a dry run needs no gym, prints only JSON, and fails when it has to ask', async (t) => {
+  const home = join(tempFolder(t), 'home')
+  const file = 'Name,Expiry\nAda Stone,03/04/2031\n,01/01/2031'
+  const asked = await run(t, { HOME: home }, file, '--dry-run', '--json')
+  assert.equal(asked.code, 1)
+  assert.match(JSON.parse(asked.stdout).problems[0].message, /"Expiry".*--answer dates=/)
+
+  const answered = await run(t, { HOME: home }, file, '--dry-run', '--json', '--answer', 'dates=day-first')
+  assert.equal(answered.code, 0)
+  assert.deepEqual(JSON.parse(answered.stdout), {
+    people: [{ name: 'Ada Stone', email: null, status: 'active', membershipEndsOn: '2031-04-03', tag: null }],
+    problems: [{ row: 3, message: 'Skipped. It has no name.' }],
+  })
+  assert.equal(existsSync(home), false)
+})
+
+test("the command imports into a running server's gym, and only once confirmed", async (t) => {
+  const server = await testServer(t)
+  const [gym] = [await testGym(server), await testGym(server, { name: 'South Studio' })]
+  const command = (...options) => run(t, server.environment, 'Name\nAda Stone', ...options)
+  assert.match((await command('--yes')).stderr, /Choose a gym.*North Studio.*South Studio/s)
+  const unconfirmed = await command('--gym', 'North Studio')
+  assert.deepEqual([unconfirmed.code, (await gym.pull()).people.length], [1, 1])
+  assert.match(unconfirmed.stdout, /1 to add/)
+  assert.equal((await command('--gym', 'North Studio', '--yes')).code, 0)
+  assert.equal((await gym.pull()).people.at(-1).name, 'Ada Stone')
+})

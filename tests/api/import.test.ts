@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { LIMITS } from '@gym/domain/limits'
+import { testGym } from '../support/gym.ts'
+import { importer } from '../support/imports.ts'
+import { testServer } from '../support/server.ts'
+
+const pick = (people, ...fields) => people.map((person) => fields.map((field) => person[field])).sort()
+const open = ({ questions }) => questions.filter(({ answer }) => answer === null).map(({ key }) => key)
+
+test('importing people', async (t) => {
+  const server = await testServer(t)
+  async function fresh() {
+    const gym = await testGym(server)
+    return { gym, ...importer(server, gym) }
+  }
+
+  await t.test('a preview writes nothing, and importing again adds nobody, numbered or not', async () => {
+    const { preview, run, people } = await fresh()
+    const file = `Name,Email,Tag
+Dana Reyes,family@example.com,
+Leo Reyes,family@example.com,
+John Smith,,
+John Smith,,
+Ada Stone,,0042`
+    assert.deepEqual(
+      (await preview(file)).lines.added.map(({ row }) => row),
+      [2, 3, 4, 5, 6],
+    )
+    assert.deepEqual(await people(), [])
+    await run(file)
+    assert.equal((await run(file)).counts.unchanged, 5)
+    assert.equal((await people()).length, 5)
+  })
+
+  await t.test('a later file updates what it says, and leaves what it does not', async () => {
+    const { gym, run, people } = await fresh()
+    await gym.add('Ada Stone', { memberId: '7', tag: 'old', status: 'suspended', note: 'Knee', phone: '555' })
+    await gym.add('Ben Marsh', { tag: 'ab12' })
+    const { lines } = await run('Name,Member id,Tag,Note\nAda Hill,7,0042,\nBen Marsh,8,AB12,')
+    assert.equal(lines.updated[0].message, 'Full name: Ada Stone → Ada Hill; Key tag: old → 0042')
+    assert.deepEqual(pick(await people(), 'name', 'memberId', 'status', 'note', 'phone'), [
+      ['Ada Hill', '7', 'suspended', 'Knee', '555'],
+      ['Ben Marsh', '8', 'active', null, null],
+    ])
+  })
+
+  await t.test('a namesake with another e-mail is asked about', async () => {
+    const { gym, preview } = await fresh()
+    await gym.add('John Smith', { email: 'john@example.com' })
+    const file = 'Name,Email\nJohn Smith,js@example.com'
+    assert.deepEqual(open(await preview(file)), ['namesakes'])
+    assert.equal((await preview(file, { namesakes: 'same' })).counts.updated, 1)
+    assert.equal((await preview(file, { namesakes: 'different' })).counts.added, 1)
+  })
+
+  await t.test('people may swap tags, but nobody takes one from a person who keeps it', async () => {
+    const { run, people } = await fresh()
+    await run('Name,ID,Tag\nAda,1,11\nBen,2,22\nCy,3,33\nDee,4,44')
+    const { lines } = await run('Name,ID,Tag\nAda,1,22\nBen,2,11\nEve,5,33\nCy,3,44')
+    assert.deepEqual(
+      lines.remarks.map(({ row }) => row),
+      [4, 5],
+    )
+    assert.deepEqual(pick(await people(), 'name', 'tag').join(' '), 'Ada,22 Ben,11 Cy,33 Dee,44 Eve,')
+  })
+
+  await t.test('a file cannot lock out an owner, and changes who works here only after a yes', async () => {
+    const { gym, preview, confirm, run, people } = await fresh()
+    await gym.join('Sam Staff', 'staff')
+    const file = 'Name,Role,Status\nOlga Owner,member,cancelled\nSam Staff,,cancelled\nEve New,owner,active'
+    const asked = await preview(file)
+    assert.deepEqual([open(asked), asked.plan], [['roles'], null])
+    assert.match(
+      asked.questions[0].message,
+      /Eve New \(row 4\) as owner, Sam Staff \(row 3\) Status: active → expired/,
+    )
+    assert.equal((await confirm(file, 'null')).status, 409)
+
+    await run(file, { roles: 'ignore' })
+    assert.equal(pick(await people(), 'role', 'status').join(' '), 'member,active staff,active')
+    const { lines } = await run(file, { roles: 'apply' })
+    assert.equal(pick(await people(), 'role', 'status').join(' '), 'owner,active staff,expired')
+    assert.match(lines.remarks[0].message, /never changed by a file/)
+    const owner = (await gym.pull()).people.find(({ id }) => id === gym.owner.id)
+    assert.deepEqual([owner.role, owner.status], ['owner', 'active'])
+  })
+
+  await t.test('only the changes that were previewed are made, and only once', async () => {
+    const { gym, preview, confirm, people } = await fresh()
+    const file = 'Name,Status\nAda Stone,active\nBen Marsh,active'
+    const early = await preview(file)
+    await gym.add('Ada Stone', { status: 'suspended' })
+    assert.equal((await confirm(file, early.plan)).error.code, 'plan_changed')
+    assert.equal((await people()).length, 1)
+
+    const { plan } = await preview(file)
+    const both = await Promise.all([confirm(file, plan), confirm(file, plan)])
+    assert.deepEqual(both.map(({ status }) => status).sort(), [200, 409])
+    assert.equal((await people()).length, 2)
+  })
+
+  await t.test('an import that would overfill the gym changes nobody', async () => {
+    const { gym, preview, confirm, people } = await fresh()
+    await gym.add('Ada Stone')
+    const full = { peopleCount: LIMITS.peoplePerGym }
+    await server.context.db.updateTable('gyms').set(full).where('id', '=', gym.id).execute()
+    const file = 'Name,Status\nAda Stone,frozen\nBen Marsh,active'
+    assert.equal((await confirm(file, (await preview(file)).plan)).error.code, 'too_many_people')
+    assert.deepEqual(pick(await people(), 'status'), [['active']])
+  })
+
+  await t.test('what is not a table, or is too large, is refused in words', async () => {
+    const { preview } = await fresh()
+    assert.match((await preview('%PDF-1.7')).error.message, /PDF, not a table/)
+    assert.match((await preview(Buffer.alloc(LIMITS.importBytes + 1, 'a'))).error.message, /20 MB/)
+  })
+})
