@@ -8,9 +8,10 @@ export const id = z.guid('Must be a UUID').toLowerCase()
 const isInOurEra = (value: string): boolean => value >= '1900' && value < '9999'
 const OUR_ERA = 'Must be between the years 1900 and 9998'
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
-  .refine(isInOurEra, OUR_ERA)
+export const instant = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+
+/** A time that a caller gives, which the server must be able to write out again. */
+export const givenInstant = instant.refine(isInOurEra, OUR_ERA)
 
 export const day = z.iso.date('Must be a date, as YYYY-MM-DD').refine(isInOurEra, OUR_ERA)
 

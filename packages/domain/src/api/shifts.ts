@@ -83,8 +83,8 @@ export const correctShift = endpoint({
   body: z
     .object({
       shiftId: id.optional().describe('Left out to add a shift'),
-      clockIn: instant,
-      clockOut: instant,
+      clockIn: givenInstant,
+      clockOut: givenInstant,
       removed: z.boolean().optional(),
       reason,
     })

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.ts'
 import { ROLES } from '../person.ts'
 import { DIRECTIONS, METHODS, MODES, OUTCOMES, REASONS, RESULTS } from '../scan.ts'
 import { endpoint } from './endpoint.ts'
-import { id, instant, reason, requiredLine } from './fields.ts'
+import { givenInstant, id, instant, reason, requiredLine } from './fields.ts'
 import { gym, passKeys, person, scan, session } from './records.ts'
 
 export const scanUpload = z
@@ -13,7 +13,7 @@ export const scanUpload = z
     deviceId: requiredLine(64, 'Name the device'),
     mode: z.enum(MODES),
     sessionId: id.nullish(),
-    scannedAt: instant,
+    scannedAt: givenInstant,
     result: z.enum(RESULTS),
     reason: z.enum(REASONS).nullish(),
     method: z.enum(METHODS).exclude(['button']).optional().describe('`pass` if left out'),
@@ -25,7 +25,7 @@ export const scanUpload = z
 export type ScanUpload = z.output<typeof scanUpload>
 
 /** Takes back one of the uploader's own scans, which comes in the same push or an earlier one. */
-export const undoUpload = z.object({ id, scanId: id, undoneAt: instant }).meta({ id: 'UndoUpload' })
+export const undoUpload = z.object({ id, scanId: id, undoneAt: givenInstant }).meta({ id: 'UndoUpload' })
 export type UndoUpload = z.output<typeof undoUpload>
 
 const receipt = z.object({
