@@ -1,11 +1,7 @@
+import type { TableLayout } from '../db/engine.ts'
 import { migrate } from '../db/migrate.ts'
 import type { Tables } from '../db/schema.ts'
 import { openScratch } from '../db/sqlite.ts'
-
-export interface TableLayout {
-  name: keyof Tables
-  columns: { name: string; isBytes: boolean }[]
-}
 
 /**
  * Every table and column that the migrations have made by that point. It is found by running them, so there is no
@@ -36,6 +32,6 @@ export interface Manifest {
 
 export interface Batch {
   table: string
-  /** Values in the order of the table's columns, with bytes in base64. */
+  /** Values in the order of the table's columns, with bytes in hex. */
   rows: unknown[][]
 }

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util'
 import type { Vault } from '../crypto/vault.ts'
-import type { Store } from '../db/engine.ts'
+import type { Store, TableLayout } from '../db/engine.ts'
 import { isKnownMigration, migrate } from '../db/migrate.ts'
 import { putRows } from '../db/put-rows.ts'
 import { SetupError } from '../settings.ts'
-import { layoutAt, type Batch, type Manifest, type TableLayout } from './layout.ts'
+import { layoutAt, type Batch, type Manifest } from './layout.ts'
 import { openFrames } from './sealed-file.ts'
 
 /** Reads the whole file. Throws unless this version can restore it with this key. */
@@ -37,7 +37,7 @@ function rowOf({ columns }: TableLayout, values: unknown[]): Record<string, unkn
   const row: Record<string, unknown> = {}
   columns.forEach(({ name, isBytes }, index) => {
     const value = values[index]
-    row[name] = isBytes && typeof value === 'string' ? Buffer.from(value, 'base64') : value
+    row[name] = isBytes && typeof value === 'string' ? Buffer.from(value, 'hex') : value
   })
   return row
 }

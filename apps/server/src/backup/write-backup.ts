@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs'
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { toIso } from '@gym/domain/time'
-import { sql } from 'kysely'
 import type { Logger } from 'pino'
 import type { Store } from '../db/engine.ts'
 import { lastMigration } from '../db/migrate.ts'
@@ -78,15 +77,11 @@ export async function writeBackup(
 
 async function* textsOf({ db, engine }: Store, manifest: Manifest): AsyncGenerator<string> {
   yield JSON.stringify(manifest)
-  for (const { name: table, columns } of manifest.tables) {
-    const query = db.selectFrom(table).select(columns.map(({ name }) => sql.ref(name).as(name)))
-    const batchOf = (rows: string): string => `{"table":"${table}","rows":[${rows.slice(1)}]}`
+  for (const table of manifest.tables) {
+    const batchOf = (rows: string): string => `{"table":"${table.name}","rows":[${rows.slice(1)}]}`
     let rows = ''
-    for await (const row of engine.streamRows<Record<string, unknown>>(db, query)) {
-      const values = columns.map(({ name, isBytes }) =>
-        isBytes ? (row[name] as Buffer | null)?.toString('base64') : row[name],
-      )
-      rows += `,${JSON.stringify(values)}`
+    for await (const row of engine.rowsAsJson(db, table)) {
+      rows += `,${row}`
       if (rows.length < FRAME_CHARACTERS) continue
       yield batchOf(rows)
       rows = ''

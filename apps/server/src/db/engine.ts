@@ -1,9 +1,14 @@
-import type { Expression, Kysely, SelectQueryBuilder, SqlBool } from 'kysely'
+import type { Expression, Kysely, SqlBool } from 'kysely'
 import type { Pool } from 'pg'
 import type { Vault } from '../crypto/vault.ts'
 import type { Tables } from './schema.ts'
 
 export type Database = Kysely<Tables>
+
+export interface TableLayout {
+  name: keyof Tables
+  columns: { name: string; isBytes: boolean }[]
+}
 
 /** The little that differs between SQLite and PostgreSQL. Every query is written once, over this. */
 export interface Engine {
@@ -17,11 +22,8 @@ export interface Engine {
   inTurn(db: Database, work: () => Promise<void>): Promise<void>
   /** Reads the whole database as of one moment, and holds up no writer. Nothing else may be using `db`. */
   readSnapshot<Result>(db: Database, work: (snapshot: Database) => Promise<Result>): Promise<Result>
-  /** The query's rows, of which only a few are ever in memory. */
-  streamRows<Row>(
-    snapshot: Database,
-    query: SelectQueryBuilder<Tables, keyof Tables, Row>,
-  ): AsyncIterable<Row>
+  /** Each row as a JSON array, with bytes in hex. Only a few are ever in memory. */
+  rowsAsJson(snapshot: Database, table: TableLayout): AsyncIterable<string>
 }
 
 /** Where data is read: the server's context, or a transaction. */

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql, type Expression } from 'kysely'
+import { Kysely, PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import type { Logger } from 'pino'
 import { loadMasterKey } from '../crypto/master-key.ts'
@@ -8,6 +8,8 @@ import type { Database, Engine, OpenStore } from './engine.ts'
 
 /** Advisory locks. Every running server shares `inUse`, which a restore must have to itself. */
 export const LOCKS = { schema: 4280, turn: 4281, inUse: 4282 }
+
+const FETCHED_CHARACTERS = 512 * 1024
 
 const lock = async (transaction: Database, key: number): Promise<void> =>
   void (await sql`select pg_advisory_xact_lock(${key})`.execute(transaction))
@@ -19,12 +21,20 @@ const engine: Engine = {
   inTurn: (db, work) => db.transaction().execute((transaction) => lock(transaction, LOCKS.turn).then(work)),
   readSnapshot: (db, work) =>
     db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
-  async *streamRows<Row>(snapshot: Database, query: Expression<Row>) {
-    await sql`declare streamed no scroll cursor for ${query}`.execute(snapshot)
-    for (;;) {
-      const { rows } = await sql<Row>`fetch 500 from streamed`.execute(snapshot)
+  async *rowsAsJson(snapshot, { name: table, columns }) {
+    const values = columns.map(({ name, isBytes }) =>
+      isBytes ? sql`encode(${sql.ref(name)}, 'hex')` : sql.ref(name),
+    )
+    await sql`declare streamed no scroll cursor for
+      select json_build_array(${sql.join(values)})::text as json from ${sql.table(table)}`.execute(snapshot)
+    // A row may be a scan or a photo, so the longest so far sets how many are fetched.
+    for (let count = 10, longest = 1; ; count = Math.ceil(FETCHED_CHARACTERS / longest)) {
+      const { rows } = await sql<{ json: string }>`fetch ${sql.lit(count)} from streamed`.execute(snapshot)
       if (rows.length === 0) break
-      yield* rows
+      for (const { json } of rows) {
+        longest = Math.max(longest, json.length)
+        yield json
+      }
     }
     await sql`close streamed`.execute(snapshot)
   },

@@ -17,10 +17,18 @@ const engine: Engine = {
   // One server process has the file.
   inTurn: (_, work) => work(),
   async readSnapshot(db, work) {
+    // No page is read twice.
+    await sql`pragma cache_size = -2000`.execute(db)
     await sql`begin deferred`.execute(db)
     return work(db).finally(() => sql`rollback`.execute(db))
   },
-  streamRows: (_, query) => query.stream(),
+  async *rowsAsJson(snapshot, { name: table, columns }) {
+    const values = columns.map(({ name, isBytes }) =>
+      isBytes ? sql`iif(${sql.ref(name)} is null, null, hex(${sql.ref(name)}))` : sql.ref(name),
+    )
+    const rows = snapshot.selectFrom(table).select(sql<string>`json_array(${sql.join(values)})`.as('json'))
+    for await (const { json } of rows.stream()) yield json
+  },
 }
 
 // SQLite can change its schema inside a transaction, though Kysely's adapter says it cannot.
