@@ -3,7 +3,7 @@ import { DIRECTIONS } from '../scan.ts'
 import { SHIFT_FLAGS } from '../shifts.ts'
 import { DAY } from '../time.ts'
 import { endpoint, type ResponseOf } from './endpoint.ts'
-import { csvQuery, id, instant, reason, reportRange } from './fields.ts'
+import { csvQuery, givenInstant, id, instant, reason, reportRange } from './fields.ts'
 
 const times = { clockIn: instant, clockOut: instant.nullable() }
 
