@@ -3,10 +3,13 @@ import { randomBytes } from 'node:crypto'
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
+import { resetPassword } from '@gym/domain/api/account'
 import { DAY, MINUTE } from '@gym/domain/time'
+import { createResetLink } from '@gym/server/auth/password-resets'
 import { checkBackup } from '@gym/server/backup/read-backup'
 import { sealFrames } from '@gym/server/backup/sealed-file'
 import { runHousekeeping } from '@gym/server/housekeeping'
+import { apiClient } from '../support/api.ts'
 import { backupOf, everyRow, fillEmptyTables, goBackTo, restoreInto } from '../support/backups.ts'
 import { tempFolder } from '../support/cleanup.ts'
 import { testGym } from '../support/gym.ts'
@@ -120,6 +123,17 @@ test('data that a restore replaces can be had back', async (t) => {
   if (server.environment.DATABASE_URL) await goBackTo(server, oldData, { keepSignIns: true })
   else await server.stop().then(() => server.start({ GYM_DATA_DIR: oldData }))
   assert.deepEqual(await names(), ['Ben', 'Mia Müller', 'Olga Owner'])
+})
+
+test('a link for a new password that was used after the backup stays used', async (t) => {
+  const { server, gym } = await backedUpGym(t)
+  const link = await createResetLink(server.context, gym.owner.email, server.url, server.clock.now())
+  const file = await backupOf(t, server)
+  const body = { token: link.split('/').at(-1), newPassword: 'another long password' }
+  const reset = async () => (await apiClient(server.url).request('POST', resetPassword.path, body)).status
+  assert.equal(await reset(), 204)
+  await goBackTo(server, file)
+  assert.equal(await reset(), 404)
 })
 
 test('a database file that has turned to rubbish is replaced', async (t) => {

@@ -52,6 +52,8 @@ export async function restoreBackup(
       await loadBackup(store, file, manifest)
       await store.db.updateTable('gyms').set({ epoch: newEpoch() }).execute()
       await noteRestore(store, madeAt, now())
+      // A link for a new password may have been used since.
+      await store.db.updateTable('users').set({ resetDigest: null, resetExpiresAt: null }).execute()
       if (keepSignIns) return
       await store.db.updateTable('devices').set({ endedAt: now() }).where('endedAt', 'is', null).execute()
       await store.db.deleteFrom('gymDevices').execute()
