@@ -36,6 +36,8 @@ const OWNER = [
   ['sessions'],
   ['sessions/edit'],
   ['trends'],
+  ['settings/devices'],
+  ['settings/account'],
   ['more'],
   ...EVERYONE,
 ]

@@ -18,7 +18,10 @@ export async function runHousekeeping(context: Context): Promise<void> {
   for (const job of JOBS) {
     await context.engine
       .inTurn(context.db, () => job(context))
-      .catch((error: unknown) => context.log.error({ err: error, job: job.name }, 'Housekeeping failed'))
+      .catch((error: unknown) => {
+        context.log.error({ err: error, job: job.name }, 'Housekeeping failed')
+        context.monitor.report(error)
+      })
   }
 }
 

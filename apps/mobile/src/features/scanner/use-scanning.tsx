@@ -9,6 +9,7 @@ import { useKeystrokes } from '../../platform/keystrokes'
 import { useDeviceState } from '../../state/device'
 import { useFormat } from '../../state/format'
 import { useGym, useGymState, useKioskMode } from '../../state/gym'
+import { useMonitor, useMonitoredMode } from '../../state/monitor'
 import { describeFailure } from '../../ui/failure'
 import { Overlay } from '../../ui/overlay'
 import { describeVerdict, type Shown } from './describe-verdict'
@@ -33,6 +34,7 @@ export function useScanning(target: Target | null, { typing }: { typing: boolean
   useEffect(() => keys.onScan((readings) => target && show(desk.scanTyped(readings, target))))
   useKeystrokes(keys.press, { active: target !== null, typing })
   useKeepAwake(target !== null)
+  useMonitoredMode(target?.mode)
 
   function onCode(code: string): void {
     if (target && isNewSighting(code)) show(desk.scan(code, target))
@@ -43,6 +45,7 @@ export function useScanning(target: Target | null, { typing }: { typing: boolean
 function useVerdicts(): Omit<Scanning, 'onCode'> {
   const format = useFormat()
   const feedback = useFeedback()
+  const monitor = useMonitor()
   const { calendar } = useGymState()
   const unattended = useKioskMode() === 'locked'
   const muted = useDeviceState().preferences.muted === true
@@ -62,6 +65,7 @@ function useVerdicts(): Omit<Scanning, 'onCode'> {
   const presentResult = (result: ScanResult): void =>
     present(describeVerdict(result, { format, unattended, today: calendar.dayOf(result.at) }))
   function presentFailure(error: unknown): void {
+    monitor.report(error)
     const line = describeFailure(error).message
     present({ signal: 'refused', headline: 'Not recorded', line, notes: [], person: null })
   }
