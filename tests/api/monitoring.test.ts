@@ -4,7 +4,8 @@ import { apiClient } from '../support/api.ts'
 import { defer } from '../support/cleanup.ts'
 import { testGym } from '../support/gym.ts'
 import { sentryReceiver } from '../support/sentry.ts'
-import { testServer } from '../support/server.ts'
+import { serverProcess } from '../support/server-process.ts'
+import { freshEnvironment, testServer } from '../support/server.ts'
 import { until } from '../support/until.ts'
 
 const FAULT = { type: 'TypeError', frames: [{ file: 'index.js', line: 1, column: 2 }], handled: true }
@@ -66,4 +67,14 @@ test('when Sentry hangs or is down, events are dropped and the gym carries on', 
   await server.context.monitor.flush()
   await gym.push([gym.scan(mia)])
   assert.deepEqual([await gym.checkIns(), sentry.events.length], [1, 1])
+})
+
+test('a crash of the server is reported, and still ends the process', async (t) => {
+  const sentry = await sentryReceiver()
+  defer(t, sentry.stop)
+  const crash = encodeURIComponent("process.on('SIGUSR2', () => { throw new RangeError('Mia') })")
+  const NODE_OPTIONS = `--import=data:text/javascript,${crash}`
+  const server = await serverProcess(t, await freshEnvironment(t, { ...sentry.env, NODE_OPTIONS }))
+  assert.equal((await server.kill('SIGUSR2')).status, 1)
+  assert.equal((await until(() => sentry.events[0])).level, 'fatal')
 })

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { createResetLink } from '@gym/server/auth/password-resets'
 import { defer } from '../support/cleanup.ts'
 import { testGym } from '../support/gym.ts'
 import { testMailServer } from '../support/mail.ts'
@@ -115,6 +116,17 @@ test('a member resets a forgotten password by e-mail, changes it, and deletes th
   await mia.press('Delete for good')
   await mia.sees('Your account is deleted.')
   assert.deepEqual(mia.problems, [])
+})
+
+test('a link for a new password also works in a browser that is still signed in', async (t) => {
+  const server = await serve(t)
+  const account = await (await testGym(server)).join('Mia Moreno')
+  const mia = await signedIn(t, server, account)
+  await mia.page.goto(await createResetLink(server.context, account.email, server.url, server.clock.now()))
+  await mia.fill('New password', NEW_PASSWORD)
+  await mia.press('Save password')
+  await mia.sees('You were signed out.')
+  await mia.signIn({ ...account, password: NEW_PASSWORD })
 })
 
 test('the owner revokes a scanner, which is signed out at once', async (t) => {

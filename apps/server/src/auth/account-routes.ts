@@ -5,7 +5,7 @@ import {
   resetPassword,
   signOutEverywhere,
 } from '@gym/domain/api/account'
-import { conflict } from '../http/errors.ts'
+import { conflict, deviceRevoked } from '../http/errors.ts'
 import { publicUrl, route } from '../http/route.ts'
 import { replaceAppPasses } from '../people/replace-app-passes.ts'
 import { eraseAccount } from './delete-account.ts'
@@ -46,13 +46,16 @@ export const accountRoutes = [
     await revokeDevicesOf(context, user.id)
   }),
 
-  route(signOutEverywhere, async ({ caller: { userId, deviceId } }, context) => {
+  route(signOutEverywhere, async ({ caller: { userId, deviceId, shutOutOf } }, context) => {
+    // This and deletion reach into every gym, which a device reported lost must not.
+    if (shutOutOf) throw deviceRevoked()
     await revokeDevicesOf(context, userId, deviceId)
     await replaceAppPasses(context, userId)
     await signOutDevice(context, deviceId)
   }),
 
-  route(deleteAccount, async ({ caller: { userId }, body, http }, context) => {
+  route(deleteAccount, async ({ caller: { userId, shutOutOf }, body, http }, context) => {
+    if (shutOutOf) throw deviceRevoked()
     await confirmPassword(context, userId, { ...body, ip: http.ip })
     await eraseAccount(context, userId)
   }),

@@ -5,7 +5,7 @@ import { DAY } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import type { Flag, GymRow } from '../db/schema.ts'
 import { standingOf } from '../people/stored-person.ts'
-import { forbidden, HttpError, signedOut } from './errors.ts'
+import { deviceRevoked, forbidden, HttpError, signedOut } from './errors.ts'
 
 const HAND_IN_PERIOD = 7 * DAY
 
@@ -93,13 +93,7 @@ export async function admitToGym(
     hasKey,
     ...rest
   } = row
-  if (shutOutOf.includes(gymId)) {
-    throw new HttpError(
-      403,
-      'device_revoked',
-      'The gym has revoked this device. Sign out, and sign in again.',
-    )
-  }
+  if (shutOutOf.includes(gymId)) throw deviceRevoked()
   const scanOnly = scanOnlyGymId !== null
   if (scanOnly && !(endpoint.scanOnly && scanOnlyGymId === gymId)) throw lockedToScanning()
   const gym = rest as GymRow

@@ -22,6 +22,9 @@ export class HttpError extends Error {
 
 export const signedOut = (): HttpError => new HttpError(401, 'signed_out', 'Sign in again.')
 
+export const deviceRevoked = (): HttpError =>
+  new HttpError(403, 'device_revoked', 'A gym has revoked this device. Sign out, and sign in again.')
+
 export const forbidden = (message = 'Your role does not allow this.'): HttpError =>
   new HttpError(403, 'forbidden', message)
 
