@@ -7,7 +7,7 @@ export const LIMITS = {
   importColumns: 500,
   importBytes: 20 * 1024 * 1024,
   /** Of an .xlsx file, which is a zip archive. */
-  importUnpackedBytes: 80 * 1024 * 1024,
+  importUnpackedBytes: 150 * 1024 * 1024,
   gymsPerAccount: 100,
   recordsPerPush: 500,
   /** Of a JSON body, after decompression. */

@@ -1,24 +1,30 @@
+import { fork } from 'node:child_process'
 import { once } from 'node:events'
-import { Worker } from 'node:worker_threads'
 import type { Answers } from '@gym/domain/api/imports'
 import { MINUTE } from '@gym/domain/time'
 import { tooMuchWork, Unreadable } from './file/refusals.ts'
+import type { Listed } from './list/listed.ts'
 import type { List } from './list/read-list.ts'
 
-/** Reads a file in a thread whose memory and time are limited, so that no file can stall or end the process. */
-export async function readApart(bytes: Uint8Array, answers: Answers): Promise<List> {
-  const worker = new Worker(new URL('./read-list.worker.ts', import.meta.url), {
-    workerData: { bytes, answers },
-    resourceLimits: { maxOldGenerationSizeMb: 220, maxYoungGenerationSizeMb: 24 },
+export interface Reply {
+  people?: Listed[]
+  list?: Omit<List, 'people'>
+  refusal?: string
+}
+
+/** Reads a file in a process whose memory and time are limited, so that no file can stall or end the server. */
+export async function readApart(bytes: Buffer, answers: Answers): Promise<List> {
+  const reader = fork(new URL('./read-list.worker.ts', import.meta.url), {
+    execArgv: ['--max-old-space-size=200', '--max-semi-space-size=8'],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    timeout: 2 * MINUTE,
   })
-  try {
-    const [read] = (await once(worker, 'message', { signal: AbortSignal.timeout(MINUTE) })) as [List | string]
-    if (typeof read === 'string') throw new Unreadable(read)
-    return read
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException
-    throw code === 'ERR_WORKER_OUT_OF_MEMORY' || code === 'ABORT_ERR' ? tooMuchWork() : error
-  } finally {
-    await worker.terminate()
-  }
+  const replies: Reply[] = []
+  reader.on('message', (reply: Reply) => replies.push(reply)).send({ bytes, answers })
+  const [code, signal] = await once(reader, 'close')
+  const { list, refusal } = replies.at(-1) ?? {}
+  if (list) return { ...list, people: replies.flatMap(({ people }) => people ?? []) }
+  if (refusal) throw new Unreadable(refusal)
+  throw signal ? tooMuchWork() : new Error(`The reader of files failed with exit code ${code}`)
 }

@@ -1,11 +1,20 @@
-import { parentPort, workerData } from 'node:worker_threads'
+import { once } from 'node:events'
+import type { Answers } from '@gym/domain/api/imports'
 import { Unreadable } from './file/refusals.ts'
 import { readList } from './list/read-list.ts'
+import type { Reply } from './read-apart.ts'
 
+const PEOPLE_AT_ONCE = 2000
+const send = (reply: Reply) => new Promise((resolve) => process.send?.(reply, resolve))
+
+const [{ bytes, answers }] = (await once(process, 'message')) as [{ bytes: Buffer; answers: Answers }]
 try {
-  parentPort?.postMessage(await readList(workerData.bytes, workerData.answers))
+  const { people, ...list } = await readList(bytes, answers)
+  // In pieces, so that taking them in does not stall the server.
+  while (people.length > 0) await send({ people: people.splice(0, PEOPLE_AT_ONCE) })
+  await send({ list })
 } catch (error) {
   if (!(error instanceof Unreadable)) throw error
-  // An error's class does not survive the way between threads.
-  parentPort?.postMessage(error.message)
+  await send({ refusal: error.message })
 }
+process.disconnect()

@@ -1,88 +1,165 @@
+import { posix } from 'node:path'
 import { LIMITS } from '@gym/domain/limits'
-import { strFromU8, unzipSync, zipSync } from 'fflate'
-import readXlsxFile from 'read-excel-file/universal'
-import { notATable, tooManyUnpackedBytes, Unreadable } from './refusals.ts'
-import { addRow, type Row, type Sheet } from './sheet.ts'
+import type { Handler } from 'htmlparser2'
+import { format, isDateFormat } from 'numfmt'
+import { notATable, tooManyColumns, Unreadable } from './refusals.ts'
+import { addRow, dayOfSerial, type Row } from './sheet.ts'
+import { openParts, type ReadPart } from './xml-parts.ts'
 
-const STYLES = 'xl/styles.xml'
-const ERROR_TYPE = ' t="e">'
-const PIECE_BYTES = 64 * 1024
-/** Excel keeps 15 digits of a number. */
-const FIRST_ROUNDED = 1e15
+export interface Sheet {
+  name: string
+  /** Stops at about `most` rows. */
+  read(most?: number): Promise<Row[]>
+}
 
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  try {
-    const sheets = await readXlsxFile(new Blob([asShown(bytes) as Uint8Array<ArrayBuffer>]), {
-      trim: false,
-    })
-    return sheets.map(({ sheet, data }) => {
-      const rows: Row[] = []
-      data.forEach((cells, index) => addRow(rows, index + 1, cells.map(asText)))
-      return { name: sheet, rows }
-    })
-  } catch (error) {
-    throw error instanceof Unreadable
-      ? error
-      : notATable('This file is damaged, or is not an Excel workbook.')
+type Attributes = Partial<Record<string, string>>
+type ShowNumber = (value: number) => string
+
+const notAWorkbook = (): Unreadable => notATable('This file is damaged, or is not an Excel workbook.')
+function refuse(error: unknown): never {
+  throw error instanceof Unreadable ? error : notAWorkbook()
+}
+
+/** The visible sheets, whose cells read as Excel shows them: tag 0042 is often the number 42 in the format `0000`. */
+export const readWorkbook = (bytes: Buffer): Promise<Sheet[]> => openParts(bytes).then(sheetsIn).catch(refuse)
+
+async function sheetsIn(readPart: ReadPart): Promise<Sheet[]> {
+  const workbook = await tagsIn(readPart, 'xl/workbook.xml')
+  const relations = (await tagsIn(readPart, 'xl/_rels/workbook.xml.rels')).get('Relationship') ?? []
+  const pathOf = (fits: (relation: Attributes) => unknown): string =>
+    posix.resolve('/xl', relations.find(fits)?.Target ?? '').slice(1)
+
+  const strings: string[] = []
+  await readPart(
+    pathOf(({ Type }) => Type?.endsWith('/sharedStrings')),
+    textsOf('si', (text) => strings.push(text)),
+  )
+  const isFrom1904 = /^(1|true)$/.test(workbook.get('workbookPr')?.[0]?.date1904 ?? '')
+  const styles = await tagsIn(
+    readPart,
+    pathOf(({ Type }) => Type?.endsWith('/styles')),
+    'cellStyleXfs',
+  )
+  const patterns = new Map(styles.get('numFmt')?.map(({ numFmtId, formatCode }) => [numFmtId, formatCode]))
+  const shows = (styles.get('xf') ?? []).map(({ numFmtId }) =>
+    numberShower(Number(numFmtId), patterns.get(numFmtId), isFrom1904),
+  )
+
+  function cellText(text: string, { t: type = 'n', s: style }: Attributes): string {
+    if (type === 's') return text && (strings[Number(text)] ?? '')
+    if (type === 'b') return text && (text === '1' ? 'TRUE' : 'FALSE')
+    return type === 'n' && text ? (shows[Number(style ?? 0)] ?? plainNumber)(Number(text)) : text
   }
-}
 
-function asText(value: unknown): string {
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#DATE'
-  return typeof value === 'number' && value >= FIRST_ROUNDED ? value.toExponential() : String(value ?? '')
-}
-
-/** Unpacking allocates the sizes that the archive states, so their sum bounds it. */
-function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
-  let total = 0
-  return unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      total += originalSize
-      if (total > LIMITS.importUnpackedBytes) throw tooManyUnpackedBytes()
-      return /\.(xml|rels)$/.test(name)
-    },
+  const visible = workbook.get('sheet')?.filter(({ state = 'visible' }) => state === 'visible')
+  if (!visible?.length) throw notAWorkbook()
+  return visible.map((sheet) => {
+    const id = Object.entries(sheet).find(([name]) => name.endsWith(':id'))?.[1]
+    const read = (most = Infinity) =>
+      readRows(
+        readPart,
+        pathOf(({ Id }) => Id === id),
+        cellText,
+        most,
+      ).catch(refuse)
+    return { name: sheet.name ?? '', read }
   })
 }
 
-/**
- * The reader gives tag 0042, kept as 42 in the format `0000`, without its zeros, and an end date of #REF! as none.
- * So such cells are first made the text that Excel shows.
- */
-function asShown(bytes: Uint8Array): Uint8Array {
-  const parts = unpack(bytes)
-  const widths = widthsByStyle(strFromU8(parts[STYLES] ?? new Uint8Array()))
-  let isChanged = false
-  for (const [name, part] of Object.entries(parts)) {
-    const xml = Buffer.from(part.buffer, part.byteOffset, part.length)
-    if (!name.startsWith('xl/worksheets/') || !(widths.some(Boolean) || xml.includes(ERROR_TYPE))) continue
-    const pieces: Buffer[] = []
-    for (let start = 0, end = 0; start < xml.length; start = end) {
-      end = xml.indexOf('</row>', start + PIECE_BYTES) + 1 || xml.length
-      pieces.push(Buffer.from(cellsAsShown(xml.toString('latin1', start, end), widths), 'latin1'))
-    }
-    parts[name] = Buffer.concat(pieces)
-    isChanged = true
-  }
-  return isChanged ? zipSync(parts, { level: 1, mem: 4 }) : bytes
+/** The attributes of a small part's tags, by tag. */
+async function tagsIn(
+  readPart: ReadPart,
+  path: string,
+  exceptIn?: string,
+): Promise<Map<string, Attributes[]>> {
+  const tags = new Map<string, Attributes[]>()
+  let isLeftOut = false
+  await readPart(path, {
+    onopentag(name, attributes) {
+      isLeftOut ||= name === exceptIn
+      if (!isLeftOut && !tags.get(name)?.push(attributes)) tags.set(name, [attributes])
+    },
+    onclosetag: (name) => void (isLeftOut &&= name !== exceptIn),
+  })
+  return tags
 }
 
-const cellsAsShown = (xml: string, widths: (number | undefined)[]): string =>
-  xml
-    .replaceAll(ERROR_TYPE, ' t="str">')
-    .replace(
-      /<c (r="\w+") s="(\d+)"(?: t="n")?><v>(\d+)(?:\.0)?<\/v>/g,
-      (cell, address: string, style: string, digits: string) => {
-        const width = widths[Number(style)]
-        return width ? `<c ${address} t="str"><v>${digits.padStart(width, '0')}</v>` : cell
-      },
-    )
+/** Gives the text of each such element, without its formula and its hints of pronunciation. */
+function textsOf(element: string, onText: (text: string, attributes: Attributes) => void): Partial<Handler> {
+  let [text, attributes, isText, isHint] = ['', {} as Attributes, false, false]
+  return {
+    onopentag(name, ofTag) {
+      if (name === element) [text, attributes] = ['', ofTag]
+      isHint ||= name === 'rPh'
+      isText = !isHint && (name === 't' || name === 'v')
+    },
+    ontext: (more) => void (isText && (text += more)),
+    onclosetag(name) {
+      isText = false
+      isHint &&= name !== 'rPh'
+      if (name === element)
+        onText(
+          text.replace(/_x([\dA-F]{4})_/g, (_, code) => String.fromCharCode(parseInt(code, 16))),
+          attributes,
+        )
+    },
+  }
+}
 
-function widthsByStyle(styles: string): (number | undefined)[] {
-  const formatId = (tag: string): string | undefined => /numFmtId="(\d+)"/.exec(tag)?.[1]
-  const formats = styles.match(/<numFmt [^<>]*/g) ?? []
-  const widths = new Map(
-    formats.map((tag) => [formatId(tag), /formatCode="(0{2,30})"/.exec(tag)?.[1]?.length]),
-  )
-  const cellStyles = styles.split(/<\/?cellXfs/)[1]?.match(/<xf\b[^<>]*/g) ?? []
-  return cellStyles.map((tag) => widths.get(formatId(tag)))
+const ENOUGH = new Error('Enough rows')
+
+async function readRows(
+  readPart: ReadPart,
+  path: string,
+  cellText: (text: string, attributes: Attributes) => string,
+  most: number,
+): Promise<Row[]> {
+  const rows: Row[] = []
+  let [number, column, cells] = [0, 0, [] as string[]]
+  const inCell = textsOf('c', (text, attributes) => {
+    column = attributes.r ? columnNumber(attributes.r) : column + 1
+    if (!text) return
+    if (column > LIMITS.importColumns) throw tooManyColumns()
+    cells[column - 1] = cellText(text, attributes)
+  })
+  await readPart(path, {
+    ontext: inCell.ontext,
+    onopentag(name, attributes) {
+      if (name === 'row') [number, column, cells] = [Number(attributes.r) || number + 1, 0, []]
+      else inCell.onopentag?.(name, attributes, false)
+    },
+    onclosetag(name) {
+      if (name !== 'row') return inCell.onclosetag?.(name, false)
+      addRow(
+        rows,
+        number,
+        Array.from(cells, (cell) => cell ?? ''),
+      )
+      if (rows.length >= most) throw ENOUGH
+    },
+  }).catch((error: unknown) => {
+    if (error !== ENOUGH) throw error
+  })
+  return rows
+}
+
+function columnNumber(address: string): number {
+  let number = 0
+  for (let at = 0; address.charCodeAt(at) >= 65; at++) number = number * 26 + address.charCodeAt(at) - 64
+  return number
+}
+
+/** Excel keeps 15 digits, so a longer number is shown as the rounded one that it is. */
+const plainNumber: ShowNumber = (value) => (value >= 1e15 ? value.toExponential() : String(value))
+
+const BUILT_IN_DATES = [
+  14, 15, 16, 17, 22, 27, 28, 29, 30, 31, 34, 35, 36, 50, 51, 52, 53, 54, 55, 56, 57, 58,
+]
+const DAYS_FROM_1900_TO_1904 = 1462
+
+function numberShower(id: number, pattern: string | undefined, isFrom1904: boolean): ShowNumber {
+  if (pattern ? isDateFormat(pattern) : BUILT_IN_DATES.includes(id))
+    return (value) => dayOfSerial(value + (isFrom1904 ? DAYS_FROM_1900_TO_1904 : 0)) ?? '#NUM!'
+  if (!pattern?.includes('00') || /[.,%]|E\+/.test(pattern)) return plainNumber
+  return (value) => (value >= 1e15 ? plainNumber(value) : format(pattern, value, { throws: false }))
 }

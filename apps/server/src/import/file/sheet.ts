@@ -1,17 +1,17 @@
+import { addDays, type Day } from '@gym/domain/days'
 import { LIMITS } from '@gym/domain/limits'
 import { tooManyColumns, tooManyRows } from './refusals.ts'
 
+/** A row that is not blank. */
 export interface Row {
   /** As a spreadsheet shows it, counting blank rows. */
   number: number
-  cells: string[]
+  /** Its cells as one string, which takes a third of the memory. */
+  packed: string
 }
 
-/** Without its blank rows. */
-export interface Sheet {
-  name: string
-  rows: Row[]
-}
+const BETWEEN_CELLS = '\uffff'
+export const cellsOf = ({ packed }: Row): string[] => packed.split(BETWEEN_CELLS)
 
 /** The headings are looked for among this many rows. Titles and totals get this much room beyond the limit. */
 export const TOP_ROWS = 50
@@ -20,9 +20,15 @@ export function addRow(rows: Row[], number: number, cells: string[]): void {
   const last = cells.findLastIndex((cell) => cell.trim() !== '')
   if (last < 0) return
   if (last >= LIMITS.importColumns) throw tooManyColumns()
-  if (rows.push({ number, cells: cells.slice(0, LIMITS.importColumns) }) > LIMITS.importRows + 2 * TOP_ROWS)
-    throw tooManyRows()
+  const packed = cells.slice(0, LIMITS.importColumns).join(BETWEEN_CELLS)
+  if (rows.push({ number, packed }) > LIMITS.importRows + 2 * TOP_ROWS) throw tooManyRows()
 }
 
 export const columnLetter = (index: number): string =>
   (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26))
+
+const LAST_SERIAL = 2_958_465
+
+/** A spreadsheet keeps a date as a count of days. */
+export const dayOfSerial = (serial: number): Day | undefined =>
+  serial >= 0 && serial < LAST_SERIAL + 1 ? addDays('1899-12-30', Math.floor(serial)) : undefined

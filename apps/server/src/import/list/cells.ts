@@ -7,18 +7,22 @@ export const asWritten = (cell: string): string => cell.replace(ESCAPED_FORMULA,
 
 /** Without what copying and pasting leaves in a cell. Joiners stay, as some scripts need them. */
 export const tidyLine = (cell: string): string =>
-  stripVTControlCharacters(asWritten(cell))
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize()
+  /^[A-Za-z\d][!-~]*$/.test(cell)
+    ? cell
+    : stripVTControlCharacters(asWritten(cell))
+        .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .normalize()
 
 /** Exports write `="0042"` or `'0042` to save the zeros from Excel, and some turn 4200 into `4200.0` or `4,200`. */
 export const tidyNumber = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(/^="(.*)"$|^'(.*)$|^(\d+)[.,]00?$/, '$1$2$3')
-    .replace(/^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/, (grouped) => grouped.replace(/\D/g, ''))
+  /^\d*$/.test(text)
+    ? text
+    : text
+        .normalize('NFKC')
+        .replace(/^="(.*)"$|^'(.*)$|^(\d+)[.,]00?$/, '$1$2$3')
+        .replace(/^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/, (grouped) => grouped.replace(/\D/g, ''))
 
 /** Excel turns a long number into 1.23457E+11 and forgets the rest. */
 export const isRounded = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text)

@@ -1,4 +1,5 @@
-import { addDays, type Day } from '@gym/domain/days'
+import type { Day } from '@gym/domain/days'
+import { dayOfSerial } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'
 import { fold, meansNoEnd } from './words.ts'
 
@@ -51,14 +52,13 @@ function monthNames(): (word: string) => number | undefined {
 }
 
 const TIME = /(T|\s|,)\s*(at\s)?\d\d?:\d\d.*$/i
-const EXCEL_DAY_ZERO = '1899-12-30'
 
 function read(cell: string, monthNamed: (word: string) => number | undefined): Readings {
   const both = (date: EndDate): Readings => ({ 'day-first': date, 'month-first': date })
   if (cell.length > 80) return both(undefined)
   const text = cell.normalize('NFKC').replace(TIME, '')
   if (meansNoEnd(text)) return both(null)
-  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return both(addDays(EXCEL_DAY_ZERO, parseInt(text)))
+  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return both(dayOfSerial(parseInt(text)))
 
   const numbers = /^(19|20|99)\d{6}$/.test(text)
     ? [text.slice(0, 4), text.slice(4, 6), text.slice(6)]

@@ -1,6 +1,6 @@
 import { FIELDS, NO_COLUMN, type Answers, type Field, type Preview } from '@gym/domain/api/imports'
 import { Unreadable } from '../file/refusals.ts'
-import { columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
+import { cellsOf, columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'
 import { matchHeading } from './headings.ts'
 import { fold, roleMeant, statusMeant, yesOrNo } from './words.ts'
@@ -13,6 +13,8 @@ export interface Table {
   rows: Row[]
   mapping: Mapping
   columns: Preview['columns']
+  /** A separator in unquoted text pushes cells past the last heading. In a workbook, such cells are jottings. */
+  canShift?: boolean
 }
 
 const NAMES: Field[] = ['name', 'firstName', 'lastName']
@@ -31,35 +33,38 @@ function byHeadings(headings: readonly string[]): Mapping {
 /** The row that reads most like headings. A score of 0 means that none does. */
 export function findHeadings(rows: readonly Row[]): { index: number; score: number } {
   let best = { index: 0, score: 0 }
-  rows.slice(0, TOP_ROWS).forEach(({ cells }, index) => {
-    const mapping = byHeadings(cells)
-    // A person may be "Active" and a "Member", but headings hold no address or date.
-    if (cells.some((cell) => /\w@\w|\d[-/.]\d\d?[-/.]\d/.test(cell.slice(0, 100)))) return
-    const [fields, filled] = [Object.keys(mapping).length, cells.filter(Boolean).length]
-    const score = hasNames(mapping) || fields > 1 ? fields + Math.min(filled, 99) / 100 : 0
-    if (score > best.score) best = { index, score }
-  })
+  rows
+    .slice(0, TOP_ROWS)
+    .map(cellsOf)
+    .forEach((cells, index) => {
+      const mapping = byHeadings(cells)
+      // A person may be "Active" and a "Member", but headings hold no address or date.
+      if (cells.some((cell) => /\w@\w|\d[-/.]\d\d?[-/.]\d/.test(cell.slice(0, 100)))) return
+      const [fields, filled] = [Object.keys(mapping).length, cells.filter(Boolean).length]
+      const score = hasNames(mapping) || fields > 1 ? fields + Math.min(filled, 99) / 100 : 0
+      if (score > best.score) best = { index, score }
+    })
   return best
 }
 
 export function findTable(all: Row[], answers: Answers, ask: Ask): Table {
   let { index } = findHeadings(all)
   if (findHeadings(all).score === 0) {
-    const widths = all.slice(0, TOP_ROWS).map(({ cells }) => cells.filter(Boolean).length)
+    const widths = all.slice(0, TOP_ROWS).map((row) => cellsOf(row).filter(Boolean).length)
     const first = widths.findIndex((width) => width > Math.max(...widths) / 2)
     const message = `No column headings were recognised. What is in row ${all[first]?.number}?`
     const kind = ask('headings', message, { headings: 'Headings', person: 'The first person' })
     if (kind === 'person') return mapped([], all.slice(first), answers)
     index = first
   }
-  return mapped(all[index]?.cells ?? [], all.slice(index + 1), answers)
+  return mapped(all.slice(index, index + 1).flatMap(cellsOf), all.slice(index + 1), answers)
 }
 
 function mapped(headings: string[], rows: Row[], answers: Answers): Table {
-  const top = rows.slice(0, 500)
-  const width = Math.max(headings.length, ...top.map(({ cells }) => cells.length))
+  const top = rows.slice(0, 500).map(cellsOf)
+  const width = Math.max(headings.length, ...top.map((cells) => cells.length))
   const values = Array.from({ length: width }, (_, index) =>
-    top.flatMap(({ cells }) => cells[index]?.trim() || []),
+    top.flatMap((cells) => cells[index]?.trim() || []),
   )
   const mapping = byHeadings(headings)
   refineByValues(mapping, headings, values)

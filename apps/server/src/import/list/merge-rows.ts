@@ -35,6 +35,7 @@ export function mergeRows({ people, ...lists }: Rows): Rows {
 
   for (const key of ['memberId', 'tag', 'email', 'phone'] as const) {
     const isContact = key === 'email' || key === 'phone'
+    if (isContact && people.every(isNumbered)) continue
     const firsts = new Map<string, { index: number; person: Listed }>()
     // People with numbers first, so that a row without any joins one of them and never bridges two.
     for (const numbered of [true, false]) {

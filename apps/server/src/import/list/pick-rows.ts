@@ -15,27 +15,32 @@ export interface PersonRow {
 const SHIFTED = 'It has more cells than there are headings. Put quotes around text with a separator in it.'
 
 /** The rows that stand for people. Each of the others is reported. */
-export function pickRows({ headings, rows }: Table, read: TableReader, report: Report): PersonRow[] {
+export function pickRows(
+  { headings, rows, canShift }: Table,
+  read: TableReader,
+  report: Report,
+): PersonRow[] {
   const filled = (cells: string[]): string[] => cells.map((text) => text.trim()).filter(Boolean)
-  const headingLine = filled(headings).join()
+  const filledHeadings = filled(headings)
   const picked: PersonRow[] = []
   let section: Status | undefined
   for (const row of rows) {
     const name = read.name(row)
-    const cells = filled(row.cells)
+    const cells = filled(read.cells(row))
     const [first = ''] = cells
     const alone = cells.length === 1 ? first : ''
     const isFooter =
       alone.includes(':') || isSummary(name) || (isSummary(first) && !cells.join().includes('@'))
 
     if (read.isOwn(row) && name) picked.push({ row, name })
-    else if (cells.join() === headingLine) report('passedOver', row, 'The headings again.')
-    else if (statusOfSection(alone)) {
+    else if (first === filledHeadings[0] && cells.join() === filledHeadings.join())
+      report('passedOver', row, 'The headings again.')
+    else if (alone && statusOfSection(alone)) {
       section = statusOfSection(alone)
       report('passedOver', row, 'The heading of a section.')
     } else if (isFooter) report('passedOver', row, 'A total or a footer.')
     else if (!/\p{L}/u.test(name)) report('faulty', row, 'It has no name.')
-    else if (headings.length > 0 && filled(row.cells.slice(headings.length)).length > 0)
+    else if (canShift && filled(read.cells(row).slice(headings.length)).length > 0)
       report('faulty', row, SHIFTED)
     else picked.push({ row, name, section })
   }

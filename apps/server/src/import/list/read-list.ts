@@ -1,8 +1,9 @@
+import { isUtf8 } from 'node:buffer'
 import type { Answers, Preview, Question } from '@gym/domain/api/imports'
 import { LIMITS } from '@gym/domain/limits'
-import { detectEncoding, ENCODINGS, readText } from '../file/read-text.ts'
+import { readText } from '../file/read-text.ts'
 import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'
-import type { Row } from '../file/sheet.ts'
+import { TOP_ROWS, type Row } from '../file/sheet.ts'
 import { asker, isOpen, type Ask } from '../questions.ts'
 import { findHeadings, findTable, hasNames } from './find-table.ts'
 import { noRows, type Rows } from './listed.ts'
@@ -15,7 +16,7 @@ export interface List extends Rows {
   questions: Question[]
 }
 
-export async function readList(bytes: Uint8Array, answers: Answers = {}): Promise<List> {
+export async function readList(bytes: Buffer, answers: Answers = {}): Promise<List> {
   const questions: Question[] = []
   const ask = asker(answers, questions)
   const rows = await readFile(bytes, ask)
@@ -30,34 +31,40 @@ export async function readList(bytes: Uint8Array, answers: Answers = {}): Promis
     ask('name', 'No column of names was found. Which one holds them?', Object.fromEntries(options))
     return nobody
   }
-  const read = readRows(table, ask)
+  const read = readRows({ ...table, canShift: !isWorkbook(bytes) && table.headings.length > 0 }, ask)
   if (read.people.length + read.faulty.length > LIMITS.importRows) throw tooManyRows()
   return questions.some(isOpen) ? nobody : { columns, questions, ...mergeRows(read) }
 }
 
-async function readFile(bytes: Uint8Array, ask: Ask): Promise<Row[]> {
-  const start = Buffer.from(bytes.subarray(0, 4)).toString('latin1')
-  if (start === '') return []
+const isWorkbook = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04'
+
+async function readFile(bytes: Buffer, ask: Ask): Promise<Row[]> {
+  const start = bytes.toString('latin1', 0, 4)
   if (start === '%PDF') throw notATable('This file is a PDF, not a table.')
   if (start === '\xd0\xcf\x11\xe0')
     throw notATable('This is an old .xls file, or a workbook with a password.')
-  if (start === 'PK\x03\x04') return readSheet(bytes, ask)
+  if (isWorkbook(bytes)) return readSheet(bytes, ask)
 
-  let encoding = detectEncoding(bytes)
-  if (!encoding.startsWith('utf'))
-    encoding =
-      ask('encoding', 'Character set (change it if names look wrong)', ENCODINGS, encoding) ?? encoding
-  return readText(bytes, encoding, (top) => findHeadings(top).score)
+  // The other readers load only when needed: together they take longer to start than most files take to read.
+  const text =
+    isUtf8(bytes) && !bytes.includes(0)
+      ? new TextDecoder().decode(bytes)
+      : (await import('../file/decode.ts')).decode(bytes, ask)
+  return readText(text, (top) => findHeadings(top).score)
 }
 
-async function readSheet(bytes: Uint8Array, ask: Ask): Promise<Row[]> {
+async function readSheet(bytes: Buffer, ask: Ask): Promise<Row[]> {
   const { readWorkbook } = await import('../file/read-workbook.ts')
-  const sheets = (await readWorkbook(bytes)).filter(({ rows }) => rows.length > 0)
-  const [likeliest] = sheets.toSorted(
-    (a, b) => Math.floor(findHeadings(b.rows).score) - Math.floor(findHeadings(a.rows).score),
-  )
-  if (sheets.length < 2) return likeliest?.rows ?? []
+  const all = await readWorkbook(bytes)
+  if (all.length === 1) return all[0]?.read() ?? []
+  const sheets = []
+  for (const sheet of all) {
+    const top = await sheet.read(TOP_ROWS)
+    if (top.length > 0) sheets.push({ ...sheet, fields: Math.floor(findHeadings(top).score) })
+  }
+  const [likeliest] = sheets.toSorted((a, b) => b.fields - a.fields)
+  if (sheets.length < 2) return likeliest?.read() ?? []
   const options = Object.fromEntries(sheets.map(({ name }) => [name, name]))
   const chosen = ask('sheet', 'Sheet (one is imported at a time)', options, likeliest?.name)
-  return sheets.find(({ name }) => name === chosen)?.rows ?? []
+  return sheets.find(({ name }) => name === chosen)?.read() ?? []
 }

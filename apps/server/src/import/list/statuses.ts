@@ -17,18 +17,20 @@ export function statusReader(
   const wordOf = (cell: string): string => (fold(cell) || cell).slice(0, 40)
   const meanings = new Map<string, Status | 'skip' | null>()
   let open = 0
-  for (const [word, same] of Map.groupBy(cells, wordOf)) {
-    const [cell = ''] = same
+  const byCell = Map.groupBy(cells, (cell) => cell)
+  for (const [word, spellings] of Map.groupBy(byCell.keys(), wordOf)) {
+    const [cell = ''] = spellings
+    const count = spellings.reduce((sum, spelling) => sum + (byCell.get(spelling)?.length ?? 0), 0)
     const flag = isFlag ? yesOrNo(cell) : undefined
     let meaning: Status | 'skip' | null =
       statusMeant(cell) ?? (flag ? (flag === 'yes' ? 'active' : 'expired') : null)
     if (!meaning && open < MOST_OPEN) {
-      const rows = same.length === 1 ? '1 row' : `${same.length} rows`
+      const rows = count === 1 ? '1 row' : `${count} rows`
       const found = cell ? `says "${cell.slice(0, 80)}"` : 'is blank'
       meaning = ask(`status:${word}`, `Column ${column} ${found} in ${rows}. Which status is that?`, OPTIONS)
       if (!meaning) open++
     }
-    meanings.set(word, meaning)
+    for (const spelling of spellings) meanings.set(spelling, meaning)
   }
-  return (cell) => meanings.get(wordOf(cell)) ?? null
+  return (cell) => meanings.get(cell) ?? null
 }

@@ -1,5 +1,5 @@
 import type { Field } from '@gym/domain/api/imports'
-import { columnLetter, type Row } from '../file/sheet.ts'
+import { cellsOf, columnLetter, type Row } from '../file/sheet.ts'
 import { asWritten, tidyLine } from './cells.ts'
 import type { Table } from './find-table.ts'
 
@@ -9,7 +9,15 @@ const NO_NAME_PART = /^([-.?]*|N\/A|NULL)$/
 
 /** A table's cells by their field. A field without a column reads as blank. */
 export function tableReader({ headings, mapping }: Table) {
-  const raw = ({ cells }: Row, field: Field): string => cells[mapping[field] ?? Infinity] ?? ''
+  let unpacked = { row: undefined as Row | undefined, cells: [] as string[] }
+  function cells(row: Row): string[] {
+    if (unpacked.row !== row) unpacked = { row, cells: cellsOf(row) }
+    return unpacked.cells
+  }
+  function raw(row: Row, field: Field): string {
+    const index = mapping[field]
+    return index === undefined ? '' : (cells(row)[index] ?? '')
+  }
   /** A row of this product's own export needs no tidying, and must come back exactly as it left. */
   const isOwn = (row: Row): boolean => raw(row, 'personId') !== ''
   const heading = (field: Field): string => headings[mapping[field] ?? Infinity]?.trim() ?? ''
@@ -20,6 +28,7 @@ export function tableReader({ headings, mapping }: Table) {
   }
 
   return {
+    cells,
     isOwn,
     heading,
     cell,
