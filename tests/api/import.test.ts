@@ -86,6 +86,16 @@ Ada Stone,,0042`
     assert.deepEqual([owner.role, owner.status], ['owner', 'active'])
   })
 
+  await t.test(
+    "new people's passes are on the new key when the same file ends a scanner's work",
+    async () => {
+      const { gym, run, people } = await fresh()
+      await gym.join('Sam Staff', 'staff')
+      await run('Name,Status\nAda Stone,active\nSam Staff,cancelled', { roles: 'apply' })
+      assert.equal((await people()).find(({ name }) => name === 'Ada Stone').keyVersion, 2)
+    },
+  )
+
   await t.test('only the changes that were previewed are made, and only once', async () => {
     const { gym, preview, confirm, people } = await fresh()
     const file = 'Name,Status\nAda Stone,active\nBen Marsh,active'

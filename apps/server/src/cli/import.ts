@@ -1,13 +1,7 @@
 import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
-import {
-  FIELD_LABELS,
-  isOffer,
-  type Answers,
-  type Preview,
-  type PreviewLine,
-  type Question,
-} from '@gym/domain/api/imports'
+import type { Preview, PreviewLine, Question } from '@gym/domain/api/imports'
+import { FIELD_LABELS, isOffer, type Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
 import { count, tooManyBytes, Unreadable } from '../import/file/refusals.ts'
 import type { List } from '../import/list/read-list.ts'

@@ -1,5 +1,4 @@
 import { Command, InvalidArgumentError } from 'commander'
-import { SetupError } from '../settings.ts'
 import { version } from '../version.ts'
 
 // Each command loads its code when it runs, so that the others start quickly.
@@ -62,6 +61,7 @@ program
 try {
   await program.parseAsync()
 } catch (error) {
+  const { SetupError } = await import('../settings.ts')
   if (!(error instanceof SetupError)) throw error
   console.error(error.message)
   process.exitCode = 1

@@ -1,10 +1,13 @@
-import type { Answers, Preview } from '@gym/domain/api/imports'
+import { setImmediate } from 'node:timers/promises'
+import type { Preview } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 import type { Context } from '../context.ts'
 import type { Store } from '../db/engine.ts'
 import type { GymRow } from '../db/schema.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { peopleChangedAfter } from '../people/read-people.ts'
+import type { PersonChange } from '../people/record-changes.ts'
 import { savePeople } from '../people/save-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
 import type { List } from './list/read-list.ts'
@@ -53,7 +56,27 @@ export async function prepareImport(
             'plan_changed',
             'People have changed since the preview, so nothing was imported. Check it again.',
           )
-        await savePeople(write, changes)
+        await saveInTurns(write, changes)
       }),
+  }
+}
+
+const SAVED_AT_ONCE = 1000
+
+/** In batches, to bound memory. Changes that may depend on each other, by a tag or a guardian, stay together. */
+async function saveInTurns(write: GymWrite, changes: readonly PersonChange[]): Promise<void> {
+  const guardians = new Set(changes.map(({ after }) => after.guardianId))
+  const { linked = [], apart = [] } = Object.groupBy(changes, ({ before, after }) => {
+    const isRenumbered = before && (before.tag !== after.tag || before.memberId !== after.memberId)
+    const worksHere = (before ?? after).role !== 'member'
+    return isRenumbered || worksHere || after.guardianId || guardians.has(after.id) ? 'linked' : 'apart'
+  })
+  await savePeople(write, linked)
+  for (let start = 0; start < apart.length; start += SAVED_AT_ONCE) {
+    await setImmediate()
+    const batch = apart.slice(start, start + SAVED_AT_ONCE)
+    // The linked changes may have replaced the gym's key.
+    for (const { before, after } of batch) if (!before) after.keyVersion = write.gym.keyVersion
+    await savePeople(write, batch)
   }
 }

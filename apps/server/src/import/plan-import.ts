@@ -1,13 +1,6 @@
 import { createHash } from 'node:crypto'
-import {
-  FIELD_LABELS,
-  LINES_LISTED,
-  OUTCOMES,
-  type Answers,
-  type Outcome,
-  type Preview,
-  type PreviewLine,
-} from '@gym/domain/api/imports'
+import { LINES_LISTED, OUTCOMES, type Outcome, type Preview, type PreviewLine } from '@gym/domain/api/imports'
+import { FIELD_LABELS, type Answers } from '@gym/domain/import-fields'
 import { ROLES } from '@gym/domain/person'
 import type { GymRow } from '../db/schema.ts'
 import type { PersonChange } from '../people/record-changes.ts'

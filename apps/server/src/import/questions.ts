@@ -1,4 +1,5 @@
-import type { Answers, Question } from '@gym/domain/api/imports'
+import type { Question } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 
 /** Puts a question on the list and gives its answer, if it has one. With `unlessAnswered` it is only an offer. */
 export type Ask = <Value extends string>(

@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process'
 import { once } from 'node:events'
-import type { Answers } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 import { MINUTE } from '@gym/domain/time'
 import { tooMuchWork, Unreadable } from './file/refusals.ts'
 import type { Listed } from './list/listed.ts'

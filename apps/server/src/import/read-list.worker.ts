@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import type { Answers } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 import { Unreadable } from './file/refusals.ts'
 import { readList } from './list/read-list.ts'
 import type { Reply } from './read-apart.ts'

@@ -1,33 +1,9 @@
 import { z } from 'zod'
+import { FIELDS } from '../import-fields.ts'
 import { LIMITS } from '../limits.ts'
 import { ROLES, STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
 import { csvQuery, day } from './fields.ts'
-
-/** What a column of a member list can hold. */
-export const FIELD_LABELS = {
-  name: 'Full name',
-  firstName: 'First name',
-  lastName: 'Last name',
-  email: 'E-mail',
-  phone: 'Phone',
-  role: 'Role',
-  status: 'Status',
-  stopped: 'Stopped (yes or no)',
-  membershipEndsOn: 'Membership ends',
-  tag: 'Key tag',
-  memberId: 'Member id',
-  note: 'Note',
-  freezes: 'Freezes',
-  personId: 'Person id',
-  guardianId: 'Guardian id',
-} as const
-export type Field = keyof typeof FIELD_LABELS
-export const FIELDS = Object.keys(FIELD_LABELS) as Field[]
-
-/** By a question's `key`. Under a field's name is the column to read it from, by letter or heading, or `none`. */
-export type Answers = Partial<Record<string, string>>
-export const NO_COLUMN = 'none'
 
 const question = z.object({
   key: z.string(),
@@ -36,9 +12,6 @@ const question = z.object({
   answer: z.string().nullable().describe('Null while the import waits for it'),
 })
 export type Question = z.output<typeof question>
-
-/** These two have an answer from the start, which can be changed. */
-export const isOffer = ({ key }: Question): boolean => key === 'sheet' || key === 'encoding'
 
 export const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped', 'remarks'] as const
 export type Outcome = (typeof OUTCOMES)[number]

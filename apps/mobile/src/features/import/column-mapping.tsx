@@ -1,11 +1,5 @@
-import {
-  FIELD_LABELS,
-  FIELDS,
-  NO_COLUMN,
-  type Answers,
-  type Field,
-  type Preview,
-} from '@gym/domain/api/imports'
+import type { Preview } from '@gym/domain/api/imports'
+import { FIELD_LABELS, FIELDS, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-fields'
 import { useState } from 'react'
 import { Button } from '../../ui/button'
 import { Select } from '../../ui/select'

@@ -1,4 +1,5 @@
-import { isOffer, type Answers, type Preview } from '@gym/domain/api/imports'
+import type { Preview } from '@gym/domain/api/imports'
+import { isOffer, type Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'

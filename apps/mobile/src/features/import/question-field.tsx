@@ -1,4 +1,5 @@
-import { isOffer, type Answers, type Question } from '@gym/domain/api/imports'
+import type { Question } from '@gym/domain/api/imports'
+import { isOffer, type Answers } from '@gym/domain/import-fields'
 import { Segmented } from '../../ui/segmented'
 import { Select } from '../../ui/select'
 import { Stack } from '../../ui/stack'

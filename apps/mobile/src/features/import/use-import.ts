@@ -1,5 +1,6 @@
 import { Refused } from '@gym/client/errors'
-import { confirmImport, previewImport, type Answers, type Preview } from '@gym/domain/api/imports'
+import { confirmImport, previewImport, type Preview } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 import { MINUTE } from '@gym/domain/time'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'

@@ -1,4 +1,5 @@
-import { FIELDS, NO_COLUMN, type Answers, type Field, type Preview } from '@gym/domain/api/imports'
+import type { Preview } from '@gym/domain/api/imports'
+import { FIELDS, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-fields'
 import { Unreadable } from '../file/refusals.ts'
 import { cellsOf, columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'

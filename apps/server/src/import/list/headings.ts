@@ -1,4 +1,4 @@
-import { FIELDS, type Field } from '@gym/domain/api/imports'
+import { FIELDS, type Field } from '@gym/domain/import-fields'
 import { fold, wordsIn } from './words.ts'
 
 // The likeliest first, for files that have several. "Number", "No." and "#" only count rows, and are left out.

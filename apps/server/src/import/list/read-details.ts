@@ -1,4 +1,4 @@
-import { FIELD_LABELS } from '@gym/domain/api/imports'
+import { FIELD_LABELS } from '@gym/domain/import-fields'
 import { personFields } from '@gym/domain/api/people'
 import type { Row } from '../file/sheet.ts'
 import { firstAddress, isRounded, tidyNumber } from './cells.ts'

@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer'
-import type { Answers, Preview, Question } from '@gym/domain/api/imports'
+import type { Preview, Question } from '@gym/domain/api/imports'
+import type { Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
 import { readText } from '../file/read-text.ts'
 import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'

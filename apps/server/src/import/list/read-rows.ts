@@ -1,4 +1,4 @@
-import type { Field } from '@gym/domain/api/imports'
+import type { Field } from '@gym/domain/import-fields'
 import { personFields } from '@gym/domain/api/people'
 import type { DayRange } from '@gym/domain/days'
 import type { Ask } from '../questions.ts'

@@ -1,4 +1,4 @@
-import type { Field } from '@gym/domain/api/imports'
+import type { Field } from '@gym/domain/import-fields'
 import { cellsOf, columnLetter, type Row } from '../file/sheet.ts'
 import { asWritten, tidyLine } from './cells.ts'
 import type { Table } from './find-table.ts'
