@@ -11,6 +11,7 @@ const FORGET_AFTER = 3 * SECOND
 /** Fewer keys than this are a slip of the hand, unless Enter follows. */
 const FEWEST_KEYS = 4
 const MOST_KEYS = 1000
+const SHORTEST_PASS = 96
 const LONGEST_PASS = 104
 const PASS_START = /^.*ga1\./i
 const ENDINGS = ['Enter', 'NumpadEnter', 'Tab']
@@ -50,8 +51,7 @@ export function createKeyReader(): KeyReader {
     if (keys.length === 0 && key.code === 'Space') return false
     keys = [...keys.slice(1 - MOST_KEYS), key]
     lastKeyAt = key.at
-    const begun = passesBegun(keys)
-    const pass = begun.find(looksLikePass)
+    const pass = keys.length >= SHORTEST_PASS && passesBegun(keys).find(looksLikePass)
     if (pass) {
       const [before, own] = [keys.slice(0, -pass.length), keys.slice(-pass.length)]
       if (!key.takeBack && isScannerFast(before)) report(before)
@@ -59,9 +59,8 @@ export function createKeyReader(): KeyReader {
       return true
     }
     if (key.takeBack) return false
-    // Bluetooth can stall in the middle of a pass.
-    const wait = begun.length > 0 ? FORGET_AFTER : PAUSE
-    timer = setTimeout(() => isScannerFast(keys) && report(keys), wait)
+    // A pass that has begun is waited for, since Bluetooth can stall in the middle of one.
+    timer = setTimeout(() => isScannerFast(keys) && passesBegun(keys).length === 0 && report(keys), PAUSE)
     return true
   }
 

@@ -47,10 +47,14 @@ export function describeVerdict(result: ScanResult, setting: Setting): Shown {
   if (verdict.result === 'duplicate') {
     return shown('duplicate', `Already scanned at ${format.time(verdict.earlierAt)}`, [])
   }
+  // The queue behind need not learn why.
+  if (unattended) {
+    const line = verdict.result === 'inactive' ? 'Membership inactive' : REASON_MESSAGES[verdict.reason]
+    return shown('refused', line, ['Please ask a member of staff'])
+  }
   const freeze = verdict.reason === 'frozen' && person && freezeOn(person, setting.today)
   return shown('refused', REASON_MESSAGES[verdict.reason], [
     freeze ? `Frozen until ${format.day(freeze.to)}` : false,
-    unattended && 'Please ask a member of staff',
   ])
 }
 

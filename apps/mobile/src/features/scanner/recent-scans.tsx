@@ -3,7 +3,7 @@ import { METHOD_NAMES, OUTCOME_NAMES, REASON_MESSAGES } from '@gym/domain/messag
 import { HOUR } from '@gym/domain/time'
 import { memo } from 'react'
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native'
-import { useFormat } from '../../state/format'
+import { useFormat, type Format } from '../../state/format'
 import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
 import { Row } from '../../ui/row'
@@ -30,8 +30,9 @@ interface RecentScansProps {
   style?: StyleProp<ViewStyle>
 }
 
-/** This device's last scans. A verdict does not wait for them to be drawn again. */
-export const RecentScans = memo(function RecentScans({ style, ...props }: RecentScansProps) {
+/** This device's last scans. */
+export function RecentScans({ style, ...props }: RecentScansProps) {
+  const format = useFormat()
   const { data: rows } = useLocalQuery(['recent scans'], async (gym) => {
     const made = await gym.scans.madeHere(MOST_LISTED)
     const scans = made.filter(({ scannedAt }) => Date.parse(scannedAt) > gym.now() - LISTED_FOR)
@@ -49,12 +50,12 @@ export const RecentScans = memo(function RecentScans({ style, ...props }: Recent
           <Row title="No scans yet" subtitle="Use the camera, or a USB or Bluetooth scanner." />
         )}
         {rows?.map((row) => (
-          <RecentScan key={row.scan.id} {...row} {...props} />
+          <RecentScan key={row.scan.id} format={format} {...row} {...props} />
         ))}
       </ScrollView>
     </Section>
   )
-})
+}
 
 function remedyFor({ personId, sessionId, mode, outcome }: Scan, later: Scan[]): 'undo' | 'letIn' | null {
   if (outcome === 'counted' || outcome === 'conflict') return 'undo'
@@ -68,11 +69,18 @@ interface RecentScanProps extends Omit<RecentScansProps, 'style'> {
   scan: Scan
   person: Person | undefined
   remedy: 'undo' | 'letIn' | null
+  format: Format
 }
 
-function RecentScan({ scan, person, remedy, takesPhotos, onFollowUp }: RecentScanProps) {
+const RecentScan = memo(function RecentScan({
+  scan,
+  person,
+  remedy,
+  format,
+  takesPhotos,
+  onFollowUp,
+}: RecentScanProps) {
   const { scannedAt, outcome, reason, mode, method } = scan
-  const format = useFormat()
   const photo = usePhoto(person ?? null)
   const follow = (kind: FollowUp['kind']) => () => person && onFollowUp({ kind, scan, person })
   const what =
@@ -112,6 +120,18 @@ function RecentScan({ scan, person, remedy, takesPhotos, onFollowUp }: RecentSca
       }
     />
   )
+}, looksTheSame)
+
+/** Each scan has the whole list read again, and changes one row of it. */
+function looksTheSame(before: RecentScanProps, after: RecentScanProps): boolean {
+  const looks = ({ scan, person, remedy, format }: RecentScanProps) => [
+    scan.outcome,
+    person?.name,
+    person?.photoVersion,
+    remedy,
+    format,
+  ]
+  return looks(before).every((look, index) => look === looks(after)[index])
 }
 
 const beside = { marginRight: space.md }

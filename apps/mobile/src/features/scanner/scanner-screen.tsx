@@ -34,9 +34,9 @@ export function ScannerScreen() {
   const [lookUp, setLookUp] = useState<string | null>(null)
   const [followUp, setFollowUp] = useState<FollowUp | null>(null)
   const [startingKiosk, setStartingKiosk] = useState(false)
-  // The photo dialog needs the camera, and a PIN is not for a scanner to finish.
-  const active = focused && target !== null && followUp?.kind !== 'photo' && !startingKiosk
-  const typing = lookUp !== null || followUp !== null
+  // The photo dialog needs the camera.
+  const active = focused && target !== null && followUp?.kind !== 'photo'
+  const typing = lookUp !== null || followUp !== null || startingKiosk
   const { onCode, show, overlay } = useScanning(active ? target : null, { typing })
 
   function choose({ id }: Person): void {
@@ -101,6 +101,6 @@ function MuteButton() {
 const styles = StyleSheet.create({
   desk: { flex: 1, rowGap: space.md, columnGap: space.xl },
   sideBySide: { flexDirection: 'row' },
-  camera: { flex: 7 },
-  list: { flex: 4, minWidth: 280 },
+  camera: { flex: 3 },
+  list: { flex: 2, minWidth: 280 },
 })

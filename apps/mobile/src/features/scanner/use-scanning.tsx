@@ -1,6 +1,7 @@
 import type { ScanResult, Target } from '@gym/client/gym/desk'
 import { createSightingFilter } from '@gym/client/gym/held-codes'
 import { createKeyReader } from '@gym/client/keyboard/key-reader'
+import { createStore, type Store } from '@gym/client/observable'
 import { useEffect, useState, type ReactNode } from 'react'
 import { announce } from '../../platform/announce'
 import { useFeedback } from '../../platform/feedback'
@@ -10,12 +11,17 @@ import { useDeviceState } from '../../state/device'
 import { useFormat } from '../../state/format'
 import { useGym, useGymState, useKioskMode } from '../../state/gym'
 import { useMonitor, useMonitoredMode } from '../../state/monitor'
+import { useObserved } from '../../state/provided'
 import { describeFailure } from '../../ui/failure'
 import { Overlay } from '../../ui/overlay'
 import { describeVerdict, type Shown } from './describe-verdict'
 import { VerdictOverlay } from './verdict-overlay'
 
 const SHOWN_FOR = 2000
+
+interface Showing {
+  shown: Shown | null
+}
 
 export interface Scanning {
   /** For the camera. */
@@ -49,16 +55,11 @@ function useVerdicts(): Omit<Scanning, 'onCode'> {
   const { calendar } = useGymState()
   const unattended = useKioskMode() === 'locked'
   const muted = useDeviceState().preferences.muted === true
-  const [shown, setShown] = useState<Shown | null>(null)
-
-  useEffect(() => {
-    if (!shown) return
-    const timer = setTimeout(() => setShown(null), SHOWN_FOR)
-    return () => clearTimeout(timer)
-  }, [shown])
+  // A store, so that a verdict draws only itself and not the screen behind it.
+  const [screen] = useState(() => createStore<Showing>({ shown: null }))
 
   function present(next: Shown): void {
-    setShown(next)
+    screen.set({ shown: next })
     feedback(next.signal, { muted })
     announce([next.headline, next.line, ...next.notes].join('. '))
   }
@@ -72,10 +73,22 @@ function useVerdicts(): Omit<Scanning, 'onCode'> {
 
   return {
     show: (scan) => void scan.then((results) => [results].flat().forEach(presentResult), presentFailure),
-    overlay: shown && (
-      <Overlay>
-        <VerdictOverlay {...shown} onDismiss={() => setShown(null)} />
-      </Overlay>
-    ),
+    overlay: <CurrentVerdict screen={screen} />,
   }
+}
+
+function CurrentVerdict({ screen }: { screen: Store<Showing> }) {
+  const { shown } = useObserved(screen)
+  useEffect(() => {
+    if (!shown) return
+    const timer = setTimeout(() => screen.set({ shown: null }), SHOWN_FOR)
+    return () => clearTimeout(timer)
+  }, [screen, shown])
+  return (
+    shown && (
+      <Overlay>
+        <VerdictOverlay {...shown} onDismiss={() => screen.set({ shown: null })} />
+      </Overlay>
+    )
+  )
 }

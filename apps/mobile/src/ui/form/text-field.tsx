@@ -19,7 +19,6 @@ const kinds = {
   url: { ...verbatim, inputMode: 'url' },
   code: { ...verbatim, autoComplete: 'off' },
   number: { inputMode: 'numeric' },
-  pin: { inputMode: 'numeric', autoComplete: 'off', secureTextEntry: true },
   password: { ...verbatim, autoComplete: 'current-password', secureTextEntry: true },
   newPassword: { ...verbatim, autoComplete: 'new-password', secureTextEntry: true },
   multiline: { multiline: true, onSubmitEditing: undefined },
