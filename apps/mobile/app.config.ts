@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config'
 const NAVY = '#14264A'
 /** Stores need an identifier that the publisher owns. */
 const appId = process.env.APP_ID ?? 'org.gymattendance.app'
+/** With the server's host name, its invitation links open in the app. */
+const linkHost = process.env.APP_LINK_HOST
 const cameraPermission = 'Gym Attendance uses the camera to scan passes and to take members’ photos.'
 
 export default {
@@ -15,6 +17,7 @@ export default {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'Gym Attendance connects to your gym’s server when it is on this network.',
@@ -23,6 +26,16 @@ export default {
   android: {
     package: appId,
     allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, pathPrefix: '/join/' },
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',
       monochromeImage: './assets/icons/monochrome.png',
@@ -52,8 +65,10 @@ export default {
         microphonePermission: false,
       },
     ],
+    ['expo-font', { fonts: ['@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 120, backgroundColor: NAVY }],
     './plugins/with-databases-out-of-backups',
+    './plugins/with-optional-camera',
   ],
 } satisfies ExpoConfig
