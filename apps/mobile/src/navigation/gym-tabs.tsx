@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { View } from 'react-native'
 import { useGymState } from '../state/gym'
+import { ChoiceGroup } from '../ui/choice-group'
 import { Row } from '../ui/row'
 import { Screen } from '../ui/screen'
 import { useTheme } from '../ui/theme'
@@ -47,7 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const open = shown.find(({ name }) => name === state.routes[state.index]?.name)?.name ?? 'More'
   const tabs = hidden.length > 0 ? [...shown, { name: 'More', title: 'More', icon: Ellipsis }] : shown
   return (
-    <View
+    <ChoiceGroup
       role="tablist"
       style={{ flexDirection: 'row', backgroundColor: colors.nav, paddingBottom: insets.bottom }}
     >
@@ -61,7 +62,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           onPress={() => navigation.navigate(name)}
         />
       ))}
-    </View>
+    </ChoiceGroup>
   )
 }
 

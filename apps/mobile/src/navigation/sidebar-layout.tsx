@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useGymState } from '../state/gym'
+import { ChoiceGroup } from '../ui/choice-group'
 import { Text } from '../ui/text'
 import { space, useTheme } from '../ui/theme'
 import { useLayout } from '../ui/use-layout'
@@ -30,7 +31,7 @@ export function SidebarLayout({ state, navigation, children }: StackLayoutProps)
             {gym.name}
           </Text>
           <ScrollView>
-            <View role="tablist">
+            <ChoiceGroup role="tablist">
               {destinations.map(({ name, title, icon }) => (
                 <NavTab
                   key={name}
@@ -41,7 +42,7 @@ export function SidebarLayout({ state, navigation, children }: StackLayoutProps)
                   onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
                 />
               ))}
-            </View>
+            </ChoiceGroup>
           </ScrollView>
           <Text variant="small" color="onNav" numberOfLines={2} style={styles.padded}>
             {me.name}

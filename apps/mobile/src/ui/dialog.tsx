@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x'
-import type { ReactNode } from 'react'
+import { createContext, use, useEffect, useState, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useFocusReturn } from '../platform/keyboard-focus'
 import { IconButton } from './icon-button'
 import { Inline } from './stack'
 import { Heading } from './text'
 import { radius, space, useTheme } from './theme'
+import { ToastRegion } from './toast'
 
 interface DialogProps {
   title: string
@@ -17,10 +19,33 @@ interface DialogProps {
   children: ReactNode
 }
 
+type MayClose = () => Promise<boolean>
+
+const ObjectionsContext = createContext<Set<MayClose> | null>(null)
+
+/** Lets the content of a dialog have its say before the user closes it. Does nothing outside a dialog. */
+export function useBeforeDialogCloses(mayClose: MayClose | null): void {
+  const objections = use(ObjectionsContext)
+  useEffect(() => {
+    if (!mayClose) return
+    objections?.add(mayClose)
+    return () => void objections?.delete(mayClose)
+  }, [objections, mayClose])
+}
+
 /** Open for as long as it is rendered. Escape and Android's Back close it. */
 export function Dialog({ title, onClose, actions, scroll = true, children }: DialogProps) {
   const { colors } = useTheme()
   const { top, bottom } = useSafeAreaInsets()
+  const [objections] = useState(() => new Set<MayClose>())
+  useFocusReturn()
+
+  async function close() {
+    for (const mayClose of [...objections]) if (!(await mayClose())) return
+    onClose()
+  }
+
+  const body = <ObjectionsContext value={objections}>{children}</ObjectionsContext>
   return (
     <Modal
       transparent
@@ -28,7 +53,7 @@ export function Dialog({ title, onClose, actions, scroll = true, children }: Dia
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.room, { marginTop: top, marginBottom: bottom }]}>
@@ -43,14 +68,14 @@ export function Dialog({ title, onClose, actions, scroll = true, children }: Dia
               <Heading level={2} style={styles.fill}>
                 {title}
               </Heading>
-              <IconButton icon={X} label="Close" onPress={onClose} />
+              <IconButton icon={X} label="Close" onPress={close} />
             </Inline>
             {scroll ? (
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
+                {body}
               </ScrollView>
             ) : (
-              <View style={[styles.body, styles.fill]}>{children}</View>
+              <View style={[styles.body, styles.fill]}>{body}</View>
             )}
             {actions ? (
               <Inline wrap justify="flex-end" style={styles.actions}>
@@ -60,6 +85,7 @@ export function Dialog({ title, onClose, actions, scroll = true, children }: Dia
           </View>
         </View>
       </KeyboardAvoidingView>
+      <ToastRegion />
     </Modal>
   )
 }

@@ -1,5 +1,6 @@
 import { useRef, type ComponentRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { ChoiceGroup } from './choice-group'
 import type { Choice } from './option'
 import { Tappable } from './tappable'
 import { Text } from './text'
@@ -19,7 +20,7 @@ export function FilterChips<Value>({ label, options, value, onChange }: Choice<V
       keyboardShouldPersistTaps="handled"
       style={styles.line}
     >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <ChoiceGroup role="radiogroup" arrowsChoose aria-label={label} style={styles.group}>
         {options.map((option) => {
           const on = option.value === value
           const paint = {
@@ -44,7 +45,7 @@ export function FilterChips<Value>({ label, options, value, onChange }: Choice<V
             </Tappable>
           )
         })}
-      </View>
+      </ChoiceGroup>
     </ScrollView>
   )
 }

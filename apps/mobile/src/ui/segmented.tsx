@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { ChoiceGroup } from './choice-group'
 import type { Choice } from './option'
 import { Tappable } from './tappable'
 import { Text } from './text'
@@ -8,8 +9,9 @@ import { radius, space, useTheme } from './theme'
 export function Segmented<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
   return (
-    <View
+    <ChoiceGroup
       role="radiogroup"
+      arrowsChoose
       aria-label={label}
       style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
@@ -34,7 +36,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
           </Tappable>
         )
       })}
-    </View>
+    </ChoiceGroup>
   )
 }
 

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ChoiceGroup } from './choice-group'
 import { Dialog } from './dialog'
 import { EmptyState } from './empty-state'
 import { Field, type FieldProps } from './field'
@@ -53,11 +54,11 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
 
 function AllOptions<Value>({ label, options, value, onChange }: Choice<Value>) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <ChoiceGroup role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />
       ))}
-    </View>
+    </ChoiceGroup>
   )
 }
 
@@ -81,15 +82,15 @@ function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Valu
       {matches.length === 0 ? (
         <EmptyState title="Nothing matches" message="Check the spelling, or type less." />
       ) : (
-        <FlashList
-          role="radiogroup"
-          aria-label={label}
-          data={matches}
-          keyExtractor={(option) => String(option.value)}
-          renderItem={({ item }) => <OptionRow option={item} value={value} onChange={onChange} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-        />
+        <ChoiceGroup role="radiogroup" aria-label={label} style={styles.fill}>
+          <FlashList
+            data={matches}
+            keyExtractor={(option) => String(option.value)}
+            renderItem={({ item }) => <OptionRow option={item} value={value} onChange={onChange} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+          />
+        </ChoiceGroup>
       )}
     </>
   )
@@ -109,7 +110,7 @@ function OptionRow<Value>({
       onPress={() => onChange(option.value)}
       style={[styles.option, { borderColor: colors.rule }]}
     >
-      <View style={styles.words}>
+      <View style={styles.fill}>
         <Text strong={chosen}>{option.label}</Text>
         {option.detail ? (
           <Text variant="small" color="muted">
@@ -131,5 +132,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     outlineOffset: -2,
   },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 })

@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react'
+import { createContext, use, useCallback, useEffect, useId, useState, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from './text'
@@ -6,10 +6,23 @@ import { radius, space, useTheme } from './theme'
 
 type ShowToast = (message: string, tone?: 'neutral' | 'bad') => void
 
+interface Toast {
+  message: string
+  tone: 'neutral' | 'bad'
+}
+
+interface Shown {
+  toast: Toast | null
+  /** The regions that are mounted, the one in front last. */
+  regions: string[]
+  setRegions(change: (regions: string[]) => string[]): void
+}
+
 const shownForMs = { neutral: 3500, bad: 7000 }
 const tabBarClearance = 76
 
 const ToastContext = createContext<ShowToast>(() => {})
+const ShownContext = createContext<Shown>({ toast: null, regions: [], setRegions: () => {} })
 
 /** Says briefly that something was done, or was not. */
 export function useToast(): ShowToast {
@@ -17,9 +30,8 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const { colors } = useTheme()
-  const { bottom } = useSafeAreaInsets()
-  const [toast, setToast] = useState<{ message: string; tone: 'neutral' | 'bad' } | null>(null)
+  const [regions, setRegions] = useState<string[]>([])
+  const [toast, setToast] = useState<Toast | null>(null)
   const show = useCallback<ShowToast>((message, tone = 'neutral') => setToast({ message, tone }), [])
 
   useEffect(() => {
@@ -31,21 +43,41 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={show}>
-      {children}
-      <View role="status" style={[styles.region, { bottom: bottom + tabBarClearance }]}>
-        {toast && (
-          <View style={[styles.toast, { backgroundColor: colors[toast.tone === 'bad' ? 'bad' : 'primary'] }]}>
-            <Text color="onPrimary">{toast.message}</Text>
-          </View>
-        )}
-      </View>
+      <ShownContext value={{ toast, regions, setRegions }}>
+        <ToastRegion />
+        {children}
+      </ShownContext>
     </ToastContext>
+  )
+}
+
+/** A dialog covers the app's own region, so it brings another. Only the one in front shows the toast. */
+export function ToastRegion() {
+  const { colors } = useTheme()
+  const { bottom } = useSafeAreaInsets()
+  const { toast, regions, setRegions } = use(ShownContext)
+  const id = useId()
+
+  useEffect(() => {
+    setRegions((others) => [...others, id])
+    return () => setRegions((all) => all.filter((each) => each !== id))
+  }, [id, setRegions])
+
+  return (
+    <View role="status" style={[styles.region, { bottom: bottom + tabBarClearance }]}>
+      {toast && regions.at(-1) === id && (
+        <View style={[styles.toast, { backgroundColor: colors[toast.tone === 'bad' ? 'bad' : 'primary'] }]}>
+          <Text color="onPrimary">{toast.message}</Text>
+        </View>
+      )}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   region: {
     position: 'absolute',
+    zIndex: 1,
     left: space.lg,
     right: space.lg,
     alignItems: 'center',

@@ -50,7 +50,7 @@ export function CorrectionDialog({ personId, shift, onClose }: Correcting & { on
 
   return (
     <Dialog title={shift ? 'Correct shift' : 'Add shift'} onClose={onClose}>
-      <Form form={form} onSubmit={save} submitLabel="Save" guard={false}>
+      <Form form={form} onSubmit={save} submitLabel="Save">
         {!shift && <SelectField control={control} name="pid" label="Person" options={staff} />}
         <DateField control={control} name="day" label="Day" />
         <TimeField control={control} name="start" label="Clock in" />

@@ -16,7 +16,7 @@ interface FormProps<Input extends FieldValues, Output> {
   onSubmit(values: Output): unknown
   submitLabel: string
   danger?: boolean
-  /** Asks before leaving the screen with unsaved changes. Turn off in a dialog, and where little is typed. */
+  /** Asks before closing on unsaved changes. Turn off where little is typed. */
   guard?: boolean
   /** Replaces the usual words for a server that cannot be reached. */
   offlineMessage?: string
