@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { setPhoto } from '@gym/domain/api/photos'
+import { unzipSync } from 'fflate'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
 import { BLUE, CAMERA_NOTES, colourOf, photoOf, RED } from '../support/pictures.ts'
@@ -91,4 +92,11 @@ test("only a small JPEG is taken as a photo, and no other gym's owner can fetch 
   await take(RED)
   const other = await testGym(server)
   assert.equal((await other.owner.request('GET', `${other.path}/people/${mia.id}/photo`)).status, 404)
+})
+
+test("the gym's export holds each photo under its person's id", async (t) => {
+  const { gym, mia, take } = await twoDesks(t)
+  await take(BLUE)
+  const files = unzipSync(await gym.owner.get(`${gym.path}/export.zip`))
+  assert.equal(colourOf(files[`photos/${mia.id}.jpg`]), BLUE)
 })

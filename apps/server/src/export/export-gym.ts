@@ -6,6 +6,7 @@ import type { GymRow } from '../db/schema.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
+import { readPhoto } from '../photos/stored-photos.ts'
 import { AUDIT_COLUMNS, auditList } from '../reports/audit-list.ts'
 import { csvStream, everyPage, type CsvOptions } from '../reports/csv.ts'
 import { hoursCsv, hoursList } from '../reports/hours-list.ts'
@@ -67,6 +68,12 @@ async function* files(context: Context, gym: GymRow, options: CsvOptions): Async
   const perShift = { ...ALWAYS, per: 'shift' } as const
   yield ['shifts.csv', hoursCsv(await hoursList(context, gym, perShift), { ...options, ...perShift })]
   yield ['changes.csv', csvStream(AUDIT_COLUMNS, everyPage(await auditList(context, gym, ALWAYS)), options)]
+
+  const pictured = await db.selectFrom('photos').select('personId').where('gymId', '=', gym.id).execute()
+  for (const { personId } of pictured) {
+    const photo = await readPhoto(context, gym.id, personId)
+    if (photo) yield [`photos/${personId}.jpg`, [photo]]
+  }
 }
 
 /** The ids come first, so that someone who is edited meanwhile is neither missed nor listed twice. */

@@ -9,7 +9,6 @@ import type { ScannerCameraProps } from '../../platform/camera-types'
 import { Button } from '../../ui/button'
 import { EmptyState } from '../../ui/empty-state'
 import { IconButton } from '../../ui/icon-button'
-import { Inline } from '../../ui/stack'
 import { radius, space, useTheme } from '../../ui/theme'
 
 interface ViewfinderProps extends Pick<ScannerCameraProps, 'active' | 'shutter'> {
@@ -64,14 +63,14 @@ export function Viewfinder({ active, onCode, shutter, unattended = false, otherw
       </View>
       {onCode && <View style={[styles.guide, { borderColor: colors.brass }]} />}
       {!unattended && (
-        <Inline gap="xs" style={[styles.controls, { backgroundColor: colors.surface }]}>
+        <View style={[styles.controls, { backgroundColor: colors.surface }]}>
           <IconButton
             icon={Flashlight}
             label={torch ? 'Torch off' : 'Torch on'}
             onPress={() => setTorch(!torch)}
           />
           <IconButton icon={SwitchCamera} label="Switch camera" onPress={() => setFront(!front)} />
-        </Inline>
+        </View>
       )}
     </View>
   )
