@@ -20,7 +20,9 @@ function isActive({ status, membershipEndsOn, freezes }, day) {
 }
 
 function isConflict(gym, { person, at, method, arrival }) {
-  const standing = person.standings.findLast(({ since }) => since <= at) ?? person.standings[0]
+  // Whatever a fast clock says, a scan was made before it arrived.
+  const madeBy = Math.min(at, arrival.at)
+  const standing = person.standings.findLast(({ since }) => since <= madeBy) ?? person.standings[0]
   const wasInactive = method !== 'override' && !isActive(standing, dayOf(gym, at))
   return wasInactive || arrival.byRemovedStaff || at > arrival.at + 5 * MINUTE
 }
