@@ -1,11 +1,12 @@
+import { createCalendar } from '@gym/domain/calendar'
 import { toIso } from '@gym/domain/time'
 import type { Logger } from 'pino'
 import { audit } from '../audit/audit.ts'
-import { openContext } from '../context.ts'
 import { loadMasterKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
+import type { Store } from '../db/engine.ts'
 import { newEpoch } from '../gyms/create-gym.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { writeGymWithin } from '../gyms/write-gym.ts'
 import { rotatePassKey } from '../people/save-people.ts'
 import type { Settings } from '../settings.ts'
 import { checkBackup, loadBackup } from './read-backup.ts'
@@ -50,26 +51,26 @@ export async function restoreBackup(
     now: now(),
     async fill(store) {
       await loadBackup(store, file, manifest)
-      await store.db.updateTable('gyms').set({ epoch: newEpoch() }).execute()
       await noteRestore(store, madeAt, now())
-      // A link for a new password may have been used since.
-      await store.db.updateTable('users').set({ resetDigest: null, resetExpiresAt: null }).execute()
-      if (keepSignIns) return
-      await store.db.updateTable('devices').set({ endedAt: now() }).where('endedAt', 'is', null).execute()
-      await store.db.deleteFrom('gymDevices').execute()
+      await endOldAccess(store, now(), keepSignIns)
+
+      const host = { ...store, now, calendarOf: (gym: { timeZone: string }) => createCalendar(gym.timeZone) }
+      for (const gym of await store.db.selectFrom('gyms').select('id').execute()) {
+        await writeGymWithin(store.db, host, { gym, personId: null }, async (write) => {
+          await write.updateGym({ epoch: newEpoch() })
+          await audit(write, [{ action: 'backup_restored', personId: null, to: toIso(madeAt) }])
+          if (!keepSignIns) await rotatePassKey(write)
+        })
+      }
     },
   })
-
-  const context = await openContext(settings, now)
-  try {
-    for (const gym of await context.db.selectFrom('gyms').select('id').execute()) {
-      await writeGym(context, { gym, personId: null }, async (write) => {
-        await audit(write, [{ action: 'backup_restored', personId: null, to: toIso(madeAt) }])
-        if (!keepSignIns) await rotatePassKey(write)
-      })
-    }
-  } finally {
-    await context.close()
-  }
   return { madeAt, oldData }
+}
+
+async function endOldAccess({ db }: Store, now: number, keepSignIns: boolean): Promise<void> {
+  // A link for a new password may have been used since.
+  await db.updateTable('users').set({ resetDigest: null, resetExpiresAt: null }).execute()
+  if (keepSignIns) return
+  await db.updateTable('devices').set({ endedAt: now }).where('endedAt', 'is', null).execute()
+  await db.deleteFrom('gymDevices').execute()
 }

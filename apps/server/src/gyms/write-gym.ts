@@ -26,38 +26,47 @@ export interface Writer {
  */
 export async function writeGym<Result>(
   context: Context,
-  { gym: { id }, personId }: Writer,
+  writer: Writer,
   work: (write: GymWrite) => Promise<Result>,
   prepare?: (db: Database) => Promise<unknown>,
 ): Promise<Result> {
-  let seq = 0
-  const result = await context.db.transaction().execute(async (db) => {
+  const { result, seq } = await context.db.transaction().execute(async (db) => {
     await prepare?.(db)
-    const update = db.updateTable('gyms').where('id', '=', id)
-    const gym = await update
-      .set((column) => ({ seq: column('seq', '+', 1) }))
-      .returningAll()
-      .executeTakeFirstOrThrow()
-
-    let next = gym.seq
-    const done = await work({
-      db,
-      engine: context.engine,
-      vault: context.vault,
-      gym,
-      calendar: context.calendarOf(gym),
-      now: context.now(),
-      actorId: personId,
-      nextSeq: () => next++,
-      async updateGym(changes) {
-        await update.set(changes).execute()
-        Object.assign(gym, changes)
-      },
-    })
-    seq = Math.max(gym.seq, next - 1)
-    if (seq > gym.seq) await update.set({ seq }).execute()
-    return done
+    return writeGymWithin(db, context, writer, work)
   })
-  context.changes.announce(id, seq)
+  context.changes.announce(writer.gym.id, seq)
   return result
+}
+
+/** The part of `writeGym` that is inside the transaction. It wakes no poll, so by itself it suits only a restore. */
+export async function writeGymWithin<Result>(
+  db: Database,
+  { engine, vault, calendarOf, now }: Pick<Context, 'engine' | 'vault' | 'calendarOf' | 'now'>,
+  { gym: { id }, personId }: Writer,
+  work: (write: GymWrite) => Promise<Result>,
+): Promise<{ result: Result; seq: number }> {
+  const update = db.updateTable('gyms').where('id', '=', id)
+  const gym = await update
+    .set((column) => ({ seq: column('seq', '+', 1) }))
+    .returningAll()
+    .executeTakeFirstOrThrow()
+
+  let next = gym.seq
+  const result = await work({
+    db,
+    engine,
+    vault,
+    gym,
+    calendar: calendarOf(gym),
+    now: now(),
+    actorId: personId,
+    nextSeq: () => next++,
+    async updateGym(changes) {
+      await update.set(changes).execute()
+      Object.assign(gym, changes)
+    },
+  })
+  const seq = Math.max(gym.seq, next - 1)
+  if (seq > gym.seq) await update.set({ seq }).execute()
+  return { result, seq }
 }
