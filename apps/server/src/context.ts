@@ -13,6 +13,8 @@ import { openMonitor, type Monitor } from './monitoring/monitor.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
 import { relayChanges } from './sync/change-relay.ts'
+import { createPollLane, type PollLane } from './sync/poll-lane.ts'
+import { createPushStore, type StorePush } from './sync/store-pushes.ts'
 
 /** Everything that outlives a request. It is passed in, so one process can run many servers. */
 export interface Context extends Store {
@@ -22,6 +24,8 @@ export interface Context extends Store {
   now(): number
   calendarOf(gym: { timeZone: string }): Calendar
   changes: ChangeFeed
+  storePush: StorePush
+  pollLane: PollLane
   accessTokens: AccessTokens
   rateLimits: RateLimits
   /** Null when no mail server is set. */
@@ -43,7 +47,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
   setMaxListeners(0, stopping.signal)
   const monitor = await openMonitor(settings)
   const mail = createMailer(settings, log)
-  return {
+  const context: Context = {
     ...store,
     settings,
     log,
@@ -51,6 +55,8 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     now,
     calendarOf: ({ timeZone }) => calendars.memo(timeZone),
     changes,
+    storePush: createPushStore(() => context),
+    pollLane: createPollLane(pool),
     accessTokens: await createAccessTokens(store.vault, now),
     rateLimits: createRateLimits(store.vault, pool),
     mail,
@@ -62,4 +68,5 @@ export async function openContext(settings: Settings, now: () => number = Date.n
       await store.db.destroy()
     },
   }
+  return context
 }

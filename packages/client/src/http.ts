@@ -15,7 +15,8 @@ export type Input<E extends Endpoint, Known extends string = never> = Optional<
 > &
   (E extends { query: infer Query } ? Optional<'query', z.input<Query>> : unknown) &
   (E extends { body: infer Body } ? Optional<'body', z.input<Body>> : unknown) &
-  (E extends { upload: object } ? { file: Uint8Array } : unknown) & { signal?: AbortSignal; timeout?: number }
+  (E extends { upload: object } ? { file: Uint8Array } : unknown) &
+  Timing
 
 export type InputArguments<E extends Endpoint, Known extends string = never> =
   object extends Input<E, Known> ? [input?: Input<E, Known>] : [input: Input<E, Known>]
@@ -25,13 +26,18 @@ export type Call<Known extends string = never> = <E extends Endpoint>(
   ...input: InputArguments<E, Known>
 ) => Promise<E extends { download: string } ? Uint8Array : ResponseOf<E>>
 
-export interface AnyInput {
+interface Timing {
+  signal?: AbortSignal
+  timeout?: number
+  /** The request is prepared at once, and leaves when this has succeeded. */
+  after?: Promise<unknown>
+}
+
+export interface AnyInput extends Timing {
   params?: Record<string, string>
   query?: Record<string, string | number | boolean | undefined>
   body?: unknown
   file?: Uint8Array
-  signal?: AbortSignal
-  timeout?: number
 }
 
 export interface HttpRequest {
@@ -75,6 +81,7 @@ export async function send(
   accessToken?: string,
 ): Promise<unknown> {
   const { url, ...request } = compressed(describeRequest(server, endpoint, input, accessToken))
+  if (input.after) await input.after
   const controller = new AbortController()
   const abort = (): void => controller.abort()
   const timer = setTimeout(abort, input.timeout ?? TIMEOUT)

@@ -9,3 +9,12 @@ export function createQueue(): Queue {
     return result
   }
 }
+
+/** Lets a request leave, and the screen be drawn, before more work. */
+export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve))
+
+/** For work begun ahead of time, whose failure is thrown when its turn comes, if it does. */
+export function awaitedLater<Result>(work: Promise<Result>): Promise<Result> {
+  work.catch(() => {})
+  return work
+}

@@ -28,7 +28,7 @@ export function isTimeZone(name: string): boolean {
 
 export function createCalendar(timeZone: string): Calendar {
   const offsetAt = cachedByDay(offsetReader(timeZone))
-  const wallClock = (instant: number): string => toIso(instant + offsetAt(instant))
+  const nameOfDay = remembered((index) => toIso(index * DAY).slice(0, 10))
 
   function instantOf(day: Day, time = '00:00'): number {
     const wall = Date.parse(`${day}T${time}Z`)
@@ -41,8 +41,8 @@ export function createCalendar(timeZone: string): Calendar {
   return {
     timeZone,
     offsetAt,
-    dayOf: (instant) => wallClock(instant).slice(0, 10),
-    timeOf: (instant) => wallClock(instant).slice(11, 16),
+    dayOf: (instant) => nameOfDay(Math.floor((instant + offsetAt(instant)) / DAY)),
+    timeOf: (instant) => toIso(instant + offsetAt(instant)).slice(11, 16),
     instantOf,
     between: (day, start, end) => ({
       start: instantOf(day, start),
@@ -75,17 +75,21 @@ function offsetReader(timeZone: string): OffsetReader {
 
 const CACHED_DAYS = 10_000
 
+function remembered<Value>(ofDay: (index: number) => Value): (index: number) => Value {
+  const known = new Map<number, Value>()
+  return (index) => {
+    let value = known.get(index)
+    if (value === undefined) {
+      if (known.size >= CACHED_DAYS) known.clear()
+      known.set(index, (value = ofDay(index)))
+    }
+    return value
+  }
+}
+
 /** Intl is slow, and only a day that ends on another offset than it began needs it more than once. */
 function cachedByDay(read: OffsetReader): OffsetReader {
-  const atMidnight = new Map<number, number>()
-  function onDay(index: number): number {
-    let offset = atMidnight.get(index)
-    if (offset === undefined) {
-      if (atMidnight.size >= CACHED_DAYS) atMidnight.clear()
-      atMidnight.set(index, (offset = read(index * DAY)))
-    }
-    return offset
-  }
+  const onDay = remembered((index) => read(index * DAY))
   return (instant) => {
     const index = Math.floor(instant / DAY)
     const offset = onDay(index)

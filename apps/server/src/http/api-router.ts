@@ -60,7 +60,10 @@ async function bearerDevice({ accessTokens }: Context, http: RouterContext): Pro
 function answer(http: RouterContext, { download }: Endpoint, result: unknown): void {
   if (!download) {
     // A handler that has redirected is done.
-    if (http.body === undefined) http.body = result ?? null
+    if (http.body !== undefined) return
+    // Given an object, koa and its compression would each serialise it.
+    if (result != null) http.type = 'json'
+    http.body = result == null ? null : JSON.stringify(result)
     return
   }
   const { content, fileName } = result as Download

@@ -5,7 +5,10 @@ import { readScans } from './read-scans.ts'
 import { readHistories, recheck, type History } from './recheck.ts'
 import { saveScans } from './save-scans.ts'
 
-export type IncomingScan = Omit<ScanUpload, 'method'> & { method?: ScanRow['method'] }
+export type IncomingScan = Omit<ScanUpload, 'method'> & { method?: ScanRow['method']; scanner: Scanner }
+
+/** The stored scan, or why there is none. */
+export type Answer = ScanRow | string
 
 export interface Scanner {
   personId: string
@@ -13,12 +16,8 @@ export interface Scanner {
   removed: boolean
 }
 
-/** Stores the scans that are new. For each one, in order, it gives the stored scan or why there is none. */
-export async function receiveScans(
-  write: GymWrite,
-  scanner: Scanner,
-  uploads: readonly IncomingScan[],
-): Promise<(ScanRow | string)[]> {
+/** Stores the scans that are new. It answers each one, in order. */
+export async function receiveScans(write: GymWrite, uploads: readonly IncomingScan[]): Promise<Answer[]> {
   if (uploads.length === 0) return []
   const known = await readScans(
     write,
@@ -41,7 +40,7 @@ export async function receiveScans(
     const history = upload.personId ? histories.get(upload.personId) : undefined
     const problem = problemWith(upload, history, sessions)
     if (problem) return problem
-    const scan = toRow(write, scanner, upload, history)
+    const scan = toRow(write, upload, history)
     known.set(scan.id, scan)
     fresh.push(scan)
     return scan
@@ -76,13 +75,8 @@ function problemWith(upload: IncomingScan, history: History | undefined, session
   return method === 'override' && !note ? 'note: Letting someone in anyway needs a reason' : null
 }
 
-function toRow(
-  write: GymWrite,
-  scanner: Scanner,
-  upload: IncomingScan,
-  history: History | undefined,
-): ScanRow {
-  const { id, mode, result, method = 'pass' } = upload
+function toRow(write: GymWrite, upload: IncomingScan, history: History | undefined): ScanRow {
+  const { id, scanner, mode, result, method = 'pass' } = upload
   const scannedAt = Date.parse(upload.scannedAt)
   const { outcome, conflict } = recheck(write, { result, method, mode, scannedAt }, history, scanner.removed)
   const isAnonymous = !history || history.deleted

@@ -2,10 +2,10 @@ import type { UndoUpload } from '@gym/domain/api/sync'
 import { toIso } from '@gym/domain/time'
 import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
-import type { ScanRow, UndoRow } from '../db/schema.ts'
+import type { UndoRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { readScans } from './read-scans.ts'
-import type { Scanner } from './receive-scans.ts'
+import type { Answer, Scanner } from './receive-scans.ts'
 import { saveScans, type ScanChange } from './save-scans.ts'
 
 /** An undo is an event of its own: the scan stays as shown, and only stops counting. Answers as `receiveScans`. */
@@ -13,7 +13,7 @@ export async function receiveUndos(
   write: GymWrite,
   scanner: Scanner,
   uploads: readonly UndoUpload[],
-): Promise<(ScanRow | string)[]> {
+): Promise<Answer[]> {
   if (uploads.length === 0) return []
   const scans = await readScans(
     write,

@@ -38,7 +38,9 @@ export const shiftRoutes = [
       if (verdict.direction !== direction)
         throw conflict('already_clocked', `You are already clocked ${direction}.`)
       const press = { id: uuid(), personId, deviceId, scannedAt: toIso(write.now), direction }
-      await receiveScans(write, caller, [{ ...press, mode: 'shift', method: 'button', result: 'accepted' }])
+      await receiveScans(write, [
+        { ...press, scanner: caller, mode: 'shift', method: 'button', result: 'accepted' },
+      ])
     }),
   ),
 

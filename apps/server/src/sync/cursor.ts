@@ -1,3 +1,4 @@
+import type { GymRow } from '../db/schema.ts'
 import { invalid } from '../http/errors.ts'
 
 /** How far a device has read each kind of record, in the gym's counter. */
@@ -15,6 +16,10 @@ const CURSOR = /^([0-9a-f]+)\.([\w-]+)\.(\d{1,9})\.(\d{1,15})\.(\d{1,15})\.(\d{1
 
 export const formatCursor = ({ epoch, audience, keyVersion, people, sessions, scans }: Cursor): string =>
   [epoch, audience, keyVersion, people, sessions, scans].join('.')
+
+/** Whether nothing has been written to the gym since. */
+export const isCurrent = ({ epoch, people, sessions, scans }: Cursor, gym: GymRow): boolean =>
+  epoch === gym.epoch && [people, sessions, scans].every((position) => position === gym.seq)
 
 export function parseCursor(text: string): Cursor {
   const [, epoch, audience, ...numbers] = CURSOR.exec(text) ?? []

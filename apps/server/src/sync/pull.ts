@@ -8,32 +8,38 @@ import type { Context } from '../context.ts'
 import { noteSync } from '../gyms/gym-devices.ts'
 import { admitToGym, type GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
-import { parseCursor } from './cursor.ts'
+import { isCurrent, parseCursor, type Cursor } from './cursor.ts'
 import { readChanges } from './read-changes.ts'
 
 /** A member's poll is woken by everyone's scans and wants almost none of them. */
 const MEMBER_PAUSE = SECOND
 
 export const pullRoute = route(pull, async ({ caller: admitted, query, http }, context) => {
-  let caller = admitted
   let cursor = query.cursor ? parseCursor(query.cursor) : null
-  let seen = caller.gym.seq
-  using patience = waitAtMost(context, http, Math.min(query.wait ?? 0, LIMITS.longPollSeconds) * SECOND)
+  if (!cursor || !query.wait) return readPage(context, admitted, cursor)
 
-  for (;;) {
-    await noteSync(context, caller)
-    const page = await readChanges(context, caller, cursor)
+  let caller = admitted
+  let seen = caller.gym.seq
+  using patience = waitAtMost(context, http, Math.min(query.wait, LIMITS.longPollSeconds) * SECOND)
+  for (let isBehind = !isCurrent(cursor, caller.gym); ; isBehind = false) {
+    if (!isBehind) seen = await context.changes.waitPast(caller.gym.id, seen, patience.signal)
+    const page = await context.pollLane(async () => {
+      // What woke the poll may be this very device being revoked.
+      caller = await admitToGym(context, pull, caller.deviceId, caller.gym.id)
+      return readPage(context, caller, cursor)
+    })
     if (patience.signal.aborted || isNews(page, caller, query.cursor, admitted)) return page
 
-    if (page.cursor !== query.cursor && !can(caller.role, 'scan')) {
-      await sleep(MEMBER_PAUSE, undefined, patience).catch(() => {})
-    }
+    if (!can(caller.role, 'scan')) await sleep(MEMBER_PAUSE, undefined, patience).catch(() => {})
     cursor = parseCursor(page.cursor)
-    seen = await context.changes.waitPast(caller.gym.id, Math.max(seen, caller.gym.seq), patience.signal)
-    // What woke the poll may be this very device being revoked.
-    caller = await admitToGym(context, pull, caller.deviceId, caller.gym.id)
+    seen = Math.max(seen, caller.gym.seq)
   }
 })
+
+async function readPage(context: Context, caller: GymCaller, cursor: Cursor | null): Promise<Changes> {
+  await noteSync(context, caller)
+  return readChanges(context, caller, cursor)
+}
 
 function isNews(
   page: Changes,
@@ -56,7 +62,7 @@ function waitAtMost(
 ): { signal: AbortSignal } & Disposable {
   const controller = new AbortController()
   const abort = (): void => controller.abort(null)
-  if (milliseconds === 0 || stopping.signal.aborted) abort()
+  if (stopping.signal.aborted) abort()
   const timer = setTimeout(abort, milliseconds)
   stopping.signal.addEventListener('abort', abort)
   http.res.once('close', abort)

@@ -1,38 +1,41 @@
 import { push, scanUpload, undoUpload, type Receipt } from '@gym/domain/api/sync'
 import { toIso } from '@gym/domain/time'
-import type { z } from 'zod'
-import { receiveWithStandIns } from '../backup/stand-ins.ts'
-import type { ScanRow } from '../db/schema.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { z } from 'zod'
 import { describeFields, fieldsOf } from '../http/errors.ts'
 import { route } from '../http/route.ts'
-import { receiveUndos } from '../scans/receive-undos.ts'
+import type { Answer } from '../scans/receive-scans.ts'
+
+const [scanSchema, undoSchema] = [z.compile(scanUpload), z.compile(undoUpload)]
 
 /** The answer is sent only after the commit, so a stored record is on disk. */
-export const pushRoute = route(push, async ({ caller, body: { scans, undos = [] } }, context) => {
-  const outcomes = await writeGym(context, caller, async (write) => [
-    ...(await receiveEach(scans, scanUpload, (valid) => receiveWithStandIns(write, caller, valid))),
-    ...(await receiveEach(undos, undoUpload, (valid) => receiveUndos(write, caller, valid))),
-  ])
-  return { outcomes, serverTime: toIso(context.now()) }
+export const pushRoute = route(push, async ({ caller, body }, context) => {
+  const scans = checkEach(body.scans, scanSchema)
+  const undos = checkEach(body.undos ?? [], undoSchema)
+  const answers = await context.storePush(caller, scans.valid, undos.valid)
+  return {
+    outcomes: [...scans.receipts(answers.scans), ...undos.receipts(answers.undos)],
+    serverTime: toIso(context.now()),
+  }
 })
 
-/** Answers each record in its place. A malformed one is rejected by itself, and the rest go on. */
-async function receiveEach<Upload>(
+/** A malformed record is rejected by itself, and the rest go on. Each is answered in its place. */
+function checkEach<Upload>(
   records: readonly unknown[],
   schema: z.ZodType<Upload>,
-  receive: (valid: Upload[]) => Promise<(ScanRow | string)[]>,
-): Promise<Receipt[]> {
+): { valid: Upload[]; receipts(answersToValid: Answer[]): Receipt[] } {
   const parsed = records.map((record) => schema.safeParse(record))
-  const answers = (await receive(parsed.flatMap(({ success, data }) => (success ? [data] : [])))).values()
-  return parsed.map(({ error }, index) => {
-    const answer = error
-      ? describeFields(fieldsOf(error, 'record'))
-      : (answers.next().value as ScanRow | string)
-    const given = (records[index] as { id?: unknown } | null)?.id
-    const id = typeof given === 'string' ? given : null
-    return typeof answer === 'string'
-      ? { id, status: 'rejected', problem: answer }
-      : { id, status: 'stored', outcome: answer.outcome }
-  })
+  return {
+    valid: parsed.filter((each) => each.success).map(({ data }) => data),
+    receipts(answersToValid) {
+      const answers = answersToValid.values()
+      return parsed.map(({ error }, index) => {
+        const answer = error ? describeFields(fieldsOf(error, 'record')) : answers.next().value!
+        const given = (records[index] as { id?: unknown } | null)?.id
+        const id = typeof given === 'string' ? given : null
+        return typeof answer === 'string'
+          ? { id, status: 'rejected', problem: answer }
+          : { id, status: 'stored', outcome: answer.outcome }
+      })
+    },
+  }
 }

@@ -10,8 +10,8 @@ export type Queued = Upload & { position: number; madeAt: number; problem: strin
 
 /** The events made on this device. Each is pending, then uploaded or rejected. */
 export interface Outbox {
-  /** Oldest first. */
-  pending(limit: number): Promise<Queued[]>
+  /** Oldest first, from after a position. */
+  pending(limit: number, after?: number): Promise<Queued[]>
   rejected(): Promise<Queued[]>
   settle(sent: readonly Queued[], receipts: readonly Receipt[]): Promise<void>
   retryRejected(): Promise<void>
@@ -38,13 +38,19 @@ export const FLAG_PENDING_SHIFTS: Statement = {
 type Row = Omit<Queued, 'event'> & { body: string }
 
 export function createOutbox({ database, status, changed, now }: GymContext): Outbox {
-  async function read(state: 'pending' | 'rejected', limit: number): Promise<Queued[]> {
+  async function read(state: 'pending' | 'rejected', limit: number, after = 0): Promise<Queued[]> {
     const rows = await database.read<Row>(
       `select position, kind, made_at as madeAt, problem, body from outbox
-        where state = '${state}' order by position limit ?`,
-      [limit],
+        where state = '${state}' and position > ? order by position limit ?`,
+      [after, limit],
     )
-    return rows.map(({ body, ...row }) => ({ ...row, event: JSON.parse(body) }) as Queued)
+    return rows.map(({ position, kind, madeAt, problem, body }) => ({
+      position,
+      kind,
+      madeAt,
+      problem,
+      event: JSON.parse(body),
+    }))
   }
 
   async function recount(): Promise<void> {
@@ -81,7 +87,7 @@ export function createOutbox({ database, status, changed, now }: GymContext): Ou
   }
 
   return {
-    pending: (limit) => read('pending', limit),
+    pending: (limit, after) => read('pending', limit, after),
     rejected: () => read('rejected', -1),
     settle,
     recount,

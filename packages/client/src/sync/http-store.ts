@@ -1,17 +1,20 @@
 import { health } from '@gym/domain/api/auth'
-import { pull, push } from '@gym/domain/api/sync'
+import { pull, push, type Receipt } from '@gym/domain/api/sync'
 import { SECOND } from '@gym/domain/time'
 import type { ServerClock } from '../gym/server-clock.ts'
 import { TIMEOUT, type Call } from '../http.ts'
-import { splitUploads, type SyncStore } from './sync-store.ts'
+import { splitUploads, type SyncStore, type Upload } from './sync-store.ts'
 
 export interface HttpStore extends SyncStore {
+  push(uploads: readonly Upload[], after?: Promise<unknown>): Promise<Receipt[]>
   checkClock(): Promise<unknown>
 }
 
 export const createHttpStore = (call: Call, gymId: string, clock: ServerClock): HttpStore => ({
-  async push(uploads) {
-    const { outcomes } = await clock.timed(() => call(push, { body: { gymId, ...splitUploads(uploads) } }))
+  async push(uploads, after) {
+    const { outcomes } = await clock.timed(() =>
+      call(push, { body: { gymId, ...splitUploads(uploads) }, after }),
+    )
     return outcomes
   },
   pull: (cursor, { wait = 0, signal } = {}) =>

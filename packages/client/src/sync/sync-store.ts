@@ -15,6 +15,6 @@ export interface SyncStore {
 }
 
 export const splitUploads = (uploads: readonly Upload[]): { scans: ScanUpload[]; undos: UndoUpload[] } => ({
-  scans: uploads.flatMap((upload) => (upload.kind === 'scan' ? upload.event : [])),
-  undos: uploads.flatMap((upload) => (upload.kind === 'undo' ? upload.event : [])),
+  scans: uploads.filter((upload) => upload.kind === 'scan').map(({ event }) => event),
+  undos: uploads.filter((upload) => upload.kind === 'undo').map(({ event }) => event),
 })

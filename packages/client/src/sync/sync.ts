@@ -1,14 +1,15 @@
-import type { Changes, Receipt } from '@gym/domain/api/sync'
+import type { Changes } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
 import { isRefused, Refused, Unreachable } from '../errors.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import type { GymFacts } from '../gym/gym-tables.ts'
-import type { Outbox, Queued } from '../gym/outbox.ts'
-import { createQueue } from '../queue.ts'
+import type { Outbox } from '../gym/outbox.ts'
+import { awaitedLater, createQueue, nextTask } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
 import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
 import type { PullOptions } from './sync-store.ts'
+import { uploadPending } from './upload.ts'
 
 export interface Sync {
   /** Uploads everything pending, then pulls until the cache is current. Throws if either fails. */
@@ -57,24 +58,8 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
     }
   }
 
-  /** Someone who may not hand scans in at all has each of them listed as rejected, not stuck. */
-  const send = (batch: Queued[]): Promise<Receipt[]> =>
-    remote.push(batch).catch((error: unknown) => {
-      // A revoked device keeps its queue for the next sign-in.
-      if (!isRefused(error, 403) || error.code === 'device_revoked') throw error
-      return batch.map(({ event }) => ({ id: event.id, status: 'rejected', problem: error.message }))
-    })
-
   async function drain(): Promise<void> {
-    while (!ended && context.status.get().pending > 0) {
-      let batch = await outbox.pending(LIMITS.recordsPerPush)
-      if (batch.some(({ event }) => 'mode' in event && event.mode === 'shift')) {
-        // A clock that jumped must be found, and these shifts flagged, before they go.
-        await remote.checkClock()
-        batch = await outbox.pending(batch.length)
-      }
-      await outbox.settle(batch, await send(batch))
-    }
+    while (!ended && context.status.get().pending > 0) await uploadPending(outbox, remote, () => ended)
   }
   const upload = (): Promise<void> => oneUploadAtATime(() => tracked('push', drain()))
 
@@ -92,16 +77,23 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
     return true
   }
 
+  const pull = (after: string | undefined, options: PullOptions): Promise<Changes> =>
+    tracked('pull', remote.pull(after, options), options.signal).catch((error: unknown) => {
+      if (isRefused(error, 403)) onRemoved()
+      throw error
+    })
+
   async function download({ wait, signal }: PullOptions = {}): Promise<void> {
+    let next: Promise<Changes> | null = null
     for (let current = false; !current && !ended; wait = 0) {
       const after = cursor
-      const page = await tracked('pull', remote.pull(after, { wait, signal }), signal).catch(
-        (error: unknown) => {
-          if (isRefused(error, 403)) onRemoved()
-          throw error
-        },
-      )
-      current = (await onePageAtATime(() => apply(page, after))) && !page.more
+      const page: Changes = await (next ?? pull(after, { wait, signal }))
+      // The server prepares the next page while this one is written.
+      next = page.more ? awaitedLater(pull(page.cursor, { signal })) : null
+      if (next) await nextTask()
+      const applied = await onePageAtATime(() => apply(page, after))
+      if (!applied) next = null
+      current = applied && !page.more
     }
   }
 
