@@ -16,9 +16,13 @@ const IPHONE_ZOOM = 0.12
 export function ScannerCamera(props: ScannerCameraProps): ReactElement | null {
   const { active, facing, torch, shutter, onCode, onUnavailable, style = StyleSheet.absoluteFill } = props
   const view = useRef<CameraView>(null)
-  useImperativeHandle(shutter, () => ({
-    takePicture: async () => (await view.current?.takePictureAsync())?.uri,
-  }))
+  useImperativeHandle(
+    shutter,
+    () => ({
+      takePicture: async () => (await view.current?.takePictureAsync())?.uri,
+    }),
+    [],
+  )
   // CameraView's own `active` works on iOS only. Unmounting frees the camera on both systems.
   if (!active) return null
   return (

@@ -15,9 +15,13 @@ function RunningCamera(props: ScannerCameraProps): ReactElement {
   const [stream, setStream] = useState<MediaStream>()
   const reportCode = useEffectEvent(onCode)
   const reportUnavailable = useEffectEvent(() => onUnavailable?.())
-  useImperativeHandle(shutter, () => ({
-    takePicture: async () => (videoRef.current ? takePicture(videoRef.current) : undefined),
-  }))
+  useImperativeHandle(
+    shutter,
+    () => ({
+      takePicture: async () => (videoRef.current ? takePicture(videoRef.current) : undefined),
+    }),
+    [],
+  )
 
   useEffect(() => {
     const unmounted = new AbortController()

@@ -1,7 +1,7 @@
 import { NotPossible } from '@gym/client/errors'
 import { useMutation } from '@tanstack/react-query'
 import Camera from 'lucide-react-native/icons/camera'
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { View } from 'react-native'
 import type { Shutter } from '../../platform/camera-types'
 import { pickPicture } from '../../platform/pick-picture'
@@ -25,7 +25,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
   const { photos } = useGym()
   const { data: person = null } = useLocalQuery(['person', personId], ({ people }) => people.byId(personId))
   const photo = usePhoto(person)
-  const shutter = useRef<Shutter>(null)
+  const [shutter, setShutter] = useState<Shutter | null>(null)
   const [step, setStep] = useState<Step>('showing')
   const work = useMutation({
     mutationFn: (job: () => Promise<void>) => job(),
@@ -57,7 +57,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
           label="Take it"
           icon={Camera}
           variant="primary"
-          {...doing(async () => keep(await shutter.current?.takePicture()))}
+          {...doing(async () => keep(await shutter?.takePicture()))}
         />
       </>
     ),
@@ -74,7 +74,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
       <Stack align="center">
         {step === 'aiming' ? (
           <View style={{ width: SIDE, height: SIDE }}>
-            <Viewfinder active shutter={shutter} otherwise="You can choose a picture instead." />
+            <Viewfinder active shutter={setShutter} otherwise="You can choose a picture instead." />
           </View>
         ) : (
           <Photo uri={photo} name={person?.name} size={SIDE} />
