@@ -20,3 +20,15 @@ export function StaleBanner() {
     />
   )
 }
+
+export function RejectedBanner() {
+  const { rejected } = useSyncStatus()
+  if (rejected === 0) return null
+  return (
+    <Banner
+      tone="warn"
+      message={`The server rejected ${rejected}.`}
+      detail="Settings lists which, and why."
+    />
+  )
+}

@@ -19,7 +19,7 @@ import { AttendedBanner } from '../kiosk/attended-banner'
 import { StartKioskDialog } from '../kiosk/start-kiosk-dialog'
 import { PeopleList } from '../people/people-list'
 import { FollowUpDialog } from './follow-up-dialog'
-import { OfflineChip, StaleBanner } from './offline-notices'
+import { OfflineChip, RejectedBanner, StaleBanner } from './offline-notices'
 import { RecentScans, type FollowUp } from './recent-scans'
 import { useScanning } from './use-scanning'
 import { useTarget } from './use-target'
@@ -66,6 +66,7 @@ export function ScannerScreen() {
     >
       {isKiosk && <AttendedBanner />}
       <StaleBanner />
+      <RejectedBanner />
       {lookUp === null ? (
         <View style={[styles.desk, width > height && styles.sideBySide]}>
           <Stack gap="md" style={styles.camera}>
