@@ -18,29 +18,38 @@ async function createSession(trainer, title, fill) {
   await trainer.press('Scan into this session')
 }
 
-async function lookUp(trainer, name, signal, text) {
-  await trainer.press('Look up by name')
-  await trainer.press(name)
-  await trainer.seesVerdict(signal, text)
-}
-
-test('checks 7 and 8: a full session and an uninvited member are refused', async (t) => {
+async function studio(t) {
   const server = await serve(t)
   const gym = await testGym(server)
-  for (const name of ['Ada Stone', 'Ben Marsh', 'Cleo Park']) await gym.add(name)
-  const trainer = await signedIn(t, server, await gym.join('Tara Trainer', 'trainer'))
+  const passes = []
+  for (const name of ['Ada Stone', 'Ben Marsh', 'Cleo Park']) {
+    const { id } = await gym.add(name)
+    passes.push(await gym.owner.post(`${gym.path}/people/${id}/pass.png`))
+  }
+  return { passes, trainer: await signedIn(t, server, await gym.join('Tara Trainer', 'trainer')) }
+}
 
+test('check 7: the third pass shown for a session of two finds it full', async (t) => {
+  const { passes, trainer } = await studio(t)
   await createSession(trainer, 'Yoga', () => trainer.fill('Capacity', '2'))
-  await lookUp(trainer, 'Ada Stone', 'accepted', 'Ada Stone')
-  await lookUp(trainer, 'Ben Marsh', 'accepted', 'Ben Marsh')
-  await lookUp(trainer, 'Cleo Park', 'refused', 'Session full')
+  await trainer.scan(passes[0], 'accepted', 'Ada Stone')
+  await trainer.scan(passes[1], 'accepted', 'Ben Marsh')
+  await trainer.scan(passes[2], 'refused', 'Session full')
 
+  await trainer.openTab('Sessions')
+  await trainer.press('Yoga')
+  await trainer.sees('2 of 2 attended')
+  assert.deepEqual(trainer.problems, [])
+})
+
+test('check 8: a personal session refuses the pass of someone not invited, and its guest is marked by name', async (t) => {
+  const { passes, trainer } = await studio(t)
   await createSession(trainer, 'Coaching', async () => {
     await trainer.page.getByText('Personal', { exact: true }).click()
     await trainer.fill('Search people', 'ada')
     await trainer.press('Ada Stone')
   })
-  await lookUp(trainer, 'Ben Marsh', 'refused', 'Not invited to this session')
+  await trainer.scan(passes[1], 'refused', 'Not invited to this session')
 
   await trainer.openTab('Sessions')
   await trainer.press('Coaching')

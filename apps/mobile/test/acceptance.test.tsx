@@ -1,11 +1,7 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
-import { mkdtempSync, rmSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
-import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native'
+import { act, render, screen, waitFor, within } from '@testing-library/react-native'
 import { testGym } from '../../../tests/support/gym.ts'
 import { App } from '../src/app'
+import { expectUploaded, fill, openScanner, press, scan, serverForTests, signIn } from './at-the-gym'
 import { camera } from './hardware/camera'
 import { display } from './hardware/display'
 import { network } from './hardware/network'
@@ -14,70 +10,33 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
-configure({ asyncUtilTimeout: Number(process.env.APP_TIMEOUT ?? 60_000) })
 
-const folder = mkdtempSync(join(tmpdir(), 'gym-app-test-'))
-const server = { url: '', process: null }
-
-beforeAll(async () => {
-  const env = {
-    PORT: '0',
-    GYM_DATA_DIR: join(folder, 'data'),
-    GYM_KEY_FILE: join(folder, 'key'),
-    GYM_LOG_LEVEL: 'error',
-  }
-  server.process = spawn(process.execPath, ['../server/src/cli/main.ts', 'serve'], {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  })
-  const [output] = await once(server.process.stdout, 'data')
-  server.url = /http\S+/.exec(output)[0]
-})
-
-// The real server answers when it likes, which no act() can wrap.
-beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
-
-afterAll(async () => {
-  server.process.kill()
-  await once(server.process, 'exit')
-  rmSync(folder, { recursive: true })
-})
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }))
-const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text)
-
-async function signIn({ email, password }) {
-  await render(<App />)
-  await fill('Server address', server.url)
-  await fill('E-mail', email)
-  await fill('Password', password)
-  await press('Sign in')
-}
-
-async function openScanner(account) {
-  await signIn(account)
-  await press('Settings', 'tab')
-  await screen.findByText('0 pending')
-  await waitFor(() => expect(screen.queryByText('Not yet')).toBeNull())
-  await press('Scanner', 'tab')
-}
-
-async function scan(code, signal, text) {
-  await waitFor(() => expect(camera.isRunning()).toBe(true))
-  await act(async () => camera.show(code))
-  await waitFor(() => within(screen.getByTestId(`verdict-${signal}`)).getByText(text))
-}
+const MINUTE = 60_000
+const server = serverForTests()
 
 async function frontDesk() {
   const gym = await testGym(server)
-  const day = (offset) => new Date(Date.now() + offset * 86_400_000).toISOString().slice(0, 10)
   const [mia, staff] = [await gym.join('Mia Member'), await gym.join('Sam Staff', 'staff')]
-  return { gym, mia, staff, counted: () => gym.checkIns(day(-1), day(1)) }
+  return { gym, mia, staff, counted: gym.checkIns }
 }
 
-async function expectUploaded() {
-  await press('Settings', 'tab')
-  await screen.findByText('0 pending')
+/** A trainer's phone, scanning into a session that starts in 15 minutes. */
+async function scanIntoSession(fieldsFor) {
+  const gym = await testGym(server)
+  const tara = await gym.join('Tara Trainer', 'trainer')
+  const members = [await gym.add('Ada'), await gym.add('Ben'), await gym.add('Cleo')]
+  const times = { day: '2027-01-06', start: '09:15', end: '10:00' }
+  await tara.post(`${gym.path}/sessions`, { title: 'Yoga', capacity: 2, ...times, ...fieldsFor(members) })
+  await openScanner(server, tara)
+  await press('Sessions', 'tab')
+  await press(/Yoga/)
+  await press('Scan into this session')
+  await screen.findByRole('radio', { name: 'Session', checked: true })
+  const results = async () => {
+    await expectUploaded()
+    return (await gym.pull()).scans.map(({ result }) => result)
+  }
+  return { members, results }
 }
 
 test('check 1: a new owner lands on an empty dashboard', async () => {
@@ -96,7 +55,7 @@ test('check 1: a new owner lands on an empty dashboard', async () => {
 
 test("check 2: a member's pass is green, and today's count rises", async () => {
   const { gym, mia } = await frontDesk()
-  await signIn(gym.owner)
+  await signIn(server, gym.owner)
   await press('People', 'tab')
   await screen.findByText('Mia Member')
   await press('Scanner', 'tab')
@@ -107,8 +66,8 @@ test("check 2: a member's pass is green, and today's count rises", async () => {
 
 test('check 3: four minutes later it is amber, and the count stays', async () => {
   const { gym, mia, staff, counted } = await frontDesk()
-  await gym.push([gym.scan(mia, { scannedAt: new Date(Date.now() - 4 * 60_000).toISOString() })])
-  await openScanner(staff)
+  await gym.push([gym.scan(mia, { scannedAt: server.clock.iso(-4 * MINUTE) })])
+  await openScanner(server, staff)
   await scan(mia.code, 'duplicate', /Already scanned at/)
   await expectUploaded()
   expect(await counted()).toBe(1)
@@ -117,7 +76,7 @@ test('check 3: four minutes later it is amber, and the count stays', async () =>
 test('check 4: a suspended member is red, and is not counted', async () => {
   const { gym, mia, staff, counted } = await frontDesk()
   await gym.change(mia, { status: 'suspended' })
-  await openScanner(staff)
+  await openScanner(server, staff)
   await scan(mia.code, 'refused', /inactive/)
   await expectUploaded()
   expect(await counted()).toBe(0)
@@ -126,7 +85,7 @@ test('check 4: a suspended member is red, and is not counted', async () => {
 test('check 5: a reissued pass is refused as old, junk as invalid, and the new pass is green', async () => {
   const { gym, mia, staff } = await frontDesk()
   const { code } = await gym.owner.post(`${gym.path}/people/${mia.id}/reissue`)
-  await openScanner(staff)
+  await openScanner(server, staff)
   await scan(mia.code, 'refused', 'Old pass – reissued')
   await scan('https://example.com', 'refused', 'Not a valid pass')
   await scan(code, 'accepted', 'Mia Member')
@@ -135,7 +94,7 @@ test('check 5: a reissued pass is refused as old, junk as invalid, and the new p
 test('check 6: three scans in airplane mode wait, then upload', async () => {
   const { gym, staff, counted } = await frontDesk()
   const members = [await gym.add('Ada'), await gym.add('Ben'), await gym.add('Cleo')]
-  await openScanner(staff)
+  await openScanner(server, staff)
   await act(async () => network.setConnected(false))
   for (const { code, name } of members) await scan(code, 'accepted', name)
   await screen.findByText('Offline – 3 pending')
@@ -147,10 +106,38 @@ test('check 6: three scans in airplane mode wait, then upload', async () => {
   expect(await counted()).toBe(3)
 })
 
+test('check 7: the third member of a session for two finds it full', async () => {
+  const { members, results } = await scanIntoSession(() => ({ type: 'group' }))
+  await scan(members[0].code, 'accepted', 'Ada')
+  await scan(members[1].code, 'accepted', 'Ben')
+  await scan(members[2].code, 'refused', 'Session full')
+  expect(await results()).toEqual(['accepted', 'accepted', 'full'])
+})
+
+test('check 8: a personal session refuses a member who was not invited', async () => {
+  const { members, results } = await scanIntoSession(([ada]) => ({ type: 'personal', invitedIds: [ada.id] }))
+  await scan(members[1].code, 'refused', 'Not invited to this session')
+  await scan(members[0].code, 'accepted', 'Ada')
+  expect(await results()).toEqual(['not_invited', 'accepted'])
+})
+
+test('check 9: shift scans at 09:00 and 13:30 make 4 h 30 m this week', async () => {
+  const gym = await testGym(server)
+  const tara = await gym.join('Tara Trainer', 'trainer')
+  await openScanner(server, tara)
+  await press('Shift', 'radio')
+  await server.setTime(Date.parse('2027-01-06T09:00:00+01:00'))
+  await scan(tara.code, 'accepted', /Clocked in at 0?9:00/)
+  await server.setTime(Date.parse('2027-01-06T13:30:00+01:00'))
+  await scan(tara.code, 'accepted', /Clocked out at (13|1):30/)
+  await press('Shift', 'tab')
+  await screen.findByText('4 h 30 m this week')
+})
+
 test('check 10: without the camera there is a prompt, and manual lookup works', async () => {
   const { staff, counted } = await frontDesk()
   camera.permission = 'denied'
-  await openScanner(staff)
+  await openScanner(server, staff)
   await screen.findByText('Camera access needed')
   await screen.findByRole('button', { name: 'Open settings' })
   await press('Look up by name')
@@ -163,7 +150,7 @@ test('check 10: without the camera there is a prompt, and manual lookup works', 
 test('check 11: the pass is at full brightness until History, which lists past check-ins', async () => {
   const { gym, mia } = await frontDesk()
   await gym.push([gym.scan(mia)])
-  await signIn(mia)
+  await signIn(server, mia)
   await screen.findByLabelText('Your pass')
   await waitFor(() => expect(display.level()).toBe(1))
   await press('History', 'tab')
