@@ -100,10 +100,8 @@ Cy Young,,Active,soon,0044`
   await choose(owner, 'members.csv', file)
   await owner.sees('Answer the questions first.')
   assert.deepEqual(await inspect(page, 'phone import questions'), [])
-  await page
-    .getByRole('radiogroup', { name: /Collections/ })
-    .getByText('Suspended')
-    .click()
+  await owner.press(/Collections/)
+  await page.getByRole('radio', { name: 'Suspended' }).click()
   await page
     .getByRole('radiogroup', { name: /"Expiry"/ })
     .getByText('Month first')

@@ -7,7 +7,7 @@ export const FIELD_LABELS = {
   phone: 'Phone',
   role: 'Role',
   status: 'Status',
-  stopped: 'Stopped (yes or no)',
+  stopped: 'Second status',
   membershipEndsOn: 'Membership ends',
   tag: 'Key tag',
   memberId: 'Member id',

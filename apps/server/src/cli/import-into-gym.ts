@@ -6,14 +6,15 @@ import { HttpError } from '../http/errors.ts'
 import { count, Unreadable } from '../import/file/refusals.ts'
 import { prepareImport } from '../import/import-people.ts'
 import type { List } from '../import/list/read-list.ts'
-import { readSettings, SetupError } from '../settings.ts'
+import { SetupError } from '../settings.ts'
 import { describeLine, type ImportOptions } from './import.ts'
+import { serverSettings } from './server-settings.ts'
 
 /** Resolves with the questions that the file raised for this gym. */
 export async function importIntoGym(list: List, options: ImportOptions): Promise<Question[]> {
   // With --json, standard output is the JSON's alone.
   const say = options.json ? console.error : console.log
-  const context = await openContext(readSettings(process.env))
+  const context = await openContext(serverSettings())
   try {
     const gym = await chooseGym(context, options.gym)
     const { preview, confirm } = await prepareImport(context, gym, list, options.answer ?? {})

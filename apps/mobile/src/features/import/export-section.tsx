@@ -17,8 +17,8 @@ export function ExportSection() {
   return (
     <Section title="Your data">
       <Text color="muted">
-        People, scans, sessions, shifts and changes, as spreadsheets in one zip file. It is not encrypted, so
-        keep it somewhere safe.
+        People, scans, sessions, shifts and changes as spreadsheets, and photos, in one zip file. It is not
+        encrypted, so keep it somewhere safe.
       </Text>
       <Inline>
         <Button label="Export all data" {...save} />

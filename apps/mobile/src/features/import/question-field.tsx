@@ -4,6 +4,7 @@ import { Segmented } from '../../ui/segmented'
 import { Select } from '../../ui/select'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { useLayout } from '../../ui/use-layout'
 
 export function QuestionField({
   question,
@@ -13,14 +14,16 @@ export function QuestionField({
   onAnswer(answers: Answers): void
 }) {
   const { key, message, options, answer } = question
+  const { wide } = useLayout()
   const choice = {
     label: message,
     options,
     value: answer,
     onChange: (value: string | null) => onAnswer({ [key]: value ?? undefined }),
   }
-  // These list things from the file, which may be many and long.
-  if (isOffer(question) || key === 'name') return <Select {...choice} placeholder="Choose" />
+  // Sheets, character sets and columns may be many and long, and four statuses do not fit across a phone.
+  const isLong = isOffer(question) || key === 'name' || (options.length > 2 && !wide)
+  if (isLong) return <Select {...choice} placeholder="Choose" />
   return (
     <Stack gap="sm">
       <Text>{message}</Text>

@@ -40,7 +40,14 @@ export function useImport() {
 
   return {
     fileName: draft?.file.name,
-    preview,
+    // An answer shows at once, while the server is still working out what follows from it.
+    preview: preview && {
+      ...preview,
+      questions: preview.questions.map((asked) => ({
+        ...asked,
+        answer: draft?.answers[asked.key] ?? asked.answer,
+      })),
+    },
     reading: previewing.isPending,
     importing: confirming.isPending,
     imported: confirming.data?.counts,

@@ -3,7 +3,8 @@ import { FIELDS, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-
 import { Unreadable } from '../file/refusals.ts'
 import { cellsOf, columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'
-import { matchHeading } from './headings.ts'
+import { isAboutSomethingElse, matchHeading } from './headings.ts'
+import { stopIn } from './statuses.ts'
 import { fold, roleMeant, statusMeant, yesOrNo } from './words.ts'
 
 /** The index of the column that each field is read from. */
@@ -83,7 +84,7 @@ function mapped(headings: string[], rows: Row[], answers: Answers): Table {
 function refineByValues(mapping: Mapping, headings: string[], values: string[][]): void {
   const mostly = (index: number, fits: (value: string) => unknown): boolean =>
     (values[index] ?? []).filter(fits).length > (values[index]?.length ?? 0) / 2
-  function adopt(field: Field, fits: (value: string) => unknown, heading = /(?:)/): void {
+  function adopt(field: Field, fits: (value: string) => unknown, heading: RegExp): void {
     const taken = Object.values(mapping)
     const index = values.findIndex(
       (_, at) => !taken.includes(at) && heading.test(fold(headings[at] ?? '')) && mostly(at, fits),
@@ -97,7 +98,7 @@ function refineByValues(mapping: Mapping, headings: string[], values: string[][]
   const isLabels = (list: string[] = []): boolean =>
     new Set(list).size < list.length && !list.some((value) => /\d/.test(value))
   if (tag !== undefined && isLabels(values[tag])) delete mapping.tag
-  adopt('status', statusMeant)
+  findStatuses(mapping, headings, values)
   adopt('role', roleMeant, /type|typ$|position|category|group/)
   adopt('email', (value) => /^[^@\s]+@\S+$/.test(value), /^(?!.*(emergency|trainer|coach|staff|refer))/)
 
@@ -110,6 +111,19 @@ function refineByValues(mapping: Mapping, headings: string[], values: string[][]
   if (isWhole) return void delete mapping[firstName === undefined ? 'lastName' : 'firstName']
   mapping[firstName === undefined ? 'firstName' : 'lastName'] = name
   delete mapping.name
+}
+
+/** To overlook a column of statuses would make people active, so its words give it away when its heading does not. */
+function findStatuses(mapping: Mapping, headings: string[], values: string[][]): void {
+  values.forEach((cells, index) => {
+    const heading = headings[index] ?? ''
+    if (Object.values(mapping).includes(index) || isAboutSomethingElse(heading)) return
+    const meanings = cells.map(statusMeant).filter(Boolean)
+    const isSecond = matchHeading(heading)?.field === 'status'
+    if (isSecond && cells.some((cell) => stopIn(heading, cell))) mapping.stopped ??= index
+    else if (meanings.length > (meanings.includes('active') ? cells.length / 5 : cells.length / 2))
+      mapping.status ??= index
+  })
 }
 
 function applyAnswers(mapping: Mapping, headings: string[], width: number, answers: Answers): void {

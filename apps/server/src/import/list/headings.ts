@@ -32,7 +32,7 @@ const HEADINGS: Record<Field, string> = {
   membershipEndsOn: `membership ends, membership ends on, membership end, membership end date, membership expiry,
     membership expiry date, membership expiration, membership expiration date, membership expires, end date,
     expiry date, expiration date, expiry, expiration, expires, expires on, expires at, expire date, exp date, exp,
-    date of expiry, ends, ends on, end, valid until, valid till, valid to, valid through, valid thru, active until,
+    date of expiry, ends, ends on, end, ending, finish date, valid until, valid till, valid to, valid through, valid thru, active until,
     paid until, paid through, paid thru, paid to, until, Vertragsende, Mitgliedschaftsende, Mitgliedschaft bis,
     Mitglied bis, Enddatum, Ablaufdatum, gültig bis, Laufzeitende, Ende, Ablauf, gekündigt zum, Austrittsdatum,
     Austritt, date de fin, fin d'abonnement, fin de l'abonnement, fin d'adhésion, date d'expiration, échéance,
@@ -82,12 +82,16 @@ const WHOSE = /^(member|client|customer|athlete|student|user|person|mbr|primary|
 const OF_MEMBERSHIP = /^(current)?(membership|contract|subscription|plan|package|pass|agreement)/
 const SOMETHING_ELSE =
   wordsIn(`card, waiver, medical, insurance, certificat, licen, passport, visa, marital, mail,
-  sms, marketing, payment, billing, invoice, lead, hold, freeze, suspen, trial, days, reason, change, update, attend,
+  sms, marketing, payment, billing, invoice, lead, hold, freeze, frozen, pause, suspen, trial, days, reason, change, update, attend,
   weekend, send, friend, gender, calendar`)
 
+/** About a waiver, a payment card or the like, whose status and end are not the membership's. */
+export const isAboutSomethingElse = (heading: string): boolean =>
+  SOMETHING_ELSE.some((word) => fold(heading).includes(word))
+
 function loosely(key: string): Field | undefined {
-  if (SOMETHING_ELSE.some((word) => key.includes(word))) return undefined
-  if (/expir|enddate|validuntil/.test(key)) return 'membershipEndsOn'
+  if (isAboutSomethingElse(key)) return undefined
+  if (/expir|enddate|(until|till|thru|through|ends)$/.test(key)) return 'membershipEndsOn'
   return key.endsWith('status') ? 'status' : undefined
 }
 

@@ -151,6 +151,19 @@ test('nobody is guessed into being active', async () => {
   ])
 })
 
+test('a status is not overlooked under an odd heading or in a second column', async () => {
+  assert.equal((await open(withCells('State', ['Active', 'Collections'])))[0].key, 'status:collections')
+  const two = withCells('Member status;Membership status', [
+    'Suspended;Active',
+    'Active;Expired',
+    'Active;Active',
+  ])
+  assert.equal((await column('status', two)).join(), 'suspended,expired,active')
+  assert.deepEqual(await column('status', withCells('Status;Active', ['Current;No'])), ['expired'])
+  assert.deepEqual(await column('status', withCells('Waiver', ['Completed'])), [undefined])
+  assert.deepEqual(await column('membershipEndsOn', withCells('Good until', ['2020-01-01'])), ['2020-01-01'])
+})
+
 test('tags keep their zeros, and a placeholder or a rounded number joins nobody', async () => {
   const cells = ['0042', '42.0', '="0043"', "'0044", 'N/A', 'n/a', '0', '0', '1.23457E+11', '1.23457E+11']
   const { people, remarks } = await read(withCells('Barcode', cells))

@@ -7,9 +7,8 @@ import type { Table } from './find-table.ts'
 import { noRows, type Listed, type Report, type Rows } from './listed.ts'
 import { pickRows } from './pick-rows.ts'
 import { detailsReader } from './read-details.ts'
-import { statusReader } from './statuses.ts'
+import { statusReader, stopIn } from './statuses.ts'
 import { quoted, tableReader } from './table-reader.ts'
-import { statusMeant, yesOrNo } from './words.ts'
 
 /** One person for each row. A row is skipped whole if anything that decides who may come in cannot be read. */
 export function readRows(table: Table, ask: Ask): Rows {
@@ -25,7 +24,6 @@ export function readRows(table: Table, ask: Ask): Rows {
   const readStatus = statusReader(statuses, read.heading('status'), read.column('status'), ask)
   const readEnd = dateReader(ends, read.column('membershipEndsOn'), ask)
   const readDetails = detailsReader(picked, read, report)
-  const whenStopped = statusMeant(read.heading('stopped')) === 'expired' ? 'expired' : 'suspended'
 
   picked.forEach(({ row, name, section }, index) => {
     const [word, end] = [statuses[index], ends[index]]
@@ -33,8 +31,8 @@ export function readRows(table: Table, ask: Ask): Rows {
     if (status === null) return
     if (status === 'skip') return report('passedOver', row, `Left out for its status ${quoted(word ?? '')}.`)
     const person: Listed = { row: row.number, name, status }
-    if (yesOrNo(read.cell(row, 'stopped')) === 'yes' && (status ?? 'active') === 'active')
-      person.status = whenStopped
+    if ((status ?? 'active') === 'active')
+      person.status = stopIn(read.heading('stopped'), read.cell(row, 'stopped')) ?? status
 
     if (end !== undefined) {
       person.membershipEndsOn = readEnd(end)

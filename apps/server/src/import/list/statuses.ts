@@ -6,6 +6,17 @@ const OPTIONS = { active: 'Active', suspended: 'Suspended', expired: 'Expired', 
 /** Any more words are asked about once these are answered. */
 const MOST_OPEN = 20
 
+/** What a yes stands for under a heading such as "Is active" or "Frozen". */
+const flagOf = (heading: string) => statusMeant(fold(heading).replace(/^(member|client)?(is)?/, ''))
+
+/** A second column about status can stop someone whom the first calls active, and never the reverse. */
+export function stopIn(heading: string, cell: string): Status | undefined {
+  if (!cell) return undefined
+  const [flag = 'suspended', said] = [flagOf(heading), yesOrNo(cell)]
+  const status = said === 'yes' ? flag : said === 'no' && flag === 'active' ? 'expired' : statusMeant(cell)
+  return status === 'active' ? undefined : status
+}
+
 /** Asks about each word that it does not know, a blank included. Null is for one that waits for its answer. */
 export function statusReader(
   cells: readonly string[],
@@ -13,7 +24,7 @@ export function statusReader(
   column: string,
   ask: Ask,
 ): (cell: string) => Status | 'skip' | null {
-  const isFlag = statusMeant(fold(heading).replace(/^(member|client)?(is)?/, '')) === 'active'
+  const isFlag = flagOf(heading) === 'active'
   const wordOf = (cell: string): string => (fold(cell) || cell).slice(0, 40)
   const meanings = new Map<string, Status | 'skip' | null>()
   let open = 0
