@@ -1,9 +1,8 @@
 import type { Question } from '@gym/domain/api/imports'
 import { isOffer, type Answers } from '@gym/domain/import-fields'
+import { Field } from '../../ui/field'
 import { Segmented } from '../../ui/segmented'
 import { Select } from '../../ui/select'
-import { Stack } from '../../ui/stack'
-import { Text } from '../../ui/text'
 import { useLayout } from '../../ui/use-layout'
 
 export function QuestionField({
@@ -25,9 +24,8 @@ export function QuestionField({
   const isLong = isOffer(question) || key === 'name' || (options.length > 2 && !wide)
   if (isLong) return <Select {...choice} placeholder="Choose" />
   return (
-    <Stack gap="sm">
-      <Text>{message}</Text>
+    <Field label={message}>
       <Segmented {...choice} />
-    </Stack>
+    </Field>
   )
 }
