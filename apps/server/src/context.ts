@@ -55,7 +55,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     now,
     calendarOf: ({ timeZone }) => calendars.memo(timeZone),
     changes,
-    storePush: createPushStore(() => context),
+    storePush: createPushStore(() => context, pool ? 'gym' : 'file'),
     pollLane: createPollLane(pool),
     accessTokens: await createAccessTokens(store.vault, now),
     rateLimits: createRateLimits(store.vault, pool),

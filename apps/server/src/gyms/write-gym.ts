@@ -38,7 +38,7 @@ export async function writeGym<Result>(
   return result
 }
 
-/** The part of `writeGym` that is inside the transaction. It wakes no poll, so by itself it suits only a restore. */
+/** The part of `writeGym` that is inside the transaction. Announcing the counter is left to the caller. */
 export async function writeGymWithin<Result>(
   db: Database,
   { engine, vault, calendarOf, now }: Pick<Context, 'engine' | 'vault' | 'calendarOf' | 'now'>,

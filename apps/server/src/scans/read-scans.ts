@@ -1,6 +1,9 @@
 import type { Store } from '../db/engine.ts'
 import type { ScanRow } from '../db/schema.ts'
 
+export const distinct = (ids: (string | null | undefined)[]): string[] =>
+  [...new Set(ids)].filter((id) => id != null)
+
 /** Those of the ids that are scans of this gym, by id. */
 export async function readScans(
   { db, engine }: Store,

@@ -1,7 +1,7 @@
 import type { ScanUpload } from '@gym/domain/api/sync'
 import { flag, type ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
-import { readScans } from './read-scans.ts'
+import { distinct, readScans } from './read-scans.ts'
 import { readHistories, recheck, type History } from './recheck.ts'
 import { saveScans } from './save-scans.ts'
 
@@ -24,14 +24,8 @@ export async function receiveScans(write: GymWrite, uploads: readonly IncomingSc
     write.gym.id,
     uploads.map(({ id }) => id),
   )
-  const histories = await readHistories(
-    write,
-    uploads.flatMap(({ personId }) => personId ?? []),
-  )
-  const sessions = await readSessions(
-    write,
-    uploads.flatMap(({ sessionId }) => sessionId ?? []),
-  )
+  const histories = await readHistories(write, distinct(uploads.map(({ personId }) => personId)))
+  const sessions = await readSessions(write, distinct(uploads.map(({ sessionId }) => sessionId)))
 
   const fresh: ScanRow[] = []
   const answers = uploads.map((upload) => {

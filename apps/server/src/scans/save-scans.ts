@@ -6,7 +6,7 @@ import { putRows } from '../db/put-rows.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { recordShiftsFrom } from '../shifts/record-shifts.ts'
-import { isContender, selectContenders } from './read-scans.ts'
+import { distinct, isContender, selectContenders } from './read-scans.ts'
 
 export interface ScanChange {
   /** Give an accepted scan that nothing bars the outcome `counted`; it is set to `duplicate` if it is one. */
@@ -51,7 +51,6 @@ const earliest = (scans: readonly ScanRow[]): number =>
 const latest = (scans: readonly ScanRow[]): number =>
   scans.reduce((at, scan) => Math.max(at, scan.scannedAt), -Infinity)
 const timed = ({ id, scannedAt }: ScanRow): Timed => ({ id, at: scannedAt })
-const distinct = (ids: (string | null)[]): string[] => [...new Set(ids)].filter((id) => id !== null)
 
 async function recountEntries(write: GymWrite, changed: readonly ScanRow[]): Promise<ScanChange[]> {
   const entries = changed.filter(({ mode, result }) => mode === 'entry' && result === 'accepted')

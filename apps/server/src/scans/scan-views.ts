@@ -3,6 +3,7 @@ import { toIso } from '@gym/domain/time'
 import type { Store } from '../db/engine.ts'
 import type { ScanRow } from '../db/schema.ts'
 import { readTitles } from '../sessions/read-sessions.ts'
+import { distinct } from './read-scans.ts'
 
 export const scanForMember = (row: ScanRow): Scan => ({
   id: row.id,
@@ -22,7 +23,7 @@ export const scanForScanner = (row: ScanRow): Scan =>
 
 /** A history outlasts the cached sessions, and members are given no sessions at all. */
 export async function withSessionTitles(store: Store, scans: Scan[]): Promise<Scan[]> {
-  const ids = [...new Set(scans.flatMap(({ sessionId }) => sessionId ?? []))]
+  const ids = distinct(scans.map(({ sessionId }) => sessionId))
   if (ids.length === 0) return scans
   const titles = await readTitles(store, ids)
   return scans.map((scan) => (scan.sessionId ? { ...scan, sessionTitle: titles.get(scan.sessionId) } : scan))

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 
-/** Does some jobs together, and gives the result of each in its place. */
-export type Commit<Job, Result> = (jobs: Job[]) => Promise<Result[]>
+/** Does some jobs together, and gives the result of each. */
+type Commit<Job, Result> = (jobs: Job[]) => Promise<Map<Job, Result>>
 
 /**
  * Jobs that arrive while their key's commit is under way share its next one, and so its locks and its wait for
@@ -27,7 +27,7 @@ export function groupCommits<Job extends { size: number }, Result>(
       await setImmediate()
       const group = takeGroup(queue)
       await commit(group.map(({ job }) => job)).then(
-        (results) => group.forEach(({ resolve }, index) => resolve(results[index]!)),
+        (results) => group.forEach(({ job, resolve }) => resolve(results.get(job)!)),
         (error: unknown) => group.forEach(({ reject }) => reject(error)),
       )
     }

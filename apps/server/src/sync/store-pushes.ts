@@ -2,7 +2,7 @@ import type { ScanUpload, UndoUpload } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
 import { receiveWithStandIns } from '../backup/stand-ins.ts'
 import type { Context } from '../context.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { writeGymWithin, type GymWrite } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
 import type { Answer } from '../scans/receive-scans.ts'
 import { receiveUndos } from '../scans/receive-undos.ts'
@@ -22,25 +22,47 @@ type Answers = Record<'scans' | 'undos', Answer[]>
 
 export type StorePush = (caller: GymCaller, scans: ScanUpload[], undos: UndoUpload[]) => Promise<Answers>
 
-/** A gym takes one write at a time, so its scanners' pushes share transactions instead of queueing for them. */
-export function createPushStore(context: () => Context): StorePush {
-  const inGroup = groupCommits((pushes: Push[]) => storeTogether(context(), pushes), RECORDS_PER_COMMIT)
+/**
+ * Pushes that would queue for one lock share a transaction instead. On PostgreSQL each gym has its own lock; on
+ * SQLite all have the file's.
+ */
+export function createPushStore(context: () => Context, lockIsPer: 'gym' | 'file'): StorePush {
+  const inGroup = groupCommits((pushes: Push[]) => commit(context(), pushes), RECORDS_PER_COMMIT)
   return (caller, scans, undos) =>
-    inGroup(caller.gym.id, { caller, scans, undos, size: scans.length + undos.length })
+    inGroup(lockIsPer === 'gym' ? caller.gym.id : '', {
+      caller,
+      scans,
+      undos,
+      size: scans.length + undos.length,
+    })
 }
 
-const storeTogether = (context: Context, pushes: Push[]): Promise<Answers[]> =>
-  writeGym(context, { gym: pushes[0]!.caller.gym, personId: null }, async (write) => {
-    const scanAnswers = await receiveWithStandIns(
-      write,
-      pushes.flatMap(({ caller, scans }) => scans.map((scan) => Object.assign(scan, { scanner: caller }))),
-    )
-    const answers: Answers[] = []
-    for (const { caller, scans, undos } of pushes) {
-      answers.push({
-        scans: scanAnswers.splice(0, scans.length),
-        undos: await receiveUndos({ ...write, actorId: caller.personId }, caller, undos),
-      })
+async function commit(context: Context, pushes: Push[]): Promise<Map<Push, Answers>> {
+  const answers = new Map<Push, Answers>()
+  const counters = new Map<string, number>()
+  await context.db.transaction().execute(async (db) => {
+    for (const [id, own] of Map.groupBy(pushes, ({ caller }) => caller.gym.id)) {
+      const writer = { gym: { id }, personId: null }
+      const { result, seq } = await writeGymWithin(db, context, writer, (write) => receive(write, own))
+      own.forEach((push, index) => answers.set(push, result[index]!))
+      counters.set(id, seq)
     }
-    return answers
   })
+  for (const [id, seq] of counters) context.changes.announce(id, seq)
+  return answers
+}
+
+async function receive(write: GymWrite, pushes: Push[]): Promise<Answers[]> {
+  const scanAnswers = await receiveWithStandIns(
+    write,
+    pushes.flatMap(({ caller, scans }) => scans.map((scan) => Object.assign(scan, { scanner: caller }))),
+  )
+  const answers: Answers[] = []
+  for (const { caller, scans, undos } of pushes) {
+    answers.push({
+      scans: scanAnswers.splice(0, scans.length),
+      undos: await receiveUndos({ ...write, actorId: caller.personId }, caller, undos),
+    })
+  }
+  return answers
+}
