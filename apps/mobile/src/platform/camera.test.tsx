@@ -1,4 +1,5 @@
 import { act, render, renderHook } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { moveApp } from '../../test/hardware/app-state'
 import { camera } from '../../test/hardware/camera'
 import { ScannerCamera, useCameraPermission } from './camera'
@@ -26,4 +27,11 @@ test('camera access allowed in the system’s settings counts on return to the a
   camera.permission = 'granted'
   await act(async () => moveApp('active'))
   expect(result.current.status).toBe('granted')
+})
+
+test('an iPhone’s back camera is zoomed in, so that a pass is held far enough away to be in focus', async () => {
+  const view = await render(<ScannerCamera active facing="back" torch={false} onCode={() => {}} />)
+  expect(view.getByTestId('camera').props.zoom > 0).toBe(Platform.OS === 'ios')
+  await view.rerender(<ScannerCamera active facing="front" torch={false} onCode={() => {}} />)
+  expect(view.getByTestId('camera').props.zoom).toBe(0)
 })
