@@ -33,6 +33,7 @@ const ALLOWED = {
   'GET /sync/pull': IN_GYM,
   'POST /sync/push': SCANNERS,
   'PATCH /gyms/{id}': OWNER,
+  'POST /gyms/{id}/pass-key': OWNER,
   'GET /gyms/{id}/pass-key': SCANNERS,
   'GET /gyms/{id}/devices': OWNER,
   'DELETE /gyms/{id}/devices/{deviceId}': OWNER,

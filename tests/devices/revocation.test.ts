@@ -143,3 +143,13 @@ test('a lost refresh reply or a stopped server signs nobody out', async (t) => {
   await phone.gym.sync.now()
   assert.equal(phone.device.state.get().wasSignedOut, false)
 })
+
+test('the owner can replace the key of a scanner that signed itself out', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.join('Mia')]
+  await gym.pull(sam)
+  await sam.post('/auth/sign-out')
+  assert.deepEqual([await scanners(gym), await keyCount(gym)], [[], 1])
+  await gym.owner.post(`${gym.path}/pass-key`)
+  assert.equal((await gym.pull(mia)).people[0].keyVersion, 2)
+})

@@ -1,7 +1,8 @@
 import { ignoreServerFailure } from '@gym/client/errors'
 import { useEffect } from 'react'
-import { ScreenStack } from '../navigation/screen-stack'
+import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
 import { CHOOSING_GYM, JOINING, SIGNED_OUT } from '../navigation/screens'
+import { WelcomeLayout } from '../navigation/welcome-layout'
 import { watchNetwork } from '../platform/network'
 import { useDevice, useDeviceState } from '../state/device'
 import { GymContext } from '../state/gym'
@@ -10,17 +11,19 @@ import { describeFailure } from '../ui/failure'
 import { useToast } from '../ui/toast'
 import { InGym } from './in-gym'
 
+const withCover = (props: StackLayoutProps) => <WelcomeLayout {...props} />
+
 /** Chooses the screens that fit the device's state. */
 export function OnDevice() {
   const { account, gym } = useDeviceState()
   const { invitation } = useInvitation()
   useCatchingUp()
 
-  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} />
+  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} layout={withCover} />
   // No link leads out of a kiosk.
   const isKiosk = gym && gym.kiosk.state.get().mode !== 'off'
-  if (invitation && !isKiosk) return <ScreenStack key="joining" screens={JOINING} />
-  if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} />
+  if (invitation && !isKiosk) return <ScreenStack key="joining" screens={JOINING} layout={withCover} />
+  if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} layout={withCover} />
   return (
     <GymContext key={gym.id} value={gym}>
       <InGym />

@@ -1,10 +1,11 @@
-import { listScanners, revokeScanner, type Scanner } from '@gym/domain/api/scanners'
+import { listScanners, replacePassKey, revokeScanner, type Scanner } from '@gym/domain/api/scanners'
 import { toIso } from '@gym/domain/time'
 import { shutOutOfGym } from '../auth/revoke-devices.ts'
 import type { Store } from '../db/engine.ts'
 import { conflict, notFound } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
+import { rotatePassKey } from '../people/save-people.ts'
 import { writeGym } from './write-gym.ts'
 
 const scannersOf = ({ db }: Store, gymId: string) =>
@@ -48,4 +49,6 @@ export const scannerRoutes = [
       await shutOutOfGym(write, [deviceId])
     }),
   ),
+
+  route(replacePassKey, ({ caller }, context) => writeGym(context, caller, rotatePassKey)),
 ]

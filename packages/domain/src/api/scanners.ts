@@ -27,3 +27,10 @@ export const revokeScanner = endpoint({
   summary: 'Shut a device out of the gym, and replace the pass key',
   access: 'manage',
 })
+
+export const replacePassKey = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/pass-key',
+  summary: 'Replace the pass key, as after losing a device that is no longer listed',
+  access: 'manage',
+})

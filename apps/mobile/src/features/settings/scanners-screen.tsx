@@ -1,4 +1,4 @@
-import { listScanners, revokeScanner, type Scanner } from '@gym/domain/api/scanners'
+import { listScanners, replacePassKey, revokeScanner, type Scanner } from '@gym/domain/api/scanners'
 import { View } from 'react-native'
 import { useAction } from '../../state/action'
 import { useFormat } from '../../state/format'
@@ -12,6 +12,8 @@ import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
+
+const WHAT_A_NEW_KEY_DOES = 'Passes in the app are replaced; members’ printed cards keep working.'
 
 export function ScannersScreen() {
   const query = useServerQuery(['scanners'], (gym) => gym.call(listScanners))
@@ -30,8 +32,21 @@ export function ScannersScreen() {
           </View>
         )}
       </QueryState>
+      <ReplaceKey />
     </Screen>
   )
+}
+
+/** A thief can sign a scanner out after copying its key, which leaves no device to revoke. */
+function ReplaceKey() {
+  const { call } = useGym()
+  const confirm = useConfirm()
+  const toast = useToast()
+  const replace = useAction(async () => {
+    const question = { title: 'Replace the pass key?', message: WHAT_A_NEW_KEY_DOES, confirmLabel: 'Replace' }
+    if (await confirm(question)) await call(replacePassKey).then(() => toast('The key was replaced.'))
+  })
+  return <Row title="Lost one that is not listed?" trailing={<Button label="Replace key" {...replace} />} />
 }
 
 function ScannerRow({ id, name, personName, lastSyncAt, scanOnly, isCaller }: Scanner) {
@@ -42,8 +57,7 @@ function ScannerRow({ id, name, personName, lastSyncAt, scanOnly, isCaller }: Sc
   const revoke = useAction(async () => {
     const sure = await confirm({
       title: `Revoke ${personName}’s ${name}?`,
-      message:
-        'It stops syncing, and scans waiting on it upload only if they sign in there again. Passes in the app are replaced; members’ printed cards keep working.',
+      message: `It stops syncing, and scans waiting on it upload only if they sign in there again. ${WHAT_A_NEW_KEY_DOES}`,
       confirmLabel: 'Revoke',
       danger: true,
     })
