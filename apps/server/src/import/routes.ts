@@ -4,6 +4,7 @@ import type { Context } from '../context.ts'
 import { HttpError } from '../http/errors.ts'
 import { route, type Request } from '../http/route.ts'
 import { Unreadable } from './file/refusals.ts'
+import { frugally } from './frugally.ts'
 import { prepareImport, type PreparedImport } from './import-people.ts'
 import { readApart } from './read-apart.ts'
 
@@ -15,8 +16,10 @@ async function importing<Result>(
 ): Promise<Result> {
   await context.rateLimits.imports.spend(gym.id)
   try {
-    return await locks.request('import', async () =>
-      finish(await prepareImport(context, gym, await readApart(body, answers), answers)),
+    return await locks.request('import', () =>
+      frugally(async () =>
+        finish(await prepareImport(context, gym, await readApart(body, answers), answers)),
+      ),
     )
   } catch (error) {
     throw error instanceof Unreadable ? new HttpError(422, 'unreadable', error.message) : error
