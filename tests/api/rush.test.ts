@@ -45,3 +45,19 @@ test('one scan answers every poll that waits on its gym', async (t) => {
   await gym.push([scan])
   for (const { scans } of await Promise.all(polls)) assert.equal(scans[0]?.id, scan.id)
 })
+
+test('pages of any size add up to the same people and scans', async (t) => {
+  const gym = await testGym(await testServer(t))
+  for (const name of ['Ada', 'Ben', 'Cem', 'Dee']) await gym.push([gym.scan(await gym.add(name))])
+  const pages = [await gym.pull(gym.owner, { limit: 2 })]
+  while (pages.at(-1).more) pages.push(await gym.pull(gym.owner, { limit: 2, cursor: pages.at(-1).cursor }))
+
+  const whole = await gym.pull()
+  assert.equal(pages.length, 3)
+  for (const kind of ['people', 'scans']) {
+    assert.deepEqual(
+      pages.flatMap((page) => page[kind]),
+      whole[kind],
+    )
+  }
+})

@@ -10,6 +10,8 @@ export const LIMITS = {
   importUnpackedBytes: 150 * 1024 * 1024,
   gymsPerAccount: 100,
   recordsPerPush: 500,
+  /** Of each kind, in one page. */
+  recordsPerPull: 2000,
   /** Of a JSON body, after decompression. */
   bodyBytes: 1024 * 1024,
   longPollSeconds: 25,

@@ -4,7 +4,6 @@ import type { Context } from '../context.ts'
 import type { GymRow, PersonRow, ScanRow, SessionRow } from '../db/schema.ts'
 import type { Audience } from './audience.ts'
 
-const PAGE_SIZE = 2000
 const SESSIONS_BACK = 7 * DAY
 /** Enough for the duplicate rule, today's visits, and any session that is still open. */
 const RECENT_SCANS = 2 * DAY
@@ -24,11 +23,16 @@ export interface Reading {
   context: Context
   gym: GymRow
   audience: Audience
+  pageSize: number
 }
 
-const stretch = <Row extends { seq: number }>(rows: Row[], end: number): Stretch<Row> => ({
+const stretch = <Row extends { seq: number }>(
+  { pageSize }: Reading,
+  rows: Row[],
+  end: number,
+): Stretch<Row> => ({
   rows,
-  position: rows[PAGE_SIZE - 1]?.seq ?? end,
+  position: rows[pageSize - 1]?.seq ?? end,
 })
 
 /** `+ 0` keeps the database off the gym's whole feed where a few ids narrow it down far better. */
@@ -60,15 +64,13 @@ export async function changedPeople(reading: Reading, after: number): Promise<St
     .where('seq', '>', after)
     .where('seq', '<=', gym.seq)
     .orderBy('seq')
-    .limit(PAGE_SIZE)
+    .limit(reading.pageSize)
     .execute()
-  return stretch(rows, gym.seq)
+  return stretch(reading, rows, gym.seq)
 }
 
-export async function changedSessions(
-  { context, gym, audience }: Reading,
-  after: number,
-): Promise<Stretch<SessionRow>> {
+export async function changedSessions(reading: Reading, after: number): Promise<Stretch<SessionRow>> {
+  const { context, gym, audience } = reading
   if (after >= gym.seq || !audience.isScanner) return { rows: [], position: gym.seq }
   const rows = await context.db
     .selectFrom('sessions')
@@ -79,9 +81,9 @@ export async function changedSessions(
     // A device that has pulled before must also hear of a session that was moved into the past.
     .$if(after === 0, (query) => query.where('endsAt', '>', context.now() - SESSIONS_BACK))
     .orderBy('seq')
-    .limit(PAGE_SIZE)
+    .limit(reading.pageSize)
     .execute()
-  return stretch(rows, gym.seq)
+  return stretch(reading, rows, gym.seq)
 }
 
 export async function changedScans(reading: Reading, after: number): Promise<Stretch<ScanRow>> {
@@ -89,13 +91,13 @@ export async function changedScans(reading: Reading, after: number): Promise<Str
   if (after >= gym.seq) return { rows: [], position: after }
   const since = context.now() - RECENT_SCANS
   const attendedSince = context.now() - RECENT_ATTENDANCE
-  const scans = context.db.selectFrom('scans').selectAll().limit(PAGE_SIZE)
+  const scans = context.db.selectFrom('scans').selectAll().limit(reading.pageSize)
   const inHousehold = context.engine.among('personId', audience.household)
 
   const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, attendedSince) : after
   if (skipTo > after) {
     const own = scans.where(inHousehold).where(unindexedSeq, '>', after).where(unindexedSeq, '<=', skipTo)
-    return stretch(await own.orderBy(unindexedSeq).execute(), skipTo)
+    return stretch(reading, await own.orderBy(unindexedSeq).execute(), skipTo)
   }
 
   const rows = await scans
@@ -112,7 +114,7 @@ export async function changedScans(reading: Reading, after: number): Promise<Str
     })
     .orderBy('seq')
     .execute()
-  return stretch(rows, gym.seq)
+  return stretch(reading, rows, gym.seq)
 }
 
 /** Up to this position, only the household's own scans can concern the caller. */

@@ -8,7 +8,7 @@ import type { Context } from '../context.ts'
 import { noteSync } from '../gyms/gym-devices.ts'
 import { admitToGym, type GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
-import { isCurrent, parseCursor, type Cursor } from './cursor.ts'
+import { isCurrent, parseCursor } from './cursor.ts'
 import { readChanges } from './read-changes.ts'
 
 /** A member's poll is woken by everyone's scans and wants almost none of them. */
@@ -16,9 +16,13 @@ const MEMBER_PAUSE = SECOND
 
 export const pullRoute = route(pull, async ({ caller: admitted, query, http }, context) => {
   let cursor = query.cursor ? parseCursor(query.cursor) : null
-  if (!cursor || !query.wait) return readPage(context, admitted, cursor)
-
   let caller = admitted
+  async function readPage(): Promise<Changes> {
+    await noteSync(context, caller)
+    return readChanges(context, caller, cursor, query.limit)
+  }
+  if (!cursor || !query.wait) return readPage()
+
   let seen = caller.gym.seq
   using patience = waitAtMost(context, http, Math.min(query.wait, LIMITS.longPollSeconds) * SECOND)
   for (let isBehind = !isCurrent(cursor, caller.gym); ; isBehind = false) {
@@ -26,7 +30,7 @@ export const pullRoute = route(pull, async ({ caller: admitted, query, http }, c
     const page = await context.pollLane(async () => {
       // What woke the poll may be this very device being revoked.
       caller = await admitToGym(context, pull, caller.deviceId, caller.gym.id)
-      return readPage(context, caller, cursor)
+      return readPage()
     })
     if (patience.signal.aborted || isNews(page, caller, query.cursor, admitted)) return page
 
@@ -35,11 +39,6 @@ export const pullRoute = route(pull, async ({ caller: admitted, query, http }, c
     seen = Math.max(seen, caller.gym.seq)
   }
 })
-
-async function readPage(context: Context, caller: GymCaller, cursor: Cursor | null): Promise<Changes> {
-  await noteSync(context, caller)
-  return readChanges(context, caller, cursor)
-}
 
 function isNews(
   page: Changes,

@@ -1,5 +1,6 @@
 import type { Person } from '@gym/domain/api/records'
 import type { Changes } from '@gym/domain/api/sync'
+import { LIMITS } from '@gym/domain/limits'
 import { toIso } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import type { PersonRow } from '../db/schema.ts'
@@ -18,10 +19,11 @@ export async function readChanges(
   context: Context,
   caller: GymCaller,
   given: Cursor | null,
+  pageSize: number = LIMITS.recordsPerPull,
 ): Promise<Changes> {
   const { gym, personId, role } = caller
   const audience = await audienceOf(context, caller)
-  const reading = { context, gym, audience }
+  const reading = { context, gym, audience, pageSize }
   const start = {
     epoch: gym.epoch,
     audience: audience.signature,

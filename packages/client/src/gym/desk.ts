@@ -3,7 +3,6 @@ import type { Method, Mode } from '@gym/domain/scan'
 import { toIso } from '@gym/domain/time'
 import { ENTRY_WINDOW, judge, type Door, type Verdict } from '@gym/domain/verdict'
 import { NotPossible } from '../errors.ts'
-import { createQueue } from '../queue.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import type { GymContext } from './gym-state.ts'
 import { identify, identifyTyped, type Identity } from './identify.ts'
@@ -52,10 +51,8 @@ export interface DeskParts {
 
 const ENTRY: Target = { mode: 'entry' }
 
-export function createDesk({ state }: GymContext, parts: DeskParts): Desk {
+export function createDesk({ state, inTurn }: GymContext, parts: DeskParts): Desk {
   const { people, sessions, scans, clock, local, deviceId, newId, onRecorded } = parts
-  // Each verdict must see the scan before it.
-  const inTurn = createQueue()
 
   async function doorFor(target: Target, person: Person | null, since: number): Promise<Door> {
     if (!person) return { mode: 'entry', enteredAt: [] }

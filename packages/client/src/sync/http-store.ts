@@ -17,9 +17,9 @@ export const createHttpStore = (call: Call, gymId: string, clock: ServerClock): 
     )
     return outcomes
   },
-  pull: (cursor, { wait = 0, signal } = {}) =>
+  pull: (cursor, { wait = 0, limit, signal } = {}) =>
     clock.timed(() =>
-      call(pull, { query: { gymId, cursor, wait }, signal, timeout: TIMEOUT + wait * SECOND }),
+      call(pull, { query: { gymId, cursor, limit, wait }, signal, timeout: TIMEOUT + wait * SECOND }),
     ),
   checkClock: () => clock.timed(() => call(health)),
 })

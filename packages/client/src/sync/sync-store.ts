@@ -5,6 +5,7 @@ export type Upload = { kind: 'scan'; event: ScanUpload } | { kind: 'undo'; event
 export interface PullOptions {
   /** Seconds to hold the answer back while nothing has changed. */
   wait?: number
+  limit?: number
   signal?: AbortSignal
 }
 

@@ -7,6 +7,7 @@ import type { Outbox } from '../gym/outbox.ts'
 import { awaitedLater, createQueue, nextTask } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
+import { nextPageSize, SMALLEST_PAGE } from './page-size.ts'
 import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
 import type { PullOptions } from './sync-store.ts'
 import { uploadPending } from './upload.ts'
@@ -41,6 +42,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   let { cursor, epoch } = parts.facts
   let loops: { uploads: RetryLoop; downloads: RetryLoop } | null = null
   let ended = false
+  let pageSize = 5 * SMALLEST_PAGE
   const oneUploadAtATime = createQueue()
   const onePageAtATime = createQueue()
 
@@ -63,14 +65,20 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   }
   const upload = (): Promise<void> => oneUploadAtATime(() => tracked('push', drain()))
 
+  const write = (page: Changes, restored: boolean): Promise<void> =>
+    context.inTurn(async () => {
+      const start = context.now()
+      await applyChanges(context, page, restored)
+      const size = Math.max(page.people.length, page.sessions.length, page.scans.length)
+      if (page.more && size >= SMALLEST_PAGE) pageSize = nextPageSize(size, context.now() - start)
+    })
+
   /** False for a page that another pull has overtaken. */
   async function apply(page: Changes, after: string | undefined): Promise<boolean> {
     if (ended || cursor !== after) return false
     const restored = epoch !== undefined && epoch !== page.epoch
     // An upload under way may have been answered by the server as it was before the restore.
-    await (restored
-      ? oneUploadAtATime(() => applyChanges(context, page, true).then(outbox.recount))
-      : applyChanges(context, page, false))
+    await (restored ? oneUploadAtATime(() => write(page, true).then(outbox.recount)) : write(page, false))
     ;({ cursor, epoch } = page)
     if (cursor !== after) context.changed.emit()
     if (restored) loops?.uploads.wake()
@@ -78,10 +86,12 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   }
 
   const pull = (after: string | undefined, options: PullOptions): Promise<Changes> =>
-    tracked('pull', remote.pull(after, options), options.signal).catch((error: unknown) => {
-      if (isRefused(error, 403)) onRemoved()
-      throw error
-    })
+    tracked('pull', remote.pull(after, { ...options, limit: pageSize }), options.signal).catch(
+      (error: unknown) => {
+        if (isRefused(error, 403)) onRemoved()
+        throw error
+      },
+    )
 
   async function download({ wait, signal }: PullOptions = {}): Promise<void> {
     let next: Promise<Changes> | null = null

@@ -88,6 +88,13 @@ export const pull = endpoint({
   query: z.object({
     gymId: id,
     cursor: z.string().max(200).optional(),
+    limit: z.coerce
+      .number<number>()
+      .int()
+      .min(1)
+      .max(LIMITS.recordsPerPull)
+      .optional()
+      .describe('The most people, sessions or scans in a page'),
     wait: z.coerce
       .number<number>()
       .min(0)
