@@ -4,6 +4,11 @@ import type { DecoderWorker } from './worker-contracts'
 
 /** At most 15 frames a second: quick to react, and light enough to run all day. */
 const FRAME_MILLISECONDS = 66
+/** Taking a frame holds up the page, which after a code has a verdict to draw. */
+const AFTER_CODE_MILLISECONDS = 100
+
+const pause = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds))
 
 export function openStream(facing: 'front' | 'back'): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({
@@ -53,12 +58,13 @@ async function readFrames(
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    const nextFrame = new Promise((resolve) => setTimeout(resolve, FRAME_MILLISECONDS))
+    const nextFrame = pause(FRAME_MILLISECONDS)
     // This fails until the stream has its first picture, even when the video says that it is ready.
     const frame = await createImageBitmap(video).catch(() => null)
     if (frame) {
       const codes = await decoder.decode(transfer(frame, [frame]))
       if (!signal.aborted) codes.forEach((code) => onCode(code))
+      if (codes.length > 0) await pause(AFTER_CODE_MILLISECONDS)
     }
     await nextFrame
   }
