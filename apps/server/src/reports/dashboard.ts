@@ -6,7 +6,7 @@ import { recentCheckIns } from '../check-ins/recent-check-ins.ts'
 import type { Context } from '../context.ts'
 import { route } from '../http/route.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
-import { withTurnout } from '../sessions/turnout.ts'
+import { attended } from '../sessions/turnout.ts'
 import { hoursSummary, readShifts } from '../shifts/read-shifts.ts'
 import { personNames, type Labels } from './labels.ts'
 import { waitingConflicts } from './scan-list.ts'
@@ -14,26 +14,39 @@ import { listedSessions } from './session-list.ts'
 
 const BUSIEST = 5
 
+const busiestFirst = <Session extends { attended: number; startsAt: number }>(
+  a: Session,
+  b: Session,
+): number => b.attended - a.attended || b.startsAt - a.startsAt
+
 export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, context) => {
   const calendar = context.calendarOf(gym)
   const today = calendar.dayOf(context.now())
   const [week, month] = [weekOf(today, gym.weekStartsOn), monthOf(today)]
   const names = personNames(context, gym.id)
 
-  const sessions = await withTurnout(
-    context,
-    await sessionsOf(context, gym.id)
-      .where('startsAt', '>=', calendar.instantOf(week.from < month.from ? week.from : month.from))
-      .where('startsAt', '<', calendar.spanOf({ from: today, to: today }).end)
-      .execute(),
-  )
+  const sessions = await sessionsOf(context, gym.id)
+    .clearSelect()
+    .select(['id', 'startsAt', attended])
+    .where('startsAt', '>=', calendar.instantOf(week.from < month.from ? week.from : month.from))
+    .where('startsAt', '<', calendar.spanOf({ from: today, to: today }).end)
+    .execute()
   async function sessionsIn(range: DayRange) {
     const { start } = calendar.spanOf(range)
-    const attended = sessions.filter((session) => session.startsAt >= start && session.attended > 0)
-    attended.sort((a, b) => b.attended - a.attended || b.startsAt - a.startsAt)
+    const held = sessions.filter((session) => session.startsAt >= start && session.attended > 0)
+    const ids = held
+      .sort(busiestFirst)
+      .slice(0, BUSIEST)
+      .map(({ id }) => id)
+    const busiest = await context.db
+      .selectFrom('sessions')
+      .selectAll()
+      .select(attended)
+      .where(context.engine.among('id', ids))
+      .execute()
     return {
-      attendance: attended.reduce((sum, session) => sum + session.attended, 0),
-      busiest: await listedSessions(context, names, attended.slice(0, BUSIEST)),
+      attendance: held.reduce((sum, session) => sum + session.attended, 0),
+      busiest: await listedSessions(context, names, busiest.sort(busiestFirst)),
     }
   }
 

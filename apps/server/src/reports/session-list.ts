@@ -9,7 +9,7 @@ import type { GymRow } from '../db/schema.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
 import { termsOf } from '../sessions/session-view.ts'
-import { withTurnout, type AttendedSession } from '../sessions/turnout.ts'
+import { attended, turnoutOf, type AttendedSession } from '../sessions/turnout.ts'
 import type { CsvColumns, PageReader } from './csv.ts'
 import { personNames, type Labels } from './labels.ts'
 
@@ -20,13 +20,13 @@ export async function sessionList(
 ): Promise<PageReader<ListedSession>> {
   const { start, end } = context.calendarOf(gym).spanOf(range)
   const within = { start, end: Math.min(end, context.now() + DOORS_OPEN_BEFORE + 1) }
-  let sessions = sessionsOf(context, gym.id)
+  let sessions = sessionsOf(context, gym.id).select(attended)
   if (personId)
     sessions = sessions.where('trainerId', '=', (await requirePerson(context, gym.id, personId)).id)
   const names = personNames(context, gym.id)
   return async (after, options) => {
     const { rows, next } = await pageByTime(sessions, 'startsAt', after, { ...options, within })
-    return { next, rows: await listedSessions(context, names, await withTurnout(context, rows)) }
+    return { next, rows: await listedSessions(context, names, rows) }
   }
 }
 
@@ -43,8 +43,7 @@ export async function listedSessions(
     trainer: nameOf(session.trainerId),
     startsAt: toIso(session.startsAt),
     status: sessionStatus(termsOf(session), now()),
-    attended: session.attended,
-    places: session.places,
+    ...turnoutOf(session),
     overCapacity: session.attended > session.capacity,
   }))
 }

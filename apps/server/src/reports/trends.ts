@@ -9,7 +9,7 @@ import type { GymRow, SessionRow } from '../db/schema.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
-import { visitsByPerson, withTurnout } from '../sessions/turnout.ts'
+import { attended, turnoutOf, visitsByPerson, type AttendedSession } from '../sessions/turnout.ts'
 import { personNames } from './labels.ts'
 
 const WEEKS = 12
@@ -21,6 +21,7 @@ export const trendsRoute = route(getTrends, async ({ caller: { gym, role, person
   const firstWeek = addDays(thisWeek, -7 * (WEEKS - 1))
   const weeks = Array.from({ length: WEEKS }, (_, index) => addDays(firstWeek, 7 * index))
   const finished = await sessionsOf(context, gym.id)
+    .select(attended)
     .where('cancelled', '=', 0)
     .where('startsAt', '>=', calendar.instantOf(firstWeek))
     .where('startsAt', '<', context.now())
@@ -39,23 +40,27 @@ export const trendsRoute = route(getTrends, async ({ caller: { gym, role, person
 async function weeklyRates(
   context: Context,
   gym: GymRow,
-  rows: SessionRow[],
+  rows: AttendedSession[],
   weeks: Day[],
 ): Promise<Trends['series']> {
   const calendar = context.calendarOf(gym)
-  const sessions = (await withTurnout(context, rows)).map((session) => ({
-    ...session,
-    title: context.vault.unseal<string>(session.title, session.id),
-    week: weekOf(calendar.dayOf(session.startsAt), gym.weekStartsOn).from,
+  const weekStarts = weeks.map((week) => calendar.instantOf(week))
+  const sessions = rows.map((row) => ({
+    trainerId: row.trainerId,
+    type: row.type,
+    title: context.vault.unseal<string>(row.title, row.id),
+    week: weekStarts.findLastIndex((start) => start <= row.startsAt),
+    ...turnoutOf(row),
   }))
   const nameOf = await personNames(context, gym.id)(sessions.map(({ trainerId }) => trainerId))
-  const total = (series: typeof sessions): number => series.reduce((sum, { attended }) => sum + attended, 0)
+  const total = (series: typeof sessions): number =>
+    series.reduce((sum, session) => sum + session.attended, 0)
   return [...Map.groupBy(sessions, seriesOf).values()]
     .sort((a, b) => total(b) - total(a))
     .map((series) => {
       const { title, type, trainerId } = series[0]!
       const byWeek = Map.groupBy(series, ({ week }) => week)
-      const rates = weeks.map((week) => attendanceRate(byWeek.get(week) ?? []))
+      const rates = weeks.map((_, week) => attendanceRate(byWeek.get(week) ?? []))
       return { title, type, trainerId, trainer: nameOf(trainerId), rates }
     })
 }

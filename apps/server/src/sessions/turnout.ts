@@ -1,41 +1,31 @@
 import { placesIn, type Turnout } from '@gym/domain/attendance'
+import { sql } from 'kysely'
 import type { Store } from '../db/engine.ts'
 import type { SessionRow } from '../db/schema.ts'
 import { termsOf } from './session-view.ts'
 
-export type AttendedSession = SessionRow & Turnout
+/** A column for a query over sessions. It is read from an index alone. */
+export const attended = sql<number>`
+  (select count(*) from scans where "sessionId" = sessions.id and outcome = 'counted')`.as('attended')
 
-const countedScansInto = ({ db, engine }: Store, sessions: readonly { id: string }[]) =>
-  db
-    .selectFrom('scans')
-    .where(
-      engine.among(
-        'sessionId',
-        sessions.map(({ id }) => id),
-      ),
-    )
-    .where('outcome', '=', 'counted')
+export type AttendedSession = SessionRow & { attended: number }
 
-export async function withTurnout(store: Store, sessions: readonly SessionRow[]): Promise<AttendedSession[]> {
-  const rows = await countedScansInto(store, sessions)
-    .select(({ fn }) => ['sessionId', fn.countAll<number>().as('count')])
-    .groupBy('sessionId')
-    .execute()
-  const counts = new Map(rows.map(({ sessionId, count }) => [sessionId, count]))
-  return sessions.map((row) => ({
-    ...row,
-    attended: counts.get(row.id) ?? 0,
-    places: placesIn(termsOf(row)),
-  }))
-}
+export const turnoutOf = (session: AttendedSession): Turnout => ({
+  attended: session.attended,
+  places: placesIn(termsOf(session)),
+})
 
 /** How many of the sessions each person came to. */
 export async function visitsByPerson(
-  store: Store,
+  { db, engine }: Store,
   sessions: readonly SessionRow[],
 ): Promise<Map<string, number>> {
-  const rows = await countedScansInto(store, sessions)
+  const ids = sessions.map(({ id }) => id)
+  const rows = await db
+    .selectFrom('scans')
     .select(({ fn }) => ['personId', fn.countAll<number>().as('count')])
+    .where(engine.among('sessionId', ids))
+    .where('outcome', '=', 'counted')
     .groupBy('personId')
     .execute()
   return new Map(rows.flatMap(({ personId, count }) => (personId ? [[personId, count]] : [])))
