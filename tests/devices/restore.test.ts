@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR, MINUTE } from '@gym/domain/time'
-import { apiClient } from '../support/api.ts'
+import { apiClient, signUp } from '../support/api.ts'
 import { backupOf, goBackTo } from '../support/backups.ts'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
@@ -135,4 +135,41 @@ test("no stand-in is made for another gym's person, or outside the time that a r
   assert.equal(await statusOf(gym.scan(stranger())), 'stored')
   server.clock.advance(30 * DAY + 1)
   assert.equal(await statusOf(gym.scan(stranger())), 'rejected')
+})
+
+test('a scan undone while the server was down stays undone after a restore', async (t) => {
+  const { server, gym, mia, desk, scan, file } = await backedUpGym(t)
+  await desk.gym.desk.undo((await scan(mia.code)).id)
+
+  await goBackTo(server, file, { keepSignIns: true })
+  await desk.gym.sync.now()
+  assert.equal(await gym.checkIns(), 1)
+  assert.partialDeepStrictEqual(desk.gym.status.get(), { pending: 0, rejected: 0 })
+})
+
+test("a stand-in's hours count, though a check-in of theirs came back first", async (t) => {
+  const { server, gym, desk, scan, file } = await backedUpGym(t)
+  const tom = await gym.add('Tom', { role: 'trainer' })
+  await desk.gym.sync.now()
+  await scan(tom.code, { mode: 'shift' })
+  await scan(tom.code, { mode: 'shift' })
+  await desk.gym.desk.scan(tom.code)
+  server.clock.advance(HOUR)
+
+  await goBackTo(server, file, { keepSignIns: true })
+  await desk.gym.sync.now()
+  const { people } = await gym.owner.get(`${gym.path}/reports/hours?from=2027-01-06&to=2027-01-06`)
+  assert.partialDeepStrictEqual(people, [{ personId: tom.id, minutes: 60 }])
+})
+
+test('an invitation that was used or replaced after the backup lets nobody in after a restore', async (t) => {
+  const { server, gym } = await backedUpGym(t)
+  const invite = `${gym.path}/people/${(await gym.add('Otto', { role: 'owner' })).id}/invite`
+  const missent = await gym.owner.post(invite)
+  const file = await backupOf(t, server)
+  await gym.owner.post(invite)
+
+  await goBackTo(server, file)
+  const stranger = await signUp(server.url, 'Stranger')
+  assert.equal((await stranger.request('POST', '/invites/accept', missent)).status, 404)
 })

@@ -32,7 +32,8 @@ export const vaultForBackups = ({ GYM_KEY_FILE }: Settings): Vault =>
 
 /**
  * A backup cannot know which phones were lost, or which passes were shared, after it was made. So unless told
- * otherwise this signs every device out and replaces each gym's pass key. Devices keep their outboxes through that.
+ * otherwise this signs every device out, voids the open invitations and replaces each gym's pass key. Devices keep
+ * their outboxes through that.
  */
 export async function restoreBackup(
   settings: Settings,
@@ -73,4 +74,5 @@ async function endOldAccess({ db }: Store, now: number, keepSignIns: boolean): P
   if (keepSignIns) return
   await db.updateTable('devices').set({ endedAt: now }).where('endedAt', 'is', null).execute()
   await db.deleteFrom('gymDevices').execute()
+  await db.deleteFrom('invites').execute()
 }

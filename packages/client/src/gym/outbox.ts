@@ -26,8 +26,9 @@ export const enqueue = (uploads: readonly Upload[]): Statement => ({
   rows: uploads.map((upload) => [upload.event.id, upload.kind, madeAt(upload), JSON.stringify(upload.event)]),
 })
 
+/** Rejected ones too: an undo may have reached the restored server ahead of its scan. */
 export const SEND_ALL_AGAIN: Statement = {
-  sql: "update outbox set state = 'pending' where state = 'uploaded'",
+  sql: "update outbox set state = 'pending' where state <> 'pending'",
 }
 
 export const FLAG_PENDING_SHIFTS: Statement = {
