@@ -172,3 +172,16 @@ test('a scan that the device could not store gets no verdict, and a page that it
   for (const { code } of [ada, cleo])
     assert.equal((await phone.gym.desk.scan(code)).verdict.result, 'accepted')
 })
+
+test('a visit that was let in anyway counts, though the person is deleted before it is uploaded', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const mia = await gym.add('Mia', { status: 'expired' })
+  const desk = await testDevice(t, server, gym.owner)
+  await desk.gym.desk.letIn({ personId: mia.id, sessionId: null }, 'Mia pays tomorrow')
+  await gym.owner.delete(`${gym.path}/people/${mia.id}`)
+  await desk.gym.sync.download()
+  assert.doesNotMatch(JSON.stringify(await desk.gym.outbox.pending(1)), /Mia/)
+  await desk.gym.sync.now()
+  assert.deepEqual([await gym.checkIns(), desk.gym.status.get().rejected], [1, 0])
+})

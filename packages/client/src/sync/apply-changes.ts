@@ -40,7 +40,8 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
     { sql: 'delete from people where id = ?', rows: deletedPeople },
     { sql: 'update scans set person_id = null where person_id = ?', rows: deletedPeople },
     {
-      sql: "update outbox set body = json_remove(body, '$.note') where json_extract(body, '$.personId') in (select value from json_each(?))",
+      // Replaced, not removed: the server takes no "Let in anyway" without a reason.
+      sql: "update outbox set body = json_replace(body, '$.note', 'Erased') where json_extract(body, '$.personId') in (select value from json_each(?))",
       rows: deletedPeople.length > 0 ? [[JSON.stringify(page.deletedPersonIds)]] : [],
     },
     { sql: 'delete from sessions where id = ?', rows: page.deletedSessionIds.map((id) => [id]) },
