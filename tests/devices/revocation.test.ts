@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { HOUR } from '@gym/domain/time'
-import { apiClient } from '../support/api.ts'
+import { apiClient, signIn } from '../support/api.ts'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
@@ -152,4 +152,30 @@ test('the owner can replace the key of a scanner that signed itself out', async 
   assert.deepEqual([await scanners(gym), await keyCount(gym)], [[], 1])
   await gym.owner.post(`${gym.path}/pass-key`)
   assert.equal((await gym.pull(mia)).people[0].keyVersion, 2)
+})
+
+test("the children's passes on a guardian's lost phone stop working too, unless they are on paper", async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const pat = await gym.join('Pat')
+  const child = (name) => gym.add(name, { guardianId: pat.id })
+  const [kit, lou, printed] = [await child('Kit'), await child('Lou'), await child('Max')]
+  await gym.owner.post(`${gym.path}/bulk/cards`, { personIds: [printed.id] })
+  const desk = await testDevice(t, server, gym.owner)
+  async function resultsAfterLosing(who, codes) {
+    await gym.owner.post(`${gym.path}/people/${who.id}/reissue`, { lostPhone: true })
+    await desk.gym.sync.now()
+    server.clock.advance(HOUR)
+    return Promise.all(codes.map(async (code) => (await desk.gym.desk.scan(code)).verdict.result))
+  }
+  assert.deepEqual(await resultsAfterLosing(pat, [pat.code, kit.code, lou.code, printed.code]), [
+    'invalid',
+    'invalid',
+    'invalid',
+    'accepted',
+  ])
+
+  const { people } = await gym.pull(await signIn(server.url, pat))
+  const onTheNextPhone = [pat, lou].map(({ id }) => people.find((person) => person.id === id).code)
+  assert.deepEqual(await resultsAfterLosing(kit, onTheNextPhone), ['invalid', 'invalid'])
 })

@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts'
-import { writeGym } from '../gyms/write-gym.ts'
+import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import { savePeople } from './save-people.ts'
 import { unsealPerson, withNewPass } from './stored-person.ts'
 
@@ -11,18 +11,25 @@ export async function replaceAppPasses(context: Context, userId: string): Promis
     .where('userId', '=', userId)
     .execute()
   for (const { id, gymId } of own) {
-    await writeGym(context, { gym: { id: gymId }, personId: id }, async (write) => {
-      const household = await write.db
-        .selectFrom('people')
-        .selectAll()
-        .where(({ eb }) => eb('id', '=', id).or('guardianId', '=', id))
-        .where('passPrinted', '=', 0)
-        .execute()
-      const people = household.map((row) => unsealPerson(write.vault, row))
-      await savePeople(
-        write,
-        people.map((person) => ({ before: person, after: withNewPass(person, write.gym) })),
-      )
-    })
+    await writeGym(context, { gym: { id: gymId }, personId: id }, (write) =>
+      replaceHouseholdPasses(write, [id]),
+    )
   }
+}
+
+/** The unprinted passes that these people's apps show: their own and their children's. */
+export async function replaceHouseholdPasses(write: GymWrite, ids: string[], exceptId = ''): Promise<void> {
+  const { db, engine, vault, gym } = write
+  const household = await db
+    .selectFrom('people')
+    .selectAll()
+    .where(({ or }) => or([engine.among('id', ids), engine.among('guardianId', ids)]))
+    .where('id', '<>', exceptId)
+    .where('passPrinted', '=', 0)
+    .execute()
+  const people = household.map((row) => unsealPerson(vault, row))
+  await savePeople(
+    write,
+    people.map((person) => ({ before: person, after: withNewPass(person, gym) })),
+  )
 }

@@ -14,6 +14,7 @@ import { scanForScanner, withSessionTitles } from '../scans/scan-views.ts'
 import { erasePerson } from './erase-person.ts'
 import { personForOwner } from './person-views.ts'
 import { requirePerson } from './read-people.ts'
+import { replaceHouseholdPasses } from './replace-app-passes.ts'
 import { savePerson } from './save-people.ts'
 import { newPerson, withFields, withNewPass, type StoredPerson } from './stored-person.ts'
 
@@ -61,10 +62,24 @@ export const peopleRoutes = [
   }),
 ]
 
-/** Everyone whose app shows this pass, except on the device that the owner is using. */
+/** Everyone whose app shows this pass, except on the owner's device in hand. The lost one shows their family's too. */
 async function shutOutPassHolders(write: GymWrite, personId: string, ownDeviceId: string): Promise<void> {
   const person = await requirePerson(write, write.gym.id, personId)
   const guardian = person.guardianId ? await requirePerson(write, write.gym.id, person.guardianId) : null
-  const userIds = [person, guardian].flatMap((holder) => holder?.userId ?? [])
-  await shutOutOfGym(write, await liveDeviceIds(write, userIds, ownDeviceId))
+  const holders = [person, guardian].flatMap((holder) =>
+    holder?.userId ? { id: holder.id, userId: holder.userId } : [],
+  )
+  await shutOutOfGym(
+    write,
+    await liveDeviceIds(
+      write,
+      holders.map(({ userId }) => userId),
+      ownDeviceId,
+    ),
+  )
+  await replaceHouseholdPasses(
+    write,
+    holders.map(({ id }) => id),
+    personId,
+  )
 }
