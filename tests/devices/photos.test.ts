@@ -4,7 +4,7 @@ import { setPhoto } from '@gym/domain/api/photos'
 import { unzipSync } from 'fflate'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
-import { BLUE, CAMERA_NOTES, colourOf, photoOf, RED } from '../support/pictures.ts'
+import { BLUE, CAMERA_NOTES, colourOf, photoInPasses, photoOf, RED } from '../support/pictures.ts'
 import { testServer } from '../support/server.ts'
 import { bytesIn, dump } from '../support/stored-bytes.ts'
 
@@ -92,6 +92,13 @@ test("only a small JPEG is taken as a photo, and no other gym's owner can fetch 
   await take(RED)
   const other = await testGym(server)
   assert.equal((await other.owner.request('GET', `${other.path}/people/${mia.id}/photo`)).status, 404)
+})
+
+test('a progressive JPEG is taken, but not one of so many passes that it would stall the server', async (t) => {
+  const { mia, front } = await twoDesks(t)
+  const send = (file) => front.gym.call(setPhoto, { params: { pid: mia.id }, file })
+  await send(photoInPasses(12))
+  await assert.rejects(send(photoInPasses(3000)), /Must be a JPEG/)
 })
 
 test("the gym's export holds each photo under its person's id", async (t) => {
