@@ -107,3 +107,17 @@ test('a kiosk does not start offline, and ends with its sign-in', async (t) => {
   await tablet.signIn(gym.owner)
   assert.deepEqual([mode(), tablet.gym.state.get().role], ['off', 'owner'])
 })
+
+test('a kiosk knows the first name also of someone who is on file surname first', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const people = await Promise.all(
+    ['Smith, Anna', 'de Vries,Jan Piet', 'Ben Ward, Jr.'].map((name) => gym.add(name)),
+  )
+  const tablet = await testDevice(t, server, gym.owner)
+  await tablet.device.startKiosk('2468')
+  const shown = await Promise.all(
+    people.map(async ({ code }) => (await tablet.gym.desk.scan(code)).person.name),
+  )
+  assert.deepEqual(shown, ['Anna', 'Jan', 'Ben'])
+})

@@ -44,5 +44,8 @@ export const canBeInvited = ({
   guardianId?: string | null
 }): boolean => !authUid && !guardianId
 
+/** Imported lists often have "Smith, Anna", which is not "Anna Smith, Jr." */
+const SURNAME_FIRST = /^[^,]*,\s*(?!(jr|sr|ii|iii|iv|md|phd)\.?$)(?=\S)/i
+
 /** All that a kiosk knows of a name. */
-export const firstName = (name: string): string => name.replace(/\s.*/s, '')
+export const firstName = (name: string): string => name.replace(SURNAME_FIRST, '').replace(/[\s,].*/s, '')
