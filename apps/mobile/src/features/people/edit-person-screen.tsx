@@ -13,7 +13,7 @@ export function EditPersonScreen() {
       {(person) => (
         <PersonForm
           person={person}
-          onSubmit={(body) =>
+          onSubmit={(_, body) =>
             gym.call(updatePerson, { params: { pid: id }, body }).then(() => navigation.goBack())
           }
         />
