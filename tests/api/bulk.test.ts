@@ -72,6 +72,19 @@ test('a pass sent as an image outlasts a change of key', async (t) => {
   assert.equal((await gym.pull(mia)).people[0].code, mia.code)
 })
 
+test('images that are asked for together are drawn one at a time, so that memory stays bounded', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const threads = { running: 0, most: 0 }
+  function count(worker) {
+    threads.most = Math.max(threads.most, ++threads.running)
+    worker.once('exit', () => threads.running--)
+  }
+  process.on('worker', count)
+  t.after(() => process.off('worker', count))
+  await Promise.all([1, 2, 3].map(() => gym.owner.post(`${gym.path}/people/${gym.owner.id}/pass.png`, {})))
+  assert.equal(threads.most, 1)
+})
+
 test("a guardian gets their children's passes and history, and nobody else's", async (t) => {
   const gym = await testGym(await testServer(t))
   const parent = await gym.join('Pat')
@@ -87,4 +100,15 @@ test("a guardian gets their children's passes and history, and nobody else's", a
   await gym.change(kit, { guardianId: null })
   const after = await gym.pull(parent, { cursor: page.cursor })
   assert.deepEqual([after.reset, after.people.map(({ id }) => id), after.scans], [true, [parent.id], []])
+})
+
+test('extending everyone gives no former colleague their access back', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [sam, otto] = [await gym.join('Sam', 'staff'), await gym.join('Otto', 'owner')]
+  const tara = await gym.join('Tara', 'trainer', { membershipEndsOn: '2027-01-31' })
+  await gym.change(sam, { membershipEndsOn: '2026-12-31' })
+  await gym.change(otto, { status: 'expired' })
+  await gym.owner.post(`${gym.path}/bulk/extend`, { ...idsOf(sam, otto, tara), days: 7 })
+  assert.deepEqual([(await gym.pull(sam)).role, (await gym.pull(otto)).role], ['member', 'member'])
+  assert.equal((await stored(gym, tara)).membershipEndsOn, '2027-02-07')
 })
