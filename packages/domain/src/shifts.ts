@@ -68,7 +68,7 @@ function asCorrected<Fix extends Correction>(correction: Fix, replaced: Recorded
 }
 
 /** The elapsed time of a shift inside the span. One that is open or removed has none. */
-export const timeWorked = ({ clockIn, clockOut, correction }: Shift, span: Span): number =>
+const timeWorked = ({ clockIn, clockOut, correction }: Shift, span: Span): number =>
   clockOut === null || correction?.removed ? 0 : overlap({ start: clockIn, end: clockOut }, span)
 
 /** Rounded once, over the sum, so that seconds do not pile up into a wrong wage. */

@@ -10,7 +10,7 @@ import { lastMigration } from '../db/migrate.ts'
 import { claimPostgres, openPostgres } from '../db/postgres.ts'
 import { hasSqliteData, isSqliteInUse, openSqlite, SQLITE_FILE } from '../db/sqlite.ts'
 import { SetupError, type Settings } from '../settings.ts'
-import { syncFolder } from '../sync-folder.ts'
+import { flushFolder } from '../flush-folder.ts'
 import { layoutAt } from './layout.ts'
 import { backupFolder, EXTENSION, stamp, writeBackup } from './write-backup.ts'
 
@@ -64,7 +64,7 @@ async function replaceFile({ settings, vault, now, replace, fill }: Replacement)
     const keptIn = old.length > 0 ? await mkdtemp(join(folder, `replaced-${stamp(now)}-`)) : null
     if (keptIn) for (const name of old) await rename(join(folder, name), join(keptIn, name))
     await rename(join(draft, SQLITE_FILE), join(folder, SQLITE_FILE))
-    syncFolder(folder)
+    flushFolder(folder)
     return keptIn
   } finally {
     await rm(draft, { recursive: true })

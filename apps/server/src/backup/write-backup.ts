@@ -9,7 +9,7 @@ import { lastMigration } from '../db/migrate.ts'
 import { checkKey, connectStore } from '../db/open-store.ts'
 import { hasSqliteData } from '../db/sqlite.ts'
 import { SetupError, type Settings } from '../settings.ts'
-import { syncFolder } from '../sync-folder.ts'
+import { flushFolder } from '../flush-folder.ts'
 import { layoutAt, type Manifest } from './layout.ts'
 import { sealFrames } from './sealed-file.ts'
 
@@ -69,7 +69,7 @@ export async function writeBackup(
     const bytes = sealFrames(snapshot.vault, textsOf(snapshot, { madeAt, migration, tables }))
     await writeFile(draft, bytes, { mode: 0o600, flush: true, signal })
     await rename(draft, file)
-    syncFolder(dirname(file))
+    flushFolder(dirname(file))
   } finally {
     await rm(draft, { force: true })
   }

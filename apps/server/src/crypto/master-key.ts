@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto'
 import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 import { SetupError } from '../settings.ts'
-import { syncFolder } from '../sync-folder.ts'
+import { flushFolder } from '../flush-folder.ts'
 
 /** Reads the key. Only a server with no data yet may make one. */
 export function loadMasterKey(file: string, hasData: boolean): Buffer {
@@ -36,5 +36,5 @@ function createKeyFile(file: string): void {
   } finally {
     rmSync(draft)
   }
-  syncFolder(dirname(file))
+  flushFolder(dirname(file))
 }

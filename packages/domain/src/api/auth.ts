@@ -38,7 +38,7 @@ export const health = endpoint({
   response: z.object({ status: z.literal('ok'), serverTime: instant }),
 })
 
-export const serverOffers = z.object({
+const serverOffers = z.object({
   signUp: z.enum(['open', 'invited']).describe('Whether a new account needs an invitation'),
   mail: z.boolean().describe('Whether the server can send e-mail'),
   provider: z.string().nullable().describe('The name of the OpenID Connect provider, if there is one'),

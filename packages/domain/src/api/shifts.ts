@@ -7,7 +7,7 @@ import { csvQuery, givenInstant, id, instant, reason, reportRange } from './fiel
 
 const times = { clockIn: instant, clockOut: instant.nullable() }
 
-export const shiftEntry = z
+const shiftEntry = z
   .object({
     id,
     ...times,
