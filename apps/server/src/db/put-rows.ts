@@ -2,7 +2,7 @@ import { CompiledQuery } from 'kysely'
 import type { Store } from './engine.ts'
 import type { Tables } from './schema.ts'
 
-const ROWS_PER_STATEMENT = 100
+const ROWS_PER_STATEMENT = 50
 
 /**
  * Inserts whole rows. Given a key, a row that is already there is overwritten. The SQL is put together here
@@ -19,12 +19,19 @@ export async function putRows<Table extends keyof Tables>(
   const updates = columns.filter((name) => !key?.includes(name)).map((name) => `"${name}"=excluded."${name}"`)
   const overwrite = key ? `on conflict (${list(key)}) do update set ${updates.join(',')}` : ''
 
+  function statementFor(count: number): string {
+    let position = 0
+    const tuple = (): string => `(${columns.map(() => engine.placeholder(++position)).join(',')})`
+    return `insert into "${table}" (${list(columns)}) values ${Array.from({ length: count }, tuple).join(',')} ${overwrite}`
+  }
+
+  let full: string | undefined
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const some = rows.slice(start, start + ROWS_PER_STATEMENT)
+    const text =
+      some.length < ROWS_PER_STATEMENT ? statementFor(some.length) : (full ??= statementFor(some.length))
     const parameters: unknown[] = []
-    const tuples = rows
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map((row) => `(${columns.map((name) => engine.placeholder(parameters.push(row[name]))).join(',')})`)
-    const text = `insert into "${table}" (${list(columns)}) values ${tuples.join(',')} ${overwrite}`
+    for (const row of some) for (const name of columns) parameters.push(row[name])
     await db.executeQuery(CompiledQuery.raw(text, parameters))
   }
 }
