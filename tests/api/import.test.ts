@@ -126,3 +126,23 @@ Ada Stone,,0042`
     assert.match((await preview(Buffer.alloc(LIMITS.importBytes + 1, 'a'))).error.message, /20 MB/)
   })
 })
+
+test("a key tag that has gone to someone new does not turn a pass holder's record into theirs unasked", async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const { preview, run, people } = importer(server, gym)
+  const anna = await gym.join('Anna Berg', 'member', { tag: '0007', status: 'expired' })
+  await gym.join('Cleo Dunn', 'member', { tag: '0008' })
+  const file = 'Name,Tag,Status\nBob Ward,0007,active\nCleo Hill,0008,active'
+  assert.deepEqual(open(await preview(file)), ['tags'])
+  assert.equal((await preview(file, { tags: 'same' })).counts.updated, 2)
+
+  await run(file, { tags: 'different' })
+  assert.partialDeepStrictEqual((await gym.pull(anna)).people, [{ name: 'Anna Berg', status: 'expired' }])
+  assert.equal((await run(file, { tags: 'different' })).counts.unchanged, 2)
+  assert.deepEqual(pick(await people(), 'name', 'tag'), [
+    ['Anna Berg', '0007'],
+    ['Bob Ward', null],
+    ['Cleo Hill', '0008'],
+  ])
+})

@@ -1,3 +1,5 @@
+import { firstName } from '@gym/domain/person'
+import { searchText } from '@gym/domain/search-text'
 import type { StoredPerson } from '../people/stored-person.ts'
 import { count } from './file/refusals.ts'
 import { differ, KEYS, type Key } from './list/merge-rows.ts'
@@ -16,6 +18,13 @@ const SIGNS: [Key, Key[]][] = [
 
 /** Keeps the time linear when thousands share a name. */
 const MOST_NAMESAKES = 20
+
+const SAME_OR_NOT = { same: 'Same: update them', different: 'Different: add them' }
+
+/** Gyms hand old tags to new members. Whoever has the old record's pass would come in on the new membership. */
+const mayBeNewHolder = (listed: Listed, { name, userId, guardianId, passPrinted }: StoredPerson): boolean =>
+  Boolean(userId ?? guardianId ?? passPrinted) &&
+  searchText(firstName(listed.name)) !== searchText(firstName(name))
 
 /** Finds who in the gym each listed person is. Nobody is matched twice, and namesakes pair off in order. */
 export async function matchPeople(
@@ -52,13 +61,24 @@ export async function matchPeople(
     for (const [person, found] of pairs) if (free.delete(found)) matches.set(person, found)
   }
 
-  for (const [key, unless] of SIGNS) accept(await pairsBy(key, unless))
+  function withoutNewHolders(pairs: [Listed, StoredPerson][]): [Listed, StoredPerson][] {
+    const { doubtful = [], sure = [] } = Object.groupBy(pairs, (pair) =>
+      mayBeNewHolder(...pair) ? 'doubtful' : 'sure',
+    )
+    if (doubtful.length === 0) return pairs
+    const message = `A key tag is on file under another name: ${some(doubtful.map(([person, found]) => `${inRow(person)} has the tag of ${found.name}`))}. Are they the same people?`
+    return ask('tags', message, SAME_OR_NOT) === 'same' ? pairs : sure
+  }
+
+  for (const [key, unless] of SIGNS) {
+    const pairs = await pairsBy(key, unless)
+    accept(key === 'tag' ? withoutNewHolders(pairs) : pairs)
+  }
 
   const namesakes = await pairsBy('name', ['memberId'])
   if (namesakes.length > 0) {
     const message = `Someone of the same name is in the gym with another e-mail, phone or tag: ${some(namesakes.map(([person]) => inRow(person)))}. Are they the same people?`
-    const options = { same: 'Same: update them', different: 'Different: add them' }
-    if (ask('namesakes', message, options) === 'same') accept(namesakes)
+    if (ask('namesakes', message, SAME_OR_NOT) === 'same') accept(namesakes)
   }
   return matches
 }
