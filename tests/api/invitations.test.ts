@@ -19,3 +19,15 @@ test('an invitation works once, for 14 days, and a pass is not one', async (t) =
   server.clock.advance(1)
   assert.equal(await accept(second), 404)
 })
+
+test('a removed owner cannot come back through a staff invitation that they kept', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const otto = await gym.join('Otto', 'owner')
+  const invite = async (role) => otto.post(`${gym.path}/people/${(await gym.add('New', { role })).id}/invite`)
+  const [forStaff, forMember] = [await invite('staff'), await invite('member')]
+  await gym.change(otto, { status: 'suspended' })
+  const newcomer = await signUp(server.url, 'Otto')
+  assert.equal((await newcomer.request('POST', '/invites/accept', forStaff)).status, 404)
+  await newcomer.post('/invites/accept', forMember)
+})

@@ -36,6 +36,12 @@ export async function createInvites(
   return invites
 }
 
+/** An owner who goes may have kept the links, and could come back through one. */
+export async function voidStaffInvites({ db, gym }: GymWrite): Promise<void> {
+  const staff = db.selectFrom('people').select('id').where('gymId', '=', gym.id).where('role', '<>', 'member')
+  await db.deleteFrom('invites').where('personId', 'in', staff).execute()
+}
+
 export async function requireInvite({ db, vault }: Store, token: string, now: number): Promise<InviteRow> {
   const invite = await db
     .selectFrom('invites')

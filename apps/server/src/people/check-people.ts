@@ -31,6 +31,9 @@ export async function checkPeople(write: GymWrite, changes: readonly PersonChang
 
 const runsTheGym = (person: StoredPerson | null): boolean => person?.role === 'owner' && person.holdsKey
 
+export const losesTheGym = ({ before, after }: PersonChange): boolean =>
+  runsTheGym(before) && !runsTheGym(after)
+
 export async function hasActiveOwner({ db }: Store, gymId: string, exceptId = ''): Promise<boolean> {
   const owner = await db
     .selectFrom('people')
@@ -45,7 +48,7 @@ export async function hasActiveOwner({ db }: Store, gymId: string, exceptId = ''
 }
 
 async function checkAnOwnerRemains(write: GymWrite, changes: readonly PersonChange[]): Promise<void> {
-  if (!changes.some(({ before, after }) => runsTheGym(before) && !runsTheGym(after))) return
+  if (!changes.some(losesTheGym)) return
   if (await hasActiveOwner(write, write.gym.id)) return
   throw conflict('last_owner', 'A gym needs an active owner. Make someone else an owner first.')
 }

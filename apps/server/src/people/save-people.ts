@@ -3,7 +3,8 @@ import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import { createPassKey } from '../gyms/pass-keys.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
-import { checkPeople, countPeople } from './check-people.ts'
+import { voidStaffInvites } from '../invites/invites.ts'
+import { checkPeople, countPeople, losesTheGym } from './check-people.ts'
 import { requirePerson } from './read-people.ts'
 import { recordChanges, type PersonChange } from './record-changes.ts'
 import { sealPerson, unsealPerson, withNewPass, type StoredPerson } from './stored-person.ts'
@@ -21,6 +22,7 @@ export async function savePeople(write: GymWrite, wanted: readonly PersonChange[
   )
   await checkPeople(write, changes)
   await recordChanges(write, changes)
+  if (changes.some(losesTheGym)) await voidStaffInvites(write)
 
   const formerHolders = changes.flatMap(({ before, after }) =>
     before?.holdsKey && before.userId && !after.holdsKey
