@@ -14,6 +14,8 @@ export interface TableLayout {
 export interface Engine {
   /** `column in values`, as one parameter however long the list is. */
   among(column: string, values: readonly string[]): Expression<SqlBool>
+  /** A value as the driver takes it, which differs for a list. */
+  parameter(value: unknown): unknown
   /** The placeholder for the parameter at that position, counting from 1. */
   placeholder(position: number): string
   /** Keeps other processes from migrating, or making a server's first account, until the transaction ends. */

@@ -16,6 +16,7 @@ const lock = async (transaction: Database, key: number): Promise<void> =>
 
 const engine: Engine = {
   among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  parameter: (value) => value,
   placeholder: (position) => `$${position}`,
   lockSchema: (transaction) => lock(transaction, LOCKS.schema),
   inTurn: (db, work) => db.transaction().execute((transaction) => lock(transaction, LOCKS.turn).then(work)),

@@ -10,7 +10,8 @@ import type { Engine, Store } from './engine.ts'
 
 const engine: Engine = {
   among: (column, values) =>
-    sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    sql`${sql.ref(column)} in (select value from json_each(${engine.parameter(values)}))`,
+  parameter: (value) => (Array.isArray(value) ? JSON.stringify(value) : value),
   placeholder: () => '?',
   // Every transaction here begins by taking the file's write lock.
   lockSchema: async () => {},

@@ -1,6 +1,7 @@
 import type { Calendar } from '@gym/domain/calendar'
 import type { Context } from '../context.ts'
 import type { Database, Store } from '../db/engine.ts'
+import { prepared } from '../db/prepared.ts'
 import type { GymRow } from '../db/schema.ts'
 
 /** A transaction that has one gym to itself. */
@@ -38,6 +39,14 @@ export async function writeGym<Result>(
   return result
 }
 
+const raiseCounter = prepared(({ db }, { id }: { id: string }) =>
+  db
+    .updateTable('gyms')
+    .where('id', '=', id)
+    .set((column) => ({ seq: column('seq', '+', 1) }))
+    .returningAll(),
+)
+
 /** The part of `writeGym` that is inside the transaction. Announcing the counter is left to the caller. */
 export async function writeGymWithin<Result>(
   db: Database,
@@ -46,10 +55,8 @@ export async function writeGymWithin<Result>(
   work: (write: GymWrite) => Promise<Result>,
 ): Promise<{ result: Result; seq: number }> {
   const update = db.updateTable('gyms').where('id', '=', id)
-  const gym = await update
-    .set((column) => ({ seq: column('seq', '+', 1) }))
-    .returningAll()
-    .executeTakeFirstOrThrow()
+  const [gym] = await raiseCounter({ db, engine }, { id })
+  if (!gym) throw new Error('The gym is gone')
 
   let next = gym.seq
   const result = await work({

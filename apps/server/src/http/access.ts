@@ -3,6 +3,7 @@ import { actingRole, can } from '@gym/domain/permissions'
 import type { Role } from '@gym/domain/person'
 import { DAY } from '@gym/domain/time'
 import type { Context } from '../context.ts'
+import { prepared, type Querying } from '../db/prepared.ts'
 import type { Flag, GymRow } from '../db/schema.ts'
 import { standingOf } from '../people/stored-person.ts'
 import { deviceRevoked, forbidden, HttpError, signedOut } from './errors.ts'
@@ -34,7 +35,7 @@ export interface GymCaller extends AccountCaller {
 const lockedToScanning = (): HttpError =>
   new HttpError(403, 'scan_only', 'This device can only scan. Sign in again to do more.')
 
-const liveDevice = ({ db }: Context, deviceId: string) =>
+const liveDevice = ({ db }: Querying, deviceId: string) =>
   db
     .selectFrom('devices')
     .where('devices.id', '=', deviceId)
@@ -52,14 +53,8 @@ export async function admitAccount(
   return { ...device, deviceId }
 }
 
-/** Reads role and status afresh, so a change of either holds from the very next request. */
-export async function admitToGym(
-  context: Context,
-  endpoint: Endpoint,
-  deviceId: string,
-  gymId: string,
-): Promise<GymCaller> {
-  const row = await liveDevice(context, deviceId)
+const readCaller = prepared((store, { deviceId, gymId }: Record<'deviceId' | 'gymId', string>) =>
+  liveDevice(store, deviceId)
     .leftJoin('gyms', (join) => join.on('gyms.id', '=', gymId))
     .leftJoin('people', (join) =>
       join.onRef('people.userId', '=', 'devices.userId').on('people.gymId', '=', gymId),
@@ -76,8 +71,17 @@ export async function admitToGym(
       'freezes',
       'lastSyncAt',
       'hasKey',
-    ])
-    .executeTakeFirst()
+    ]),
+)
+
+/** Reads role and status afresh, so a change of either holds from the very next request. */
+export async function admitToGym(
+  context: Context,
+  endpoint: Endpoint,
+  deviceId: string,
+  gymId: string,
+): Promise<GymCaller> {
+  const [row] = await readCaller(context, { deviceId, gymId })
   if (!row) throw signedOut()
 
   const {

@@ -2,6 +2,7 @@ import type { Standing } from '@gym/domain/person'
 import { outcomeAsShown } from '@gym/domain/scan'
 import { MINUTE } from '@gym/domain/time'
 import { checkHolder } from '@gym/domain/verdict'
+import { prepared } from '../db/prepared.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { standingOf } from '../people/stored-person.ts'
@@ -14,19 +15,20 @@ export interface History {
   standingAt(instant: number): Standing
 }
 
+const readStandings = prepared(
+  ({ db, engine }, { gymId, personIds }: { gymId: string; personIds: string[] }) =>
+    db
+      .selectFrom('standings')
+      .select(['personId', 'since', 'role', 'status', 'membershipEndsOn', 'freezes', 'deleted'])
+      .where(engine.among('personId', personIds))
+      .where('gymId', '=', gymId)
+      .orderBy('personId')
+      .orderBy('seq'),
+)
+
 /** The history of each of these people who is, or was, in the gym. */
-export async function readHistories(
-  { db, engine, gym }: GymWrite,
-  personIds: string[],
-): Promise<Map<string, History>> {
-  const rows = await db
-    .selectFrom('standings')
-    .select(['personId', 'since', 'role', 'status', 'membershipEndsOn', 'freezes', 'deleted'])
-    .where(engine.among('personId', personIds))
-    .where('gymId', '=', gym.id)
-    .orderBy('personId')
-    .orderBy('seq')
-    .execute()
+export async function readHistories(write: GymWrite, personIds: string[]): Promise<Map<string, History>> {
+  const rows = await readStandings(write, { gymId: write.gym.id, personIds })
   const histories = new Map<string, History>()
   for (const [personId, own] of Map.groupBy(rows, (row) => row.personId)) {
     histories.set(personId, {

@@ -2,6 +2,7 @@ import { countedAttendance, countedEntries, type Timed } from '@gym/domain/count
 import type { Outcome } from '@gym/domain/scan'
 import { ENTRY_WINDOW } from '@gym/domain/verdict'
 import { adjustCheckInCounts } from '../check-ins/counts.ts'
+import { prepared } from '../db/prepared.ts'
 import { putRows } from '../db/put-rows.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
@@ -52,15 +53,23 @@ const latest = (scans: readonly ScanRow[]): number =>
   scans.reduce((at, scan) => Math.max(at, scan.scannedAt), -Infinity)
 const timed = ({ id, scannedAt }: ScanRow): Timed => ({ id, at: scannedAt })
 
+const entriesBetween = prepared(
+  (store, { personIds, after, before }: { personIds: string[]; after: number; before: number }) =>
+    selectContenders(store)
+      .where(store.engine.among('personId', personIds))
+      .where('scannedAt', '>', after)
+      .where('scannedAt', '<', before)
+      .where('mode', '=', 'entry'),
+)
+
 async function recountEntries(write: GymWrite, changed: readonly ScanRow[]): Promise<ScanChange[]> {
   const entries = changed.filter(({ mode, result }) => mode === 'entry' && result === 'accepted')
   if (entries.length === 0) return []
-  const stored = await selectContenders(write)
-    .where(write.engine.among('personId', distinct(entries.map(({ personId }) => personId))))
-    .where('scannedAt', '>', earliest(entries) - ENTRY_WINDOW)
-    .where('scannedAt', '<', latest(entries) + ENTRY_WINDOW)
-    .where('mode', '=', 'entry')
-    .execute()
+  const stored = await entriesBetween(write, {
+    personIds: distinct(entries.map(({ personId }) => personId)),
+    after: earliest(entries) - ENTRY_WINDOW,
+    before: latest(entries) + ENTRY_WINDOW,
+  })
 
   return recount(
     entries,

@@ -17,9 +17,9 @@ const MEMBER_PAUSE = SECOND
 export const pullRoute = route(pull, async ({ caller: admitted, query, http }, context) => {
   let cursor = query.cursor ? parseCursor(query.cursor) : null
   let caller = admitted
-  async function readPage(): Promise<Changes> {
+  async function readPage(largest: number = LIMITS.recordsPerPull): Promise<Changes> {
     await noteSync(context, caller)
-    return readChanges(context, caller, cursor, query.limit)
+    return readChanges(context, caller, cursor, Math.min(query.limit ?? largest, largest))
   }
   if (!cursor || !query.wait) return readPage()
 
@@ -27,10 +27,10 @@ export const pullRoute = route(pull, async ({ caller: admitted, query, http }, c
   using patience = waitAtMost(context, http, Math.min(query.wait, LIMITS.longPollSeconds) * SECOND)
   for (let isBehind = !isCurrent(cursor, caller.gym); ; isBehind = false) {
     if (!isBehind) seen = await context.changes.waitPast(caller.gym.id, seen, patience.signal)
-    const page = await context.pollLane(async () => {
+    const page = await context.pollLane(async (largestPage) => {
       // What woke the poll may be this very device being revoked.
       caller = await admitToGym(context, pull, caller.deviceId, caller.gym.id)
-      return readPage()
+      return readPage(largestPage)
     })
     if (patience.signal.aborted || isNews(page, caller, query.cursor, admitted)) return page
 

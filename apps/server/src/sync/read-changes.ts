@@ -1,6 +1,5 @@
 import type { Person } from '@gym/domain/api/records'
 import type { Changes } from '@gym/domain/api/sync'
-import { LIMITS } from '@gym/domain/limits'
 import { toIso } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import type { PersonRow } from '../db/schema.ts'
@@ -19,7 +18,7 @@ export async function readChanges(
   context: Context,
   caller: GymCaller,
   given: Cursor | null,
-  pageSize: number = LIMITS.recordsPerPull,
+  pageSize: number,
 ): Promise<Changes> {
   const { gym, personId, role } = caller
   const audience = await audienceOf(context, caller)

@@ -95,11 +95,11 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
 
   async function download({ wait, signal }: PullOptions = {}): Promise<void> {
     let next: Promise<Changes> | null = null
-    for (let current = false; !current && !ended; wait = 0) {
+    for (let current = false; !current && !ended;) {
       const after = cursor
       const page: Changes = await (next ?? pull(after, { wait, signal }))
       // The server prepares the next page while this one is written.
-      next = page.more ? awaitedLater(pull(page.cursor, { signal })) : null
+      next = page.more ? awaitedLater(pull(page.cursor, { wait, signal })) : null
       if (next) await nextTask()
       const applied = await onePageAtATime(() => apply(page, after))
       if (!applied) next = null
