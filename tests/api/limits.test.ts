@@ -122,3 +122,17 @@ test('one address has 1,000 sign-ins, and one account 100 wrong passwords from a
   assert.equal(await signIn({ email: 'a@example.com', password }), 401)
   assert.equal(await signIn({ email: 'b@example.com', password }), 429)
 })
+
+test('a day holds 500 sessions, and a repeat that meets a full day is not made at all', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const terms = { title: 'Spin', type: 'group', start: '18:00', end: '19:00', capacity: 10 }
+  for (let count = 0; count < 500; count++)
+    await gym.owner.post(`${gym.path}/sessions`, { ...terms, day: '2027-01-14' })
+  const { status, body } = await gym.owner.request('POST', `${gym.path}/sessions`, {
+    ...terms,
+    day: '2027-01-07',
+    weeks: 2,
+  })
+  assert.deepEqual([status, body.error.code], [409, 'too_many_sessions'])
+  assert.ok((await gym.pull()).sessions.every(({ startsAt }) => startsAt.startsWith('2027-01-14')))
+})

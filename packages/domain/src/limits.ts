@@ -16,6 +16,7 @@ export const LIMITS = {
   bodyBytes: 1024 * 1024,
   longPollSeconds: 25,
   reportDays: 3660,
+  sessionsPerDay: 500,
   sessionCapacity: 200,
   freezesPerPerson: 24,
   nameLength: 120,

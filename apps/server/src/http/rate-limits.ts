@@ -17,7 +17,7 @@ const RATES = {
   guesses: { points: 10, duration: 15 * 60 },
   /** Failed sign-ins to one account from anywhere. */
   accountGuesses: { points: 100, duration: 60 * 60 },
-  /** Requests of one account that mail invitations, so that a stranger's gym cannot send spam without end. */
+  /** Requests of one account, or one address, that mail invitations. A stranger's gym could send spam. */
   invitationMailings: { points: 400, duration: 24 * 60 * 60 },
   /** Sign-ins and sign-ups from one address. A whole gym may share its Wi-Fi. */
   addressAttempts: { points: 1000, duration: 15 * 60 },

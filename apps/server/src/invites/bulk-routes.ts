@@ -32,7 +32,7 @@ export const bulkInviteRoutes = [
   route(mailInvites, async ({ caller, body: { personIds }, http }, context) => {
     const { mail, rateLimits } = context
     if (!mail) throw conflict('no_mail', 'This server sends no e-mail. Save the links instead.')
-    await rateLimits.invitationMailings.spend(caller.userId)
+    for (const sender of [caller.userId, http.ip]) await rateLimits.invitationMailings.spend(sender)
     const invited = await inviteAll(
       context,
       caller,

@@ -7,6 +7,7 @@ import {
   type SessionFields,
 } from '@gym/domain/api/sessions'
 import { addDays, daysBetween, type Day } from '@gym/domain/days'
+import { LIMITS } from '@gym/domain/limits'
 import { can } from '@gym/domain/permissions'
 import { v7 as uuid } from 'uuid'
 import { putRows } from '../db/put-rows.ts'
@@ -16,7 +17,7 @@ import type { GymCaller } from '../http/access.ts'
 import { conflict, forbidden, invalid } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
-import { regularsOf, requireSession, withFollowing } from './read-sessions.ts'
+import { regularsOf, requireSession, sessionsOf, withFollowing } from './read-sessions.ts'
 import { sessionView } from './session-view.ts'
 
 export const sessionRoutes = [
@@ -100,6 +101,22 @@ async function checkInvited(write: GymWrite, { invitedIds }: SessionFields): Pro
     throw invalid({ invitedIds: 'Invite only people of this gym' })
 }
 
+async function checkRoomOn(write: GymWrite, day: Day): Promise<void> {
+  const { start, end } = write.calendar.spanOf({ from: day, to: day })
+  const { count } = await sessionsOf(write, write.gym.id)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('startsAt', '>=', start)
+    .where('startsAt', '<', end)
+    .executeTakeFirstOrThrow()
+  if (count > LIMITS.sessionsPerDay) {
+    throw conflict(
+      'too_many_sessions',
+      `A day holds at most ${LIMITS.sessionsPerDay} sessions, and ${day} is full.`,
+    )
+  }
+}
+
 function columns({ calendar, vault }: GymWrite, id: string, fields: SessionFields, day: Day) {
   const { title, type, start, end, capacity, invitedIds } = fields
   const { start: startsAt, end: endsAt } = calendar.between(day, start, end)
@@ -118,5 +135,8 @@ function columns({ calendar, vault }: GymWrite, id: string, fields: SessionField
 async function save(write: GymWrite, sessions: Omit<SessionRow, 'seq'>[]) {
   const rows = sessions.map((session) => ({ ...session, seq: write.nextSeq() }))
   await putRows(write, 'sessions', rows, ['id'])
+  for (const { startsAt, cancelled, deleted } of rows) {
+    if (!cancelled && !deleted) await checkRoomOn(write, write.calendar.dayOf(startsAt))
+  }
   return { sessions: rows.map((row) => sessionView(write.vault, row, write.now)) }
 }
