@@ -16,7 +16,7 @@ export const tool = (script: string): string => join(root, 'node_modules', scrip
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const
 
-type Output = 'live' | 'stderr' | 'when-done'
+type Output = 'live' | 'when-done' | 'on-failure'
 
 /** Resolves to whether the step passed. A stop signal is passed on to it, and ends the task with it. */
 export async function runStep(
@@ -24,7 +24,7 @@ export async function runStep(
   output: Output = 'live',
 ): Promise<boolean> {
   const started = performance.now()
-  const target = ({ live: 'inherit', stderr: 2, 'when-done': 'pipe' } as const)[output]
+  const target = output === 'live' ? 'inherit' : 'pipe'
   const child = spawn(process.execPath, args, {
     cwd,
     env: { ...process.env, ...env },
@@ -44,7 +44,8 @@ export async function runStep(
   if (stopped) process.exit(130)
 
   const passed = child.exitCode === 0
-  process.stdout.write(Buffer.concat(held))
+  if (output === 'when-done') process.stdout.write(Buffer.concat(held))
+  else if (!passed) process.stderr.write(Buffer.concat(held))
   console.error(`${passed ? '✔' : '✖'} ${name} (${((performance.now() - started) / 1000).toFixed(1)} s)`)
   return passed
 }

@@ -28,7 +28,7 @@ export async function buildWebApp(): Promise<string> {
   console.error('Building the browser app. This takes about a minute the first time.')
   rmSync(builtFrom, { force: true })
   const build = { name: 'browser app', args: [join(mobile, 'scripts', 'build-web.ts'), folder] }
-  if (!(await runStep(build, 'stderr'))) fail('The browser app did not build. The messages are above.')
+  if (!(await runStep(build, 'on-failure'))) fail('The browser app did not build. The messages are above.')
   writeFileSync(builtFrom, sources)
   return folder
 }

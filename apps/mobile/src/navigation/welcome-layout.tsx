@@ -7,9 +7,10 @@ import type { StackLayoutProps } from './screen-stack'
 /** The ledger's cover, beside the screens that come before a gym on a wide window. */
 export function WelcomeLayout({ children }: StackLayoutProps) {
   const { colors } = useTheme()
+  const { wide } = useLayout()
   return (
     <View style={styles.window}>
-      {useLayout().wide && (
+      {wide && (
         <View role="banner" style={[styles.cover, { backgroundColor: colors.nav }]}>
           <Text variant="verdict" color="onNav">
             Gym Attendance
@@ -20,7 +21,7 @@ export function WelcomeLayout({ children }: StackLayoutProps) {
           </Text>
         </View>
       )}
-      <View style={styles.content}>{children}</View>
+      <View style={{ flex: 1, paddingTop: wide ? 2 * space.xxxl : 0 }}>{children}</View>
     </View>
   )
 }
@@ -29,5 +30,4 @@ const styles = StyleSheet.create({
   window: { flex: 1, flexDirection: 'row' },
   cover: { width: '38%', maxWidth: 520, justifyContent: 'center', gap: space.lg, padding: space.xxxl },
   rule: { height: 5, borderTopWidth: 2, borderBottomWidth: 1 },
-  content: { flex: 1 },
 })

@@ -55,7 +55,12 @@ export function GymPickerScreen() {
           <GymRow key={membership.gym.id} {...membership} />
         ))}
       </View>
-      <Button label="Create gym" icon={Plus} onPress={() => navigation.navigate('CreateGym')} />
+      <Button
+        label="Create gym"
+        icon={Plus}
+        variant={gyms.length === 0 ? 'primary' : 'secondary'}
+        onPress={() => navigation.navigate('CreateGym')}
+      />
       <Section title="Join a gym">
         <Form
           form={form}
