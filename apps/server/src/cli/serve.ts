@@ -1,9 +1,11 @@
 import { readSettings } from '../settings.ts'
 import { startServer, type RunningServer } from '../start-server.ts'
+import { limitMemory } from './limit-memory.ts'
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env)
   const server = await startServer(settings)
+  limitMemory()
   if (settings.GYM_SENTRY_DSN) reportCrash(server)
   const stopped = untilStopped(server)
   console.log(`Gym Attendance is at ${server.url}`)

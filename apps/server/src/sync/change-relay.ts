@@ -8,6 +8,7 @@ import type { ChangeFeed } from './change-feed.ts'
 const CHANNEL = 'gym_changes'
 const RECONNECT_AFTER = SECOND
 const CATCH_UP_EVERY = 5 * SECOND
+const GATHER_FOR = 10
 const GIVE_UP_AFTER = 10 * SECOND
 
 /**
@@ -21,11 +22,12 @@ export async function relayChanges(local: ChangeFeed, url: string, log: Logger):
   let client: pg.Client | null = null
   let sending: Promise<void> | null = null
 
-  /** What is announced while a notice is on its way goes out together in the next. */
+  /** What is announced while a notice is on its way, or just after, goes out together in the next. */
   async function send(over: pg.Client): Promise<void> {
     const notices = [...unsent].map((notice) => notice.join(' '))
     unsent.clear()
     await over.query(`select pg_notify('${CHANNEL}', unnest($1::text[]))`, [notices]).catch(() => {})
+    await sleep(GATHER_FOR)
     sending = client && unsent.size > 0 ? send(client) : null
   }
 
