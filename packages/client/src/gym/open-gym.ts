@@ -87,7 +87,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     local,
     deviceId: connection.deviceId,
     newId: ports.newId,
-    onRecorded: (cacheBehind) => (cacheBehind ? sync.wake() : sync.wakeUpload()),
+    onRecorded: sync.onRecorded,
   })
 
   const inGym = (input: AnyInput = {}): AnyInput => ({ ...input, params: { ...input.params, id } })

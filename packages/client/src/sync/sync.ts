@@ -7,7 +7,7 @@ import type { Outbox } from '../gym/outbox.ts'
 import { awaitedLater, createQueue, nextTask } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
-import { nextPageSize, SMALLEST_PAGE } from './page-size.ts'
+import { createPageSizer } from './page-size.ts'
 import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
 import type { PullOptions } from './sync-store.ts'
 import { uploadPending } from './upload.ts'
@@ -21,7 +21,8 @@ export interface Sync {
   start(): void
   /** While started, tries the server again at once. For a change of network, or a return to the foreground. */
   wake(): void
-  wakeUpload(): void
+  /** Uploads it, if started. With `cacheBehind`, also pulls at once. */
+  onRecorded(cacheBehind: boolean): void
   stop(): Promise<void>
   /** Stops for good: no page that is still on its way will be written. */
   end(): Promise<void>
@@ -42,7 +43,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   let { cursor, epoch } = parts.facts
   let loops: { uploads: RetryLoop; downloads: RetryLoop } | null = null
   let ended = false
-  let pageSize = 5 * SMALLEST_PAGE
+  const pages = createPageSizer(context.now)
   const oneUploadAtATime = createQueue()
   const onePageAtATime = createQueue()
 
@@ -70,7 +71,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
       const start = context.now()
       await applyChanges(context, page, restored)
       const size = Math.max(page.people.length, page.sessions.length, page.scans.length)
-      if (page.more && size >= SMALLEST_PAGE) pageSize = nextPageSize(size, context.now() - start)
+      pages.noteWrite(size, context.now() - start)
     })
 
   /** False for a page that another pull has overtaken. */
@@ -86,7 +87,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   }
 
   const pull = (after: string | undefined, options: PullOptions): Promise<Changes> =>
-    tracked('pull', remote.pull(after, { ...options, limit: pageSize }), options.signal).catch(
+    tracked('pull', remote.pull(after, { ...options, limit: pages.limit() }), options.signal).catch(
       (error: unknown) => {
         if (isRefused(error, 403)) onRemoved()
         throw error
@@ -145,7 +146,11 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
       loops?.uploads.wake()
       loops?.downloads.wake()
     },
-    wakeUpload: () => loops?.uploads.wake(),
+    onRecorded(cacheBehind) {
+      pages.noteScan()
+      loops?.uploads.wake()
+      if (cacheBehind) loops?.downloads.wake()
+    },
     stop,
     async end() {
       ended = true
