@@ -8,10 +8,18 @@ export const id = z.guid('Must be a UUID').toLowerCase()
 const isInOurEra = (value: string): boolean => value >= '1900' && value < '9999'
 const OUR_ERA = 'Must be between the years 1900 and 9998'
 
-export const instant = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+const AN_INSTANT = 'Must be an ISO 8601 time with its offset, such as 2027-01-06T09:00:00+01:00'
+
+export const instant = z.iso.datetime({ offset: true, error: AN_INSTANT })
+
+/** ISO 8601 lets a time leave out its seconds, and `strftime` writes an offset without its colon. */
+const inFull = (time: string): string =>
+  time
+    .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours: string, minutes = '00') => `${hours}:${minutes}`)
 
 /** A time that a caller gives, which the server must be able to write out again. */
-export const givenInstant = instant.refine(isInOurEra, OUR_ERA)
+export const givenInstant = z.string(AN_INSTANT).overwrite(inFull).check(instant).refine(isInOurEra, OUR_ERA)
 
 export const day = z.iso.date('Must be a date, as YYYY-MM-DD').refine(isInOurEra, OUR_ERA)
 
