@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { HOUR, SECOND } from '@gym/domain/time'
+import { backupOf, goBackTo } from '../support/backups.ts'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
 
@@ -121,10 +122,24 @@ test('after the owner ends a forgotten shift, the next scan starts a new one', a
 test('the button clocks in and out, and pressing it again changes nothing', async (t) => {
   const { server, gym, tara } = await payroll(t)
   const press = async (direction) => (await tara.request('POST', `${gym.path}/clock`, { direction })).status
-  assert.equal(await press('in'), 204)
+  assert.equal(await press('in'), 200)
   server.clock.advance(4.5 * HOUR)
-  assert.deepEqual([await press('in'), await press('out'), await press('out')], [409, 204, 409])
+  assert.deepEqual([await press('in'), await press('out'), await press('out')], [409, 200, 409])
   assert.equal((await tara.get(`${gym.path}/my-shifts`)).minutes, 270)
+})
+
+test('hours clocked by button can be sent back after a restore, and are paid once', async (t) => {
+  const { server, gym, tara, hours } = await payroll(t)
+  const press = async (direction) => (await tara.post(`${gym.path}/clock`, { direction })).scan
+  const clockIn = await press('in')
+  const file = await backupOf(t, server)
+  server.clock.advance(4.5 * HOUR)
+  const clockOut = await press('out')
+
+  await goBackTo(server, file, { keepSignIns: true })
+  assert.equal((await hours('2027-01-06')).minutes, 0)
+  await gym.push([clockIn, clockOut], tara)
+  assert.partialDeepStrictEqual(await hours('2027-01-06'), { minutes: 270, shifts: [{ source: 'button' }] })
 })
 
 test('the button refuses someone whose pass would be refused, and does not pretend to clock them in', async (t) => {

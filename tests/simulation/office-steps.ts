@@ -72,21 +72,14 @@ export async function reviewConflict({ dice, gym, log }) {
 }
 
 /** The Shift tab's button, which works when a scan of Sam's pass on a scanner that knew everything would. */
-export async function pressClock({ dice, gym, log, clock, server, sam }) {
+export async function pressClock({ dice, gym, log, clock, sam }) {
   const press = { person: sam, mode: 'shift', method: 'button', at: clock.now(), result: 'accepted' }
   const knowledge = knowledgeOf(log)
   if (press.at < punchesOf(knowledge.counted, sam).at(-1)?.at) return
   const direction = dice.pick(['in', 'out'])
-  const { status } = await sam.account.request('POST', `${gym.path}/clock`, { direction })
-  assert.equal(status === 204, verdict(log, knowledge, press) === direction, `Clock ${direction}: ${status}`)
-  if (status !== 204) return
-  const presses = await server.context.db
-    .selectFrom('scans')
-    .select('id')
-    .where('method', '=', 'button')
-    .execute()
-  const { id } = presses.find((row) => !log.scans.some((scan) => scan.id === row.id))
-  log.scans.push({ ...press, id, arrival: { at: press.at } })
+  const { status, body } = await sam.account.request('POST', `${gym.path}/clock`, { direction })
+  assert.equal(status === 200, verdict(log, knowledge, press) === direction, `Clock ${direction}: ${status}`)
+  if (status === 200) log.scans.push({ ...press, id: body.scan.id, arrival: { at: press.at } })
 }
 
 export async function hoursReport({ gym, log, clock, openedAt }, range) {

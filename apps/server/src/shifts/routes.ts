@@ -1,4 +1,5 @@
 import { getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import type { ScanUpload } from '@gym/domain/api/sync'
 import { weekOf } from '@gym/domain/days'
 import { REASON_MESSAGES } from '@gym/domain/messages'
 import { toIso } from '@gym/domain/time'
@@ -37,10 +38,18 @@ export const shiftRoutes = [
         throw conflict('too_soon', 'You clocked in or out less than a minute ago.')
       if (verdict.direction !== direction)
         throw conflict('already_clocked', `You are already clocked ${direction}.`)
-      const press = { id: uuid(), personId, deviceId, scannedAt: toIso(write.now), direction }
-      await receiveScans(write, [
-        { ...press, scanner: caller, mode: 'shift', method: 'button', result: 'accepted' },
-      ])
+      const scan: ScanUpload = {
+        id: uuid(),
+        personId,
+        deviceId,
+        mode: 'shift',
+        method: 'button',
+        scannedAt: toIso(write.now),
+        result: 'accepted',
+        direction,
+      }
+      await receiveScans(write, [{ ...scan, scanner: caller }])
+      return { scan }
     }),
   ),
 

@@ -76,6 +76,7 @@ export const scan = z
     result: z.enum(RESULTS).describe('What the device showed'),
     reason: z.enum(REASONS).nullable(),
     outcome: z.enum(OUTCOMES).describe('What the server made of it'),
+    syncState: z.enum(['synced', 'conflict']).optional().describe('`conflict` while that is the outcome'),
     sessionTitle: z.string().optional(),
     scannerPersonId: id.optional(),
     deviceId: z.string().optional(),

@@ -4,6 +4,7 @@ import { SHIFT_FLAGS } from '../shifts.ts'
 import { DAY } from '../time.ts'
 import { endpoint, type ResponseOf } from './endpoint.ts'
 import { csvQuery, givenInstant, id, instant, reason, reportRange } from './fields.ts'
+import { scanUpload } from './sync.ts'
 
 const times = { clockIn: instant, clockOut: instant.nullable() }
 
@@ -73,6 +74,7 @@ export const pressClock = endpoint({
   summary: 'Clock yourself in or out. Refused if you already are, so it is safe to repeat',
   access: 'scan',
   body: z.object({ direction: z.enum(DIRECTIONS) }),
+  response: z.object({ scan: scanUpload.describe('The press as stored. Push it again after a restore') }),
 })
 
 export const correctShift = endpoint({

@@ -16,7 +16,7 @@ export const scanUpload = z
     scannedAt: givenInstant,
     result: z.enum(RESULTS),
     reason: z.enum(REASONS).nullish(),
-    method: z.enum(METHODS).exclude(['button']).optional().describe('`pass` if left out'),
+    method: z.enum(METHODS).optional().describe('`pass` if left out'),
     note: reason.optional().describe('Why the person was let in anyway'),
     direction: z.enum(DIRECTIONS).optional().describe('What a shift scan showed'),
     clockJumped: z.boolean().optional().describe("The device's clock jumped while it was offline"),
