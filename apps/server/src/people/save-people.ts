@@ -68,7 +68,8 @@ export async function rotatePassKey(write: GymWrite): Promise<void> {
   const due = inAnApp.map((row) => unsealPerson(vault, row)).filter(followsNewestKey)
   await putPeople(
     write,
-    due.map((person) => completed(write, person)),
+    // Only `savePeople` takes the key from someone, since it also lets them hand in their queue.
+    due.map((person) => ({ ...completed(write, person), holdsKey: person.holdsKey })),
   )
   await audit(write, [{ action: 'key_replaced', personId: null, to: String(gym.keyVersion) }])
 }
