@@ -139,3 +139,29 @@ test('a session with only refused scans can be deleted, and a cancelled one refu
   await phone.gym.sync.now()
   assert.equal(await phone.gym.sessions.byId(session.id), null)
 })
+
+test('a session that people came to can be moved only to the day on which they came', async (t) => {
+  const { gym, trainer, members, path, create } = await studio(t)
+  const [session] = await create({ day: '2027-01-07' })
+  await gym.push([gym.scan(members[0], { mode: 'session', sessionId: session.id })])
+  const moveTo = async (day) =>
+    (await trainer.request('PUT', `${path}/${session.id}`, { ...YOGA, day })).status
+  assert.deepEqual(
+    [await moveTo('2027-01-07'), await moveTo('2027-01-13'), await moveTo('2027-01-06')],
+    [200, 409, 200],
+  )
+})
+
+test('a deleted guest keeps their place in a session that has begun, through an edit, and in no later one', async (t) => {
+  const { gym, trainer, members, path, create } = await studio(t)
+  const invitedIds = [members[0].id, members[1].id]
+  const terms = { ...YOGA, type: 'personal', start: '09:00', invitedIds }
+  const [session] = await create({ ...terms, weeks: 2 })
+  await gym.owner.delete(`${gym.path}/people/${members[1].id}`)
+  const { sessions } = await trainer.put(`${path}/${session.id}`, { ...terms, end: '10:30', following: true })
+  assert.deepEqual(
+    sessions.map((each) => each.invitedIds),
+    [invitedIds, [members[0].id]],
+  )
+  assert.equal((await trainer.request('POST', path, terms)).status, 400)
+})

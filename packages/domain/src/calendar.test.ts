@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import * as fc from 'fast-check'
-import { createCalendar } from './calendar.ts'
+import { createCalendar, isTimeZone } from './calendar.ts'
 import { monthOf, weekOf } from './days.ts'
 import { HOUR } from './time.ts'
 
@@ -38,4 +38,9 @@ test('a week starts on the day that the gym chose, and a month ends on its last 
   assert.deepEqual(weekOf(sunday, 1), { from: '2026-12-28', to: sunday })
   assert.deepEqual(weekOf(sunday, 7), { from: sunday, to: '2027-01-09' })
   assert.deepEqual(monthOf('2028-02-01'), { from: '2028-02-01', to: '2028-02-29' })
+})
+
+test("a gym's time zone is a place or UTC, and never an offset or an abbreviation", () => {
+  const names = ['Europe/London', 'Asia/Kolkata', 'Singapore', 'UTC']
+  assert.deepEqual([...names, 'BST', 'est', '+01:00', 'Mars/Olympus', ''].filter(isTimeZone), names)
 })

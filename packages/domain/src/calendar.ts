@@ -16,11 +16,13 @@ export interface Calendar {
   between(day: Day, start: string, end: string): Span
 }
 
+/** Node takes these too. Hermes refuses an offset, "BST" would be Bangladesh, and "EST" has no summer time. */
+const OFFSET_OR_ABBREVIATION = /^([^a-z]|(?!utc|gmt)[a-z]{3}$)/i
+
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name })
-    // Node also takes offsets such as "+01:00", which Hermes refuses.
-    return /^[a-z]/i.test(name)
+    return !OFFSET_OR_ABBREVIATION.test(name)
   } catch {
     return false
   }

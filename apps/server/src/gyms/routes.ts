@@ -3,6 +3,7 @@ import { route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { savePerson } from '../people/save-people.ts'
 import { departed } from '../people/stored-person.ts'
+import { moveTimetable } from '../sessions/save-sessions.ts'
 import { createGymFor } from './create-gym.ts'
 import { noteSync } from './gym-devices.ts'
 import { gymView } from './memberships.ts'
@@ -14,7 +15,9 @@ export const gymRoutes = [
 
   route(updateGym, ({ caller, body }, context) =>
     writeGym(context, caller, async (write) => {
-      await write.updateGym({ name: write.gym.name, ...body })
+      const { timeZone = write.gym.timeZone } = body
+      if (timeZone !== write.gym.timeZone) await moveTimetable(write, context.calendarOf({ timeZone }))
+      await write.updateGym({ ...body, timeZone })
       return { gym: gymView(write.gym) }
     }),
   ),

@@ -7,24 +7,23 @@ import {
   type SessionFields,
 } from '@gym/domain/api/sessions'
 import { addDays, daysBetween, type Day } from '@gym/domain/days'
-import { LIMITS } from '@gym/domain/limits'
 import { can } from '@gym/domain/permissions'
 import { v7 as uuid } from 'uuid'
-import { putRows } from '../db/put-rows.ts'
 import type { SessionRow } from '../db/schema.ts'
 import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
 import { conflict, forbidden, invalid } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
-import { regularsOf, requireSession, sessionsOf, withFollowing } from './read-sessions.ts'
-import { sessionView } from './session-view.ts'
+import { regularsOf, requireSession, withFollowing } from './read-sessions.ts'
+import { admissionsTo, saveSessions, schedule } from './save-sessions.ts'
 
 export const sessionRoutes = [
   route(createSession, ({ caller, body }, context) =>
     writeGym(context, caller, async (write) => {
-      await checkInvited(write, body)
+      const guestsOf = await guestList(write, body)
       const shared = {
+        invitedIds: guestsOf(),
         gymId: write.gym.id,
         trainerId: caller.personId,
         repeatId: body.weeks > 1 ? uuid() : null,
@@ -39,21 +38,23 @@ export const sessionRoutes = [
           ...columns(write, id, body, addDays(body.day, 7 * week)),
         } as const
       })
-      return save(write, rows)
+      return schedule(write, rows)
     }),
   ),
 
   route(updateSession, ({ caller, params, body }, context) =>
     writeGym(context, caller, async (write) => {
       const session = await requireOwn(write, caller, params.sid)
-      await checkInvited(write, body)
+      const guestsOf = await guestList(write, body, session)
       const dayOf = (row: SessionRow): Day => write.calendar.dayOf(row.startsAt)
       const moved = daysBetween(dayOf(session), body.day)
-      const rows = body.following ? await withFollowing(write, session) : [session]
-      return save(
-        write,
-        rows.map((row) => ({ ...row, ...columns(write, row.id, body, addDays(dayOf(row), moved)) })),
-      )
+      const edited: SessionRow[] = []
+      for (const row of body.following ? await withFollowing(write, session) : [session]) {
+        const day = addDays(dayOf(row), moved)
+        if (moved !== 0) await checkMayMove(write, row, day)
+        edited.push({ ...row, ...columns(write, row.id, body, day), invitedIds: guestsOf(row) })
+      }
+      return schedule(write, edited)
     }),
   ),
 
@@ -61,7 +62,7 @@ export const sessionRoutes = [
     writeGym(context, caller, async (write) => {
       const session = await requireOwn(write, caller, params.sid)
       const rows = body.following ? await withFollowing(write, session) : [session]
-      await save(
+      await saveSessions(
         write,
         rows.map((row) => ({ ...row, cancelled: 1 })),
       )
@@ -71,15 +72,9 @@ export const sessionRoutes = [
   route(deleteSession, ({ caller, params }, context) =>
     writeGym(context, caller, async (write) => {
       const session = await requireOwn(write, caller, params.sid)
-      const accepted = await write.db
-        .selectFrom('scans')
-        .select('id')
-        .where('sessionId', '=', session.id)
-        .where('result', '=', 'accepted')
-        .where('outcome', '<>', 'undone')
-        .executeTakeFirst()
-      if (accepted) throw conflict('attended', 'People were scanned into this session. Cancel it instead.')
-      await save(write, [{ ...session, deleted: 1 }])
+      if ((await admissionsTo(write, [session])).length > 0)
+        throw conflict('attended', 'People were scanned into this session. Cancel it instead.')
+      await saveSessions(write, [{ ...session, deleted: 1 }])
     }),
   ),
 
@@ -95,48 +90,31 @@ async function requireOwn(write: GymWrite, { personId, role }: GymCaller, id: st
   return session
 }
 
-async function checkInvited(write: GymWrite, { invitedIds }: SessionFields): Promise<void> {
+/** A session that has begun keeps its deleted guests, since its rate counts them. No other takes them on. */
+async function guestList(
+  write: GymWrite,
+  { type, invitedIds }: SessionFields,
+  edited?: SessionRow,
+): Promise<(session?: SessionRow) => string> {
   const people = await readPeople(write, write.gym.id, invitedIds)
-  if (!invitedIds.every((id) => people.has(id)))
+  const mayAttend = (id: string, session?: SessionRow): boolean =>
+    people.has(id) || Boolean(session?.invitedIds.includes(id))
+  if (!invitedIds.every((id) => mayAttend(id, edited)))
     throw invalid({ invitedIds: 'Invite only people of this gym' })
-}
-
-async function checkRoomOn(write: GymWrite, day: Day): Promise<void> {
-  const { start, end } = write.calendar.spanOf({ from: day, to: day })
-  const { count } = await sessionsOf(write, write.gym.id)
-    .clearSelect()
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('startsAt', '>=', start)
-    .where('startsAt', '<', end)
-    .executeTakeFirstOrThrow()
-  if (count > LIMITS.sessionsPerDay) {
-    throw conflict(
-      'too_many_sessions',
-      `A day holds at most ${LIMITS.sessionsPerDay} sessions, and ${day} is full.`,
-    )
-  }
+  const invited = type === 'personal' ? [...new Set(invitedIds)] : []
+  return (session) => JSON.stringify(invited.filter((id) => mayAttend(id, session)))
 }
 
 function columns({ calendar, vault }: GymWrite, id: string, fields: SessionFields, day: Day) {
-  const { title, type, start, end, capacity, invitedIds } = fields
+  const { title, type, start, end, capacity } = fields
   const { start: startsAt, end: endsAt } = calendar.between(day, start, end)
   if (endsAt <= startsAt) throw invalid({ start: `The clocks skip this time on ${day}` })
-  const invited = type === 'personal' ? [...new Set(invitedIds)] : []
-  return {
-    title: vault.seal(title, id),
-    type,
-    startsAt,
-    endsAt,
-    capacity,
-    invitedIds: JSON.stringify(invited),
-  }
+  return { title: vault.seal(title, id), type, startsAt, endsAt, capacity }
 }
 
-async function save(write: GymWrite, sessions: Omit<SessionRow, 'seq'>[]) {
-  const rows = sessions.map((session) => ({ ...session, seq: write.nextSeq() }))
-  await putRows(write, 'sessions', rows, ['id'])
-  for (const { startsAt, cancelled, deleted } of rows) {
-    if (!cancelled && !deleted) await checkRoomOn(write, write.calendar.dayOf(startsAt))
-  }
-  return { sessions: rows.map((row) => sessionView(write.vault, row, write.now)) }
+/** Its attendance would go with it, and those who came would be duplicates on the new day. */
+async function checkMayMove(write: GymWrite, session: SessionRow, day: Day): Promise<void> {
+  const scans = await admissionsTo(write, [session])
+  if (scans.length === 0 || scans.some(({ scannedAt }) => write.calendar.dayOf(scannedAt) === day)) return
+  throw conflict('attended', 'People were scanned in on another day. Create a new session instead.', 'day')
 }
