@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { REASON_MESSAGES } from '@gym/domain/messages'
 import { HOUR, MINUTE } from '@gym/domain/time'
 import Papa from 'papaparse'
 import { testGym } from '../support/gym.ts'
@@ -49,6 +50,30 @@ test('each list holds its own kind of scan, by day, person and session', async (
     [
       ['2027-01-02 11:00', 'Unknown', 'Not a valid pass'],
       ['2027-01-03 10:00', 'Sue', 'Membership inactive – suspended'],
+    ],
+  )
+})
+
+test("a turnstile's refusals say why, though it gave no reason, and junk is not a deleted person", async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const mia = await gym.add('Mia', { role: 'staff' })
+  for (const [who, fields] of [
+    [null, { result: 'invalid' }],
+    [null, { result: 'unknown' }],
+    [mia, { result: 'inactive' }],
+    [mia, { mode: 'shift', method: 'tag' }],
+  ]) {
+    server.clock.advance(MINUTE)
+    await gym.push([gym.scan(who, fields)])
+  }
+  assert.deepEqual(
+    tableOf(await fileOf(gym, 'scans', { list: 'refused' })).map((row) => [row.Name, row.Reason]),
+    [
+      ['Unknown', REASON_MESSAGES.not_a_pass],
+      ['Unknown', REASON_MESSAGES.unknown_person],
+      ['Mia', 'inactive'],
+      ['Mia', REASON_MESSAGES.pass_required],
     ],
   )
 })

@@ -1,8 +1,11 @@
 import { Readable } from 'node:stream'
 import { setImmediate } from 'node:timers/promises'
 import type { Calendar } from '@gym/domain/calendar'
+import type { DayRange } from '@gym/domain/days'
+import { reportFileName } from '@gym/domain/report-words'
 import Papa from 'papaparse'
 import type { Page, PageOptions } from '../db/paging.ts'
+import type { Download } from '../http/route.ts'
 
 export interface CsvOptions {
   calendar: Calendar
@@ -67,3 +70,13 @@ export async function* everyPage<Row>(read: PageReader<Row>): AsyncGenerator<Row
     after = page.next
   } while (after)
 }
+
+export const csvReport = <Row>(
+  name: string,
+  columns: CsvColumns<Row>,
+  read: PageReader<Row>,
+  options: CsvOptions & DayRange,
+): Download => ({
+  fileName: reportFileName(name, options),
+  content: csvStream(columns, everyPage(read), options),
+})

@@ -13,7 +13,7 @@ import { reportFileName } from '@gym/domain/report-words'
 import { countByDay } from '../check-ins/counts.ts'
 import { route } from '../http/route.ts'
 import { AUDIT_COLUMNS, auditList } from './audit-list.ts'
-import { csvStream, everyPage } from './csv.ts'
+import { csvReport } from './csv.ts'
 import { dashboardRoute } from './dashboard.ts'
 import { hoursCsv, hoursList } from './hours-list.ts'
 import { SCAN_COLUMNS, scanList, scanPages, waitingConflicts } from './scan-list.ts'
@@ -25,13 +25,12 @@ export const reportRoutes = [
     (await scanList(context, caller.gym, query))(query.after),
   ),
 
-  route(exportScans, async ({ caller: { gym }, query }, context) => ({
-    fileName: reportFileName(query.list, query),
-    content: csvStream(SCAN_COLUMNS[query.list], everyPage(await scanList(context, gym, query)), {
+  route(exportScans, async ({ caller: { gym }, query }, context) =>
+    csvReport(query.list, SCAN_COLUMNS[query.list], await scanList(context, gym, query), {
       ...query,
       calendar: context.calendarOf(gym),
     }),
-  })),
+  ),
 
   route(getConflicts, ({ params, query }, context) =>
     scanPages(context, params.id, waitingConflicts(context, params.id))(query.after),
@@ -41,25 +40,23 @@ export const reportRoutes = [
     (await sessionList(context, caller.gym, query))(query.after),
   ),
 
-  route(exportSessions, async ({ caller: { gym }, query }, context) => ({
-    fileName: reportFileName('sessions', query),
-    content: csvStream(SESSION_COLUMNS, everyPage(await sessionList(context, gym, query)), {
+  route(exportSessions, async ({ caller: { gym }, query }, context) =>
+    csvReport('sessions', SESSION_COLUMNS, await sessionList(context, gym, query), {
       ...query,
       calendar: context.calendarOf(gym),
     }),
-  })),
+  ),
 
   route(listAudit, async ({ caller, query }, context) =>
     (await auditList(context, caller.gym, query))(query.after),
   ),
 
-  route(exportAudit, async ({ caller: { gym }, query }, context) => ({
-    fileName: reportFileName('audit', query),
-    content: csvStream(AUDIT_COLUMNS, everyPage(await auditList(context, gym, query)), {
+  route(exportAudit, async ({ caller: { gym }, query }, context) =>
+    csvReport('audit', AUDIT_COLUMNS, await auditList(context, gym, query), {
       ...query,
       calendar: context.calendarOf(gym),
     }),
-  })),
+  ),
 
   route(getHours, async ({ caller: { gym }, query }, context) => ({
     timeZone: gym.timeZone,

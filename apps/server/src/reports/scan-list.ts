@@ -7,12 +7,13 @@ import {
   REASON_MESSAGES,
 } from '@gym/domain/messages'
 import { whoWasScanned } from '@gym/domain/report-words'
+import type { Reason, Result } from '@gym/domain/scan'
 import { toIso, type Span } from '@gym/domain/time'
 import { sql } from 'kysely'
 import type { Context } from '../context.ts'
 import type { Store } from '../db/engine.ts'
 import { pageByTime } from '../db/paging.ts'
-import type { GymRow } from '../db/schema.ts'
+import type { GymRow, ScanRow } from '../db/schema.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { requireSession } from '../sessions/read-sessions.ts'
 import type { CsvColumns, PageReader } from './csv.ts'
@@ -57,7 +58,7 @@ export function scanPages(
   const [names, titles] = [personNames(store, gymId), sessionTitles(store)]
   const query = scans
     .select(['id', 'personId', 'scannerPersonId', 'sessionId', 'scannedAt', 'mode', 'method'])
-    .select(['outcome', 'reason', 'note', 'conflict', 'review'])
+    .select(['result', 'outcome', 'reason', 'note', 'conflict', 'review'])
   return async (after, options) => {
     const { rows, next } = await pageByTime(query, 'scannedAt', after, { ...options, within })
     const nameOf = await names(rows.flatMap((row) => [row.personId, row.scannerPersonId]))
@@ -74,13 +75,27 @@ export function scanPages(
         sessionTitle: titleOf(row.sessionId),
         scannedBy: nameOf(row.scannerPersonId),
         outcome: row.outcome,
-        reason: row.reason,
+        result: row.result,
+        reason: row.reason ?? impliedReason(row),
         note: row.note && store.vault.unseal<string>(row.note, row.id),
         conflict: row.conflict,
         review: row.review,
       })),
     }
   }
+}
+
+/** Another program may push a refusal without a reason, and the server gives none for its own. */
+function impliedReason(scan: Pick<ScanRow, 'personId' | 'result' | 'outcome'>): Reason | null {
+  if (scan.outcome !== 'refused') return null
+  const reasons: Partial<Record<Result, Reason | null>> = {
+    accepted: 'pass_required',
+    invalid: scan.personId ? null : 'not_a_pass',
+    unknown: 'unknown_person',
+    full: 'full',
+    not_invited: 'not_invited',
+  }
+  return reasons[scan.result] ?? null
 }
 
 const who: CsvColumns<ListedScan> = {
@@ -101,7 +116,12 @@ const outcome: CsvColumns<ListedScan> = { Outcome: (scan) => OUTCOME_NAMES[scan.
 export const SCAN_COLUMNS: Record<ScanList, CsvColumns<ListedScan>> = {
   'check-ins': { ...who, ...how },
   attendance: { ...who, Session: (scan) => scan.sessionTitle, ...how },
-  refused: { ...who, ...where, Reason: ({ reason }) => reason && REASON_MESSAGES[reason], ...how },
+  refused: {
+    ...who,
+    ...where,
+    Reason: ({ reason, result }) => (reason ? REASON_MESSAGES[reason] : result),
+    ...how,
+  },
   overrides: {
     ...who,
     ...where,

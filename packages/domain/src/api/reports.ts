@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { AUDIT_ACTIONS } from '../audit.ts'
-import { CONFLICTS, METHODS, MODES, OUTCOMES, REASONS, REVIEWS } from '../scan.ts'
+import { CONFLICTS, METHODS, MODES, OUTCOMES, REASONS, RESULTS, REVIEWS } from '../scan.ts'
 import { SESSION_STATUSES, SESSION_TYPES } from '../session.ts'
 import { endpoint } from './endpoint.ts'
 import { csvQuery, id, instant, reportRange } from './fields.ts'
@@ -24,6 +24,7 @@ export const listedScan = z.object({
   method: z.enum(METHODS),
   sessionTitle: z.string().nullable(),
   scannedBy: name,
+  result: z.enum(RESULTS),
   outcome: z.enum(OUTCOMES),
   reason: z.enum(REASONS).nullable(),
   note: z.string().nullable().describe('Why the person was let in anyway'),
