@@ -13,8 +13,8 @@ test('each new server makes a key of its own, which only its user can read', asy
   assert.notDeepEqual(readFileSync(files[0]), readFileSync(files[1]))
 })
 
-test('the key is never kept with the data or the backups', () => {
-  for (const folder of ['GYM_DATA_DIR', 'GYM_BACKUP_DIR']) {
+test('the key is never kept with the data, the backups or the public files', () => {
+  for (const folder of ['GYM_DATA_DIR', 'GYM_BACKUP_DIR', 'GYM_WEB_DIR']) {
     assert.throws(() => readSettings({ [folder]: '/gym/', GYM_KEY_FILE: '/gym/a/../key' }), /Must be outside/)
     assert.equal(readSettings({ [folder]: '/gym', GYM_KEY_FILE: '/gym.key' }).GYM_KEY_FILE, '/gym.key')
   }

@@ -5,7 +5,22 @@ import { z } from 'zod'
 /** Something the operator must fix. Its message is shown without a stack trace. */
 export class SetupError extends Error {}
 
+/** A full disk or a missing permission is the operator's to fix. Such errors, unlike bugs, carry a code. */
+export const explained =
+  (outcome: string) =>
+  (cause: unknown): never => {
+    const { code, message } = cause as NodeJS.ErrnoException
+    throw code ? new SetupError(`${outcome}: ${message}`, { cause }) : cause
+  }
+
+export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host)
+
 const path = z.string().transform((value) => resolve(value))
+
+const HTTPS_ONLY = 'Must be an https:// address'
+const secureUrl = z
+  .url({ protocol: /^https?$/, error: HTTPS_ONLY, abort: true })
+  .refine((url) => /^https:/i.test(url) || isLoopback(new URL(url).hostname), HTTPS_ONLY)
 
 const variables = z.object({
   PORT: z.coerce.number('Must be a number from 0 to 65535').int().min(0).max(65_535).default(4280),
@@ -16,8 +31,8 @@ const variables = z.object({
   GYM_BACKUP_DIR: path.optional(),
   GYM_BACKUPS_KEPT: z.coerce.number('Must be a number of days').int().min(0).optional(),
   GYM_WEB_DIR: path.optional(),
-  GYM_PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'Must be an address such as https://gym.example.com' })
+  GYM_PUBLIC_URL: secureUrl
+    .refine((url) => new URL(url).pathname === '/', 'Must have no path, as in https://gym.example.com')
     .transform((url) => new URL(url).origin)
     .optional(),
   GYM_TLS_CERT: path.optional(),
@@ -26,13 +41,7 @@ const variables = z.object({
   GYM_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// address' }).optional(),
   GYM_MAIL_FROM: z.string().includes('@', 'Must be an e-mail address').optional(),
   GYM_SIGN_UP: z.enum(['open', 'invited'], 'Must be open or invited').default('open'),
-  GYM_OIDC_ISSUER: z
-    .url({ protocol: /^https?$/, error: 'Must be an https:// address', abort: true })
-    .refine(
-      (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
-      'Must be an https:// address',
-    )
-    .optional(),
+  GYM_OIDC_ISSUER: secureUrl.optional(),
   GYM_OIDC_CLIENT_ID: z.string().optional(),
   GYM_OIDC_CLIENT_SECRET: z.string().optional(),
   GYM_OIDC_NAME: z.string().default('single sign-on'),
@@ -45,8 +54,6 @@ const variables = z.object({
 
 export type Settings = z.output<typeof variables>
 
-export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host)
-
 const settings = variables
   // A link built from a request's Host header could send someone's reset token to a stranger.
   .refine((given) => !given.GYM_SMTP_URL || (given.GYM_MAIL_FROM && given.GYM_PUBLIC_URL), {
@@ -57,17 +64,13 @@ const settings = variables
     path: ['GYM_OIDC_CLIENT_ID'],
     error: 'GYM_OIDC_ISSUER and GYM_OIDC_CLIENT_ID go together',
   })
-  .refine(({ GYM_DATA_DIR, GYM_KEY_FILE }) => !GYM_KEY_FILE.startsWith(GYM_DATA_DIR + sep), {
-    path: ['GYM_KEY_FILE'],
-    error: 'Must be outside GYM_DATA_DIR, so that a copy of the data does not hold its key',
+  .superRefine((given, context) => {
+    for (const name of ['GYM_DATA_DIR', 'GYM_BACKUP_DIR', 'GYM_WEB_DIR'] as const) {
+      if (!given[name] || !(given.GYM_KEY_FILE + sep).startsWith(given[name] + sep)) continue
+      const message = `Must be outside ${name}, or whoever gets that folder gets the key`
+      context.addIssue({ code: 'custom', path: ['GYM_KEY_FILE'], message })
+    }
   })
-  .refine(
-    ({ GYM_BACKUP_DIR, GYM_KEY_FILE }) => !GYM_BACKUP_DIR || !GYM_KEY_FILE.startsWith(GYM_BACKUP_DIR + sep),
-    {
-      path: ['GYM_KEY_FILE'],
-      error: 'Must be outside GYM_BACKUP_DIR, so that a copy of the backups does not hold their key',
-    },
-  )
   .refine(({ GYM_TLS_CERT, GYM_TLS_KEY }) => !GYM_TLS_CERT === !GYM_TLS_KEY, {
     path: ['GYM_TLS_KEY'],
     error: 'GYM_TLS_CERT and GYM_TLS_KEY go together',

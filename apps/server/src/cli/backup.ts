@@ -5,21 +5,14 @@ import { checkBackup } from '../backup/read-backup.ts'
 import { restoreBackup, vaultForBackups } from '../backup/restore.ts'
 import { backUp, backupFolder, EXTENSION, stamp } from '../backup/write-backup.ts'
 import { createLog } from '../log.ts'
-import { readSettings, SetupError } from '../settings.ts'
-
-/** A full disk or a missing permission is the operator's to fix. Such errors, unlike bugs, carry a code. */
-const explained =
-  (outcome: string) =>
-  (cause: NodeJS.ErrnoException): never => {
-    throw cause.code ? new SetupError(`${outcome}: ${cause.message}`, { cause }) : cause
-  }
+import { explained, readSettings } from '../settings.ts'
 
 export async function backup(path?: string): Promise<void> {
   const settings = readSettings(process.env)
   const madeAt = Date.now()
   const isFolder = !path || path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory()
   const file = resolve(
-    isFolder ? join(path ?? backupFolder(settings), `gym-${stamp(madeAt)}${EXTENSION}`) : path,
+    isFolder ? join(path || backupFolder(settings), `gym-${stamp(madeAt)}${EXTENSION}`) : path,
   )
   await backUp(settings, { file, madeAt, log: createLog(settings) }).catch(explained('No backup was made'))
   console.log(file)
