@@ -10,8 +10,6 @@ export interface ClockState {
   lastEventAt: number | null
 }
 
-export const CLOCKED_OUT: ClockState = { openSince: null, lastEventAt: null }
-
 export type ClockStep = { direction: Direction } | { repeats: number }
 
 export const isClockedIn = ({ openSince }: ClockState, at: number): boolean =>

@@ -1,4 +1,4 @@
-import { CLOCKED_OUT, DOUBLE_PUNCH, LONGEST_SHIFT, nextClockStep, type ClockState } from './clock-state.ts'
+import { DOUBLE_PUNCH, LONGEST_SHIFT, nextClockStep, type ClockState } from './clock-state.ts'
 import { inScanOrder, type Timed } from './counting.ts'
 import type { Direction } from './scan.ts'
 
@@ -53,7 +53,7 @@ export function recordShifts(events: readonly ClockEvent[], corrections: readonl
   const shifts: RecordedShift[] = []
   const effective = new Set<string>()
   let open: RecordedShift | null = null
-  let { lastEventAt } = CLOCKED_OUT
+  let lastEventAt: number | null = null
 
   for (const event of [...events].sort(inScanOrder)) {
     if (open && event.at > open.closesAt) open = null

@@ -10,7 +10,7 @@ export const personFields = z.object({
   name,
   role: z.enum(ROLES),
   status: z.enum(STATUSES).optional(),
-  membershipEndsOn: orBlank(day).optional(),
+  membershipEndsOn: orBlank(day).optional().describe('The last day, as YYYY-MM-DD; null for no end'),
   freezes: z.array(dayRange).max(LIMITS.freezesPerPerson).optional(),
   note: orBlank(paragraph(LIMITS.noteLength)).optional(),
   email: orBlank(email).optional(),

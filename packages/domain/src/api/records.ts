@@ -28,7 +28,9 @@ export const person = z
     role: z.enum(ROLES),
     status: z.enum(STATUSES),
     membershipEndsOn: day.nullable(),
-    freezes: z.array(z.object({ from: day, to: day })),
+    freezes: z
+      .array(z.object({ from: day, to: day }))
+      .describe('Days on which they are refused, both ends included'),
     codeVersion: z.int(),
     keyVersion: z.int().describe('The version of the pass key that signs their pass'),
     updatedAt: instant,
@@ -88,4 +90,6 @@ export type Scan = z.output<typeof scan>
 export const membership = z.object({ gym, person })
 export type Membership = z.output<typeof membership>
 
-export const passKeys = z.array(z.object({ version: z.int(), key: z.string() })).describe('Newest first')
+export const passKeys = z
+  .array(z.object({ version: z.int(), key: z.string().describe('Its bytes in hex') }))
+  .describe('Newest first')

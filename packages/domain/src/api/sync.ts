@@ -99,7 +99,9 @@ export const pull = endpoint({
       .number<number>()
       .min(0)
       .optional()
-      .describe(`Seconds to wait for a change; the server waits ${LIMITS.longPollSeconds} at most`),
+      .describe(
+        `With a cursor, seconds to wait for a change; the server waits ${LIMITS.longPollSeconds} at most`,
+      ),
   }),
   response: changes,
 })
