@@ -186,3 +186,20 @@ test("no report can be turned on another gym's person or session", async (t) => 
   }
   assert.equal(await status('scans', { sessionId: session.id }), 404)
 })
+
+test('no report names a deleted person, even in a reason that somebody typed', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const zelda = await gym.join('Zelda', 'staff', { note: 'Zelda is moving away' })
+  await gym.push([gym.scan(zelda, { method: 'override', note: 'Zelda forgot her pass' })], zelda)
+  const shift = { clockIn: '2027-01-05T09:00:00Z', clockOut: '2027-01-05T12:00:00Z', reason: 'Zelda forgot' }
+  await gym.owner.post(`${gym.path}/people/${zelda.id}/shifts`, shift)
+  async function mentions() {
+    const files = ['scans', 'hours', 'audit'].map((report) => fileOf(gym, report, { list: 'overrides' }))
+    return [...(await Promise.all(files)), JSON.stringify(await gym.pull())].map((text) =>
+      text.includes('Zelda'),
+    )
+  }
+  assert.deepEqual(await mentions(), [true, true, true, true])
+  await gym.owner.delete(`${gym.path}/people/${zelda.id}`)
+  assert.deepEqual(await mentions(), [false, false, false, false])
+})

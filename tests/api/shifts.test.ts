@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 import { HOUR, SECOND } from '@gym/domain/time'
 import { backupOf, goBackTo } from '../support/backups.ts'
@@ -59,10 +60,12 @@ test('a shift can be corrected again, moved by weeks, or removed, and is paid wh
   )
 })
 
-test('the night that the clocks go back is paid as elapsed time', async (t) => {
+test('the nights that the clocks change are paid as elapsed time', async (t) => {
   const { punch, hours } = await payroll(t)
   await punch('2026-10-24T22:00:00+02:00', '2026-10-25T06:00:00+01:00')
   assert.equal((await hours('2026-10-19', '2026-10-25')).minutes, 9 * 60)
+  await punch('2026-03-28T22:00:00+01:00', '2026-03-29T06:00:00+02:00')
+  assert.equal((await hours('2026-03-23', '2026-03-29')).minutes, 7 * 60)
 })
 
 test('scans pair in time order whatever order they arrive in, and a double punch is one', async (t) => {
@@ -99,6 +102,39 @@ test('a correction keeps the original and outlasts a later upload', async (t) =>
   const { minutes, shifts } = await hours('2027-01-04', '2027-01-05')
   assert.deepEqual([minutes, shifts.length, shifts[0].flags], [480, 1, ['scanned_since']])
   assert.deepEqual(shifts[0].correction.original, { clockIn, clockOut })
+})
+
+test('a stray shift that the owner removed is no longer flagged, unless its clock-out turns up', async (t) => {
+  const { punch, hours, correct } = await payroll(t)
+  await punch('04T09:00')
+  const [{ id, clockIn, clockOut }] = (await hours('2027-01-04')).shifts
+  await correct({ shiftId: id, clockIn, clockOut, removed: true })
+  assert.partialDeepStrictEqual(await hours('2027-01-04'), { minutes: 0, flagged: 0 })
+  await punch('04T17:00')
+  assert.partialDeepStrictEqual(await hours('2027-01-04'), { minutes: 0, flagged: 1 })
+})
+
+test('a clock-out that is undone, or waits as a conflict, ends no shift until it is approved', async (t) => {
+  const { server, gym, tara, punch, hours } = await payroll(t)
+  const [, mistake] = await punch('04T07:00', '04T08:00')
+  const undo = { id: randomUUID(), scanId: mistake.id, undoneAt: server.clock.iso() }
+  await gym.owner.post('/sync/push', { gymId: gym.id, scans: [], undos: [undo] })
+  await gym.change(tara, { status: 'expired' })
+  const [handedIn] = await gym.push([gym.scan(tara, { mode: 'shift', scannedAt: berlin('04T12:00') })], tara)
+  assert.partialDeepStrictEqual(await hours('2027-01-04'), { minutes: 16 * 60, flagged: 1 })
+  await gym.owner.post(`${gym.path}/scans/${handedIn.id}/review`, { review: 'approved' })
+  assert.partialDeepStrictEqual(await hours('2027-01-04'), { minutes: 5 * 60, flagged: 0 })
+})
+
+test('a correction needs a reason, lasts a day at most, and has ended', async (t) => {
+  const { correct } = await payroll(t)
+  const status = async (from, to, fields) =>
+    (await correct({ clockIn: berlin(from), clockOut: berlin(to), ...fields })).status
+  assert.equal(await status('06T08:00', '06T09:00', { reason: ' ' }), 400)
+  assert.equal(await status('06T08:00', '06T08:00'), 400)
+  assert.equal(await status('06T08:00', '06T09:01'), 400)
+  assert.equal(await status('05T08:59', '06T09:00'), 400)
+  assert.equal(await status('05T09:00', '06T09:00'), 204)
 })
 
 test('an added shift is paid once, even when its scans turn up, and may not overlap another', async (t) => {

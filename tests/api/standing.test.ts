@@ -31,6 +31,22 @@ test('two owners who suspend each other at the same moment leave the gym one', a
   assert.equal(answers.filter(({ status }) => status === 200).length, 1)
 })
 
+test('the gym gets a new key whenever a key holder goes, and not for a change between staff roles', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const keyVersion = async () => (await gym.pull()).gym.codeSecretVersion
+  async function newKeysAfter(role, change) {
+    const [who, before] = [await gym.join('Sam', role), await keyVersion()]
+    await change(who)
+    return (await keyVersion()) - before
+  }
+  const leave = (who) => who.post(`${gym.path}/leave`)
+  assert.equal(await newKeysAfter('trainer', leave), 1)
+  assert.equal(await newKeysAfter('staff', (who) => gym.change(who, { role: 'member' })), 1)
+  assert.equal(await newKeysAfter('owner', ({ id }) => gym.owner.delete(`${gym.path}/people/${id}`)), 1)
+  assert.equal(await newKeysAfter('staff', (who) => gym.change(who, { role: 'trainer' })), 0)
+  assert.equal(await newKeysAfter('member', leave), 0)
+})
+
 async function onTheirLastDay(t) {
   const server = await testServer(t)
   const gym = await testGym(server)

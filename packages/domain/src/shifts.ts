@@ -60,10 +60,13 @@ function asRecorded<Fix extends Correction>(shift: RecordedShift, now: number): 
 }
 
 function asCorrected<Fix extends Correction>(correction: Fix, replaced: RecordedShift[]): Shift<Fix> {
-  const { id, clockIn, clockOut, original } = correction
+  const { id, clockIn, clockOut, original, removed } = correction
   const wasSeen = (shift: RecordedShift): boolean =>
     shift.clockIn === original?.clockIn && (shift.clockOut === null || shift.clockOut === original.clockOut)
-  const flags = flagsOf({ long: clockOut - clockIn > LONG_SHIFT, scanned_since: !replaced.every(wasSeen) })
+  const flags = flagsOf({
+    long: !removed && clockOut - clockIn > LONG_SHIFT,
+    scanned_since: !replaced.every(wasSeen),
+  })
   return { id, clockIn, clockOut, source: 'owner', flags, correction }
 }
 

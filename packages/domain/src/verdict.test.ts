@@ -144,6 +144,20 @@ test('a session checks status, duplicate, cancellation, window, invitation and c
   )
 })
 
+test('"Let in anyway" passes every refusal of a known person, but counts nobody twice', () => {
+  const anyway = (door) => atDoor(door, { method: 'override', person: { ...mia, status: 'suspended' } })
+  const barred = { type: 'personal', invitedIds: [gymId], cancelled: true }
+  assert.deepEqual(
+    [
+      anyway({ mode: 'entry', enteredAt: [] }),
+      anyway(into(barred, { attendees: 2 })),
+      anyway({ mode: 'entry', enteredAt: [NOW] }),
+      anyway(into({}, { attendedAt: NOW })),
+    ],
+    ['accepted', 'accepted', `duplicate ${NOW}`, `duplicate ${NOW}`],
+  )
+})
+
 const punch = (openSince, options) =>
   atDoor(
     { mode: 'shift', clock: { openSince, lastEventAt: openSince } },
