@@ -23,5 +23,5 @@ export const FIELDS = Object.keys(FIELD_LABELS) as Field[]
 export type Answers = Partial<Record<string, string>>
 export const NO_COLUMN = 'none'
 
-/** These two have an answer from the start, which can be changed. */
-export const isOffer = ({ key }: { key: string }): boolean => key === 'sheet' || key === 'encoding'
+/** It has an answer from the start, which can be changed. */
+export const isOffer = ({ key }: { key: string }): boolean => key === 'sheet'

@@ -65,9 +65,10 @@ const asJson = (refusals: string[], list?: List) => ({
     tag: person.tag ?? null,
   })),
   problems: [
-    ...(list ? list.questions.filter(({ key }) => key === 'sheet').map(describeOffer) : refusals).map(
-      (message) => ({ row: null, message }),
-    ),
+    ...(list ? list.questions.filter(isOffer).map(describeOffer) : refusals).map((message) => ({
+      row: null,
+      message,
+    })),
     ...(list ? problemsOf(list) : []).map(({ row, message }) => ({ row, message })),
   ],
 })

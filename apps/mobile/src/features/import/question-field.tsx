@@ -20,7 +20,7 @@ export function QuestionField({
     value: answer,
     onChange: (value: string | null) => onAnswer({ [key]: value ?? undefined }),
   }
-  // Sheets, character sets and columns may be many and long, and four statuses do not fit across a phone.
+  // Sheets and columns may be many and long, and four statuses do not fit across a phone.
   const isLong = isOffer(question) || key === 'name' || (options.length > 2 && !wide)
   if (isLong) return <Select {...choice} placeholder="Choose" />
   return (

@@ -6,6 +6,9 @@ import { notATable, tooManyColumns, Unreadable } from './refusals.ts'
 import { addRow, dayOfSerial, type Row } from './sheet.ts'
 import { openParts, type ReadPart } from './xml-parts.ts'
 
+// No workbook library fits. With 100,000 rows SheetJS takes 620 MB; read-excel-file takes 400 MB and drops the formats
+// that hold a tag's zeros; ExcelJS streams, but by way of temporary files, which would put names on disk unencrypted.
+
 export interface Sheet {
   name: string
   /** Stops at about `most` rows. */

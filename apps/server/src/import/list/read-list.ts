@@ -1,7 +1,7 @@
-import { isUtf8 } from 'node:buffer'
 import type { Preview, Question } from '@gym/domain/api/imports'
 import type { Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
+import { decode } from '../file/decode.ts'
 import { readText } from '../file/read-text.ts'
 import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'
 import { TOP_ROWS, type Row } from '../file/sheet.ts'
@@ -46,12 +46,7 @@ async function readFile(bytes: Buffer, ask: Ask): Promise<Row[]> {
     throw notATable('This is an old .xls file, or a workbook with a password.')
   if (isWorkbook(bytes)) return readSheet(bytes, ask)
 
-  // The other readers load only when needed: together they take longer to start than most files take to read.
-  const text =
-    isUtf8(bytes) && !bytes.includes(0)
-      ? new TextDecoder().decode(bytes)
-      : (await import('../file/decode.ts')).decode(bytes, ask)
-  return readText(text, (top) => findHeadings(top).score)
+  return readText(decode(bytes), (top) => findHeadings(top).score)
 }
 
 async function readSheet(bytes: Buffer, ask: Ask): Promise<Row[]> {

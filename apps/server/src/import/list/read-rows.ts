@@ -2,6 +2,7 @@ import type { Field } from '@gym/domain/import-fields'
 import { personFields } from '@gym/domain/api/people'
 import type { DayRange } from '@gym/domain/days'
 import type { Ask } from '../questions.ts'
+import { isGarbled } from './cells.ts'
 import { dateReader } from './dates.ts'
 import type { Table } from './find-table.ts'
 import { noRows, type Listed, type Report, type Rows } from './listed.ts'
@@ -9,6 +10,8 @@ import { pickRows } from './pick-rows.ts'
 import { detailsReader } from './read-details.ts'
 import { statusReader, stopIn } from './statuses.ts'
 import { quoted, tableReader } from './table-reader.ts'
+
+const GARBLED = 'The name looks garbled. Save the list as an Excel workbook (.xlsx) or as CSV UTF-8.'
 
 /** One person for each row. A row is skipped whole if anything that decides who may come in cannot be read. */
 export function readRows(table: Table, ask: Ask): Rows {
@@ -49,6 +52,7 @@ export function readRows(table: Table, ask: Ask): Rows {
     }
     const nameFault = personFields.shape.name.safeParse(name).error?.issues[0]?.message
     if (nameFault) return report('faulty', row, `The name does not fit. ${nameFault}.`)
+    if (isGarbled(name) && !read.isOwn(row)) report('remarks', row, GARBLED)
     result.people.push(Object.assign(person, readDetails(row)))
   })
   return result
