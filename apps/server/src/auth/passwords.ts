@@ -1,12 +1,18 @@
 import { argon2, randomBytes, timingSafeEqual } from 'node:crypto'
 import { promisify } from 'node:util'
+import { limitFunction } from 'p-limit'
 
-// OWASP's argon2id setting with 19 MiB. A hash records its own, so this can be raised later.
-const COST = { memory: 19_456, passes: 2, parallelism: 1 }
+// OWASP's argon2id setting with 46 MiB. Of a block under 32 MiB, glibc would keep one for each thread for good.
+// A hash records its own setting, so this can be raised later.
+const COST = { memory: 47_104, passes: 1, parallelism: 1 }
 const HASH = /^\$argon2id\$v=19\$m=(\d+),t=(\d+),p=(\d+)\$(.+)\$(.+)$/
 
-const derive = (password: string, nonce: Buffer, cost: typeof COST): Promise<Buffer> =>
-  promisify(argon2)('argon2id', { ...cost, message: password.normalize('NFKC'), nonce, tagLength: 32 })
+/** Takes half of Node's four threads at most, so that a crowd signing in holds up no compressed push. */
+const derive = limitFunction(
+  (password: string, nonce: Buffer, cost: typeof COST): Promise<Buffer> =>
+    promisify(argon2)('argon2id', { ...cost, message: password.normalize('NFKC'), nonce, tagLength: 32 }),
+  { concurrency: 2 },
+)
 
 const unpadded = (bytes: Buffer): string => bytes.toString('base64').replaceAll('=', '')
 

@@ -73,6 +73,8 @@ export function openSqlite({ GYM_DATA_DIR, GYM_KEY_FILE }: Settings): Store {
   // WAL mode would otherwise acknowledge commits that a power cut can take back.
   connection.pragma('synchronous = full')
   connection.pragma('cache_size = -64000')
+  // Scans rewrite the same index pages again and again, and a checkpoint copies each only once.
+  connection.pragma('wal_autocheckpoint = 4000')
   connection.pragma('secure_delete = fast')
   // Temporary files are not encrypted.
   connection.pragma('temp_store = memory')
