@@ -128,6 +128,8 @@ export interface SessionRow {
   endsAt: number
   capacity: number
   invitedIds: string
+  /** Its counted scans; `saveScans` keeps it. */
+  attended: number
   cancelled: Flag
   deleted: Flag
   seq: number

@@ -1,23 +1,18 @@
 import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
-import { monthOf, weekOf, type DayRange } from '@gym/domain/days'
+import { monthOf, weekOf, type Day } from '@gym/domain/days'
 import type { Span } from '@gym/domain/time'
+import { sql } from 'kysely'
 import { hasCheckIns } from '../check-ins/counts.ts'
 import { recentCheckIns } from '../check-ins/recent-check-ins.ts'
 import type { Context } from '../context.ts'
 import { route } from '../http/route.ts'
-import { sessionsOf } from '../sessions/read-sessions.ts'
-import { attended } from '../sessions/turnout.ts'
 import { hoursSummary, readShifts } from '../shifts/read-shifts.ts'
 import { personNames, type Labels } from './labels.ts'
 import { waitingConflicts } from './scan-list.ts'
 import { listedSessions } from './session-list.ts'
 
 const BUSIEST = 5
-
-const busiestFirst = <Session extends { attended: number; startsAt: number }>(
-  a: Session,
-  b: Session,
-): number => b.attended - a.attended || b.startsAt - a.startsAt
+const BUSIEST_FIRST = sql`attended desc, "startsAt" desc`
 
 export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, context) => {
   const calendar = context.calendarOf(gym)
@@ -25,30 +20,8 @@ export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, co
   const [week, month] = [weekOf(today, gym.weekStartsOn), monthOf(today)]
   const names = personNames(context, gym.id)
 
-  const sessions = await sessionsOf(context, gym.id)
-    .clearSelect()
-    .select(['id', 'startsAt', attended])
-    .where('startsAt', '>=', calendar.instantOf(week.from < month.from ? week.from : month.from))
-    .where('startsAt', '<', calendar.spanOf({ from: today, to: today }).end)
-    .execute()
-  async function sessionsIn(range: DayRange) {
-    const { start } = calendar.spanOf(range)
-    const held = sessions.filter((session) => session.startsAt >= start && session.attended > 0)
-    const ids = held
-      .sort(busiestFirst)
-      .slice(0, BUSIEST)
-      .map(({ id }) => id)
-    const busiest = await context.db
-      .selectFrom('sessions')
-      .selectAll()
-      .select(attended)
-      .where(context.engine.among('id', ids))
-      .execute()
-    return {
-      attendance: held.reduce((sum, session) => sum + session.attended, 0),
-      busiest: await listedSessions(context, names, busiest.sort(busiestFirst)),
-    }
-  }
+  const sessionsSince = ({ from }: { from: Day }): Promise<SessionFigures> =>
+    sessionFigures(context, gym.id, names, calendar.spanOf({ from, to: today }))
 
   const checkIns = await recentCheckIns(context, gym)
   const { conflicts } = await waitingConflicts(context, gym.id)
@@ -56,14 +29,41 @@ export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, co
     .executeTakeFirstOrThrow()
   return {
     hasCheckIns: await hasCheckIns(context, gym.id),
-    day: { ...checkIns.day, ...(await sessionsIn({ from: today, to: today })) },
-    week: { ...checkIns.week, ...(await sessionsIn(week)) },
-    month: { ...checkIns.month, ...(await sessionsIn(month)) },
+    day: { ...checkIns.day, ...(await sessionsSince({ from: today })) },
+    week: { ...checkIns.week, ...(await sessionsSince(week)) },
+    month: { ...checkIns.month, ...(await sessionsSince(month)) },
     heat: checkIns.heat,
     hours: await staffHours(context, gym.id, names, calendar.spanOf(week)),
     conflicts,
   }
 })
+
+type SessionFigures = Pick<Dashboard['day'], 'attendance' | 'busiest'>
+
+async function sessionFigures(
+  context: Context,
+  gymId: string,
+  names: Labels,
+  { start, end }: Span,
+): Promise<SessionFigures> {
+  const attended = context.db
+    .selectFrom('sessions')
+    .where('gymId', '=', gymId)
+    .where('startsAt', '>=', start)
+    .where('startsAt', '<', end)
+    .where('attended', '>', 0)
+  const { total } = await attended
+    .select(({ fn }) => fn.sum<number | null>('attended').as('total'))
+    .executeTakeFirstOrThrow()
+  const busiestIds = attended.select('id').orderBy(BUSIEST_FIRST).limit(BUSIEST)
+  const busiest = await context.db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', 'in', busiestIds)
+    .orderBy(BUSIEST_FIRST)
+    .execute()
+  return { attendance: total ?? 0, busiest: await listedSessions(context, names, busiest) }
+}
 
 async function staffHours(
   context: Context,

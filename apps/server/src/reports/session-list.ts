@@ -5,11 +5,11 @@ import { DOORS_OPEN_BEFORE, sessionStatus } from '@gym/domain/session'
 import { toIso } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import { pageByTime } from '../db/paging.ts'
-import type { GymRow } from '../db/schema.ts'
+import type { GymRow, SessionRow } from '../db/schema.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
 import { termsOf } from '../sessions/session-view.ts'
-import { attended, turnoutOf, type AttendedSession } from '../sessions/turnout.ts'
+import { turnoutOf } from '../sessions/turnout.ts'
 import type { CsvColumns, PageReader } from './csv.ts'
 import { personNames, type Labels } from './labels.ts'
 
@@ -20,7 +20,7 @@ export async function sessionList(
 ): Promise<PageReader<ListedSession>> {
   const { start, end } = context.calendarOf(gym).spanOf(range)
   const within = { start, end: Math.min(end, context.now() + DOORS_OPEN_BEFORE + 1) }
-  let sessions = sessionsOf(context, gym.id).select(attended)
+  let sessions = sessionsOf(context, gym.id)
   if (personId)
     sessions = sessions.where('trainerId', '=', (await requirePerson(context, gym.id, personId)).id)
   const names = personNames(context, gym.id)
@@ -33,7 +33,7 @@ export async function sessionList(
 export async function listedSessions(
   { vault, now }: Context,
   names: Labels,
-  sessions: readonly AttendedSession[],
+  sessions: readonly SessionRow[],
 ): Promise<ListedSession[]> {
   const nameOf = await names(sessions.map(({ trainerId }) => trainerId))
   return sessions.map((session) => ({

@@ -9,7 +9,7 @@ import type { GymRow, SessionRow } from '../db/schema.ts'
 import { route } from '../http/route.ts'
 import { readPeople } from '../people/read-people.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
-import { attended, turnoutOf, visitsByPerson, type AttendedSession } from '../sessions/turnout.ts'
+import { turnoutOf, visitsByPerson } from '../sessions/turnout.ts'
 import { personNames } from './labels.ts'
 
 const WEEKS = 12
@@ -21,7 +21,6 @@ export const trendsRoute = route(getTrends, async ({ caller: { gym, role, person
   const firstWeek = addDays(thisWeek, -7 * (WEEKS - 1))
   const weeks = Array.from({ length: WEEKS }, (_, index) => addDays(firstWeek, 7 * index))
   const finished = await sessionsOf(context, gym.id)
-    .select(attended)
     .where('cancelled', '=', 0)
     .where('startsAt', '>=', calendar.instantOf(firstWeek))
     .where('startsAt', '<', context.now())
@@ -40,7 +39,7 @@ export const trendsRoute = route(getTrends, async ({ caller: { gym, role, person
 async function weeklyRates(
   context: Context,
   gym: GymRow,
-  rows: AttendedSession[],
+  rows: SessionRow[],
   weeks: Day[],
 ): Promise<Trends['series']> {
   const calendar = context.calendarOf(gym)

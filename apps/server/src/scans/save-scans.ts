@@ -6,6 +6,7 @@ import { prepared } from '../db/prepared.ts'
 import { putRows } from '../db/put-rows.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
+import { countAttendees } from '../sessions/turnout.ts'
 import { recordShiftsFrom } from '../shifts/record-shifts.ts'
 import { distinct, isContender, selectContenders } from './read-scans.ts'
 
@@ -35,6 +36,7 @@ export async function saveScans(write: GymWrite, changes: readonly ScanChange[])
     await adjustCheckInCounts(write, due)
     due = neighbours
   }
+  await countAttendees(write, distinct(changes.map(({ scan }) => scan.sessionId)))
 
   const shiftScans = changes
     .map(({ scan }) => scan)

@@ -16,6 +16,7 @@ export const scanForMember = (row: ScanRow): Scan => ({
   result: row.result,
   reason: row.reason,
   outcome: row.outcome,
+  syncState: row.outcome === 'conflict' ? 'conflict' : 'synced',
 })
 
 export const scanForScanner = (row: ScanRow): Scan =>

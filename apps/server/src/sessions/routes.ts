@@ -33,6 +33,7 @@ export const sessionRoutes = [
         return {
           ...shared,
           id,
+          attended: 0,
           cancelled: 0,
           deleted: 0,
           ...columns(write, id, body, addDays(body.day, 7 * week)),

@@ -4,16 +4,22 @@ import type { Store } from '../db/engine.ts'
 import type { SessionRow } from '../db/schema.ts'
 import { termsOf } from './session-view.ts'
 
-/** A column for a query over sessions. It is read from an index alone. */
-export const attended = sql<number>`
-  (select count(*) from scans where "sessionId" = sessions.id and outcome = 'counted')`.as('attended')
-
-export type AttendedSession = SessionRow & { attended: number }
-
-export const turnoutOf = (session: AttendedSession): Turnout => ({
+export const turnoutOf = (session: SessionRow): Turnout => ({
   attended: session.attended,
   places: placesIn(termsOf(session)),
 })
+
+/** Devices count a roster themselves, so this is no change that they need to pull. */
+export async function countAttendees({ db, engine }: Store, sessionIds: readonly string[]): Promise<void> {
+  if (sessionIds.length === 0) return
+  await db
+    .updateTable('sessions')
+    .set({
+      attended: sql`(select count(*) from scans where "sessionId" = sessions.id and outcome = 'counted')`,
+    })
+    .where(engine.among('id', sessionIds))
+    .execute()
+}
 
 /** How many of the sessions each person came to. */
 export async function visitsByPerson(
@@ -21,12 +27,17 @@ export async function visitsByPerson(
   sessions: readonly SessionRow[],
 ): Promise<Map<string, number>> {
   const ids = sessions.map(({ id }) => id)
-  const rows = await db
+  // Grouped as the index is. By person, SQLite would sort every scan, which takes twice as long as all of this.
+  const rosters = await db
     .selectFrom('scans')
-    .select(({ fn }) => ['personId', fn.countAll<number>().as('count')])
+    .select(sql<string>`string_agg("personId", ' ')`.as('personIds'))
     .where(engine.among('sessionId', ids))
     .where('outcome', '=', 'counted')
-    .groupBy('personId')
+    .where('personId', 'is not', null)
+    .groupBy('sessionId')
     .execute()
-  return new Map(rows.flatMap(({ personId, count }) => (personId ? [[personId, count]] : [])))
+  const visits = new Map<string, number>()
+  for (const { personIds } of rosters)
+    for (const id of personIds.split(' ')) visits.set(id, (visits.get(id) ?? 0) + 1)
+  return visits
 }

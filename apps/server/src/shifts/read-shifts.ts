@@ -18,7 +18,7 @@ export async function readShifts(
   const [column, owner] = personId ? (['personId', personId] as const) : (['gymId', gymId] as const)
   const recorded = await db
     .selectFrom('shifts')
-    .selectAll()
+    .select(['id', 'personId', 'clockIn', 'clockOut', 'closesAt', 'source', 'otherDirection', 'clockJumped'])
     .where(column, '=', owner)
     .where('clockIn', '>', span.start - MARGIN)
     .where('clockIn', '<', span.end + MARGIN)

@@ -12,12 +12,13 @@ export async function up(db: AnyDatabase): Promise<void> {
     endsAt: 'bigint',
     capacity: 'integer',
     invitedIds: 'text',
+    attended: 'integer',
     cancelled: 'integer',
     deleted: 'integer',
     seq: 'bigint',
   })
   await createIndex(db, 'sessions', ['gymId', 'seq'])
-  await createIndex(db, 'sessions', ['gymId', 'startsAt'])
+  await createIndex(db, 'sessions', ['gymId', 'startsAt', 'id', 'attended'])
 
   // Devices choose a scan's id, so it is unique only within a gym.
   await createTable(db, 'scans', ['id', 'gymId'], {
