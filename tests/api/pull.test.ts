@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { DAY, HOUR, MINUTE, SECOND } from '@gym/domain/time'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
+import { heldSession } from '../support/sessions.ts'
 
 test('a scanner gets sessions from 7 days ago onward', async (t) => {
   const server = await testServer(t)
@@ -76,4 +77,27 @@ test('a new key replaces the passes of key holders and of members with only the 
     [2, 2],
     [1, 1],
   ])
+})
+
+test("a member who is turned away from someone's personal session does not learn its title", async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [zelda, ben] = [await gym.join('Zelda'), await gym.join('Ben')]
+  const terms = { title: 'Rehab with Zelda', type: 'personal', invitedIds: [zelda.id] }
+  const { id } = await heldSession(gym, '2027-01-06', [zelda], terms)
+  await gym.push([gym.scan(ben, { mode: 'session', sessionId: id, result: 'not_invited' })])
+
+  assert.equal((await gym.pull(zelda)).scans[0].sessionTitle, terms.title)
+  const page = await gym.pull(ben)
+  assert.equal(page.scans[0].result, 'not_invited')
+  assert.doesNotMatch(JSON.stringify(page), /Zelda/)
+})
+
+test('a pulled scan of someone who was suspended says that it is a conflict', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [mia, sue] = [await gym.add('Mia'), await gym.add('Sue', { status: 'suspended' })]
+  await gym.push([gym.scan(mia), gym.scan(sue)])
+  assert.deepEqual(
+    (await gym.pull()).scans.map(({ syncState }) => syncState),
+    ['synced', 'conflict'],
+  )
 })

@@ -22,10 +22,14 @@ export const scanForMember = (row: ScanRow): Scan => ({
 export const scanForScanner = (row: ScanRow): Scan =>
   Object.assign(scanForMember(row), { scannerPersonId: row.scannerPersonId, deviceId: row.deviceId })
 
-/** A history outlasts the cached sessions, and members are given no sessions at all. */
+/**
+ * A history outlasts the cached sessions, and members are given no sessions at all. A refusal gets no title, since
+ * that of a personal session may name someone else.
+ */
 export async function withSessionTitles(store: Store, scans: Scan[]): Promise<Scan[]> {
-  const ids = distinct(scans.map(({ sessionId }) => sessionId))
-  if (ids.length === 0) return scans
-  const titles = await readTitles(store, ids)
-  return scans.map((scan) => (scan.sessionId ? { ...scan, sessionTitle: titles.get(scan.sessionId) } : scan))
+  const admissions = scans.filter(({ sessionId, result }) => sessionId && result === 'accepted')
+  if (admissions.length === 0) return scans
+  const titles = await readTitles(store, distinct(admissions.map(({ sessionId }) => sessionId)))
+  for (const scan of admissions) scan.sessionTitle = titles.get(scan.sessionId!)
+  return scans
 }
