@@ -42,7 +42,12 @@ export async function hoursList(
   })()
 }
 
-const NAME: CsvColumns<{ name: string | null }> = { Name: ({ name }) => name ?? DELETED_PERSON }
+type Worker = Pick<PersonHours, 'name' | 'personId'>
+
+const NAME: CsvColumns<Worker> = { Name: ({ name }) => name ?? DELETED_PERSON }
+
+/** Tells namesakes apart. */
+const PERSON_ID: CsvColumns<Worker> = { 'Person id': ({ personId }) => personId }
 
 const HOURS: CsvColumns<{ minutes: number }> = {
   'Time zone': (_, format) => format.timeZone,
@@ -51,7 +56,7 @@ const HOURS: CsvColumns<{ minutes: number }> = {
   'Hours in range (decimal)': ({ minutes }, format) => format.decimal(minutes / 60),
 }
 
-const SHIFT_COLUMNS: CsvColumns<ShiftEntry & { name: string | null }> = {
+const SHIFT_COLUMNS: CsvColumns<ShiftEntry & Worker> = {
   ...NAME,
   'Clock in': ({ clockIn }, format) => format.dateTime(clockIn),
   'Clock out': ({ clockOut }, format) => format.dateTime(clockOut),
@@ -60,6 +65,7 @@ const SHIFT_COLUMNS: CsvColumns<ShiftEntry & { name: string | null }> = {
   Correction: ({ correction }) => `${correction?.removed ? 'Removed: ' : ''}${correction?.reason ?? ''}`,
   'Original in': ({ correction }, format) => format.dateTime(correction?.original?.clockIn),
   'Original out': ({ correction }, format) => format.dateTime(correction?.original?.clockOut),
+  ...PERSON_ID,
 }
 
 export function hoursCsv(people: AsyncIterable<PersonHours>, options: CsvOptions & DayRange & Per): Readable {
@@ -67,7 +73,9 @@ export function hoursCsv(people: AsyncIterable<PersonHours>, options: CsvOptions
     for await (const person of people) yield rowsOf(person)
   }
   if (options.per === 'shift') {
-    const shifts = batches(({ name, shifts }) => shifts.map((shift) => ({ ...shift, name })))
+    const shifts = batches(({ name, personId, shifts }) =>
+      shifts.map((shift) => ({ ...shift, name, personId })),
+    )
     return csvStream(SHIFT_COLUMNS, shifts, options)
   }
   const columns: CsvColumns<PersonHours> = {
@@ -77,6 +85,7 @@ export function hoursCsv(people: AsyncIterable<PersonHours>, options: CsvOptions
     ...HOURS,
     'Flagged shifts': ({ flagged }) => flagged,
     'Still clocked in since': ({ openSince }, format) => format.dateTime(openSince),
+    ...PERSON_ID,
   }
   return csvStream(
     columns,
