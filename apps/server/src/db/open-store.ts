@@ -4,7 +4,7 @@ import type { Settings } from '../settings.ts'
 import type { OpenStore, Store } from './engine.ts'
 import { migrate } from './migrate.ts'
 import { openPostgres } from './postgres.ts'
-import { openSqlite } from './sqlite.ts'
+import { explainSqliteError, openSqlite } from './sqlite.ts'
 
 /** Opens the database as it is. */
 export const connectStore = async (settings: Settings, log: Logger): Promise<OpenStore> =>
@@ -26,7 +26,7 @@ export async function openStore(settings: Settings, log: Logger): Promise<OpenSt
     return store
   } catch (error) {
     await store.db.destroy()
-    throw error
+    throw explainSqliteError(error, settings)
   }
 }
 

@@ -5,7 +5,7 @@ import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 
 import { LRUCache } from 'lru-cache'
 import { loadMasterKey, wrongKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
-import type { Settings } from '../settings.ts'
+import { SetupError, type Settings } from '../settings.ts'
 import type { Engine, Store } from './engine.ts'
 
 const engine: Engine = {
@@ -57,7 +57,18 @@ function connect(folder: string, vault: Vault, timeout: number): Sqlite.Database
   return connection
 }
 
-export function openSqlite({ GYM_DATA_DIR, GYM_KEY_FILE }: Settings): Store {
+/** Says what to do about a file that will not open. Any other error is given back as it is. */
+export function explainSqliteError(error: unknown, { GYM_DATA_DIR, GYM_KEY_FILE }: Settings): unknown {
+  if (!(error instanceof Sqlite.SqliteError)) return error
+  if (error.code === 'SQLITE_NOTADB') return wrongKey(GYM_KEY_FILE)
+  if (!error.code.startsWith('SQLITE_CORRUPT')) return error
+  return new SetupError(
+    `${join(GYM_DATA_DIR, SQLITE_FILE)} is damaged. Load a backup with: gym-attendance restore --replace FILE`,
+  )
+}
+
+export function openSqlite(settings: Settings): Store {
+  const { GYM_DATA_DIR, GYM_KEY_FILE } = settings
   const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasSqliteData(GYM_DATA_DIR)))
   mkdirSync(GYM_DATA_DIR, { recursive: true, mode: 0o700 })
 
@@ -66,9 +77,7 @@ export function openSqlite({ GYM_DATA_DIR, GYM_KEY_FILE }: Settings): Store {
     connection.pragma('journal_mode = wal')
   } catch (error) {
     connection.close()
-    throw error instanceof Sqlite.SqliteError && error.code === 'SQLITE_NOTADB'
-      ? wrongKey(GYM_KEY_FILE)
-      : error
+    throw explainSqliteError(error, settings)
   }
   // WAL mode would otherwise acknowledge commits that a power cut can take back.
   connection.pragma('synchronous = full')
