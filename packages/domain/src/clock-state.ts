@@ -27,3 +27,12 @@ export function advanceClock(state: ClockState, at: number): ClockState {
   if ('repeats' in step) return state
   return { openSince: step.direction === 'in' ? at : null, lastEventAt: at }
 }
+
+/** Takes back the last event. `earlierAt` is the one before it, if that is known. */
+export const rewindClock = (
+  { openSince, lastEventAt }: ClockState,
+  earlierAt: number | null,
+): ClockState => ({
+  openSince: openSince === null ? (earlierAt ?? lastEventAt) : null,
+  lastEventAt: earlierAt,
+})

@@ -5,7 +5,7 @@ import { distinct, readScans } from './read-scans.ts'
 import { readHistories, recheck, type History } from './recheck.ts'
 import { saveScans } from './save-scans.ts'
 
-export type IncomingScan = Omit<ScanUpload, 'method'> & { method?: ScanRow['method']; scanner: Scanner }
+export type IncomingScan = ScanUpload & { scanner: Scanner }
 
 /** The stored scan, or why there is none. */
 export type Answer = ScanRow | string

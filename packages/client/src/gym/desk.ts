@@ -94,7 +94,7 @@ export function createDesk({ state, inTurn }: GymContext, parts: DeskParts): Des
       scannedAt: toIso(at),
       result: verdict.result,
       reason: 'reason' in verdict ? verdict.reason : undefined,
-      method: method as Exclude<Method, 'button'>,
+      method,
       note,
       direction: accepted ? verdict.direction : undefined,
       clockJumped: (jumped && target.mode === 'shift') || undefined,

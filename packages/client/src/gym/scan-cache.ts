@@ -1,5 +1,5 @@
 import type { Person, Scan } from '@gym/domain/api/records'
-import { advanceClock, type ClockState } from '@gym/domain/clock-state'
+import { advanceClock, LONGEST_SHIFT, rewindClock, type ClockState } from '@gym/domain/clock-state'
 import type { Mode, Outcome } from '@gym/domain/scan'
 import { parseOrNull } from '@gym/domain/time'
 import type { SqlValue, Statement } from '../ports.ts'
@@ -15,7 +15,7 @@ export interface ScanCache {
   madeHere(limit: number): Promise<Scan[]>
   /** The times of a person's counted scans after `since`, earliest first. */
   countedTimes(personId: string, mode: Mode, since: number): Promise<number[]>
-  /** The server's word on a colleague's clock, moved on by the scans that it had not yet seen. */
+  /** The server's word on a colleague's clock, moved on by the scans and undos that it had not yet seen. */
   clockOf(person: Person): Promise<ClockState>
   all(): Promise<Scan[]>
 }
@@ -60,17 +60,17 @@ export function createScanCache({ database }: GymContext): ScanCache {
     }))
   }
 
-  async function countedTimes(personId: string, mode: Mode, since: number): Promise<number[]> {
+  async function timesOf(outcome: Outcome, personId: string, mode: Mode, since: number): Promise<number[]> {
     const rows = await database.read<{ at: number }>(
       `select scanned_at as at from scans
-        where person_id = ? and scanned_at > ? and mode = ? and outcome = 'counted' order by scanned_at`,
-      [personId, since, mode],
+        where person_id = ? and scanned_at > ? and mode = ? and outcome = ? order by scanned_at`,
+      [personId, since, mode, outcome],
     )
     return rows.map(({ at }) => at)
   }
 
   return {
-    countedTimes,
+    countedTimes: (...which) => timesOf('counted', ...which),
     history: (personId, { limit = 100, offset = 0 } = {}) =>
       read(
         `scans where person_id = ? and mode <> 'shift' and outcome = 'counted'
@@ -83,9 +83,13 @@ export function createScanCache({ database }: GymContext): ScanCache {
     all: () => read('scans order by scanned_at', []),
     async clockOf({ id, clock }) {
       const lastEventAt = parseOrNull(clock?.lastEventAt ?? null)
-      const known = { openSince: parseOrNull(clock?.openSince ?? null), lastEventAt }
-      const later = await countedTimes(id, 'shift', lastEventAt ?? 0)
-      return later.reduce(advanceClock, known)
+      const told = { openSince: parseOrNull(clock?.openSince ?? null), lastEventAt }
+      const last = lastEventAt ?? 0
+      const counted = await timesOf('counted', id, 'shift', last - LONGEST_SHIFT)
+      const isUndone =
+        (await timesOf('undone', id, 'shift', last - 1)).includes(last) && !counted.includes(last)
+      const known = isUndone ? rewindClock(told, counted.filter((at) => at < last).at(-1) ?? null) : told
+      return counted.filter((at) => at > last).reduce(advanceClock, known)
     },
   }
 }

@@ -1,4 +1,5 @@
-import { getMyWeek, pressClock } from '@gym/domain/api/shifts'
+import { pressClockButton } from '@gym/client/gym/clock-button'
+import { getMyWeek } from '@gym/domain/api/shifts'
 import { isClockedIn } from '@gym/domain/clock-state'
 import type { Direction } from '@gym/domain/scan'
 import { formatMinutes } from '@gym/domain/shifts'
@@ -27,13 +28,7 @@ export function ShiftScreen() {
     return isClockedIn(clock, now()) ? clock.openSince : null
   })
   const week = useServerQuery(['my week'], ({ call }) => call(getMyWeek))
-  const press = useMutation({
-    async mutationFn(direction: Direction) {
-      // The server must have this device's shift scans, or it would not agree on the direction.
-      await gym.sync.upload()
-      await gym.call(pressClock, { body: { direction } })
-    },
-  })
+  const press = useMutation({ mutationFn: (direction: Direction) => pressClockButton(gym, direction) })
 
   return (
     <Screen title="Shift" width="narrow">
