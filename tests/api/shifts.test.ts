@@ -155,6 +155,21 @@ test('after the owner ends a forgotten shift, the next scan starts a new one', a
   assert.equal((await hours('2027-01-06')).minutes, 300)
 })
 
+test('correcting a forgotten shift a second time never takes away the shift that followed it', async (t) => {
+  const { server, punch, hours, correct } = await payroll(t)
+  async function correctFirst(from, to) {
+    const [{ id }] = (await hours('2027-01-06')).shifts
+    const { status } = await correct({ shiftId: id, clockIn: berlin(from), clockOut: berlin(to) })
+    return [status, (await hours('2027-01-06')).minutes]
+  }
+  await punch('06T05:00')
+  await correctFirst('06T05:00', '06T07:00')
+  server.clock.advance(6 * HOUR)
+  await punch('06T10:00', '06T13:00')
+  assert.deepEqual(await correctFirst('06T14:00', '06T15:00'), [409, 300])
+  assert.deepEqual(await correctFirst('06T05:00', '06T10:00'), [204, 480])
+})
+
 test('the button clocks in and out, and pressing it again changes nothing', async (t) => {
   const { server, gym, tara } = await payroll(t)
   const press = async (direction) => (await tara.request('POST', `${gym.path}/clock`, { direction })).status

@@ -28,6 +28,11 @@ export const correctShiftRoute = route(correctShift, ({ caller, params, body }, 
       throw conflict('overlap', 'This overlaps another of their shifts. Correct that one first.')
     }
 
+    // The first correction is when the shift was settled; later scans must keep their pairing.
+    const settledAt = shift?.correction?.madeAt ?? now
+    const madeAt = Math.max(settledAt, end - 1)
+    await checkNoClockIn(write, personId, settledAt, Math.min(madeAt, settledAt + LONGEST_SHIFT))
+
     // A second correction replaces the first, and keeps what the scans said as the original.
     const id = shift?.correction?.id ?? uuid()
     const original = shift?.correction ? shift.correction.original : shift
@@ -42,8 +47,7 @@ export const correctShiftRoute = route(correctShift, ({ caller, params, body }, 
       originalClockOut: original?.clockOut ?? null,
       reason: vault.seal(reason, id),
       madeBy: caller.personId,
-      // The first correction is when the shift was settled; later scans must keep their pairing.
-      madeAt: Math.max(shift?.correction?.madeAt ?? now, end),
+      madeAt,
     }
     await putRows(write, 'shiftCorrections', [row], ['gymId', 'id'])
     const earliest = Math.min(start, shift?.clockIn ?? start, original?.clockIn ?? start)
@@ -56,6 +60,27 @@ export const correctShiftRoute = route(correctShift, ({ caller, params, body }, 
     ])
   }),
 )
+
+/** A shift that was settled only after the next clock-in would take that for its clock-out. */
+async function checkNoClockIn(
+  { db }: GymWrite,
+  personId: string,
+  after: number,
+  until: number,
+): Promise<void> {
+  const next = await db
+    .selectFrom('shifts')
+    .select('id')
+    .where('personId', '=', personId)
+    .where('clockIn', '>', after)
+    .where('clockIn', '<=', until)
+    .executeTakeFirst()
+  if (next)
+    throw conflict(
+      'past_next_shift',
+      'That is after their next shift. Remove this one, and add the right one.',
+    )
+}
 
 async function shiftsDuring(write: GymWrite, personId: string, span: Span): Promise<ExplainedShift[]> {
   const shiftsBy = await readShifts(write, { gymId: write.gym.id, personId, span, now: write.now })
