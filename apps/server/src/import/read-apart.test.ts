@@ -10,7 +10,7 @@ const number = (address, style, value) => `<c r="${address}" s="${style}"><v>${v
 const [GENERAL, DATE, PADDED] = [0, 1, 2]
 
 /** Each sheet is the cells of its rows. */
-function workbook(sheets) {
+function workbook(sheets, merged = '') {
   const each = (write) => Object.entries(sheets).map(write)
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
   const relations = each(
@@ -25,7 +25,7 @@ function workbook(sheets) {
     ...Object.fromEntries(
       each(([, rows], n) => [
         `xl/worksheets/sheet${n}.xml`,
-        `<worksheet><sheetData>${rows.map((cells) => `<row r="${/\d+/.exec(cells)}">${cells}</row>`).join('')}</sheetData></worksheet>`,
+        `<worksheet><sheetData>${rows.map((cells) => `<row r="${/\d+/.exec(cells)}">${cells}</row>`).join('')}</sheetData>${merged && `<mergeCells><mergeCell ref="${merged}"/></mergeCells>`}</worksheet>`,
       ]),
     ),
   }
@@ -54,6 +54,21 @@ test("a workbook's member list is found, with dates and tags as Excel shows them
   )
   assert.match(faulty[0].message, /"#REF!" in column "Expiry"/)
   assert.equal((await readApart(file, { sheet: 'Staff' })).people[0].name, 'Sam Staff')
+})
+
+test('the people on a sheet of former members are not active, and that sheet is not the first choice', async () => {
+  const listing = (name) => [text('A1', 'Name'), text('A2', name)]
+  const file = workbook({ 'Former members': listing('Ada'), Sheet2: listing('Ben') })
+  assert.equal((await readList(file)).people[0].name, 'Ben')
+  assert.equal((await readList(file, { sheet: 'Former members' })).people[0].status, 'expired')
+})
+
+test('an end date in a merged cell is that of each row that it spans', async () => {
+  const rows = [text('A1', 'Name') + text('B1', 'Expiry'), text('A2', 'Dana') + number('B2', DATE, 47911)]
+  const { people } = await readList(
+    workbook({ Members: [...rows, text('A3', 'Leo'), text('A4', 'Cy')] }, 'B2:B3'),
+  )
+  assert.equal(people.map(({ membershipEndsOn }) => membershipEndsOn).join(), '2031-03-04,2031-03-04,')
 })
 
 test('files that are too large or not tables are refused with the reason', async () => {

@@ -34,9 +34,7 @@ export function ColumnMapping({
             hint={sample ? `For example: ${sample}` : 'Empty'}
             options={OPTIONS}
             value={field}
-            onChange={(chosen) =>
-              onAnswer({ ...(field && { [field]: NO_COLUMN }), ...(chosen && { [chosen]: letter }) })
-            }
+            onChange={(chosen) => onAnswer(answersFor(columns, letter, chosen))}
           />
         ))}
       {folded && (
@@ -44,4 +42,17 @@ export function ColumnMapping({
       )}
     </>
   )
+}
+
+/** Reads the column as `chosen`. Only a further status keeps the columns that it already has. */
+function answersFor(columns: Column[], letter: string, chosen: Field | null): Answers {
+  const others = (field: Field): string[] =>
+    columns.flatMap((one) =>
+      one.field === 'stopped' && one.field === field && one.letter !== letter ? one.letter : [],
+    )
+  const former = columns.find((one) => one.letter === letter)?.field
+  return {
+    ...(former && { [former]: others(former).join() || NO_COLUMN }),
+    ...(chosen && { [chosen]: [...others(chosen), letter].join() }),
+  }
 }

@@ -1,5 +1,5 @@
 import type { Question } from '@gym/domain/api/imports'
-import { isOffer, type Answers } from '@gym/domain/import-fields'
+import { FIELD_LABELS, isOffer, type Answers } from '@gym/domain/import-fields'
 import { Field } from '../../ui/field'
 import { Segmented } from '../../ui/segmented'
 import { Select } from '../../ui/select'
@@ -21,7 +21,7 @@ export function QuestionField({
     onChange: (value: string | null) => onAnswer({ [key]: value ?? undefined }),
   }
   // Sheets and columns may be many and long, and four statuses do not fit across a phone.
-  const isLong = isOffer(question) || key === 'name' || (options.length > 2 && !wide)
+  const isLong = isOffer(question) || key in FIELD_LABELS || (options.length > 2 && !wide)
   if (isLong) return <Select {...choice} placeholder="Choose" />
   return (
     <Field label={message}>

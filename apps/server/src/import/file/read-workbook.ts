@@ -3,7 +3,7 @@ import { LIMITS } from '@gym/domain/limits'
 import type { Handler } from 'htmlparser2'
 import { format, isDateFormat } from 'numfmt'
 import { notATable, tooManyColumns, Unreadable } from './refusals.ts'
-import { addRow, dayOfSerial, type Row } from './sheet.ts'
+import { addRow, dayOfSerial, spreadDate, type Row } from './sheet.ts'
 import { openParts, type ReadPart } from './xml-parts.ts'
 
 // No workbook library fits. With 100,000 rows SheetJS takes 620 MB; read-excel-file takes 400 MB and drops the formats
@@ -118,6 +118,7 @@ async function readRows(
   most: number,
 ): Promise<Row[]> {
   const rows: Row[] = []
+  const merged: string[] = []
   let [number, column, cells] = [0, 0, [] as string[]]
   const inCell = textsOf('c', (text, attributes) => {
     column = attributes.r ? columnNumber(attributes.r) : column + 1
@@ -129,6 +130,7 @@ async function readRows(
     ontext: inCell.ontext,
     onopentag(name, attributes) {
       if (name === 'row') [number, column, cells] = [Number(attributes.r) || number + 1, 0, []]
+      else if (name === 'mergeCell') merged.push(attributes.ref ?? '')
       else inCell.onopentag?.(name, attributes, false)
     },
     onclosetag(name) {
@@ -143,7 +145,18 @@ async function readRows(
   }).catch((error: unknown) => {
     if (error !== ENOUGH) throw error
   })
+  if (merged.length > 0) spreadMerged(rows, merged)
   return rows
+}
+
+function spreadMerged(rows: Row[], ranges: string[]): void {
+  const indexes = new Map(rows.map(({ number }, index) => [number, index]))
+  for (const range of ranges) {
+    const [from = 0, to = 0] = range.match(/\d+/g)?.map(Number) ?? []
+    const start = indexes.get(from) ?? rows.length
+    const spanned = rows.slice(start, start + to - from + 1).filter(({ number }) => number <= to)
+    spreadDate(spanned, columnNumber(range) - 1)
+  }
 }
 
 function columnNumber(address: string): number {

@@ -24,6 +24,13 @@ export function addRow(rows: Row[], number: number, cells: string[]): void {
   if (rows.push({ number, packed }) > LIMITS.importRows + 2 * TOP_ROWS) throw tooManyRows()
 }
 
+/** A family's rows may share one merged cell for their end date. Left blank, the others would have no end. */
+export function spreadDate([top, ...below]: Row[], column: number): void {
+  const date = top && cellsOf(top)[column]
+  if (!date || !/\d[-/.]\w+[-/.]\d/.test(date)) return
+  for (const row of below) row.packed = Object.assign(cellsOf(row), { [column]: date }).join(BETWEEN_CELLS)
+}
+
 export const columnLetter = (index: number): string =>
   (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26))
 

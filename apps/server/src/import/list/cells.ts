@@ -1,4 +1,5 @@
 import { stripVTControlCharacters } from 'node:util'
+import type { Status } from '@gym/domain/person'
 import { ESCAPED_FORMULA } from '../../reports/csv.ts'
 import { fold, statusMeant } from './words.ts'
 
@@ -40,10 +41,10 @@ const COUNTED = `records?|rows?|results?|members?|clients?|customers?|people|act
 const NOT_A_NAME = new RegExp(
   [
     `^(${SUMS})( (${COUNTED}|number|of|de|des))*\\s*($|[:=(\\d])`,
-    `^\\d[\\d.,]* (total )?(${COUNTED})`,
+    `^\\(?\\d[\\d.,]* (total )?(${COUNTED})`,
     `^(page|seite) \\d`,
     `^(report )?(generated|exported|printed|created|erstellt|gedruckt)( (on|by|at|from|am|von)\\b|:| \\d)`,
-    `^(end of (report|list)|number of|powered by|copyright|©|confidential$)`,
+    `^(end of (report|list)|number of|powered by|copyright|©|(confidential|summary)$)`,
   ].join('|'),
   'i',
 )
@@ -51,6 +52,23 @@ const NOT_A_NAME = new RegExp(
 /** A total, a page number or a line of small print. */
 export const isSummary = (text: string): boolean => NOT_A_NAME.test(text.slice(0, 100))
 
-/** For a line such as "Cancelled members", above the people that it describes. */
-export const statusOfSection = (text: string) =>
-  statusMeant(fold(text).replace(/(members|memberships|clients|customers)$/, ''))
+const SUM_LABEL = /^((grand |sub-?)?totals?|average|summe|gesamt)\b/i
+
+/** "Total fees" or "Active members", which beside nothing but figures is no person. */
+export const isFigureLabel = (text: string): boolean => SUM_LABEL.test(text) || Boolean(statusOfSection(text))
+
+export const isFigure = (text: string): boolean => /^[\d\s.,%\p{Sc}]+$/u.test(text)
+
+/** A footnote or a sentence. */
+export const isProse = (text: string): boolean =>
+  /^[*#] |:/.test(text) ||
+  (text.split(' ').length > 2 && /^(This|These|Report) | (for|is|are|by|as of|only)( |$)/.test(text))
+
+/** For a line such as "Cancelled members (12)", above the people that it describes. "Complete list" is none. */
+export function statusOfSection(text: string): Status | undefined {
+  const word = fold(text).replace(
+    /^(status|all)|(members|memberships|clients|customers)?(list|report)?\d*$/g,
+    '',
+  )
+  return /^(complete|finished)/.test(word) ? undefined : statusMeant(word)
+}

@@ -11,6 +11,9 @@ type Order = 'day-first' | 'month-first'
 /** What a cell says in each order. They differ only for dates such as 03/04/2031 and 25/04/2031. */
 type Readings = Record<Order, EndDate>
 
+/** As a heading may give it: DD/MM/YYYY, TT.MM.JJJJ or MM/DD/YY. */
+export const DATE_PATTERN = /\b((dd|tt|jj)[-/.]mm|mm[-/.]dd)[-/.][yja]{2,4}\b/i
+
 /** Settles the order of day and month for the whole column, and gives the way to read its cells. */
 export function dateReader(cells: readonly string[], column: string, ask: Ask): (cell: string) => EndDate {
   const monthNamed = monthNames()
@@ -22,13 +25,26 @@ export function dateReader(cells: readonly string[], column: string, ask: Ask): 
   const either = example((reading) => reading['day-first'] !== reading['month-first'])
 
   let order: Order = monthFirst ? 'month-first' : 'day-first'
-  if (either && Boolean(dayFirst) === Boolean(monthFirst)) {
+  const [pattern] = DATE_PATTERN.exec(column) ?? []
+  if (pattern && !dayFirst && !monthFirst) order = /^m/i.test(pattern) ? 'month-first' : 'day-first'
+  else if (either && Boolean(dayFirst) === Boolean(monthFirst)) {
     const doubt = dayFirst ? `has both ${dayFirst} and ${monthFirst}` : `has dates such as ${either}`
     const options = { 'day-first': 'Day first', 'month-first': 'Month first' }
     order =
       ask('dates', `Column ${column} ${doubt}. Which comes first, the day or the month?`, options) ?? order
   }
   return (cell) => readings.get(cell)?.[order]
+}
+
+/** Whether these are dates of which some are still to come, as no birthday, joining or visit is. */
+export function reachAhead(cells: readonly string[]): boolean {
+  const [monthNamed, today] = [monthNames(), new Date().toJSON()]
+  const dates = cells.flatMap((cell) => {
+    // Bare digits could be any number.
+    const readings = /\d[-/.]\d+[-/.]\d|\d\W\p{L}+\W+\d\d|\d, \d{4}/u.test(cell) && read(cell, monthNamed)
+    return (readings && Object.values(readings).filter(Boolean).sort()[0]) || []
+  })
+  return dates.length > cells.length / 2 && dates.some((date) => date > today)
 }
 
 function monthNames(): (word: string) => number | undefined {
@@ -77,8 +93,10 @@ function read(cell: string, monthNamed: (word: string) => number | undefined): R
 }
 
 function dateOf(year: string, month: string, day: string): EndDate {
-  if (year === '9999') return null
+  if (year === '9999' || year === '0001') return null
   const fullYear = year.length === 2 ? `${year < '70' ? 20 : 19}${year}` : year
   const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+  // What a spreadsheet's formula makes of a blank.
+  if (date === dayOfSerial(0)) return null
   return date >= '1900' && new Date(date).toJSON()?.slice(0, 10) === date ? date : undefined
 }

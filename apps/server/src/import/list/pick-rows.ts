@@ -1,6 +1,6 @@
 import type { Status } from '@gym/domain/person'
 import type { Row } from '../file/sheet.ts'
-import { isSummary, statusOfSection } from './cells.ts'
+import { isFigure, isFigureLabel, isProse, isSummary, statusOfSection } from './cells.ts'
 import type { Table } from './find-table.ts'
 import type { Report } from './listed.ts'
 import type { TableReader } from './table-reader.ts'
@@ -16,33 +16,44 @@ const SHIFTED = 'It has more cells than there are headings. Put quotes around te
 
 /** The rows that stand for people. Each of the others is reported. */
 export function pickRows(
-  { headings, rows, canShift }: Table,
+  { titles, headings, rows, canShift }: Table,
   read: TableReader,
   report: Report,
 ): PersonRow[] {
-  const filled = (cells: string[]): string[] => cells.map((text) => text.trim()).filter(Boolean)
-  const filledHeadings = filled(headings)
+  const topLines = new Set([...titles, headings].map((cells) => filled(cells).join()))
   const picked: PersonRow[] = []
-  let section: Status | undefined
+  let section = titles.map((cells) => sectionIn(filled(cells))).findLast(Boolean)
   for (const row of rows) {
-    const name = read.name(row)
+    const name = read.name(row) || continuedName(row, picked.at(-1), read)
     const cells = filled(read.cells(row))
-    const [first = ''] = cells
-    const alone = cells.length === 1 ? first : ''
-    const isFooter =
-      alone.includes(':') || isSummary(name) || (isSummary(first) && !cells.join().includes('@'))
 
     if (read.isOwn(row) && name) picked.push({ row, name })
-    else if (first === filledHeadings[0] && cells.join() === filledHeadings.join())
-      report('passedOver', row, 'The headings again.')
-    else if (alone && statusOfSection(alone)) {
-      section = statusOfSection(alone)
+    else if (sectionIn(cells)) {
+      section = sectionIn(cells)
       report('passedOver', row, 'The heading of a section.')
-    } else if (isFooter) report('passedOver', row, 'A total or a footer.')
+    } else if (topLines.has(cells.join())) report('passedOver', row, 'The title or the headings again.')
+    else if (isFooter(name, cells)) report('passedOver', row, 'A total or a footer.')
     else if (!/\p{L}/u.test(name)) report('faulty', row, 'It has no name.')
     else if (canShift && filled(read.cells(row).slice(headings.length)).length > 0)
       report('faulty', row, SHIFTED)
     else picked.push({ row, name, section })
   }
   return picked
+}
+
+const filled = (cells: string[]): string[] => cells.map((text) => text.trim()).filter(Boolean)
+
+const sectionIn = ([first = '', second]: string[]): Status | undefined =>
+  second || /:\s*\d/.test(first) ? undefined : statusOfSection(first)
+
+function isFooter(name: string, [first = '', ...rest]: string[]): boolean {
+  if (isSummary(name) || (isSummary(first) && !rest.join().includes('@'))) return true
+  return rest.length === 0 ? isProse(first) : rest.every(isFigure) && isFigureLabel(first)
+}
+
+/** A report that lists someone's memberships may name them only beside the first. */
+function continuedName(row: Row, above: PersonRow | undefined, read: TableReader): string {
+  const isSame = (field: 'memberId' | 'tag') =>
+    above && /[1-9]/.test(read.cell(row, field)) && read.cell(row, field) === read.cell(above.row, field)
+  return above && (isSame('memberId') || isSame('tag')) ? above.name : ''
 }

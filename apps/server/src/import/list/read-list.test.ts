@@ -76,7 +76,7 @@ test('a garbled name is pointed out', async () => {
 test('headings are recognised in other products and languages, and look-alikes are not', async () => {
   const layouts = {
     'Client ID,Client Name,Email Status,Credit Card Expiration,Client Status,Membership Status,Contract End Date':
-      'memberId,name,,,,status,membershipEndsOn',
+      'memberId,name,,,stopped,status,membershipEndsOn',
     '#,Emergency Contact Name,firstName,lastName,Member #,Home Phone,Mobile Phone,Tags':
       ',,firstName,lastName,memberId,,phone,',
     'Mitgliedsnr.,Name,Vorname,Kartennummer,Vertragsende,Bemerkung':
@@ -113,7 +113,7 @@ March 25th, 2031|Tue, 25 Mar 2031 11:59 PM|25. März 2031|mar. 25 mars 2031|25 d
     await column('membershipEndsOn', withCells('Expiry', cells)),
     cells.map(() => '2031-03-25'),
   )
-  const endless = ['', '-', 'N/A', 'Ongoing', '0000-00-00', '31.12.9999']
+  const endless = ['', '-', 'N/A', 'Ongoing', '0000-00-00', '0001-01-01', '1899-12-30', '31.12.9999']
   assert.deepEqual(
     await column('membershipEndsOn', withCells('Expiry', endless)),
     endless.map(() => null),

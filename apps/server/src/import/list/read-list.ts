@@ -3,11 +3,15 @@ import type { Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
 import { decode } from '../file/decode.ts'
 import { readText } from '../file/read-text.ts'
+import type { Sheet } from '../file/read-workbook.ts'
 import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'
-import { TOP_ROWS, type Row } from '../file/sheet.ts'
+import { columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
 import { asker, isOpen, type Ask } from '../questions.ts'
-import { findHeadings, findTable, hasNames } from './find-table.ts'
+import { statusOfSection } from './cells.ts'
+import { findHeadings, findTable } from './find-table.ts'
+import { isName } from './headings.ts'
 import { noRows, type Rows } from './listed.ts'
+import { askForEnds, type Column } from './map-columns.ts'
 import { mergeRows } from './merge-rows.ts'
 import { readRows } from './read-rows.ts'
 
@@ -20,47 +24,64 @@ export interface List extends Rows {
 export async function readList(bytes: Buffer, answers: Answers = {}): Promise<List> {
   const questions: Question[] = []
   const ask = asker(answers, questions)
-  const rows = await readFile(bytes, ask)
+  const { name, rows } = await readFile(bytes, ask)
   if (rows.length === 0) throw new Unreadable('The file is empty.')
   const table = findTable(rows, answers, ask)
-  const { columns } = table
+  const columns = table.columns.map(shown).filter(({ heading, sample }) => heading || sample)
   if (table.rows.length === 0) throw new Unreadable('The file has only headings, and no people.')
 
   const nobody = { columns, questions, ...noRows() }
-  if (!hasNames(table.mapping)) {
+  if (!columns.some(({ field }) => isName(field))) {
     const options = columns.map(({ letter, heading, sample }) => [letter, heading || sample])
     ask('name', 'No column of names was found. Which one holds them?', Object.fromEntries(options))
     return nobody
   }
+  if (!answers.membershipEndsOn) askForEnds(table.columns, ask)
+  // A sheet's name is a title too, and may be "Former members".
+  if (name) table.titles.unshift([name])
   const read = readRows({ ...table, canShift: !isWorkbook(bytes) && table.headings.length > 0 }, ask)
   if (read.people.length + read.faulty.length > LIMITS.importRows) throw tooManyRows()
   return questions.some(isOpen) ? nobody : { columns, questions, ...mergeRows(read) }
 }
 
+const shown = ({ index, heading, values: [sample = ''], field }: Column): Preview['columns'][number] => ({
+  letter: columnLetter(index),
+  heading: heading.slice(0, 80),
+  sample: sample.slice(0, 80),
+  field,
+})
+
 const isWorkbook = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04'
 
-async function readFile(bytes: Buffer, ask: Ask): Promise<Row[]> {
+interface Content {
+  /** Of a workbook's sheet. */
+  name?: string
+  rows: Row[]
+}
+
+async function readFile(bytes: Buffer, ask: Ask): Promise<Content> {
   const start = bytes.toString('latin1', 0, 4)
   if (start === '%PDF') throw notATable('This file is a PDF, not a table.')
   if (start === '\xd0\xcf\x11\xe0')
     throw notATable('This is an old .xls file, or a workbook with a password.')
-  if (isWorkbook(bytes)) return readSheet(bytes, ask)
-
-  return readText(decode(bytes), (top) => findHeadings(top).score)
+  if (!isWorkbook(bytes)) return { rows: readText(decode(bytes), (top) => findHeadings(top).score) }
+  const { readWorkbook } = await import('../file/read-workbook.ts')
+  const sheet = await chooseSheet(await readWorkbook(bytes), ask)
+  return { name: sheet?.name, rows: (await sheet?.read()) ?? [] }
 }
 
-async function readSheet(bytes: Buffer, ask: Ask): Promise<Row[]> {
-  const { readWorkbook } = await import('../file/read-workbook.ts')
-  const all = await readWorkbook(bytes)
-  if (all.length === 1) return all[0]?.read() ?? []
+async function chooseSheet(all: Sheet[], ask: Ask): Promise<Sheet | undefined> {
+  if (all.length === 1) return all[0]
   const sheets = []
   for (const sheet of all) {
     const top = await sheet.read(TOP_ROWS)
-    if (top.length > 0) sheets.push({ ...sheet, fields: Math.floor(findHeadings(top).score) })
+    const fields = Math.floor(findHeadings(top).score)
+    const isOfLeavers = (statusOfSection(sheet.name) ?? 'active') !== 'active'
+    if (top.length > 0) sheets.push({ ...sheet, score: isOfLeavers ? fields / 100 : fields })
   }
-  const [likeliest] = sheets.toSorted((a, b) => b.fields - a.fields)
-  if (sheets.length < 2) return likeliest?.read() ?? []
+  const [likeliest] = sheets.toSorted((a, b) => b.score - a.score)
+  if (sheets.length < 2) return likeliest
   const options = Object.fromEntries(sheets.map(({ name }) => [name, name]))
   const chosen = ask('sheet', 'Sheet (one is imported at a time)', options, likeliest?.name)
-  return sheets.find(({ name }) => name === chosen)?.read() ?? []
+  return sheets.find(({ name }) => name === chosen)
 }

@@ -1,4 +1,3 @@
-import type { Field } from '@gym/domain/import-fields'
 import { personFields } from '@gym/domain/api/people'
 import type { DayRange } from '@gym/domain/days'
 import type { Ask } from '../questions.ts'
@@ -8,8 +7,8 @@ import type { Table } from './find-table.ts'
 import { noRows, type Listed, type Report, type Rows } from './listed.ts'
 import { pickRows } from './pick-rows.ts'
 import { detailsReader } from './read-details.ts'
-import { statusReader, stopIn } from './statuses.ts'
-import { quoted, tableReader } from './table-reader.ts'
+import { readStatuses } from './statuses.ts'
+import { columnName, quoted, tableReader } from './table-reader.ts'
 
 const GARBLED = 'The name looks garbled. Save the list as an Excel workbook (.xlsx) or as CSV UTF-8.'
 
@@ -21,30 +20,20 @@ export function readRows(table: Table, ask: Ask): Rows {
     void result[list].push({ row: row.number, name: read.name(row).slice(0, 120), message })
 
   const picked = pickRows(table, read, report)
-  const cellsOf = (field: Field): string[] =>
-    read.has(field) ? picked.map(({ row }) => read.cell(row, field)) : []
-  const [statuses, ends] = [cellsOf('status'), cellsOf('membershipEndsOn')]
-  const readStatus = statusReader(statuses, read.heading('status'), read.column('status'), ask)
-  const readEnd = dateReader(ends, read.column('membershipEndsOn'), ask)
+  const statuses = readStatuses(picked, read, ask, report)
+  const [endColumn = ''] = read.columns('membershipEndsOn').map(columnName)
+  const ends = endColumn ? picked.map(({ row }) => read.cell(row, 'membershipEndsOn')) : []
+  const readEnd = dateReader(ends, endColumn, ask)
   const readDetails = detailsReader(picked, read, report)
 
-  picked.forEach(({ row, name, section }, index) => {
-    const [word, end] = [statuses[index], ends[index]]
-    const status = word === undefined ? section : readStatus(word)
+  picked.forEach(({ row, name }, index) => {
+    const [status, end] = [statuses[index], ends[index]]
     if (status === null) return
-    if (status === 'skip') return report('passedOver', row, `Left out for its status ${quoted(word ?? '')}.`)
     const person: Listed = { row: row.number, name, status }
-    if ((status ?? 'active') === 'active')
-      person.status = stopIn(read.heading('stopped'), read.cell(row, 'stopped')) ?? status
-
     if (end !== undefined) {
       person.membershipEndsOn = readEnd(end)
       if (person.membershipEndsOn === undefined)
-        return report(
-          'faulty',
-          row,
-          `${quoted(end)} in column ${read.column('membershipEndsOn')} is not a date.`,
-        )
+        return report('faulty', row, `${quoted(end)} in column ${endColumn} is not a date.`)
     }
     if (read.has('freezes')) {
       person.freezes = readFreezes(read.cell(row, 'freezes'))

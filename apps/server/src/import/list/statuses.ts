@@ -1,47 +1,93 @@
 import type { Status } from '@gym/domain/person'
+import { columnLetter } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'
-import { fold, statusMeant, yesOrNo } from './words.ts'
+import type { Report } from './listed.ts'
+import type { Column } from './map-columns.ts'
+import type { PersonRow } from './pick-rows.ts'
+import { columnName, quoted, type TableReader } from './table-reader.ts'
+import { fold, meansNothing, roleMeant, statusMeant, yesOrNo } from './words.ts'
 
 const OPTIONS = { active: 'Active', suspended: 'Suspended', expired: 'Expired', skip: 'Leave out' }
 /** Any more words are asked about once these are answered. */
 const MOST_OPEN = 20
 
-/** What a yes stands for under a heading such as "Is active" or "Frozen". */
-const flagOf = (heading: string) => statusMeant(fold(heading).replace(/^(member|client)?(is)?/, ''))
+/** Null is for a word that waits for its answer. */
+type Meaning = keyof typeof OPTIONS | null
 
-/** A second column about status can stop someone whom the first calls active, and never the reverse. */
-export function stopIn(heading: string, cell: string): Status | undefined {
-  if (!cell) return undefined
-  const [flag = 'suspended', said] = [flagOf(heading), yesOrNo(cell)]
-  const status = said === 'yes' ? flag : said === 'no' && flag === 'active' ? 'expired' : statusMeant(cell)
-  return status === 'active' ? undefined : status
+/**
+ * Each person's status: undefined where the file gives none, and null for someone who is not to be imported.
+ * A further column about status can stop someone whom the first calls active, and never the reverse.
+ */
+export function readStatuses(
+  people: readonly PersonRow[],
+  read: TableReader,
+  ask: Ask,
+  report: Report,
+): (Status | null | undefined)[] {
+  const statuses: (Status | null | undefined)[] = people.map(({ section }) => section)
+  for (const column of [...read.columns('status'), ...read.columns('stopped')]) {
+    const isFirst = column.field === 'status'
+    const cells = people.map(({ row }, index) =>
+      isFirst || statuses[index] === undefined || statuses[index] === 'active'
+        ? read.cellIn(row, column)
+        : null,
+    )
+    const meanings = meaningsOf(
+      cells.filter((cell) => cell !== null),
+      column,
+      ask,
+    )
+    cells.forEach((cell, index) => {
+      if (cell === null) return
+      const meaning = meanings.get(cell) ?? null
+      if (meaning === 'skip')
+        report('passedOver', people[index]!.row, `Left out for its status ${quoted(cell)}.`)
+      if (isFirst || meaning !== 'active') statuses[index] = meaning === 'skip' ? null : meaning
+    })
+  }
+  return statuses
 }
 
-/** Asks about each word that it does not know, a blank included. Null is for one that waits for its answer. */
-export function statusReader(
-  cells: readonly string[],
-  heading: string,
-  column: string,
-  ask: Ask,
-): (cell: string) => Status | 'skip' | null {
-  const isFlag = flagOf(heading) === 'active'
-  const wordOf = (cell: string): string => (fold(cell) || cell).slice(0, 40)
-  const meanings = new Map<string, Status | 'skip' | null>()
+/** The dates under a heading such as "Cancelled" are one question. */
+const A_DATE = 'date'
+const wordOf = (cell: string, { match }: Column): string =>
+  match?.field === 'stopped' && /\d\D.*\d\d/.test(cell.slice(0, 40))
+    ? A_DATE
+    : (fold(cell) || cell).slice(0, 40)
+
+/** Asks about each word that it does not know, a blank included. */
+function meaningsOf(cells: string[], column: Column, ask: Ask): Map<string, Meaning> {
+  const meanings = new Map<string, Meaning>([...new Set(cells)].map((cell) => [cell, known(cell, column)]))
+  const isFirst = column.field === 'status'
+  const unknown = cells.filter((cell) => !meanings.get(cell))
   let open = 0
-  const byCell = Map.groupBy(cells, (cell) => cell)
-  for (const [word, spellings] of Map.groupBy(byCell.keys(), wordOf)) {
-    const [cell = ''] = spellings
-    const count = spellings.reduce((sum, spelling) => sum + (byCell.get(spelling)?.length ?? 0), 0)
-    const flag = isFlag ? yesOrNo(cell) : undefined
-    let meaning: Status | 'skip' | null =
-      statusMeant(cell) ?? (flag ? (flag === 'yes' ? 'active' : 'expired') : null)
-    if (!meaning && open < MOST_OPEN) {
-      const rows = count === 1 ? '1 row' : `${count} rows`
-      const found = cell ? `says "${cell.slice(0, 80)}"` : 'is blank'
-      meaning = ask(`status:${word}`, `Column ${column} ${found} in ${rows}. Which status is that?`, OPTIONS)
-      if (!meaning) open++
-    }
-    for (const spelling of spellings) meanings.set(spelling, meaning)
+  for (const [word, found] of Map.groupBy(unknown, (cell) => wordOf(cell, column))) {
+    const [cell = ''] = found
+    const what = word === A_DATE ? 'has a date' : cell ? `says "${cell.slice(0, 80)}"` : 'is blank'
+    const meaning = ask(
+      `status${isFirst ? '' : `-${columnLetter(column.index)}`}:${word}`,
+      `Column ${columnName(column)} ${what} in ${found.length === 1 ? '1 row' : `${found.length} rows`}. Which status is that?`,
+      OPTIONS,
+    )
+    for (const spelling of found) meanings.set(spelling, meaning)
+    if (!meaning && ++open === MOST_OPEN) break
   }
-  return (cell) => meanings.get(cell) ?? null
+  return meanings
+}
+
+function known(cell: string, { field, match }: Column): Status | null {
+  const status = statusMeant(cell) ?? stopWithReason(cell)
+  if (status) return status
+  const [flag, said] = [match && statusMeant(match.known), yesOrNo(cell)]
+  if (flag && said) return said === 'yes' ? flag : flag === 'active' ? 'expired' : 'active'
+  return field === 'stopped' && (meansNothing(cell) || roleMeant(cell)) ? 'active' : null
+}
+
+/** "Cancelled (moved away)" or "Frozen until March", but not "Cancelled - active until June". */
+function stopWithReason(cell: string): Status | undefined {
+  const [, word = '', reason = ''] = /^(.{1,20}?)\s*((?:[(:,]| [-–] | until | since ).*)/i.exec(cell) ?? []
+  const status = statusMeant(word)
+  const isToCome = /activ|pending|notice|request|schedul|from|start/i.test(reason)
+  const runsOn = status === 'expired' && /until|till|end|\d/i.test(reason)
+  return status === 'active' || isToCome || runsOn ? undefined : status
 }

@@ -16,10 +16,10 @@ function dictionary<Meaning extends string>(lists: Record<Meaning, string>) {
 // Trial, pending, overdue and their like are left out on purpose: gyms disagree on whether those may come in.
 export const statusMeant = dictionary<Status>({
   active: `active, current, valid, live, enabled, activated, active member, current member, in good standing,
-    aktiv, aktives Mitglied, laufend, gültig, actif, en cours, valide, activo, activa, vigente, attivo, attiva,
+    aktiv, aktives Mitglied, laufend, gültig, actif, en cours, valide, activo, activa, alta, vigente, attivo, attiva,
     ativo, ativa, actief, aktywny, aktywna, aktivní, aktiivinen, aktif, активен, активный, активна, активний,
     ενεργός, ενεργή, ενεργό, 有効, 在籍, 有效, 正常, 활성`,
-  suspended: `suspended, suspend, hold, on hold, frozen, freeze, on freeze, paused, pause, on pause, blocked, banned,
+  suspended: `suspended, suspend, hold, held, on hold, frozen, freeze, on freeze, paused, pause, on pause, blocked, banned,
     barred, locked, disabled, gesperrt, pausiert, ruhend, Ruhezeit, stillgelegt, suspendu, suspendue, gelé,
     en pause, bloqué, suspendido, suspendida, congelado, congelada, pausado, pausada, bloqueado, bloqueada,
     sospeso, sospesa, bloccato, suspenso, suspensa, trancado, gepauzeerd, bevroren, geblokkeerd, opgeschort,
@@ -27,7 +27,7 @@ export const statusMeant = dictionary<Status>({
     σε αναστολή, 休会, 冻结, 暂停, 정지`,
   expired: `expired, inactive, not active, cancelled, canceled, terminated, ended, lapsed, former, former member,
     ex-member, past member, left, quit, alumni, dropped, archived, deleted, deactivated, closed, completed,
-    deceased, abgelaufen, inaktiv, nicht aktiv, gekündigt, beendet, ausgetreten, ehemalig, expiré, expirée,
+    complete, finished, cancel, resigned, withdrawn, no longer a member, deceased, abgelaufen, inaktiv, nicht aktiv, gekündigt, beendet, ausgetreten, ehemalig, expiré, expirée,
     inactif, résilié, résiliée, annulé, terminé, vencido, vencida, caducado, caducada, expirado, inactivo,
     inactiva, baja, cancelado, cancelada, scaduto, scaduta, inattivo, inattiva, disdetto, cessato, inativo,
     inativa, verlopen, inactief, opgezegd, beëindigd, utgången, avslutad, udløbet, utløpt, wygasły, nieaktywny,
@@ -45,10 +45,13 @@ export const roleMeant = dictionary<Role>({
   owner: `owner, Inhaber, Inhaberin, propriétaire, propietario, dueño, titolare, proprietário, eigenaar, владелец`,
 })
 
-export const yesOrNo = dictionary({
+const answerMeant = dictionary({
   yes: 'yes, y, true, 1, ja, wahr, oui, vrai, sí, verdadero, vero, sim, waar, tak, evet, да',
   no: 'no, n, false, 0, nein, falsch, non, faux, falso, não, nee, onwaar, nej, nie, hayır, нет',
 })
+
+export const yesOrNo = (text: string): 'yes' | 'no' | undefined =>
+  /^[✓✔☑✅]/.test(text) ? 'yes' : /^[✗✘☐❌]/.test(text) ? 'no' : answerMeant(text)
 
 const NOTHING = new Set([
   '',
