@@ -1,7 +1,7 @@
 import { mkdirSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import Sqlite from 'better-sqlite3-multiple-ciphers'
-import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely'
+import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler, type SqliteStatement } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { loadMasterKey, wrongKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
@@ -39,7 +39,19 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+// The driver's SQLite is built with STAT4, so it plans a statement anew on every run if a bare `?` is compared with
+// an indexed column. A plus sign changes no value, and keeps the plan.
+class Compiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder(): string {
+    return '+?'
+  }
+}
+
 class Dialect extends SqliteDialect {
+  override createQueryCompiler(): SqliteQueryCompiler {
+    return new Compiler()
+  }
+
   override createAdapter(): SqliteAdapter {
     return new Adapter()
   }
