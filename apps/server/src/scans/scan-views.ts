@@ -5,7 +5,24 @@ import type { ScanRow } from '../db/schema.ts'
 import { readTitles } from '../sessions/read-sessions.ts'
 import { distinct } from './read-scans.ts'
 
-export const scanForMember = (row: ScanRow): Scan => ({
+export const PULLED_COLUMNS = [
+  'id',
+  'gymId',
+  'personId',
+  'scannerPersonId',
+  'deviceId',
+  'mode',
+  'sessionId',
+  'scannedAt',
+  'method',
+  'result',
+  'reason',
+  'outcome',
+  'seq',
+] as const
+export type PulledScan = Pick<ScanRow, (typeof PULLED_COLUMNS)[number]>
+
+export const scanForMember = (row: PulledScan): Scan => ({
   id: row.id,
   gymId: row.gymId,
   personId: row.personId,
@@ -19,7 +36,7 @@ export const scanForMember = (row: ScanRow): Scan => ({
   syncState: row.outcome === 'conflict' ? 'conflict' : 'synced',
 })
 
-export const scanForScanner = (row: ScanRow): Scan =>
+export const scanForScanner = (row: PulledScan): Scan =>
   Object.assign(scanForMember(row), { scannerPersonId: row.scannerPersonId, deviceId: row.deviceId })
 
 /**

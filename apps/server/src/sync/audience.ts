@@ -2,11 +2,11 @@ import { hash } from 'node:crypto'
 import type { Person, Scan } from '@gym/domain/api/records'
 import { can } from '@gym/domain/permissions'
 import type { Store } from '../db/engine.ts'
-import type { ScanRow } from '../db/schema.ts'
+import { prepared } from '../db/prepared.ts'
 import type { GymCaller } from '../http/access.ts'
 import { personForKiosk, personForMember, personForOwner, personForScanner } from '../people/person-views.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
-import { scanForMember, scanForScanner } from '../scans/scan-views.ts'
+import { scanForMember, scanForScanner, type PulledScan } from '../scans/scan-views.ts'
 
 /** What one caller may pull. */
 export interface Audience {
@@ -17,18 +17,21 @@ export interface Audience {
   /** Those whose passes and whole history the caller gets: themselves and their children. */
   household: string[]
   personView(person: StoredPerson): Person
-  scanView(row: ScanRow): Scan
+  scanView(row: PulledScan): Scan
 }
 
-export async function audienceOf({ db }: Store, { personId, role, scanOnly }: GymCaller): Promise<Audience> {
-  const wards = await db
+const wardsOf = prepared(({ db }, { personId }: { personId: string }) =>
+  db
     .selectFrom('people')
     .select('id')
     .where('guardianId', '=', personId)
     // A staff pass clocks paid hours, so it stays with its holder.
     .where('role', '=', 'member')
-    .orderBy('id')
-    .execute()
+    .orderBy('id'),
+)
+
+export async function audienceOf(store: Store, { personId, role, scanOnly }: GymCaller): Promise<Audience> {
+  const wards = await wardsOf(store, { personId })
   const household = scanOnly ? [] : [personId, ...wards.map(({ id }) => id)]
   const isScanner = can(role, 'scan')
   const isOwner = can(role, 'manage')

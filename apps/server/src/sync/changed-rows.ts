@@ -1,7 +1,10 @@
+import { MODES, type Mode } from '@gym/domain/scan'
 import { DAY } from '@gym/domain/time'
 import { sql } from 'kysely'
 import type { Context } from '../context.ts'
-import type { GymRow, PersonRow, ScanRow, SessionRow } from '../db/schema.ts'
+import { prepared } from '../db/prepared.ts'
+import type { GymRow, PersonRow, SessionRow } from '../db/schema.ts'
+import { PULLED_COLUMNS, type PulledScan } from '../scans/scan-views.ts'
 import type { Audience } from './audience.ts'
 
 const SESSIONS_BACK = 7 * DAY
@@ -11,6 +14,7 @@ const RECENT_SCANS = 2 * DAY
 const RECENT_ATTENDANCE = SESSIONS_BACK + 2 * DAY
 /** Further behind than this, walking every scan of the gym costs more than looking for the wanted ones. */
 const FAR_BEHIND = 5000
+const NEVER = Number.MAX_SAFE_INTEGER
 
 /** Rows changed after a position, and the position that they bring the device to. */
 export interface Stretch<Row> {
@@ -38,6 +42,49 @@ const stretch = <Row extends { seq: number }>(
 /** `+ 0` keeps the database off the gym's whole feed where a few ids narrow it down far better. */
 const unindexedSeq = sql<number>`seq + 0`
 
+/** A page of a gym's feed. */
+type FeedPage = { gymId: string; after: number; upTo: number; size: number }
+
+const pageAfter = ({ gym, pageSize }: Reading, after: number): FeedPage => ({
+  gymId: gym.id,
+  after,
+  upTo: gym.seq,
+  size: pageSize,
+})
+
+const isIn = ({ gymId, after, upTo }: FeedPage) =>
+  sql<boolean>`"gymId" = ${gymId} and seq > ${after} and seq <= ${upTo}`
+
+const peopleIn = prepared(({ db }, page: FeedPage) =>
+  db.selectFrom('people').selectAll().where(isIn(page)).orderBy('seq').limit(page.size),
+)
+
+const sessionsIn = prepared(({ db }, page: FeedPage & { endingAfter: number }) =>
+  db
+    .selectFrom('sessions')
+    .selectAll()
+    .where(isIn(page))
+    .where('endsAt', '>', page.endingAfter)
+    .orderBy('seq')
+    .limit(page.size),
+)
+
+/** All of the household's scans, and other people's that were made after the time given for their mode. */
+const scansIn = prepared(({ db, engine }, page: FeedPage & Record<Mode, number> & { household: string[] }) =>
+  db
+    .selectFrom('scans')
+    .select(PULLED_COLUMNS)
+    .where(isIn(page))
+    .where(({ or, eb }) =>
+      or([
+        ...MODES.map((mode) => eb('mode', '=', mode).and(sql`"scannedAt" + 0`, '>', page[mode])),
+        engine.among('personId', page.household),
+      ]),
+    )
+    .orderBy('seq')
+    .limit(page.size),
+)
+
 export async function peopleById(
   { context, gym }: Reading,
   ids: string[],
@@ -57,64 +104,44 @@ export async function changedPeople(reading: Reading, after: number): Promise<St
   if (after >= gym.seq) return { rows: [], position: after }
   if (!audience.isScanner)
     return { rows: await peopleById(reading, audience.household, after), position: gym.seq }
-  const rows = await context.db
-    .selectFrom('people')
-    .selectAll()
-    .where('gymId', '=', gym.id)
-    .where('seq', '>', after)
-    .where('seq', '<=', gym.seq)
-    .orderBy('seq')
-    .limit(reading.pageSize)
-    .execute()
-  return stretch(reading, rows, gym.seq)
+  return stretch(reading, await peopleIn(context, pageAfter(reading, after)), gym.seq)
 }
 
 export async function changedSessions(reading: Reading, after: number): Promise<Stretch<SessionRow>> {
   const { context, gym, audience } = reading
   if (after >= gym.seq || !audience.isScanner) return { rows: [], position: gym.seq }
-  const rows = await context.db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('gymId', '=', gym.id)
-    .where('seq', '>', after)
-    .where('seq', '<=', gym.seq)
-    // A device that has pulled before must also hear of a session that was moved into the past.
-    .$if(after === 0, (query) => query.where('endsAt', '>', context.now() - SESSIONS_BACK))
-    .orderBy('seq')
-    .limit(reading.pageSize)
-    .execute()
-  return stretch(reading, rows, gym.seq)
+  // A device that has pulled before must also hear of a session that was moved into the past.
+  const endingAfter = after === 0 ? context.now() - SESSIONS_BACK : Number.MIN_SAFE_INTEGER
+  return stretch(reading, await sessionsIn(context, { ...pageAfter(reading, after), endingAfter }), gym.seq)
 }
 
-export async function changedScans(reading: Reading, after: number): Promise<Stretch<ScanRow>> {
+export async function changedScans(reading: Reading, after: number): Promise<Stretch<PulledScan>> {
   const { context, gym, audience } = reading
+  const { household, isScanner, seesAllShifts } = audience
   if (after >= gym.seq) return { rows: [], position: after }
-  const since = context.now() - RECENT_SCANS
-  const attendedSince = context.now() - RECENT_ATTENDANCE
-  const scans = context.db.selectFrom('scans').selectAll().limit(reading.pageSize)
-  const inHousehold = context.engine.among('personId', audience.household)
-
-  const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, attendedSince) : after
-  if (skipTo > after) {
-    const own = scans.where(inHousehold).where(unindexedSeq, '>', after).where(unindexedSeq, '<=', skipTo)
-    return stretch(reading, await own.orderBy(unindexedSeq).execute(), skipTo)
+  const since: Record<Mode, number> = {
+    entry: isScanner ? context.now() - RECENT_SCANS : NEVER,
+    session: isScanner ? context.now() - RECENT_ATTENDANCE : NEVER,
+    shift: seesAllShifts ? context.now() - RECENT_SCANS : NEVER,
   }
 
-  const rows = await scans
-    .where('gymId', '=', gym.id)
-    .where('seq', '>', after)
-    .where('seq', '<=', gym.seq)
-    .where(({ or, and, eb }) => {
-      const recent = [
-        eb(sql`"scannedAt" + 0`, '>', since),
-        ...(audience.seesAllShifts ? [] : [eb('mode', '<>', 'shift')]),
-      ]
-      const onARoster = [eb('mode', '=', 'session'), eb(sql`"scannedAt" + 0`, '>', attendedSince)]
-      return audience.isScanner ? or([and(recent), and(onARoster), inHousehold]) : inHousehold
-    })
-    .orderBy('seq')
+  const skipTo = gym.seq - after > FAR_BEHIND ? await lastBeforeRecent(reading, since.session) : after
+  if (skipTo <= after)
+    return stretch(
+      reading,
+      await scansIn(context, { ...pageAfter(reading, after), ...since, household }),
+      gym.seq,
+    )
+  const own = await context.db
+    .selectFrom('scans')
+    .select(PULLED_COLUMNS)
+    .where(context.engine.among('personId', household))
+    .where(unindexedSeq, '>', after)
+    .where(unindexedSeq, '<=', skipTo)
+    .orderBy(unindexedSeq)
+    .limit(reading.pageSize)
     .execute()
-  return stretch(reading, rows, gym.seq)
+  return stretch(reading, own, skipTo)
 }
 
 /** Up to this position, only the household's own scans can concern the caller. */
