@@ -13,6 +13,7 @@ test('a server that cannot start says which setting to change, without a stack t
     [{ PORT: port }, /already in use.*PORT/],
     [{ PORT: 'eighty', GYM_SIGN_UP: 'closed' }, /^PORT: .*\nGYM_SIGN_UP: /],
     [{ GYM_KEY_FILE: tempFolder(t) }, /^GYM_KEY_FILE: /],
+    [{ GYM_DATA_DIR: import.meta.filename }, /^Could not start: .*command\.test/],
   ]) {
     const { status, stderr } = await runCommand(t, ['serve'], await freshEnvironment(t, settings))
     assert.match(stderr, message)

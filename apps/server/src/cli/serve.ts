@@ -1,10 +1,10 @@
-import { readSettings } from '../settings.ts'
+import { explained, readSettings } from '../settings.ts'
 import { startServer, type RunningServer } from '../start-server.ts'
 import { limitMemory } from './limit-memory.ts'
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env)
-  const server = await startServer(settings)
+  const server = await startServer(settings).catch(explained('Could not start'))
   limitMemory()
   if (settings.GYM_SENTRY_DSN) reportCrash(server)
   const stopped = untilStopped(server)
