@@ -61,3 +61,10 @@ test("a turnstile checks a pass with the key of the person's version, also after
     assert.equal(code, `${signed}.${mac.slice(0, 16)}`)
   }
 })
+
+test('a scan may give null for whatever it may leave out', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const absent = { reason: null, method: null, note: null, direction: null, clockJumped: null }
+  const [{ status }] = await gym.push([gym.scan(await gym.add('Mia'), absent)])
+  assert.deepEqual([status, await gym.checkIns()], ['stored', 1])
+})

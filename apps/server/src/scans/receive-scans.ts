@@ -70,7 +70,8 @@ function problemWith(upload: IncomingScan, history: History | undefined, session
 }
 
 function toRow(write: GymWrite, upload: IncomingScan, history: History | undefined): ScanRow {
-  const { id, scanner, mode, result, method = 'pass' } = upload
+  const { id, scanner, mode, result } = upload
+  const method = upload.method ?? 'pass'
   const scannedAt = Date.parse(upload.scannedAt)
   const { outcome, conflict } = recheck(write, { result, method, mode, scannedAt }, history, scanner.removed)
   const isAnonymous = !history || history.deleted

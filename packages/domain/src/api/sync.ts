@@ -16,10 +16,10 @@ export const scanUpload = z
     scannedAt: givenInstant,
     result: z.enum(RESULTS),
     reason: z.enum(REASONS).nullish(),
-    method: z.enum(METHODS).optional().describe('`pass` if left out'),
-    note: reason.optional().describe('Why the person was let in anyway'),
-    direction: z.enum(DIRECTIONS).optional().describe('What a shift scan showed'),
-    clockJumped: z.boolean().optional().describe("The device's clock jumped while it was offline"),
+    method: z.enum(METHODS).nullish().describe('`pass` if left out'),
+    note: reason.nullish().describe('Why the person was let in anyway'),
+    direction: z.enum(DIRECTIONS).nullish().describe('What a shift scan showed'),
+    clockJumped: z.boolean().nullish().describe("The device's clock jumped while it was offline"),
   })
   .meta({ id: 'ScanUpload' })
 export type ScanUpload = z.output<typeof scanUpload>
