@@ -3,11 +3,15 @@ import type { Database, SqlValue } from '@gym/client/ports'
 
 const CACHED_STATEMENTS = 200
 
-// The file pool always claims that someone holds a reserved lock, so SQLite would never roll back a journal
-// left by a crash. A write-ahead log recovers without asking, and needs the exclusive mode here.
 const SETTINGS = [
+  // Half this build's default. A pulled person changes a page of the name index, which is encrypted whole.
+  'page_size = 4096',
+  // The file pool always claims that someone holds a reserved lock, so SQLite would never roll back a journal
+  // left by a crash. A write-ahead log recovers without asking, and needs the exclusive mode here.
   'locking_mode = EXCLUSIVE',
   'journal_mode = WAL',
+  // The commit that fills the log also copies it into the database, while a scan may be waiting.
+  'wal_autocheckpoint = 200',
   'synchronous = FULL',
   'secure_delete = ON',
   'temp_store = MEMORY',

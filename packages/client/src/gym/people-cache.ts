@@ -30,7 +30,10 @@ export interface PeopleCache {
 }
 
 export const savePeople = (people: readonly Person[]): Statement => ({
-  sql: 'insert or replace into people values (?, ?, ?, ?, ?, ?, ?, ?)',
+  // Replacing a row would move it, and so rewrite its entry in every index.
+  sql: `insert into people values (?, ?, ?, ?, ?, ?, ?, ?) on conflict (id) do update set
+    search = excluded.search, role = excluded.role, status = excluded.status, ends_on = excluded.ends_on,
+    tag = excluded.tag, has_code = excluded.has_code, body = excluded.body`,
   rows: people.map((person) => [
     person.id,
     searchText([person.name, person.email, person.tag, person.memberId].filter(Boolean).join('\n')),
