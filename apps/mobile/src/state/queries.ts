@@ -13,8 +13,11 @@ import { useGym } from './gym'
 type Source = 'local' | 'server'
 type Read<Data> = (gym: OpenGym) => Promise<Data>
 
-/** The least time between refreshes, in milliseconds, so that a rush of scans does not become a rush of requests. */
-const PAUSES: Record<Source, number> = { local: 50, server: 500 }
+/**
+ * Milliseconds from a change to the refresh: a verdict is drawn before the list behind it, and a rush of scans
+ * does not become a rush of requests.
+ */
+const PAUSES: Record<Source, number> = { local: 100, server: 500 }
 
 // Whether the network is up is only a hint, so every query and mutation is tried.
 export const createQueryClient = (): QueryClient =>

@@ -3,6 +3,7 @@ import type { Method, Mode } from '@gym/domain/scan'
 import { toIso } from '@gym/domain/time'
 import { ENTRY_WINDOW, judge, type Door, type Verdict } from '@gym/domain/verdict'
 import { NotPossible } from '../errors.ts'
+import type { Queue } from '../queue.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import type { GymContext } from './gym-state.ts'
 import { identify, identifyTyped, type Identity } from './identify.ts'
@@ -45,14 +46,15 @@ export interface DeskParts {
   local: SyncStore
   deviceId: string
   newId(): string
+  inTurn: Queue
   /** Called after each commit. `cacheBehind` means that a sync may change the answer. */
   onRecorded(cacheBehind: boolean): void
 }
 
 const ENTRY: Target = { mode: 'entry' }
 
-export function createDesk({ state, inTurn }: GymContext, parts: DeskParts): Desk {
-  const { people, sessions, scans, clock, local, deviceId, newId, onRecorded } = parts
+export function createDesk({ state }: GymContext, parts: DeskParts): Desk {
+  const { people, sessions, scans, clock, local, deviceId, newId, inTurn, onRecorded } = parts
 
   async function doorFor(target: Target, person: Person | null, since: number): Promise<Door> {
     if (!person) return { mode: 'entry', enteredAt: [] }

@@ -6,7 +6,6 @@ import type { Role } from '@gym/domain/person'
 import { DAY } from '@gym/domain/time'
 import type { Signal, Store } from '../observable.ts'
 import type { Database } from '../ports.ts'
-import type { Queue } from '../queue.ts'
 import type { GymFacts } from './gym-tables.ts'
 
 export interface GymState {
@@ -35,8 +34,6 @@ export interface GymContext {
   status: Store<SyncStatus>
   /** Told after each commit that changed what a screen may show. */
   changed: Signal
-  /** Scans and pulled pages take turns: each verdict sees the scan before it, and waits for one page at most. */
-  inTurn: Queue
   /** Device time, corrected by the last offset seen from the server. */
   now(): number
 }

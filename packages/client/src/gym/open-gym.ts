@@ -5,7 +5,6 @@ import { ignoreServerFailure } from '../errors.ts'
 import type { AnyInput, Call, HttpRequest, InputArguments } from '../http.ts'
 import { createSignal, createStore, type Observable } from '../observable.ts'
 import type { Ports } from '../ports.ts'
-import { createQueue } from '../queue.ts'
 import { createHttpStore } from '../sync/http-store.ts'
 import { createLocalStore } from '../sync/local-store.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
@@ -67,7 +66,6 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
       offline: false,
     }),
     changed: createSignal(),
-    inTurn: createQueue(),
     now: clock.now,
   }
 
@@ -87,6 +85,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     local,
     deviceId: connection.deviceId,
     newId: ports.newId,
+    inTurn: sync.deskTurn,
     onRecorded: sync.onRecorded,
   })
 

@@ -4,10 +4,10 @@ import { isRefused, Refused, Unreachable } from '../errors.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import type { GymFacts } from '../gym/gym-tables.ts'
 import type { Outbox } from '../gym/outbox.ts'
-import { awaitedLater, createQueue, nextTask } from '../queue.ts'
+import { awaitedLater, createQueue, nextTask, type Queue } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
-import { createPageSizer } from './page-size.ts'
+import { createPullPace } from './pull-pace.ts'
 import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
 import type { PullOptions } from './sync-store.ts'
 import { uploadPending } from './upload.ts'
@@ -21,6 +21,8 @@ export interface Sync {
   start(): void
   /** While started, tries the server again at once. For a change of network, or a return to the foreground. */
   wake(): void
+  /** Scans and pulled pages take turns: each verdict sees the scan before it, and waits for one page at most. */
+  deskTurn: Queue
   /** Uploads it, if started. With `cacheBehind`, also pulls at once. */
   onRecorded(cacheBehind: boolean): void
   stop(): Promise<void>
@@ -43,7 +45,8 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   let { cursor, epoch } = parts.facts
   let loops: { uploads: RetryLoop; downloads: RetryLoop } | null = null
   let ended = false
-  const pages = createPageSizer(context.now)
+  const pace = createPullPace(context.now)
+  const inTurn = createQueue()
   const oneUploadAtATime = createQueue()
   const onePageAtATime = createQueue()
 
@@ -67,11 +70,10 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   const upload = (): Promise<void> => oneUploadAtATime(() => tracked('push', drain()))
 
   const write = (page: Changes, restored: boolean): Promise<void> =>
-    context.inTurn(async () => {
+    inTurn(async () => {
       const start = context.now()
       await applyChanges(context, page, restored)
-      const size = Math.max(page.people.length, page.sessions.length, page.scans.length)
-      pages.noteWrite(size, context.now() - start)
+      pace.noteWrite(page, context.now() - start)
     })
 
   /** False for a page that another pull has overtaken. */
@@ -87,7 +89,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   }
 
   const pull = (after: string | undefined, options: PullOptions): Promise<Changes> =>
-    tracked('pull', remote.pull(after, { ...options, limit: pages.limit() }), options.signal).catch(
+    tracked('pull', remote.pull(after, { ...options, limit: pace.limit() }), options.signal).catch(
       (error: unknown) => {
         if (isRefused(error, 403)) onRemoved()
         throw error
@@ -99,9 +101,10 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
     for (let current = false; !current && !ended;) {
       const after = cursor
       const page: Changes = await (next ?? pull(after, { wait, signal }))
+      if (page.more) await pace.giveWay()
       // The server prepares the next page while this one is written.
       next = page.more ? awaitedLater(pull(page.cursor, { wait, signal })) : null
-      if (next) await nextTask()
+      if (next) await nextTask().then(pace.giveWay)
       const applied = await onePageAtATime(() => apply(page, after))
       if (!applied) next = null
       current = applied && !page.more
@@ -146,8 +149,12 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
       loops?.uploads.wake()
       loops?.downloads.wake()
     },
+    deskTurn(job) {
+      const result = inTurn(job)
+      pace.noteScan(result)
+      return result
+    },
     onRecorded(cacheBehind) {
-      pages.noteScan()
       loops?.uploads.wake()
       if (cacheBehind) loops?.downloads.wake()
     },
