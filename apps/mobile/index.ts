@@ -1,5 +1,5 @@
 import './src/platform/prepare'
-import { registerRootComponent } from 'expo'
 import { App } from './src/app'
+import { registerRoot } from './src/platform/register-root'
 
-registerRootComponent(App)
+registerRoot(App)

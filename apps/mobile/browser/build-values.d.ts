@@ -1,6 +1,7 @@
 // Filled in by scripts/build-web.ts.
 declare const STORAGE_WORKER_URL: string
 declare const DECODER_WORKER_URL: string
+declare const DATES_WORKER_URL: string
 declare const BUILD_ID: string
 declare const BUILD_FILES: string[]
 

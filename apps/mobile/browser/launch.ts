@@ -1,5 +1,6 @@
 // Runs ahead of the app's bundle, so that SQLite starts on another thread while the bundle is parsed.
 const storage = new Worker(STORAGE_WORKER_URL, { type: 'module' })
+new Worker(DATES_WORKER_URL)
 
 globalThis.launch = {
   storage,

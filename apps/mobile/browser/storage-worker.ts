@@ -1,5 +1,6 @@
 import loadSqlite from '@evolu/sqlite-wasm'
 import wasmUrl from '@evolu/sqlite-wasm/sqlite3.wasm'
+import { DEVICE_DATABASE } from '@gym/client/device-facts'
 import type { Database } from '@gym/client/ports'
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
 import { expose, proxy } from 'comlink'
@@ -25,6 +26,8 @@ const lock = new Promise<void>((granted) => {
 })
 const vault = lock.then(openVault)
 const opener = createOpener()
+// Every start needs it, and the first database takes longest. A failure shows when the page asks for it.
+opener.then((open) => open(DEVICE_DATABASE)).catch(() => {})
 
 async function createOpener(): Promise<(name: string) => Promise<Database>> {
   const [sqlite] = await Promise.all([loadSqlite({ locateFile: () => wasmUrl }), lock])

@@ -13,12 +13,13 @@ const BROTLI_QUALITY = 9
 
 /** Adds the workers, the launch script and the service worker to an exported page. */
 export async function addBrowserFiles(output: string): Promise<void> {
-  const [storage, decoder] = await Promise.all([
+  const [storage, decoder, dates] = await Promise.all([
     bundleHashed('storage-worker', output, { format: 'esm' }),
     bundleHashed('decoder-worker', output, { format: 'esm' }),
+    bundleHashed('dates-worker', output, {}),
   ])
   const launch = await bundleHashed('launch', output, {
-    define: literals({ STORAGE_WORKER_URL: storage, DECODER_WORKER_URL: decoder }),
+    define: literals({ STORAGE_WORKER_URL: storage, DECODER_WORKER_URL: decoder, DATES_WORKER_URL: dates }),
   })
 
   const files = await listFiles(output)

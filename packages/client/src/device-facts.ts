@@ -21,10 +21,12 @@ export interface FactStore {
   close(): Promise<void>
 }
 
+export const DEVICE_DATABASE = 'device'
+
 const NEW_DEVICE: DeviceFacts = { server: null, account: null, gymId: null, shelves: {}, preferences: {} }
 
 export async function openDeviceFacts(ports: Ports): Promise<FactStore> {
-  const database = await openTables(ports, 'device', [[CREATE_FACTS]])
+  const database = await openTables(ports, DEVICE_DATABASE, [[CREATE_FACTS]])
   let facts = { ...NEW_DEVICE, ...(await readFacts<DeviceFacts>(database)) }
   return {
     get: () => facts,
