@@ -5,15 +5,17 @@ import * as fc from 'fast-check'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
 
-test('any order and repetition of the same uploads gives the same count', async (t) => {
+test('any order, batching and repetition of the same uploads gives the same count', async (t) => {
   const server = await testServer(t)
   const gym = await testGym(server)
+  const inOneOfTwoVisits = fc.oneof(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 200, max: 240 }))
   const property = fc.asyncProperty(
-    fc.array(fc.integer({ min: 1, max: 60 }), { minLength: 5, maxLength: 12 }),
-    async (minutesAgo) => {
+    fc.array(inOneOfTwoVisits, { minLength: 10, maxLength: 20 }),
+    fc.integer({ min: 1, max: 5 }),
+    async (minutesAgo, batch) => {
       const [mia, before] = [await gym.add('Mia'), await gym.checkIns()]
       const scans = minutesAgo.map((ago) => gym.scan(mia, { scannedAt: server.clock.iso(-ago * MINUTE) }))
-      for (const scan of scans) await gym.push([scan])
+      for (let sent = 0; sent < scans.length; sent += batch) await gym.push(scans.slice(sent, sent + batch))
       await gym.push(scans)
       const counted = minutesAgo
         .toSorted((a, b) => b - a)
@@ -21,7 +23,7 @@ test('any order and repetition of the same uploads gives the same count', async 
       assert.equal((await gym.checkIns()) - before, counted.length)
     },
   )
-  await fc.assert(property, { seed: 1, numRuns: 15 })
+  await fc.assert(property, { seed: 1, numRuns: 30 })
 })
 
 test('a bad record is rejected by name, and the rest are stored', async (t) => {
