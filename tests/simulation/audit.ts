@@ -36,9 +36,15 @@ export async function auditCheckIns(world) {
   )
 }
 
-/** Each scanner's roster, for the sessions of the last week. */
-export async function auditAttendance({ log, clock, scanners }) {
+/** The owner's figure for each session, and each scanner's roster for those of the last day. */
+export async function auditAttendance(world) {
+  const { gym, log, clock, scanners } = world
   const counted = withOutcome(log, 'counted')
+  const days = daysOf(world)
+  const { rows } = await gym.owner.get(`${gym.path}/reports/sessions?from=${days[0]}&to=${days.at(-1)}`)
+  for (const { id, attended } of rows) {
+    assert.equal(attended, counted.filter(({ session }) => session?.id === id).length)
+  }
   for (const session of log.sessions.filter(({ startsAt }) => startsAt > clock.now() - 24 * HOUR)) {
     for (const { phone } of scanners) {
       const roster = await phone.gym.scans.attendance(session.id)

@@ -88,8 +88,13 @@ export async function undo({ dice, log }) {
   scan.undone = true
   const { knows } = scan.scanner
   if (!knows) return
+  if (scan.mode === 'shift') {
+    // From a clock state, a scanner can take back the last punch, and only that one.
+    const isLast = punchesOf(knows.counted, scan.person).at(-1) === scan
+    if (!isLast || knows.hasUndonePunch) knows.unsureOf.add(scan.person)
+    knows.hasUndonePunch = true
+  }
   knows.counted = knows.counted.filter((other) => other !== scan)
-  if (scan.mode === 'shift') knows.unsureOf.add(scan.person)
 }
 
 export async function syncWell(world) {

@@ -79,7 +79,7 @@ export async function restartServer({ server }) {
   await server.start()
 }
 
-export const isRemoved = ({ sam }, scanner) => scanner.isSams && sam.standings.at(-1).status !== 'active'
+const isRemoved = ({ sam }, scanner) => scanner.isSams && sam.standings.at(-1).status !== 'active'
 
 /** Only which events have arrived is read from the database. What they come to is the model's to say. */
 export async function noteArrivals(world) {

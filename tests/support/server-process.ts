@@ -7,7 +7,7 @@ import { until } from './until.ts'
 const MAIN = fileURLToPath(import.meta.resolve('@gym/server/cli/main'))
 
 /** `gym-attendance ARGS` as a process of its own. With `fileLimit`, no file that it writes grows past that many bytes. */
-export function startCommand(t, args, environment, { fileLimit } = {}) {
+function startCommand(t, args, environment, { fileLimit } = {}) {
   const limit = fileLimit ? ['sh', '-c', `ulimit -f ${Math.floor(fileLimit / 512)} && exec "$@"`, 'sh'] : []
   const [program, ...rest] = [...limit, process.execPath, MAIN, ...args]
   const child = spawn(program, rest, {

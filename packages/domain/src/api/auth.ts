@@ -89,7 +89,7 @@ export const signOut = endpoint({
   scanOnly: true,
 })
 
-export const account = z.object({
+const account = z.object({
   userId: id,
   name: z.string(),
   email: z.string().nullable(),

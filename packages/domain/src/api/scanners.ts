@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { endpoint } from './endpoint.ts'
 import { id, instant } from './fields.ts'
 
-export const scanner = z.object({
+const scanner = z.object({
   id,
   name: z.string(),
   personId: id,
