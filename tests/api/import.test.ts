@@ -110,6 +110,14 @@ Ada Stone,,0042`
     assert.equal((await people()).length, 2)
   })
 
+  await t.test('a confirmation is of its own file, whatever was previewed in between', async () => {
+    const { preview, confirm, people } = await fresh()
+    const { plan } = await preview('Name\nAda')
+    assert.equal((await confirm('Name\nBen', plan)).status, 409)
+    assert.equal((await confirm('Name\nAda', plan)).status, 200)
+    assert.deepEqual(pick(await people(), 'name'), [['Ada']])
+  })
+
   await t.test('an import that would overfill the gym changes nobody', async () => {
     const { gym, preview, confirm, people } = await fresh()
     await gym.add('Ada Stone')

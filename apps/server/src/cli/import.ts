@@ -21,11 +21,15 @@ export async function importFile(path: string, options: ImportOptions): Promise<
   let questions: Question[] = []
   const refusals: string[] = []
   try {
-    list = await readApart(await readLimited(path), options.answer ?? {})
+    // The server's code loads while the file is being read, which takes about as long.
+    const [read, forGym] = await Promise.all([
+      readApart(await readLimited(path), options.answer ?? {}),
+      options.gym || !options.dryRun ? import('./import-into-gym.ts') : undefined,
+    ])
+    list = read
     questions = list.questions
     if (!options.json) describe(list)
-    if (!questions.some(isOpen) && (options.gym || !options.dryRun))
-      questions = await (await import('./import-into-gym.ts')).importIntoGym(list, options)
+    if (forGym && !questions.some(isOpen)) questions = await forGym.importIntoGym(list, options)
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error
     refusals.push(error.message)

@@ -15,13 +15,14 @@ export interface Reply {
 /** Reads a file in a process whose memory and time are limited, so that no file can stall or end the server. */
 export async function readApart(bytes: Buffer, answers: Answers): Promise<List> {
   const reader = fork(new URL('./read-list.worker.ts', import.meta.url), {
-    execArgv: ['--max-old-space-size=200', '--max-semi-space-size=8'],
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    execArgv: ['--max-old-space-size=200', '--max-semi-space-size=8', '--heap-growing-percent=25'],
+    stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
     timeout: 2 * MINUTE,
   })
   const replies: Reply[] = []
-  reader.on('message', (reply: Reply) => replies.push(reply)).send({ bytes, answers })
+  reader.on('message', (reply: Reply) => replies.push(reply)).send({ size: bytes.length, answers })
+  // A message would copy the file on each side. If the reader dies meanwhile, its exit says why.
+  reader.stdin?.on('error', () => {}).end(bytes)
   const [code, signal] = await once(reader, 'close')
   const { list, refusal } = replies.at(-1) ?? {}
   if (list) return { ...list, people: replies.flatMap(({ people }) => people ?? []) }

@@ -7,7 +7,10 @@ import type { Reply } from './read-apart.ts'
 const PEOPLE_AT_ONCE = 2000
 const send = (reply: Reply) => new Promise((resolve) => process.send?.(reply, resolve))
 
-const [{ bytes, answers }] = (await once(process, 'message')) as [{ bytes: Buffer; answers: Answers }]
+const [{ size, answers }] = (await once(process, 'message')) as [{ size: number; answers: Answers }]
+const bytes = Buffer.alloc(size)
+let filled = 0
+for await (const chunk of process.stdin as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled)
 try {
   const { people, ...list } = await readList(bytes, answers)
   // In pieces, so that taking them in does not stall the server.

@@ -4,9 +4,8 @@ import type { Context } from '../context.ts'
 import { HttpError } from '../http/errors.ts'
 import { route, type Request } from '../http/route.ts'
 import { Unreadable } from './file/refusals.ts'
-import { frugally } from './frugally.ts'
 import { prepareImport, type PreparedImport } from './import-people.ts'
-import { readApart } from './read-apart.ts'
+import { forgetList, readOrRecall } from './last-list.ts'
 
 /** One import at a time in a process, so that the memory limit of one is the limit of all. */
 async function importing<Result>(
@@ -16,10 +15,8 @@ async function importing<Result>(
 ): Promise<Result> {
   await context.rateLimits.imports.spend(gym.id)
   try {
-    return await locks.request('import', () =>
-      frugally(async () =>
-        finish(await prepareImport(context, gym, await readApart(body, answers), answers)),
-      ),
+    return await locks.request('import', async () =>
+      finish(await prepareImport(context, gym, await readOrRecall(gym.id, body, answers), answers)),
     )
   } catch (error) {
     throw error instanceof Unreadable ? new HttpError(422, 'unreadable', error.message) : error
@@ -32,6 +29,7 @@ export const importRoutes = [
   route(confirmImport, (request, context) =>
     importing(request, context, async ({ preview, confirm }) => {
       await confirm(request.query.plan, request.caller.personId)
+      forgetList()
       return { counts: preview.counts }
     }),
   ),

@@ -27,11 +27,7 @@ function split(text: string, delimiter: string, most = Infinity): { rows: Row[];
   const rows: Row[] = []
   let number = 0
   let badQuoteAt: number | undefined
-  // Outside quotes, the parser knows only one kind of line end, and no space before an opening quote.
-  const tight = text.replace(new RegExp(`"[^"]*"|\\r(?!\\n)|(?<=[${delimiter}]) +(?=")`, 'g'), (found) =>
-    found === '\r' ? '\n' : found.trim(),
-  )
-  Papa.parse<string[]>(tight, {
+  Papa.parse<string[]>(tightened(text, delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
@@ -42,4 +38,11 @@ function split(text: string, delimiter: string, most = Infinity): { rows: Row[];
     },
   })
   return { rows, badQuoteAt }
+}
+
+/** Outside quotes, the parser knows only one kind of line end, and no space before an opening quote. */
+function tightened(text: string, delimiter: string): string {
+  const slack = `\\r(?!\\n)|(?<=[${delimiter}]) +(?=")`
+  if (!new RegExp(slack).test(text)) return text
+  return text.replace(new RegExp(`"[^"]*"|${slack}`, 'g'), (found) => (found === '\r' ? '\n' : found.trim()))
 }

@@ -36,25 +36,26 @@ export function mergeRows({ people, ...lists }: Rows): Rows {
   for (const key of ['memberId', 'tag', 'email', 'phone'] as const) {
     const isContact = key === 'email' || key === 'phone'
     if (isContact && people.every(isNumbered)) continue
-    const firsts = new Map<string, { index: number; person: Listed }>()
+    const firsts = new Map<string, number>()
     // People with numbers first, so that a row without any joins one of them and never bridges two.
     for (const numbered of [true, false]) {
       people.forEach((person, index) => {
         const value = isNumbered(person) === numbered && !(isContact && person.personId) && KEYS[key](person)
         if (!value) return
         const first = firsts.get(value)
-        if (!first) firsts.set(value, { index, person })
-        else if (!isContact || (!numbered && !differ('email', person, first.person)))
-          leaders[leaderOf(index)] = leaderOf(first.index)
+        if (first === undefined) firsts.set(value, index)
+        else if (!isContact || (!numbered && !differ('email', person, people[first]!)))
+          leaders[leaderOf(index)] = leaderOf(first)
       })
     }
   }
 
-  const groups = Map.groupBy(people, (_, index) => leaderOf(index))
-  return {
-    ...lists,
-    people: Array.from(groups.values(), (rows) => rows.reduce((a, b) => merged(a, b, lists))),
-  }
+  const byLeader = new Map<number, Listed>()
+  people.forEach((person, index) => {
+    const earlier = byLeader.get(leaderOf(index))
+    byLeader.set(leaderOf(index), earlier ? merged(earlier, person, lists) : person)
+  })
+  return { ...lists, people: [...byLeader.values()] }
 }
 
 const rank = ({ status = 'active' }: Listed): number => STATUSES.indexOf(status)
