@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { PDFiumLibrary } from '@hyzyla/pdfium'
 import Papa from 'papaparse'
 import { signUp } from '../support/api.ts'
 import { testGym } from '../support/gym.ts'
@@ -61,6 +62,19 @@ test('passes that a replaced key made are reissued and printed in one step, and 
       [1, 2, null],
     ],
   )
+})
+
+test('a card says whose it is when its name is shared or cannot be drawn, and only then', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const people = [
+    await gym.add('John Smith', { memberId: '17' }),
+    await gym.add('JOHN SMITH', { email: 'js@example.com' }),
+    await gym.add('𓀀 𓀁', { memberId: '18' }),
+    await gym.add('Ada Stone', { memberId: '19' }),
+  ]
+  const pdf = await gym.owner.post(`${gym.path}/bulk/cards`, idsOf(...people))
+  const text = (await (await PDFiumLibrary.init()).loadDocument(pdf)).getPage(0).getText()
+  assert.deepEqual(text.match(/Member \d+|\S+@\S+/g).sort(), ['Member 17', 'Member 18', 'js@example.com'])
 })
 
 test('a pass sent as an image outlasts a change of key', async (t) => {

@@ -8,6 +8,9 @@ import { type PlacedRun, type TextBox, Typesetter } from './typesetter.ts'
 export interface Card {
   name: string
   code: string
+  /** Says whose card it is where the name does not: it is shared, or no font can draw it. */
+  detail?: string
+  hasNamesake?: boolean
 }
 
 export interface CardSheets {
@@ -46,7 +49,7 @@ const NAME_BOX: TextBox = {
   minSize: 8,
   align: 'left',
 }
-const CAPTION_BOX: TextBox = { ...NAME_BOX, y: 131, height: 10, maxSize: 7.5, minSize: 7.5 }
+const CAPTION_BOX: TextBox = { ...NAME_BOX, y: 131, height: 10, maxSize: 7.5, minSize: 6 }
 
 /** A PDF of passes to cut out. Pages are made as the stream is read, so a slow reader holds no backlog. */
 export function renderCards(sheets: CardSheets): Readable {
@@ -68,7 +71,7 @@ async function* pdfChunks({ gymName, paper, cards }: CardSheets): AsyncGenerator
   const top = (pdf.page.height - rows * CARD.height) / 2
 
   let count = 0
-  for (const { name, code } of cards) {
+  for (const { name, code, detail, hasNamesake } of cards) {
     const slot = count++ % (COLUMNS * rows)
     if (slot === 0) {
       if (count > 1) pdf.addPage()
@@ -82,8 +85,10 @@ async function* pdfChunks({ gymName, paper, cards }: CardSheets): AsyncGenerator
       .rect(CARD.padding, RULE_Y, INNER_WIDTH, 1.2)
       .rect(CARD.padding, RULE_Y + 2.6, INNER_WIDTH, 0.5)
       .fill(COLOURS.ink)
-    drawText(pdf, typesetter.fit(name, NAME_BOX), COLOURS.ink)
-    drawText(pdf, caption, COLOURS.muted)
+    const holder = typesetter.fit(name, NAME_BOX)
+    drawText(pdf, holder, COLOURS.ink)
+    const needsDetail = detail && (hasNamesake || holder.length === 0)
+    drawText(pdf, needsDetail ? typesetter.fit(detail, CAPTION_BOX) : caption, COLOURS.muted)
     drawCode(pdf, code)
     pdf.restore()
   }

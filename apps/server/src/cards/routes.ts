@@ -1,5 +1,6 @@
 import { printCards } from '@gym/domain/api/bulk'
 import { sendPassImage } from '@gym/domain/api/people'
+import { searchText } from '@gym/domain/search-text'
 import type { Context } from '../context.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym } from '../gyms/write-gym.ts'
@@ -34,8 +35,12 @@ const handOut = (context: Context, caller: GymCaller, ids: string[], renew = fal
       return person.passPrinted ? person : { ...person, passPrinted: true }
     })
     const codeOf = await codeMaker(write, gym)
-    return (await requirePeople(write, gym.id, ids)).map((person) => ({
+    const people = await requirePeople(write, gym.id, ids)
+    const byName = Map.groupBy(people, ({ name }) => searchText(name))
+    return people.map((person) => ({
       name: person.name,
       code: codeOf(person),
+      detail: person.memberId ? `Member ${person.memberId}` : (person.email ?? person.phone ?? undefined),
+      hasNamesake: byName.get(searchText(person.name))!.length > 1,
     }))
   })
