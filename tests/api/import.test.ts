@@ -45,6 +45,30 @@ Ada Stone,,0042`
     ])
   })
 
+  await t.test(
+    'a list that a spreadsheet has saved again adds nobody, and breaks no tag unasked',
+    async () => {
+      const { preview, run } = await fresh()
+      await run('Name,ID,Tag\n"Stone, Ada",007,0042\nBen Marsh,008,0043')
+      const file = 'Name,ID,Tag\nAda Stone,7,42\nBen Marsh,8,43'
+      assert.deepEqual(open(await preview(file)), ['zeros'])
+      const { lines } = await preview(file, { zeros: 'keep' })
+      assert.deepEqual(pick(lines.updated, 'message'), [['Full name: Stone, Ada → Ada Stone']])
+      assert.equal((await preview(file, { zeros: 'drop' })).counts.updated, 2)
+    },
+  )
+
+  await t.test("long tags that a spreadsheet rounded in the gym's own export join nobody", async () => {
+    const { gym, preview } = await fresh()
+    const people = [
+      await gym.add('Ada', { tag: '400638133393' }),
+      await gym.add('Ben', { tag: '400638133394' }),
+    ]
+    const rows = people.map(({ name, id }) => `${name},4.00638E+11,${id}`)
+    const { counts } = await preview(['Name,Key tag,Gym Attendance id', ...rows].join('\n'))
+    assert.partialDeepStrictEqual(counts, { unchanged: 2, remarks: 2 })
+  })
+
   await t.test('a namesake with another e-mail is asked about', async () => {
     const { gym, preview } = await fresh()
     await gym.add('John Smith', { email: 'john@example.com' })

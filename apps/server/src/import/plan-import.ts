@@ -9,6 +9,7 @@ import { inTurns } from './in-turns.ts'
 import { KEYS } from './list/merge-rows.ts'
 import type { List } from './list/read-list.ts'
 import type { Listed } from './list/listed.ts'
+import { keepZeros } from './lost-zeros.ts'
 import { inRow, matchPeople, some } from './match-people.ts'
 import { asker, isOpen, type Ask } from './questions.ts'
 
@@ -45,6 +46,7 @@ export async function planImport(
     entries.push({ listed, before, after })
   })
   guardAccess(entries, ask, remark)
+  keepZeros(entries, ask)
   for (const field of ['tag', 'memberId'] as const) keepUnique(field, entries, inGym, remark)
   linkGuardians(entries, inGym)
 

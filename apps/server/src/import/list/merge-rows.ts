@@ -4,7 +4,11 @@ import type { Listed, Rows } from './listed.ts'
 
 type Known = Pick<Listed, 'name' | 'email' | 'phone' | 'tag' | 'memberId'>
 
-const nameKey = ({ name }: Known): string => searchText(name).replace(/\s+/g, ' ')
+/** "Stone, Ada" in one report is "Ada Stone" in the next. */
+const nameKey = ({ name }: Known): string =>
+  searchText(name)
+    .replace(/^([^,]+),\s*([^,]+)$/, '$2 $1')
+    .replace(/\s+/g, ' ')
 const withName = (person: Known, contact: string | null | undefined) =>
   contact && `${contact} ${nameKey(person)}`
 
@@ -18,10 +22,10 @@ export const KEYS = {
 } satisfies Record<string, (person: Known) => string | null | undefined>
 export type Key = keyof typeof KEYS
 
-/** Both have one, and it is not the same. */
+/** Both have one, and it is not the same even without the leading zeros that a spreadsheet drops. */
 export function differ(key: Key, a: Known, b: Known): boolean {
   const [ours, theirs] = [KEYS[key](a), KEYS[key](b)]
-  return Boolean(ours && theirs && ours !== theirs)
+  return Boolean(ours && theirs && ours.replace(/^0+/, '') !== theirs.replace(/^0+/, ''))
 }
 
 /** Makes one person of the rows that are one person's, in the order of their first rows. */

@@ -42,7 +42,10 @@ export function detailsReader(
     const text = isOwn ? read.cell(row, field) : tidied(read.cell(row, field), field)
     if (!text) return undefined
     const { data, error } = personFields.shape[field].safeParse(text)
-    const fault = !isOwn && isRounded(text) ? 'A spreadsheet has rounded it' : error?.issues[0]?.message
+    const fault =
+      isRounded(text) && (!isOwn || /[.,]/.test(text))
+        ? 'A spreadsheet has rounded it'
+        : error?.issues[0]?.message
     if (!fault) return data ?? undefined
     report('remarks', row, `${FIELD_LABELS[field]} ${quoted(text)} is left out. ${fault}.`)
     return undefined
