@@ -93,8 +93,8 @@ test('on a phone, the owner answers what a file leaves open, corrects a column, 
   await choose(owner, 'members.pdf', '%PDF-1.7')
   await owner.sees('This file is a PDF, not a table.')
 
-  const file = `Name,Email,Status,Expiry,Door
-Ada Stone,ada@example.com,Active,03/04/2031,0042
+  const file = `Name,Email,Status,Expiry,Door,Frozen,Blocked
+Ada Stone,ada@example.com,Active,03/04/2031,0042,yes,yes
 Ben Marsh,ben@example.com,Collections,11/12/2031,0043
 Cy Young,,Active,soon,0044`
   await choose(owner, 'members.csv', file)
@@ -108,6 +108,15 @@ Cy Young,,Active,soon,0044`
     .click()
   await owner.press('Door')
   await page.getByRole('radio', { name: 'Key tag' }).click()
+  await owner.sees(/Row 2 · .* · 0042/)
+  for (const flag of ['Frozen', 'Blocked']) {
+    await owner.press(flag)
+    await page.getByRole('radio', { name: 'Further status', checked: true }).waitFor()
+    const previewed = page.waitForResponse(/import\/preview/)
+    await page.getByRole('radio', { name: 'Not imported' }).click()
+    const [ada] = (await (await previewed).json()).lines.added
+    assert.equal(ada.person.status, flag === 'Frozen' ? 'suspended' : 'active')
+  }
   await owner.sees(/Row 2 · ends 4 Mar 2031 · ada@example.com · 0042/)
   await page.getByRole('radio', { name: 'Update 1' }).click()
   await owner.sees(/Row 3 · Status: active → suspended/)

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs'
-import { buffer } from 'node:stream/consumers'
 import type { Preview, PreviewLine, Question } from '@gym/domain/api/imports'
 import { FIELD_LABELS, isOffer, type Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
@@ -42,9 +41,10 @@ export async function importFile(path: string, options: ImportOptions): Promise<
 }
 
 async function readLimited(path: string): Promise<Buffer> {
-  const bytes = await buffer(createReadStream(path, { end: LIMITS.importBytes })).catch((error: Error) => {
+  const chunks = await createReadStream(path, { end: LIMITS.importBytes }).toArray().catch((error: Error) => {
     throw new Unreadable(`The file could not be read: ${error.message}`)
   })
+  const bytes = Buffer.concat(chunks)
   if (bytes.length > LIMITS.importBytes) throw tooManyBytes()
   return bytes
 }

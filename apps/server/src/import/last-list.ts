@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache'
 import type { List } from './list/read-list.ts'
 import { readApart } from './read-apart.ts'
 
+/** One for the whole process, like the lock on imports, since that is what bounds its memory. */
 const last = new LRUCache<string, List>({ max: 1, ttl: 10 * MINUTE, ttlAutopurge: true })
 
 /** A confirmation brings the file of its preview again. A second reading would take the time and the memory twice. */

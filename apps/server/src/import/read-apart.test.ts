@@ -82,6 +82,7 @@ test('files that are too large or not tables are refused with the reason', async
     [stating(10), /damaged/],
     [`Name\n${'Ada\n'.repeat(LIMITS.importRows + 1)}`, /100,000 rows/],
     [`Name${',x'.repeat(LIMITS.importColumns)}\nAda`, /500 columns/],
+    [`Name\nAda${','.repeat(20_000)}`, /500 columns/],
     [stating(LIMITS.importUnpackedBytes + 1), /unpacks to more/],
     [workbook({ Wide: [text('XFD1', 'x')] }), /500 columns/],
     [workbook(members).subarray(0, 300), /damaged/],

@@ -7,12 +7,17 @@ import type { Reply } from './read-apart.ts'
 const PEOPLE_AT_ONCE = 2000
 const send = (reply: Reply) => new Promise((resolve) => process.send?.(reply, resolve))
 
+/** Into one buffer: gathering the pieces first would hold the file twice. */
+async function readInput(size: number): Promise<Buffer> {
+  const bytes = Buffer.alloc(size)
+  let filled = 0
+  for await (const chunk of process.stdin as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled)
+  return bytes
+}
+
 const [{ size, answers }] = (await once(process, 'message')) as [{ size: number; answers: Answers }]
-const bytes = Buffer.alloc(size)
-let filled = 0
-for await (const chunk of process.stdin as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled)
 try {
-  const { people, ...list } = await readList(bytes, answers)
+  const { people, ...list } = await readList(await readInput(size), answers)
   // In pieces, so that taking them in does not stall the server.
   while (people.length > 0) await send({ people: people.splice(0, PEOPLE_AT_ONCE) })
   await send({ list })

@@ -1,8 +1,9 @@
 import Papa from 'papaparse'
-import { notATable, Unreadable } from './refusals.ts'
+import { notATable, tooManyColumns, Unreadable } from './refusals.ts'
 import { addRow, cellsOf, TOP_ROWS, type Row } from './sheet.ts'
 
 const SEPARATORS = [',', ';', '\t', '|']
+const COLUMNS_IN_EXCEL = 16_384
 const MARKUP = /^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[[{])/i
 
 /** `score` rates the top rows as each separator splits them, since titles mislead a guess from counts alone. */
@@ -24,12 +25,16 @@ export function readText(text: string, score: (top: Row[]) => number): Row[] {
 }
 
 function split(text: string, delimiter: string, most = Infinity): { rows: Row[]; badQuoteAt?: number } {
+  // The parser builds a whole row before it can be refused.
+  if (text.includes(delimiter.repeat(COLUMNS_IN_EXCEL + 1))) throw tooManyColumns()
   const rows: Row[] = []
   let number = 0
   let badQuoteAt: number | undefined
   Papa.parse<string[]>(tightened(text, delimiter), {
     delimiter,
     newline: '\n',
+    // The fast mode first makes a list of all lines, which may be millions of blank ones.
+    fastMode: false,
     step({ data, errors }, parser) {
       number++
       if (errors.length > 0) badQuoteAt ??= number
