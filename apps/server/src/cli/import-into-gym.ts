@@ -8,12 +8,14 @@ import { prepareImport } from '../import/import-people.ts'
 import type { List } from '../import/list/read-list.ts'
 import { SetupError } from '../settings.ts'
 import { describeLine, type ImportOptions } from './import.ts'
+import { limitMemory } from './limit-memory.ts'
 import { serverSettings } from './server-settings.ts'
 
 /** Resolves with the questions that the file raised for this gym. */
 export async function importIntoGym(list: List, options: ImportOptions): Promise<Question[]> {
   // With --json, standard output is the JSON's alone.
   const say = options.json ? console.error : console.log
+  limitMemory()
   const context = await openContext(serverSettings())
   try {
     const gym = await chooseGym(context, options.gym)

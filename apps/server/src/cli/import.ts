@@ -41,9 +41,11 @@ export async function importFile(path: string, options: ImportOptions): Promise<
 }
 
 async function readLimited(path: string): Promise<Buffer> {
-  const chunks = await createReadStream(path, { end: LIMITS.importBytes }).toArray().catch((error: Error) => {
-    throw new Unreadable(`The file could not be read: ${error.message}`)
-  })
+  const chunks = await createReadStream(path, { end: LIMITS.importBytes })
+    .toArray()
+    .catch((error: Error) => {
+      throw new Unreadable(`The file could not be read: ${error.message}`)
+    })
   const bytes = Buffer.concat(chunks)
   if (bytes.length > LIMITS.importBytes) throw tooManyBytes()
   return bytes
