@@ -29,7 +29,7 @@ export function Banner({ message, detail, tone = 'neutral', icon = icons[tone], 
         aria-live="polite"
         gap="md"
         align="flex-start"
-        style={styles.message}
+        style={[styles.message, { flexBasis: detail ? 220 : 150 }]}
       >
         <Icon glyph={icon} color={ink} />
         <View style={styles.words}>
@@ -50,6 +50,6 @@ export function Banner({ message, detail, tone = 'neutral', icon = icons[tone], 
 
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  message: { flexGrow: 1, flexShrink: 1 },
   words: { flex: 1 },
 })

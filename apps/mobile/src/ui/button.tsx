@@ -23,13 +23,24 @@ export interface ButtonProps {
   onPress(): void
   variant?: keyof typeof looks
   icon?: Glyph
+  /** Keeps the label for screen readers alone. */
+  iconOnly?: boolean
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   busy?: boolean
   disabled?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-export function Button({ label, onPress, variant = 'secondary', icon, busy, disabled, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  iconOnly,
+  busy,
+  disabled,
+  style,
+}: ButtonProps) {
   const { colors } = useTheme()
   const { text, fill, border, highlight }: Look = looks[variant]
   const paint = {
@@ -41,17 +52,20 @@ export function Button({ label, onPress, variant = 'secondary', icon, busy, disa
       onPress={() => !busy && onPress()}
       disabled={disabled}
       aria-busy={busy}
+      aria-label={iconOnly ? label : undefined}
       highlight={highlight}
-      style={[styles.button, paint, style]}
+      style={[styles.button, !border && styles.bare, iconOnly && styles.square, paint, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[text]} />
       ) : (
         icon && <Icon glyph={icon} color={text} />
       )}
-      <Text strong color={text} align="center" style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text strong color={text} align="center" style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Tappable>
   )
 }
@@ -68,5 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius,
   },
+  bare: { paddingHorizontal: space.sm },
+  square: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 })

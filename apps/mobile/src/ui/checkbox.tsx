@@ -2,19 +2,16 @@ import Check from 'lucide-react-native/icons/check'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from './icon'
 import { Tappable } from './tappable'
-import { Text } from './text'
-import { radius, space, useTheme } from './theme'
+import { radius, useTheme } from './theme'
 
 interface CheckboxProps {
+  /** For screen readers: the row beside it says what it selects. */
   label: string
-  /** Keeps the label for screen readers alone, as in a table's first column. */
-  hideLabel?: boolean
   value: boolean
   onChange(value: boolean): void
-  disabled?: boolean
 }
 
-export function Checkbox({ label, hideLabel, value, onChange, disabled }: CheckboxProps) {
+export function Checkbox({ label, value, onChange }: CheckboxProps) {
   const { colors } = useTheme()
   const paint = {
     backgroundColor: colors[value ? 'primary' : 'surface'],
@@ -25,20 +22,18 @@ export function Checkbox({ label, hideLabel, value, onChange, disabled }: Checkb
       role="checkbox"
       aria-checked={value}
       aria-label={label}
-      disabled={disabled}
+
       highlight={null}
       onPress={() => onChange(!value)}
-      style={[styles.target, hideLabel && styles.alone]}
+      style={styles.target}
     >
       <View style={[styles.box, paint]}>{value && <Icon glyph={Check} color="onPrimary" size={16} />}</View>
-      {!hideLabel && <Text style={styles.label}>{label}</Text>}
     </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  alone: { justifyContent: 'center' },
+  target: { alignItems: 'center', justifyContent: 'center' },
   box: {
     width: 22,
     height: 22,
@@ -47,5 +42,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius,
   },
-  label: { flexShrink: 1 },
 })

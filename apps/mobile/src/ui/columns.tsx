@@ -1,4 +1,5 @@
 import { Children, type ReactNode } from 'react'
+import { useWindowDimensions, type ViewStyle } from 'react-native'
 import { Inline, Stack } from './stack'
 import { useLayout } from './use-layout'
 
@@ -14,9 +15,15 @@ export function Columns({ children }: { children: ReactNode }) {
   )
 }
 
-/** Controls of equal width that wrap: two to a line on a phone. */
-export function Grid({ children }: { children: ReactNode }) {
-  const cell = { flexGrow: 1, flexBasis: 150, maxWidth: useLayout().wide ? 260 : undefined }
+/** Controls of equal width that wrap: two to a line on a phone, and with `pairs` never more. */
+export function Grid({ pairs, children }: { pairs?: boolean; children: ReactNode }) {
+  const least = 132 * useWindowDimensions().fontScale
+  const cell: ViewStyle = {
+    flexGrow: 1,
+    flexBasis: pairs ? '40%' : least,
+    minWidth: least,
+    maxWidth: useLayout().wide && !pairs ? 260 : undefined,
+  }
   return (
     <Inline wrap align="flex-start">
       {Children.map(children, (child) => child && <Stack style={cell}>{child}</Stack>)}

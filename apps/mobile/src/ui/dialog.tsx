@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x'
-import { createContext, use, useEffect, useState, type ReactNode } from 'react'
+import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react'
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFocusReturn } from '../platform/keyboard-focus'
@@ -16,6 +16,8 @@ interface DialogProps {
   actions?: ReactNode
   /** Turn off when a child list scrolls by itself. The dialog then keeps one height as the list changes. */
   scroll?: boolean
+  /** A field to start in. With `autoFocus`, a dialog underneath would take the focus back. */
+  firstField?: RefObject<{ focus(): void } | null>
   children: ReactNode
 }
 
@@ -34,10 +36,14 @@ export function useBeforeDialogCloses(mayClose: MayClose | null): void {
 }
 
 /** Open for as long as it is rendered. Escape and Android's Back close it. */
-export function Dialog({ title, onClose, actions, scroll = true, children }: DialogProps) {
+export function Dialog({ title, onClose, actions, scroll = true, firstField, children }: DialogProps) {
   const { colors } = useTheme()
   const { top, bottom } = useSafeAreaInsets()
   const [objections] = useState(() => new Set<MayClose>())
+  const [shown, setShown] = useState(false)
+  useEffect(() => {
+    if (shown) firstField?.current?.focus()
+  }, [shown, firstField])
   useFocusReturn()
 
   async function close() {
@@ -53,6 +59,7 @@ export function Dialog({ title, onClose, actions, scroll = true, children }: Dia
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      onShow={() => setShown(true)}
       onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -5,21 +5,18 @@ import { radius, useTheme } from './theme'
 
 interface ProgressProps {
   label: string
-  hideLabel?: boolean
   value: number
   max: number
 }
 
-export function Progress({ label, hideLabel, value, max }: ProgressProps) {
+export function Progress({ label, value, max }: ProgressProps) {
   const { colors } = useTheme()
   const percent = max > 0 ? Math.min(100, Math.round((100 * value) / max)) : 0
   return (
     <Stack gap="xs">
-      {!hideLabel && (
-        <Text variant="small" color="muted" tabular>
-          {label}
-        </Text>
-      )}
+      <Text variant="small" color="muted" tabular>
+        {label}
+      </Text>
       <View
         accessible
         role="progressbar"

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, type Glyph } from './icon'
+import { Inline } from './stack'
 import { Tappable } from './tappable'
 import { Text } from './text'
 import { space, useTheme } from './theme'
@@ -16,11 +17,13 @@ export interface RowProps {
   trailing?: ReactNode
   /** A control at the left, outside the part that is pressed. */
   leading?: ReactNode
+  /** Chips or buttons under the words, where beside them they would leave too little room. */
+  below?: ReactNode
   onPress?(): void
   danger?: boolean
 }
 
-export function Row({ title, subtitle, icon, value, trailing, leading, onPress, danger }: RowProps) {
+export function Row({ title, subtitle, icon, value, trailing, leading, below, onPress, danger }: RowProps) {
   const { colors } = useTheme()
   const color = danger ? 'bad' : 'ink'
   const content = (
@@ -34,6 +37,11 @@ export function Row({ title, subtitle, icon, value, trailing, leading, onPress, 
           <Text variant="small" color="muted">
             {subtitle}
           </Text>
+        ) : null}
+        {below ? (
+          <Inline wrap gap="xs" style={styles.below}>
+            {below}
+          </Inline>
         ) : null}
       </View>
       {value ? (
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
+  below: { marginTop: space.xs },
   value: { maxWidth: '50%' },
 })

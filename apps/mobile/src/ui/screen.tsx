@@ -17,8 +17,8 @@ interface ScreenProps {
   subtitle?: string
   /** Buttons beside the title. They drop below it when there is no room. */
   actions?: ReactNode
-  /** Turn off when a child, such as a DataList, scrolls by itself. */
-  scroll?: boolean
+  /** For controls above a child, such as a DataList, that takes the rest of the screen. */
+  filled?: boolean
   /** `narrow` suits forms and text. */
   width?: keyof typeof maxWidths
   /** Stays in view below the content. */
@@ -26,15 +26,7 @@ interface ScreenProps {
   children: ReactNode
 }
 
-export function Screen({
-  title,
-  subtitle,
-  actions,
-  scroll = true,
-  width = 'full',
-  footer,
-  children,
-}: ScreenProps) {
+export function Screen({ title, subtitle, actions, filled, width = 'full', footer, children }: ScreenProps) {
   const { colors } = useTheme()
   const { wide, gutter } = useLayout()
   const { onBack, aboveTabBar } = use(ScreenFrameContext)
@@ -52,10 +44,10 @@ export function Screen({
       <View role="main" style={[styles.fill, safeArea]}>
         <View style={column}>
           <Inline wrap justify="space-between" style={styles.header}>
-            <Inline gap="xs" style={styles.shrink}>
+            <Inline gap="xs" style={styles.title}>
               {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />}
               <View style={styles.shrink}>
-                <Heading level={1} numberOfLines={3}>
+                <Heading level={1} numberOfLines={2}>
                   {title}
                 </Heading>
                 {subtitle ? (
@@ -73,17 +65,14 @@ export function Screen({
           </Inline>
           <DoubleRule />
         </View>
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrolled]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fill, styles.fixed]}>{children}</View>
-        )}
+        <ScrollView
+          tabIndex={filled ? undefined : 0}
+          alwaysBounceVertical={!filled}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, filled && styles.filled]}
+        >
+          {children}
+        </ScrollView>
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -94,9 +83,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: touchTarget + space.sm, paddingBottom: space.sm },
+  header: { alignContent: 'center', minHeight: touchTarget + space.sm, paddingBottom: space.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   back: { marginLeft: -space.md },
-  scrolled: { flexGrow: 1, gap: space.xl, paddingTop: space.lg, paddingBottom: space.xxl },
-  fixed: { gap: space.md, paddingTop: space.lg },
+  content: { flexGrow: 1, gap: space.xl, paddingTop: space.lg, paddingBottom: space.xxl },
+  filled: { gap: space.md, paddingBottom: 0 },
   footer: { paddingVertical: space.md },
 })

@@ -4,10 +4,12 @@ import type { Choice } from './option'
 import { Tappable } from './tappable'
 import { Text } from './text'
 import { radius, space, useTheme } from './theme'
+import { useLayout } from './use-layout'
 
 /** Two to four short options, side by side. */
 export function Segmented<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
+  const paddingHorizontal = useLayout().wide ? space.xl : space.md
   return (
     <ChoiceGroup
       role="radiogroup"
@@ -26,6 +28,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              { paddingHorizontal },
               index > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
               on && { backgroundColor: colors.primary },
             ]}
@@ -41,12 +44,12 @@ export function Segmented<Value>({ label, options, value, onChange }: Choice<Val
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', maxWidth: 608, borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
+  group: { flexDirection: 'row', maxWidth: '100%', borderWidth: 1, borderRadius: radius, overflow: 'hidden' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+
     outlineOffset: -3,
   },
 })

@@ -1,14 +1,14 @@
 import { searchText } from '@gym/domain/search-text'
-import { FlashList } from '@shopify/flash-list'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useMemo, useRef, useState, type ComponentRef } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
 import { ChoiceGroup } from './choice-group'
 import { Dialog } from './dialog'
 import { EmptyState } from './empty-state'
 import { Field, type FieldProps } from './field'
 import { Icon } from './icon'
+import { LongList } from './long-list'
 import type { Choice, Option } from './option'
 import { PickerBox } from './picker-box'
 import { SearchInput } from './search-input'
@@ -25,8 +25,7 @@ export interface SelectProps<Value> extends Choice<Value>, FieldProps {
 /** Picks one option from a dialog, with a search when the list is long. */
 export function Select<Value>({ options, value, onChange, placeholder, ...field }: SelectProps<Value>) {
   const [open, setOpen] = useState(false)
-  const long = options.length >= searchedFrom
-  const List = long ? SearchedOptions : AllOptions
+  const Options = options.length >= searchedFrom ? SearchedOptions : AllOptions
 
   function choose(chosen: Value) {
     setOpen(false)
@@ -44,25 +43,34 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={field.label} scroll={!long} onClose={() => setOpen(false)}>
-          <List label={field.label} options={options} value={value} onChange={choose} />
-        </Dialog>
+        <Options
+          label={field.label}
+          options={options}
+          value={value}
+          onChange={choose}
+          onClose={() => setOpen(false)}
+        />
       )}
     </Field>
   )
 }
 
-function AllOptions<Value>({ label, options, value, onChange }: Choice<Value>) {
+type OptionsProps<Value> = Choice<Value> & { onClose(): void }
+
+function AllOptions<Value>({ label, options, value, onChange, onClose }: OptionsProps<Value>) {
   return (
-    <ChoiceGroup role="radiogroup" aria-label={label}>
-      {options.map((option) => (
-        <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />
-      ))}
-    </ChoiceGroup>
+    <Dialog title={label} onClose={onClose}>
+      <ChoiceGroup role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <OptionRow key={String(option.value)} option={option} value={value} onChange={onChange} />
+        ))}
+      </ChoiceGroup>
+    </Dialog>
   )
 }
 
-function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Value>) {
+function SearchedOptions<Value>({ label, options, value, onChange, onClose }: OptionsProps<Value>) {
+  const input = useRef<ComponentRef<typeof TextInput>>(null)
   const [search, setSearch] = useState('')
   const folded = useMemo(
     () => options.map((option) => searchText(`${option.label} ${option.detail ?? ''}`)),
@@ -71,10 +79,10 @@ function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Valu
   const wanted = searchText(search)
   const matches = options.filter((_, index) => folded[index]?.includes(wanted))
   return (
-    <>
+    <Dialog title={label} scroll={false} firstField={input} onClose={onClose}>
       <SearchInput
+        ref={input}
         label="Search"
-        autoFocus
         value={search}
         onChange={setSearch}
         onSubmitEditing={() => search && matches[0] && onChange(matches[0].value)}
@@ -83,16 +91,14 @@ function SearchedOptions<Value>({ label, options, value, onChange }: Choice<Valu
         <EmptyState title="Nothing matches" message="Check the spelling, or type less." />
       ) : (
         <ChoiceGroup role="radiogroup" aria-label={label} style={styles.fill}>
-          <FlashList
+          <LongList
             data={matches}
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => <OptionRow option={item} value={value} onChange={onChange} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
           />
         </ChoiceGroup>
       )}
-    </>
+    </Dialog>
   )
 }
 

@@ -8,7 +8,7 @@ import { Text } from './text'
 
 interface StatProps {
   label: string
-  value: number | string
+  value: number
   /** The difference from an earlier figure, and what that was: `{ change: 4, against: 'yesterday' }`. */
   comparison?: { change: number; against: string }
   note?: string

@@ -5,14 +5,12 @@ import { space, useTheme } from './theme'
 
 export interface SwitchProps {
   label: string
-  hint?: string
   value: boolean
   onChange(value: boolean): void
-  disabled?: boolean
 }
 
 /** The whole line is the target, label included. */
-export function Switch({ label, hint, value, onChange, disabled }: SwitchProps) {
+export function Switch({ label, value, onChange }: SwitchProps) {
   const { colors } = useTheme()
   const track = {
     backgroundColor: colors[value ? 'primary' : 'surface'],
@@ -22,19 +20,12 @@ export function Switch({ label, hint, value, onChange, disabled }: SwitchProps) 
     <Tappable
       role="switch"
       aria-checked={value}
-      disabled={disabled}
+
       highlight={null}
       onPress={() => onChange(!value)}
       style={styles.line}
     >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
+      <Text style={styles.words}>{label}</Text>
       <View style={[styles.track, track, value && styles.on]}>
         <View style={[styles.thumb, { backgroundColor: colors[value ? 'onPrimary' : 'outline'] }]} />
       </View>

@@ -84,3 +84,6 @@ export const verdictColors = {
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const
 export const radius = 4
 export const touchTarget = 44
+
+/** For a list or a camera: takes the room that a screen has left, and makes it scroll when that is too little. */
+export const filling = { flexGrow: 1, height: 180 } as const

@@ -2,9 +2,14 @@ import { useWindowDimensions } from 'react-native'
 import { space } from './theme'
 
 const wideFrom = 900
+const crampedBelow = 390
 
-/** A wide window gets a sidebar and tables. `gutter` is the margin at each side of a screen. */
-export function useLayout(): { wide: boolean; gutter: number } {
-  const wide = useWindowDimensions().width >= wideFrom
-  return { wide, gutter: wide ? space.xxl : space.lg }
+/**
+ * A wide window gets a sidebar and tables. A cramped one is a small phone, or any phone with large text.
+ * `gutter` is the margin at each side of a screen.
+ */
+export function useLayout(): { wide: boolean; cramped: boolean; gutter: number } {
+  const { width, fontScale } = useWindowDimensions()
+  const wide = width >= wideFrom
+  return { wide, cramped: width / fontScale < crampedBelow, gutter: wide ? space.xxl : space.lg }
 }

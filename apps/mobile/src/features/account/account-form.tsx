@@ -9,11 +9,14 @@ import { useInvitation } from '../../state/invitation'
 import { useOffers } from '../../state/offers'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
+import { Cover } from '../../ui/cover'
 import { Form } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
 import { Screen } from '../../ui/screen'
 import { Stack } from '../../ui/stack'
+import { radius } from '../../ui/theme'
+import { useLayout } from '../../ui/use-layout'
 import { readPasted, tokenFor } from '../gyms/invitation'
 import { ForgotPasswordDialog } from './forgot-password-dialog'
 import { useProviderSignIn } from './use-provider-sign-in'
@@ -25,6 +28,7 @@ const SIGN_UP = signUp.body.extend(extras)
 export function AccountForm({ isNew, children }: { isNew: boolean; children?: ReactNode }) {
   const device = useDevice()
   const { server: lastServer, wasSignedOut } = useDeviceState()
+  const { wide } = useLayout()
   const { invitation, clear } = useInvitation()
   const known = serverAddress ?? invitation?.server ?? lastServer ?? ''
   const form = useForm(isNew ? SIGN_UP : SIGN_IN, {
@@ -59,7 +63,7 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
   }
 
   return (
-    <Screen title={title} subtitle="Gym Attendance" width="narrow">
+    <Screen title={title} width="narrow">
       {invitation && (
         <Banner message="You have been invited to a gym. Sign in or create an account to accept." />
       )}
@@ -95,6 +99,7 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
         {!isNew && <Button label="Forgot your password?" variant="quiet" onPress={() => setForgot(true)} />}
         {children}
       </Stack>
+      {!wide && <Cover style={{ marginTop: 'auto', borderRadius: radius }} />}
       {forgot && (
         <ForgotPasswordDialog
           server={server}

@@ -19,7 +19,7 @@ export function DeleteAccountDialog({ account, onClose }: { account: Account; on
       <Form
         form={form}
         guard={false}
-        danger
+        variant="danger"
         submitLabel="Delete for good"
         onSubmit={(body) => device.deleteAccount(body).then(() => toast('Your account is deleted.'))}
       >

@@ -1,5 +1,7 @@
 import type { Membership } from '@gym/domain/api/records'
+import LogOut from 'lucide-react-native/icons/log-out'
 import Plus from 'lucide-react-native/icons/plus'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { View } from 'react-native'
 import { z } from 'zod'
 import { useNavigate } from '../../navigation/routes'
@@ -28,17 +30,7 @@ export function GymPickerScreen() {
   const signOut = useAction(device.signOut)
 
   return (
-    <Screen
-      title="Your gyms"
-      subtitle={account?.email ?? undefined}
-      width="narrow"
-      actions={
-        <>
-          <Button label="Account" variant="quiet" onPress={() => navigation.navigate('Account')} />
-          <Button label="Sign out" variant="quiet" {...signOut} />
-        </>
-      }
-    >
+    <Screen title="Your gyms" width="narrow">
       {account?.revokedBy.map((name) => (
         <Banner
           key={name}
@@ -65,11 +57,21 @@ export function GymPickerScreen() {
         <Form
           form={form}
           guard={false}
+          variant="secondary"
           submitLabel="Join"
           onSubmit={({ link }) => accept(device, readPasted(link))}
         >
           <TextField control={form.control} name="link" label="Invitation link" kind="url" />
         </Form>
+      </Section>
+      <Section title="Account" flush>
+        <Row
+          icon={ShieldCheck}
+          title="Account and security"
+          subtitle={account?.email ?? undefined}
+          onPress={() => navigation.navigate('Account')}
+        />
+        <Row icon={LogOut} title="Sign out" onPress={signOut.onPress} />
       </Section>
     </Screen>
   )

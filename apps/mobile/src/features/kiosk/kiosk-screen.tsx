@@ -33,7 +33,7 @@ export function KioskScreen() {
   return (
     <Screen
       title={gym.name}
-      scroll={false}
+      filled
       actions={
         <>
           <OfflineChip />

@@ -17,7 +17,7 @@ export function HistoryScreen() {
     scans.history(person.id, { limit }),
   )
   return (
-    <Screen title="History" width="narrow" scroll={false}>
+    <Screen title="History" width="narrow" filled>
       {switcher}
       <QueryState query={history}>
         {(scans) => (

@@ -48,7 +48,7 @@ export function PeopleScreen() {
   return (
     <Screen
       title="People"
-      scroll={false}
+      filled
       actions={
         params.selecting ? (
           <Button label="Done" onPress={() => setSelecting(false)} />

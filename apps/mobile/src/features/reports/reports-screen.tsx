@@ -32,7 +32,7 @@ export function ReportsScreen() {
   const named = useParams('Reports')?.report
   const report = REPORTS.find(({ value }) => value === named)?.value ?? 'check-ins'
   return (
-    <Screen title="Reports" scroll={false} actions={<ExportButton report={report} />}>
+    <Screen title="Reports" filled actions={<ExportButton report={report} />}>
       <FilterChips
         label="Report"
         options={REPORTS}

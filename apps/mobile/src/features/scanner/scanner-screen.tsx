@@ -48,7 +48,7 @@ export function ScannerScreen() {
   return (
     <Screen
       title="Scanner"
-      scroll={false}
+      filled
       actions={
         <>
           <OfflineChip />

@@ -42,7 +42,7 @@ export function SessionsScreen() {
   return (
     <Screen
       title="Sessions"
-      scroll={false}
+      filled
       actions={
         <Button
           label="New session"

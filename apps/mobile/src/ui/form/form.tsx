@@ -2,7 +2,7 @@ import { createContext, type ReactNode } from 'react'
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
 import { useMonitor } from '../../state/monitor'
 import { Banner } from '../banner'
-import { Button } from '../button'
+import { Button, type ButtonProps } from '../button'
 import { describeFailure } from '../failure'
 import { Stack } from '../stack'
 import { DiscardGuard } from './discard-guard'
@@ -15,7 +15,7 @@ interface FormProps<Input extends FieldValues, Output> {
   /** If it throws, the form stays as typed, with the server's objections beside their fields. */
   onSubmit(values: Output): unknown
   submitLabel: string
-  danger?: boolean
+  variant?: ButtonProps['variant']
   /** Asks before closing on unsaved changes. Turn off where little is typed. */
   guard?: boolean
   /** Replaces the usual words for a server that cannot be reached. */
@@ -24,7 +24,7 @@ interface FormProps<Input extends FieldValues, Output> {
 }
 
 export function Form<Input extends FieldValues, Output>(props: FormProps<Input, Output>) {
-  const { form, onSubmit, submitLabel, danger, guard = true, offlineMessage, children } = props
+  const { form, onSubmit, submitLabel, variant = 'primary', guard = true, offlineMessage, children } = props
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
   const monitor = useMonitor()
 
@@ -51,12 +51,7 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
       {guard && <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} saving={isSubmitting} />}
       <SubmitContext value={submit}>{children}</SubmitContext>
       {errors.root?.message ? <Banner tone="bad" message={errors.root.message} /> : null}
-      <Button
-        label={submitLabel}
-        variant={danger ? 'danger' : 'primary'}
-        busy={isSubmitting}
-        onPress={submit}
-      />
+      <Button label={submitLabel} variant={variant} busy={isSubmitting} onPress={submit} />
     </Stack>
   )
 }
