@@ -103,7 +103,7 @@ function FreezeDialog({ today, others, save, onClose }: Editing & { onClose(): v
           control={form.control}
           name="to"
           label="Last day"
-          hint="They can come in again the day after. The membership's end date stays as it is."
+          hint="They can come in again the day after. The membership’s end date stays as it is."
         />
       </Form>
     </Dialog>

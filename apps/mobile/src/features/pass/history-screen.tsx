@@ -6,6 +6,7 @@ import { DataList } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
+import { DaysTrained } from './days-trained'
 import { describeScan } from './describe-scan'
 import { useHousehold } from './household'
 
@@ -19,6 +20,7 @@ export function HistoryScreen() {
   return (
     <Screen title="History" width="narrow" filled>
       {switcher}
+      {!!history.data?.length && <DaysTrained personId={person.id} />}
       <QueryState query={history}>
         {(scans) => (
           <DataList

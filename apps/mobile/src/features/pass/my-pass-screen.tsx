@@ -1,36 +1,51 @@
+import { freezeOn, inactiveReason } from '@gym/domain/person'
 import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useFullBrightness } from '../../platform/brightness'
 import { useFormat } from '../../state/format'
-import { useGymState } from '../../state/gym'
+import { useGym, useGymState } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { QrCode } from '../../ui/qr-code'
 import { Screen } from '../../ui/screen'
 import { Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { radius, space, useTheme } from '../../ui/theme'
-import { StatusChip, useInactiveReason } from '../people/status-chip'
+import { StatusChip } from '../people/status-chip'
 import { useHousehold } from './household'
 
 export function MyPassScreen() {
-  const { gym } = useGymState()
+  const { gym, calendar } = useGymState()
   const { person, switcher } = useHousehold()
   const { colors } = useTheme()
   const format = useFormat()
   const size = Math.min(useWindowDimensions().width - 2 * space.lg - 2, 360)
-  const inactive = useInactiveReason(person) !== null
+  const today = calendar.dayOf(useGym().now())
+  const reason = inactiveReason(person, today)
+  const inactive = reason !== null
+  const freeze = reason === 'frozen' && freezeOn(person, today)
   useFullBrightness(useIsFocused())
 
   return (
-    <Screen title="My pass" width="narrow">
-      {inactive && <Banner tone="bad" message="Membership inactive." detail="Ask at the desk." />}
+    <Screen title="My pass" width="narrow" footer={switcher}>
+      {inactive && (
+        <Banner
+          tone="bad"
+          message="Membership inactive."
+          detail={freeze ? `Frozen until ${format.day(freeze.to)}.` : 'Ask at the desk.'}
+        />
+      )}
       <View
         style={[
           styles.card,
           { width: size + 2, borderColor: colors.outline, backgroundColor: colors.surface },
         ]}
       >
-        <Text variant="heading" color="onNav" style={[styles.band, { backgroundColor: colors.nav }]}>
+        <Text
+          variant="heading"
+          color="onNav"
+          numberOfLines={1}
+          style={[styles.band, { backgroundColor: colors.nav }]}
+        >
           {gym.name}
         </Text>
         <View testID="pass-code">
@@ -48,7 +63,6 @@ export function MyPassScreen() {
           </Inline>
         </View>
       </View>
-      {switcher}
     </Screen>
   )
 }

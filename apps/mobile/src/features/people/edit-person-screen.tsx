@@ -9,7 +9,7 @@ export function EditPersonScreen() {
   const gym = useGym()
   const navigation = useNavigate()
   return (
-    <PersonPage id={id}>
+    <PersonPage id={id} subtitle="Edit person" width="narrow">
       {(person) => (
         <PersonForm
           person={person}

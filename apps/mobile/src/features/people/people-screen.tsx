@@ -8,11 +8,10 @@ import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { FilterChips } from '../../ui/filter-chips'
-import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
 import { Inline } from '../../ui/stack'
-import { useLayout } from '../../ui/use-layout'
+import { LesserButton, MainButton } from '../../ui/title-buttons'
 import { BulkBar } from './bulk-bar'
 import { ROLE_OPTIONS, STATUS_OPTIONS } from './labels'
 import { PeopleList } from './people-list'
@@ -29,8 +28,6 @@ const OLD_KEY = { value: 'old-key', label: 'Earlier key' } as const
 export function PeopleScreen() {
   const navigation = useNavigate()
   const params = useParams('People') ?? {}
-  // Three buttons with words do not fit beside a phone's title.
-  const Lesser = useLayout().wide ? Button : IconButton
   const [text, setText] = useState('')
   const [selected, setSelected] = useState<ReadonlySet<string>>(new Set())
   const onOldKey = useLocalQuery(['old-key'], ({ people }) => people.count({ status: OLD_KEY.value })).data
@@ -40,6 +37,7 @@ export function PeopleScreen() {
     role: ROLE_FILTERS.find(({ value }) => value === params.role)?.value,
     status: statuses.find(({ value }) => value === params.status)?.value,
   }
+  const matching = useLocalQuery(['count', filter], ({ people }) => people.count(filter)).data
   function setSelecting(on: boolean): void {
     setSelected(new Set())
     navigation.setParams({ selecting: on ? 'yes' : undefined })
@@ -48,24 +46,24 @@ export function PeopleScreen() {
   return (
     <Screen
       title="People"
+      subtitle={matching === undefined ? 'Counting…' : `${matching.toLocaleString()} listed`}
       filled
       actions={
         params.selecting ? (
           <Button label="Done" onPress={() => setSelecting(false)} />
         ) : (
           <>
-            <Lesser label="Import" icon={Upload} onPress={() => navigation.navigate('ImportPeople')} />
-            <Lesser label="Select" icon={ListChecks} onPress={() => setSelecting(true)} />
-            <Button
-              label="Add person"
-              icon={Plus}
-              variant="primary"
-              onPress={() => navigation.navigate('AddPerson')}
-            />
+            <LesserButton label="Import" icon={Upload} onPress={() => navigation.navigate('ImportPeople')} />
+            <LesserButton label="Select" icon={ListChecks} onPress={() => setSelecting(true)} />
+            <MainButton label="Add person" icon={Plus} onPress={() => navigation.navigate('AddPerson')} />
           </>
         )
       }
-      footer={params.selecting && <BulkBar filter={filter} selected={selected} onSelect={setSelected} />}
+      footer={
+        params.selecting && (
+          <BulkBar filter={filter} matching={matching ?? 0} selected={selected} onSelect={setSelected} />
+        )
+      }
     >
       <SearchInput label="Search people" value={text} onChange={setText} />
       <Inline wrap gap="xs" justify="space-between">

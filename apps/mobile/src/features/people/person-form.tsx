@@ -49,7 +49,7 @@ export function PersonForm({
         control={control}
         name="membershipEndsOn"
         label="Membership ends"
-        hint="Without a date, it never ends."
+        hint="After this day they are refused, even if Active. Without a date, it never ends."
         optional
       />
       <TextField control={control} name="email" label="E-mail" kind="email" autoComplete="off" optional />

@@ -1,20 +1,20 @@
 import type { Person } from '@gym/domain/api/records'
-import type { ReactNode } from 'react'
-import { useLocalQuery } from '../../state/queries'
+import type { ComponentProps, ReactNode } from 'react'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
-import { StatusChip } from './status-chip'
+import { usePerson } from './use-person'
+
+interface PersonPageProps extends Pick<ComponentProps<typeof Screen>, 'subtitle' | 'width' | 'actions'> {
+  id: string
+  children(person: Person): ReactNode
+}
 
 /** A screen about one person, under their name. */
-export function PersonPage({ id, children }: { id: string; children(person: Person): ReactNode }) {
-  const found = useLocalQuery(['person', id], ({ people }) => people.byId(id))
+export function PersonPage({ id, actions, children, ...screen }: PersonPageProps) {
+  const found = usePerson(id)
   return (
-    <Screen
-      title={found.data?.name ?? 'Person'}
-      width="narrow"
-      actions={found.data && <StatusChip person={found.data} />}
-    >
+    <Screen {...screen} title={found.data?.name ?? 'Person'} actions={found.data && actions}>
       <QueryState query={found}>
         {(person) =>
           person ? (

@@ -1,12 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState } from 'react'
-import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
-import { Dialog } from '../../ui/dialog'
 import { Field, type FieldProps } from '../../ui/field'
 import { PickerBox } from '../../ui/picker-box'
-import { SearchInput } from '../../ui/search-input'
-import { PeopleList } from './people-list'
+import { PersonDialog } from './person-dialog'
+import { usePerson } from './use-person'
 
 interface PersonPickerProps extends FieldProps {
   value: string | null | undefined
@@ -16,11 +14,11 @@ interface PersonPickerProps extends FieldProps {
 }
 
 export function PersonPicker({ value, onChange, nobody, ...field }: PersonPickerProps) {
-  const [text, setText] = useState<string | null>(null)
-  const chosen = useLocalQuery(['person', value], async ({ people }) => (value ? people.byId(value) : null))
-  function choose(personId: string | null): void {
-    setText(null)
-    onChange(personId)
+  const [open, setOpen] = useState(false)
+  const chosen = usePerson(value)
+  function chooseNobody(): void {
+    setOpen(false)
+    onChange(null)
   }
   return (
     <Field {...field}>
@@ -29,18 +27,15 @@ export function PersonPicker({ value, onChange, nobody, ...field }: PersonPicker
         text={value ? chosen.data?.name : nobody}
         icon={ChevronDown}
         invalid={!!field.error}
-        onPress={() => setText('')}
+        onPress={() => setOpen(true)}
       />
-      {text !== null && (
-        <Dialog
+      {open && (
+        <PersonDialog
           title={field.label}
-          scroll={false}
-          onClose={() => setText(null)}
-          actions={<Button label={nobody} onPress={() => choose(null)} />}
-        >
-          <SearchInput label="Search people" autoFocus value={text} onChange={setText} />
-          <PeopleList compact filter={{ text }} onPress={({ id }) => choose(id)} />
-        </Dialog>
+          actions={<Button label={nobody} onPress={chooseNobody} />}
+          onChoose={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </Field>
   )

@@ -1,54 +1,91 @@
 import { getPersonHistory } from '@gym/domain/api/people'
-import { useParams } from '../../navigation/routes'
+import type { Person } from '@gym/domain/api/records'
+import { can } from '@gym/domain/permissions'
+import Pencil from 'lucide-react-native/icons/pencil'
+import StickyNote from 'lucide-react-native/icons/sticky-note'
+import { useNavigate, useParams } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
-import { useLocalQuery, useServerPages } from '../../state/queries'
+import { useServerPages } from '../../state/queries'
+import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
+import { Chip } from '../../ui/chip'
+import { Columns } from '../../ui/columns'
 import { Facts } from '../../ui/facts'
 import { QueryState } from '../../ui/query-state'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
-import { Text } from '../../ui/text'
+import { Inline, Stack } from '../../ui/stack'
+import { MainButton } from '../../ui/title-buttons'
 import { FreezesSection } from '../freezes/freezes-section'
 import { describeScan } from '../pass/describe-scan'
 import { PersonPhoto } from '../photos/person-photo'
 import { ROLE_LABELS } from './labels'
-import { PersonActions } from './person-actions'
+import { MembershipSection } from './membership-section'
+import { PassSection } from './pass-section'
 import { PersonPage } from './person-page'
+import { StatusChip } from './status-chip'
+import { usePerson } from './use-person'
 
 export function PersonScreen() {
   const { id } = useParams('Person')
-  const format = useFormat()
+  const navigation = useNavigate()
+  const edit = (
+    <MainButton label="Edit" icon={Pencil} onPress={() => navigation.navigate('EditPerson', { id })} />
+  )
+  const showHours = (): void =>
+    navigation.popTo('Tabs', { screen: 'Reports', params: { report: 'hours', per: 'shift', personId: id } })
   return (
-    <PersonPage id={id}>
+    <PersonPage id={id} actions={edit}>
       {(person) => (
-        <>
-          <PersonPhoto person={person} />
-          <Facts
-            facts={{
-              Role: ROLE_LABELS[person.role],
-              'Membership ends': person.membershipEndsOn ? format.day(person.membershipEndsOn) : 'Never',
-              Account: person.authUid ? 'Joined' : 'Not joined yet',
-              'E-mail': person.email,
-              Phone: person.phone,
-              'Member id': person.memberId,
-              'Key tag': person.tag,
-              Guardian: person.guardianId && <Name id={person.guardianId} />,
-              Note: person.note,
-            }}
-          />
-          <PersonActions person={person} />
-          <FreezesSection person={person} />
-          <Section title="History" flush>
-            <History pid={id} />
-          </Section>
-        </>
+        <Columns>
+          <Stack gap="xl">
+            <Details person={person} />
+            <PassSection person={person} />
+            <MembershipSection person={person} />
+          </Stack>
+          <Stack gap="xl">
+            <FreezesSection person={person} />
+            <Section
+              title="History"
+              flush
+              action={
+                can(person.role, 'scan') && <Button label="Show hours" variant="quiet" onPress={showHours} />
+              }
+            >
+              <History pid={id} />
+            </Section>
+          </Stack>
+        </Columns>
       )}
     </PersonPage>
   )
 }
 
-function Name({ id }: { id: string }) {
-  return <Text>{useLocalQuery(['person', id], ({ people }) => people.byId(id)).data?.name}</Text>
+function Details({ person }: { person: Person }) {
+  const format = useFormat()
+  const guardian = usePerson(person.guardianId).data
+  return (
+    <Stack gap="md">
+      <PersonPhoto person={person}>
+        <Inline wrap>
+          <Chip label={ROLE_LABELS[person.role]} />
+          <StatusChip person={person} />
+        </Inline>
+      </PersonPhoto>
+      <Facts
+        facts={{
+          'Membership ends': person.membershipEndsOn ? format.day(person.membershipEndsOn) : 'Never',
+          Account: person.authUid ? 'Joined' : 'Not joined yet',
+          'E-mail': person.email,
+          Phone: person.phone,
+          'Member id': person.memberId,
+          'Key tag': person.tag,
+          Guardian: guardian?.name,
+        }}
+      />
+      {person.note ? <Banner icon={StickyNote} message="Note" detail={person.note} /> : null}
+    </Stack>
+  )
 }
 
 function History({ pid }: { pid: string }) {

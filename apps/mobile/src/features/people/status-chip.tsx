@@ -11,11 +11,8 @@ const CHIPS: Record<InactiveReason | 'active', ChipProps> = {
   frozen: { label: 'Frozen' },
 }
 
-export function useInactiveReason(person: Standing): InactiveReason | null {
-  return inactiveReason(person, useGymState().calendar.dayOf(useGym().now()))
-}
-
 /** What the door would say today, which an end date or a freeze can make differ from the stored status. */
 export function StatusChip({ person }: { person: Standing }) {
-  return <Chip {...CHIPS[useInactiveReason(person) ?? 'active']} />
+  const today = useGymState().calendar.dayOf(useGym().now())
+  return <Chip {...CHIPS[inactiveReason(person, today) ?? 'active']} />
 }

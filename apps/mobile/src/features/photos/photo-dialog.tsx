@@ -7,23 +7,23 @@ import type { Shutter } from '../../platform/camera-types'
 import { pickPicture } from '../../platform/pick-picture'
 import { toPortrait } from '../../platform/portrait'
 import { useGym } from '../../state/gym'
-import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Dialog } from '../../ui/dialog'
 import { describeFailure } from '../../ui/failure'
-import { Inline, Stack } from '../../ui/stack'
+import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { usePerson } from '../people/use-person'
 import { Viewfinder } from '../scanner/viewfinder'
 import { Photo, usePhoto } from './photo'
 
-const SIDE = 280
+const SIDE = 248
 
 type Step = 'showing' | 'aiming' | 'removing'
 
 export function PhotoDialog({ personId, onClose }: { personId: string; onClose(): void }) {
   const { photos } = useGym()
-  const { data: person = null } = useLocalQuery(['person', personId], ({ people }) => people.byId(personId))
+  const { data: person = null } = usePerson(personId)
   const photo = usePhoto(person)
   const [shutter, setShutter] = useState<Shutter | null>(null)
   const [step, setStep] = useState<Step>('showing')
@@ -45,26 +45,26 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
   const actions = {
     showing: (
       <>
-        {photo && <Button label="Remove" variant="quiet" onPress={() => setStep('removing')} />}
-        <Button label="Choose a picture" {...doing(async () => keep(await pickPicture()))} />
         <Button label="Take photo" icon={Camera} variant="primary" onPress={() => setStep('aiming')} />
+        <Button label="Choose a picture" {...doing(async () => keep(await pickPicture()))} />
+        {photo && <Button label="Remove" variant="quiet" onPress={() => setStep('removing')} />}
       </>
     ),
     aiming: (
       <>
-        {cancel}
         <Button
           label="Take it"
           icon={Camera}
           variant="primary"
           {...doing(async () => keep(await shutter?.takePicture()))}
         />
+        {cancel}
       </>
     ),
     removing: (
       <>
-        {cancel}
         <Button label="Remove photo" variant="danger" {...doing(() => photos.remove(personId))} />
+        {cancel}
       </>
     ),
   }
@@ -86,9 +86,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
         </Text>
       </Stack>
       {work.error && <Banner tone="bad" message={describeFailure(work.error).message} />}
-      <Inline wrap justify="center">
-        {actions[step]}
-      </Inline>
+      <Stack gap="sm">{actions[step]}</Stack>
     </Dialog>
   )
 }
