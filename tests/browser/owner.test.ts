@@ -27,6 +27,7 @@ test('a report pages as it scrolls, keeps its filters over a reload, and exports
   const owner = await signedIn(t, server, gym.owner, { viewport: DESKTOP })
   const { page } = owner
   await owner.openTab('Reports')
+  await page.getByRole('group', { name: 'Total' }).getByText('131').waitFor()
   await page.getByRole('cell', { name: 'Zoë Müller' }).first().hover()
   while (!(await page.getByRole('cell', { name: 'Early Bird' }).isVisible())) await page.mouse.wheel(0, 1500)
 

@@ -24,9 +24,11 @@ export function AuditReport() {
         filters={query}
         read={({ call }, after) => call(listAudit, { query: { ...query, after } })}
         empty={{ title: 'No changes', message: 'Changes of a status, role, pass or shift are listed here.' }}
+        headingOf={({ at }) => format.date(at)}
         row={(change) => ({
           title: whoWasChanged(change),
-          subtitle: `${describe(change)}\n${whoChanged(change)} · ${format.dateTime(change.at)}`,
+          subtitle: `${describe(change)}\nBy: ${whoChanged(change)}`,
+          value: format.time(change.at),
         })}
         columns={[
           { title: 'Time', width: 210, cell: ({ at }) => format.dateTime(at) },

@@ -8,7 +8,8 @@ import { useFormat } from '../../state/format'
 import { useGym } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { Segmented } from '../../ui/segmented'
-import { Inline } from '../../ui/stack'
+import { Inline, Stack } from '../../ui/stack'
+import { useLayout } from '../../ui/use-layout'
 import { FilterBar } from './filter-bar'
 import { PagedReport } from './paged-report'
 import { useReportFilters } from './use-report-filters'
@@ -24,16 +25,19 @@ const describe = ({ conflict, review }: ListedScan): string =>
 
 export function ConflictsReport() {
   const format = useFormat()
+  const { wide } = useLayout()
   const { query, sessionId, waiting, change } = useReportFilters()
   const filters = { ...query, sessionId, list: 'conflicts' as const }
   return (
     <>
-      <Segmented
-        label="Conflicts to show"
-        options={VIEWS}
-        value={waiting}
-        onChange={(on) => change({ by: on ? undefined : 'period' })}
-      />
+      <Stack align={wide ? 'flex-start' : undefined}>
+        <Segmented
+          label="Conflicts to show"
+          options={VIEWS}
+          value={waiting}
+          onChange={(on) => change({ by: on ? undefined : 'period' })}
+        />
+      </Stack>
       {!waiting && <FilterBar bySession />}
       <PagedReport
         label="Conflicts"
@@ -51,7 +55,7 @@ export function ConflictsReport() {
         row={(scan) => ({
           title: whoWasScanned(scan),
           subtitle: `${describe(scan)} · ${format.dateTime(scan.scannedAt)}`,
-          trailing: <Decision key={scan.id} scan={scan} />,
+          below: <Decision key={scan.id} scan={scan} />,
         })}
         columns={[
           { title: 'Time', width: 210, cell: ({ scannedAt }) => format.dateTime(scannedAt) },
@@ -76,9 +80,9 @@ function Decision({ scan }: { scan: ListedScan }) {
     gym.call(reviewConflict, { params: { scanId: scan.id }, body: { review } })
   const [dismiss, approve] = [useAction(decide('dismissed')), useAction(decide('approved'))]
   return (
-    <Inline gap="xs">
-      {scan.review !== 'dismissed' && <Button label="Dismiss" variant="quiet" {...dismiss} />}
+    <Inline>
       {scan.review !== 'approved' && <Button label="Approve" {...approve} />}
+      {scan.review !== 'dismissed' && <Button label="Dismiss" {...dismiss} />}
     </Inline>
   )
 }

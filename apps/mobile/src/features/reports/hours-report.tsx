@@ -2,23 +2,24 @@ import { getHours, type PersonHours } from '@gym/domain/api/shifts'
 import { DELETED_PERSON } from '@gym/domain/messages'
 import { formatMinutes } from '@gym/domain/shifts'
 import Clock from 'lucide-react-native/icons/clock'
+import Flag from 'lucide-react-native/icons/flag'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useFormat } from '../../state/format'
 import { useServerQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
+import { Chip } from '../../ui/chip'
 import { DataList } from '../../ui/data-list'
-import { DoubleRule } from '../../ui/double-rule'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Segmented } from '../../ui/segmented'
-import { Inline, Stack } from '../../ui/stack'
+import { Inline } from '../../ui/stack'
 import type { Column } from '../../ui/table'
-import { Text } from '../../ui/text'
-import { space } from '../../ui/theme'
-import { describeShift } from '../shifts/describe-shift'
+import { useLayout } from '../../ui/use-layout'
+import { describeShift, shiftRemarks, shiftTimes } from '../shifts/describe-shift'
 import { CorrectionDialog, type Correcting } from './correction-dialog'
 import { FilterBar } from './filter-bar'
+import { Total } from './total'
 import { useReportFilters } from './use-report-filters'
 
 const VIEWS = [
@@ -47,6 +48,7 @@ const HOURS_COLUMNS: Column<{ minutes: number | null }>[] = [
 
 export function HoursReport() {
   const { query, perShift, change } = useReportFilters()
+  const { cramped } = useLayout()
   const [correcting, setCorrecting] = useState<Correcting | null>(null)
   const per = perShift ? 'shift' : 'person'
   const report = useServerQuery(['hours', query, per], ({ call }) =>
@@ -65,6 +67,7 @@ export function HoursReport() {
         <Button
           label="Add shift"
           icon={Plus}
+          iconOnly={cramped}
           onPress={() => setCorrecting({ personId: query.personId ?? '' })}
         />
       </Inline>
@@ -83,7 +86,7 @@ export function HoursReport() {
               ) : (
                 <Totals people={people} onPress={(personId) => change({ per: 'shift', personId })} />
               )}
-              <Total minutes={people.reduce((sum, { minutes }) => sum + minutes, 0)} />
+              <Total value={formatMinutes(people.reduce((sum, { minutes }) => sum + minutes, 0))} />
             </>
           )
         }
@@ -95,10 +98,13 @@ export function HoursReport() {
 
 function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: string | undefined): void }) {
   const format = useFormat()
-  const notes = ({ flagged, openSince }: PersonHours): string[] => [
-    ...(flagged > 0 ? [`${flagged} flagged`] : []),
-    ...(openSince ? [`In since ${format.time(openSince)}, not yet counted`] : []),
-  ]
+  const remarks = ({ flagged, openSince }: PersonHours): ReactNode =>
+    (flagged > 0 || openSince) && (
+      <>
+        {flagged > 0 && <Chip tone="warn" icon={Flag} label={`${flagged} flagged`} />}
+        {openSince && <Chip label={`In since ${format.time(openSince)}, not yet counted`} />}
+      </>
+    )
   return (
     <DataList
       label="Hours per person"
@@ -107,12 +113,13 @@ function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: 
       onPress={({ personId }) => onPress(personId ?? undefined)}
       row={(person) => ({
         title: person.name ?? DELETED_PERSON,
-        subtitle: [`${decimal(person.minutes)} h`, ...notes(person)].join(' · '),
+        subtitle: `${decimal(person.minutes)} hours`,
+        below: remarks(person),
         value: formatMinutes(person.minutes),
       })}
       columns={[
         { title: 'Name', cell: ({ name }) => name ?? DELETED_PERSON },
-        { title: 'To check', flex: 1.5, cell: (person) => notes(person).join(' · ') },
+        { title: 'To check', flex: 1.5, cell: remarks },
         { title: 'Shifts', width: 80, numeric: true, cell: ({ shiftCount }) => shiftCount },
         ...HOURS_COLUMNS,
       ]}
@@ -130,38 +137,24 @@ function Shifts({ people, onPress }: { people: PersonHours[]; onPress(correcting
       minutes: shift.clockOut ? shift.minutes : null,
     })),
   )
+  // Flagged ones come first, or a month's shifts would bury them.
+  const flagged = shifts.filter(({ shift }) => shift.flags.length > 0)
+  const others = shifts.filter(({ shift }) => shift.flags.length === 0)
   return (
     <DataList
       label="Hours per shift"
-      items={shifts}
+      items={[...flagged, ...others]}
       keyOf={({ shift }) => shift.id}
       onPress={({ personId, shift }) => personId && onPress({ personId, shift })}
-      row={({ name, shift }) => {
-        const row = describeShift(shift, format)
-        return { ...row, subtitle: [name, row.subtitle].filter(Boolean).join(' · ') }
-      }}
+      headingOf={({ name, shift }) => (shift.flags.length > 0 ? `To check: ${name}` : name)}
+      row={({ shift }) => describeShift(shift, format)}
       columns={[
         { title: 'Name', cell: ({ name }) => name },
-        { title: 'Shift', flex: 1.6, cell: ({ shift }) => describeShift(shift, format).title },
-        {
-          title: 'To check',
-          flex: 1.6,
-          cell: ({ shift }) => <Text variant="small">{describeShift(shift, format).subtitle}</Text>,
-        },
+        { title: 'Day', width: 144, cell: ({ shift }) => format.date(shift.clockIn) },
+        { title: 'Time', flex: 1.15, cell: ({ shift }) => shiftTimes(shift, format) },
+        { title: 'To check', flex: 1.7, cell: ({ shift }) => shiftRemarks(shift, format) },
         ...HOURS_COLUMNS,
       ]}
     />
-  )
-}
-
-function Total({ minutes }: { minutes: number }) {
-  return (
-    <Stack gap="sm" style={{ paddingBottom: space.md }}>
-      <DoubleRule />
-      <Inline justify="space-between">
-        <Text variant="heading">Total</Text>
-        <Text variant="heading">{formatMinutes(minutes)}</Text>
-      </Inline>
-    </Stack>
   )
 }

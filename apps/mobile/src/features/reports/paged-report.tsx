@@ -5,7 +5,10 @@ import { DataList, type DataListProps } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 
-interface PagedReportProps<Row> extends Pick<DataListProps<Row>, 'label' | 'row' | 'columns' | 'onPress'> {
+interface PagedReportProps<Row> extends Pick<
+  DataListProps<Row>,
+  'label' | 'row' | 'headingOf' | 'columns' | 'onPress'
+> {
   /** Whatever `read` depends on. */
   filters: object
   read(gym: OpenGym, after: string | undefined): Promise<Page<Row>>

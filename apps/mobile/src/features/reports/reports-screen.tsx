@@ -5,9 +5,9 @@ import Download from 'lucide-react-native/icons/download'
 import { useParams } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { csvDecimal, useDownload } from '../../state/download'
-import { Button } from '../../ui/button'
 import { FilterChips } from '../../ui/filter-chips'
 import { Screen } from '../../ui/screen'
+import { MainButton } from '../../ui/title-buttons'
 import { AuditReport } from './audit-report'
 import { ConflictsReport } from './conflicts-report'
 import { HoursReport } from './hours-report'
@@ -82,5 +82,5 @@ function ExportButton({ report }: { report: Report }) {
     }
   })
   if (report === 'conflicts' && filters.waiting) return null
-  return <Button label="Export CSV" icon={Download} variant="primary" {...save} />
+  return <MainButton label="Export CSV" icon={Download} {...save} />
 }

@@ -1,4 +1,6 @@
+import { getCheckInCounts } from '@gym/domain/api/check-ins'
 import { listScans, type ListedScan, type ScanList } from '@gym/domain/api/reports'
+import type { DayRange } from '@gym/domain/days'
 import {
   DELETED_PERSON,
   METHOD_NAMES,
@@ -9,13 +11,15 @@ import {
 import { whoWasScanned } from '@gym/domain/report-words'
 import { useNavigate } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
+import { useServerQuery } from '../../state/queries'
 import { FilterBar } from './filter-bar'
 import { PagedReport } from './paged-report'
+import { Total } from './total'
 import { useReportFilters } from './use-report-filters'
 
 type Detail = [title: string, words: (scan: ListedScan) => string]
 
-const how: Detail = ['By', ({ method }) => METHOD_NAMES[method]]
+const how: Detail = ['How', ({ method }) => METHOD_NAMES[method]]
 const where: Detail = ['At', ({ mode, sessionTitle }) => sessionTitle ?? MODE_NAMES[mode]]
 const scanner: Detail = ['Scanned by', ({ scannedBy }) => scannedBy ?? DELETED_PERSON]
 
@@ -53,12 +57,13 @@ export function ScansReport({ list }: { list: keyof typeof LISTS }) {
         read={({ call }, after) => call(listScans, { query: { ...filters, after } })}
         empty={{ title: none, message: 'Choose a longer period, or everyone.' }}
         onPress={({ personId }) => personId && navigation.navigate('Person', { id: personId })}
+        headingOf={({ scannedAt }) => format.date(scannedAt)}
         row={(scan) => ({
           title: whoWasScanned(scan),
-          subtitle: [
-            format.date(scan.scannedAt),
-            ...details.slice(0, -1).map(([, words]) => words(scan)),
-          ].join(' · '),
+          subtitle: details
+            .slice(0, -1)
+            .map(([, words]) => words(scan))
+            .join(' · '),
           value: format.time(scan.scannedAt),
         })}
         columns={[
@@ -67,6 +72,15 @@ export function ScansReport({ list }: { list: keyof typeof LISTS }) {
           ...details.map(([title, cell]) => ({ title, cell, flex: title === 'Reason' ? 2 : 1 })),
         ]}
       />
+      {list === 'check-ins' && !query.personId && <CheckInTotal {...query} />}
     </>
   )
+}
+
+function CheckInTotal({ from, to }: DayRange) {
+  const { data, isPlaceholderData } = useServerQuery(['check-in counts', from, to], ({ call }) =>
+    call(getCheckInCounts, { query: { from, to } }),
+  )
+  if (!data || isPlaceholderData) return null
+  return <Total value={data.days.reduce((sum, { count }) => sum + count, 0).toLocaleString()} />
 }

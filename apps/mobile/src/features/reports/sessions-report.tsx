@@ -34,7 +34,7 @@ export function SessionsReport() {
           title: session.title,
           subtitle: format.dateTime(session.startsAt),
           value: turnout(session),
-          trailing: (session.overCapacity || session.status !== 'done') && standing(session),
+          below: (session.overCapacity || session.status !== 'done') && standing(session),
         })}
         columns={[
           { title: 'Start', width: 210, cell: ({ startsAt }) => format.dateTime(startsAt) },

@@ -3,7 +3,9 @@ import { getMyWeek } from '@gym/domain/api/shifts'
 import { isClockedIn } from '@gym/domain/clock-state'
 import type { Direction } from '@gym/domain/scan'
 import { formatMinutes } from '@gym/domain/shifts'
+import { MINUTE } from '@gym/domain/time'
 import { useMutation } from '@tanstack/react-query'
+import { View } from 'react-native'
 import { useFormat } from '../../state/format'
 import { useGym, useGymState, useSyncStatus } from '../../state/gym'
 import { useLocalQuery, useServerQuery } from '../../state/queries'
@@ -16,6 +18,7 @@ import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { useNow } from '../../ui/use-now'
 import { describeShift } from './describe-shift'
 
 export function ShiftScreen() {
@@ -23,9 +26,10 @@ export function ShiftScreen() {
   const { me } = useGymState()
   const { offline } = useSyncStatus()
   const format = useFormat()
-  const openSince = useLocalQuery(['clock', me.clock], async ({ scans, now }) => {
+  const now = useNow()
+  const openSince = useLocalQuery(['clock', me.clock], async ({ scans }) => {
     const clock = await scans.clockOf(me)
-    return isClockedIn(clock, now()) ? clock.openSince : null
+    return isClockedIn(clock, gym.now()) ? clock.openSince : null
   })
   const week = useServerQuery(['my week'], ({ call }) => call(getMyWeek))
   const press = useMutation({ mutationFn: (direction: Direction) => pressClockButton(gym, direction) })
@@ -35,7 +39,14 @@ export function ShiftScreen() {
       <QueryState query={openSince}>
         {(since) => (
           <Stack>
-            <Text variant="title">{since ? `Clocked in since ${format.time(since)}` : 'Clocked out'}</Text>
+            <View>
+              <Text variant="title">{since ? `Clocked in since ${format.time(since)}` : 'Clocked out'}</Text>
+              {since ? (
+                <Text color="muted">
+                  {formatMinutes(Math.max(0, Math.floor((now - since) / MINUTE)))} so far
+                </Text>
+              ) : null}
+            </View>
             <Button
               label={since ? 'Clock out' : 'Clock in'}
               variant="primary"
@@ -53,18 +64,22 @@ export function ShiftScreen() {
           </Stack>
         )}
       </QueryState>
-      <QueryState query={week}>
-        {({ minutes, shifts }) => (
-          <Section title={`${formatMinutes(minutes)} this week`} flush={shifts.length > 0}>
-            {shifts.length === 0 && (
-              <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>
-            )}
-            {shifts.map((shift) => (
-              <Row key={shift.id} {...describeShift(shift, format)} />
-            ))}
-          </Section>
-        )}
-      </QueryState>
+      {offline && !week.data ? (
+        <Text color="muted">This week’s hours appear once you are back online.</Text>
+      ) : (
+        <QueryState query={week}>
+          {({ minutes, shifts }) => (
+            <Section title={`${formatMinutes(minutes)} this week`} flush={shifts.length > 0}>
+              {shifts.length === 0 && (
+                <Text color="muted">Clock in here, or scan your pass in Shift mode.</Text>
+              )}
+              {shifts.map((shift) => (
+                <Row key={shift.id} {...describeShift(shift, format)} />
+              ))}
+            </Section>
+          )}
+        </QueryState>
+      )}
     </Screen>
   )
 }
