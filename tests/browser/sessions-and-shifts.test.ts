@@ -26,7 +26,7 @@ async function studio(t) {
     const { id } = await gym.add(name)
     passes.push(await gym.owner.post(`${gym.path}/people/${id}/pass.png`))
   }
-  return { passes, trainer: await signedIn(t, server, await gym.join('Tara Trainer', 'trainer')) }
+  return { server, passes, trainer: await signedIn(t, server, await gym.join('Tara Trainer', 'trainer')) }
 }
 
 test('check 7: the third pass shown for a session of two finds it full', async (t) => {
@@ -93,4 +93,69 @@ test('check 9: scans at 09:00 and 13:30 make 4 h 30 m, which the owner corrects 
   await owner.press('Export CSV')
   assert.match(readFileSync(await (await download).path(), 'utf8'), /"Tara Trainer".*"4:00","4.00"/)
   assert.deepEqual([...trainer.problems, ...owner.problems], [])
+})
+
+test('a weekly class: a walk-in is marked by name, is expected next week, and the rest is called off', async (t) => {
+  const { server, trainer } = await studio(t)
+  const { page } = trainer
+  const radio = (name) => page.getByRole('radio', { name }).click()
+  await createSession(trainer, 'Yoga', () => trainer.press(/^Repeat/).then(() => radio('for 4 weeks')))
+  await radio('Entry')
+  await radio('Session')
+  await trainer.sees('0 of 12 scanned in')
+
+  await trainer.openTab('Sessions')
+  const weeks = page.getByRole('list', { name: 'Sessions' }).getByRole('button')
+  await weeks.filter({ hasText: '0 of 12' }).click()
+  await trainer.press('Mark someone else')
+  await trainer.press(/^Cleo Park/)
+  await trainer.sees('1 of 12 attended')
+  assert.equal(await page.getByRole('button', { name: 'Delete' }).count(), 0)
+
+  await trainer.press('Back')
+  server.clock.advance(2 * HOUR)
+  await page.getByRole('listitem').filter({ hasText: '13 Jan' }).getByRole('button').click()
+  await trainer.sees('Scans are taken from Wed, 13 Jan 2027, 8:45.')
+  await trainer.sees('Expected')
+  assert.equal(await page.getByRole('button', { name: /^Cleo Park/ }).count(), 0)
+  await trainer.press('Cancel this and following')
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel this' }).click()
+  await trainer.sees('Cancelled')
+  await trainer.press('Back')
+  await weeks.filter({ hasText: 'Cancelled' }).nth(2).waitFor()
+  await weeks.filter({ hasText: '1 of 12' }).filter({ hasNotText: 'Cancelled' }).waitFor()
+  assert.deepEqual(trainer.problems, [])
+})
+
+test('on a small phone, the owner settles two forgotten clock-outs before paying wages', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const sam = await gym.add('Sam Staff', { role: 'staff' })
+  const punches = ['01T08', '01T16', '02T08', '02T16', '20T08', '22T08']
+  await gym.push(
+    punches.map((at) => gym.scan(sam, { mode: 'shift', scannedAt: `2026-12-${at}:00:00+01:00` })),
+  )
+  const owner = await signedIn(t, server, gym.owner, { viewport: { width: 320, height: 568 } })
+  const { page } = owner
+  const totalIs = (hours) => page.getByRole('group', { name: 'Total' }).getByText(hours).waitFor()
+  const openFlagged = () =>
+    page.getByRole('listitem').filter({ hasText: 'To check' }).getByRole('button').click()
+  await page.goto(`${server.url}/reports?report=hours&from=2026-12-01&to=2026-12-31`)
+  await totalIs('48 h 0 m')
+  await owner.press('2 flagged')
+
+  await openFlagged()
+  await owner.fill('Reason', 'Forgot')
+  await owner.press('Save')
+  await owner.sees('Choose a time')
+  await owner.fill('Clock out', '12:30')
+  await owner.press('Save')
+  await totalIs('36 h 30 m')
+
+  await openFlagged()
+  await page.getByRole('switch').click()
+  await owner.fill('Reason', 'Came to train')
+  await owner.press('Save')
+  await totalIs('20 h 30 m')
+  assert.deepEqual(owner.problems, [])
 })

@@ -9,7 +9,8 @@ import { Button } from '../../ui/button'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
 import { Tappable } from '../../ui/tappable'
-import { space, touchTarget } from '../../ui/theme'
+import { filling, space, touchTarget } from '../../ui/theme'
+import { useLayout } from '../../ui/use-layout'
 import { Photo, usePhoto } from '../photos/photo'
 
 const MOST_LISTED = 20
@@ -45,7 +46,13 @@ export function RecentScans({ style, ...props }: RecentScansProps) {
   })
   return (
     <Section title="Last scans" flush style={style}>
-      <ScrollView role="group" aria-label="Last scans" tabIndex={0}>
+      <ScrollView
+        role="group"
+        aria-label="Last scans"
+        tabIndex={0}
+        nestedScrollEnabled
+        style={{ ...filling, height: 96 }}
+      >
         {rows?.length === 0 && (
           <Row title="No scans yet" subtitle="Use the camera, or a USB or Bluetooth scanner." />
         )}
@@ -81,6 +88,7 @@ const RecentScan = memo(function RecentScan({
   onFollowUp,
 }: RecentScanProps) {
   const { scannedAt, outcome, reason, mode, method } = scan
+  const { wide } = useLayout()
   const photo = usePhoto(person ?? null)
   const follow = (kind: FollowUp['kind']) => () => person && onFollowUp({ kind, scan, person })
   const what =
@@ -88,7 +96,7 @@ const RecentScan = memo(function RecentScan({
   const picture = <Photo uri={photo} size={touchTarget} offersCamera={person && takesPhotos} />
   return (
     <Row
-      title={person?.name ?? 'Nobody known'}
+      title={person?.name ?? 'Unknown code'}
       subtitle={[format.time(scannedAt), what, ...(method === 'pass' ? [] : [METHOD_NAMES[method]])].join(
         ' · ',
       )}
@@ -114,7 +122,7 @@ const RecentScan = memo(function RecentScan({
             label={remedy === 'undo' ? 'Undo' : 'Let in anyway'}
             variant="quiet"
             onPress={follow(remedy)}
-            style={compact}
+            style={!wide && twoLines}
           />
         )
       }
@@ -135,4 +143,4 @@ function looksTheSame(before: RecentScanProps, after: RecentScanProps): boolean 
 }
 
 const beside = { marginRight: space.md }
-const compact = { paddingHorizontal: space.sm }
+const twoLines = { maxWidth: '34%' } as const

@@ -1,5 +1,6 @@
 import type { Person } from '@gym/domain/api/records'
 import { useIsFocused } from '@react-navigation/native'
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import Search from 'lucide-react-native/icons/search'
 import Tablet from 'lucide-react-native/icons/tablet'
 import Volume2 from 'lucide-react-native/icons/volume-2'
@@ -10,11 +11,13 @@ import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
 import { useGym, useKioskMode } from '../../state/gym'
 import { Button } from '../../ui/button'
-import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
 import { Stack } from '../../ui/stack'
+import { Text } from '../../ui/text'
 import { space } from '../../ui/theme'
+import { LesserButton } from '../../ui/title-buttons'
+import { useLayout } from '../../ui/use-layout'
 import { AttendedBanner } from '../kiosk/attended-banner'
 import { StartKioskDialog } from '../kiosk/start-kiosk-dialog'
 import { PeopleList } from '../people/people-list'
@@ -25,11 +28,15 @@ import { useScanning } from './use-scanning'
 import { useTarget } from './use-target'
 import { Viewfinder } from './viewfinder'
 
+const SHORT_SCREEN = 640
+
 export function ScannerScreen() {
   const gym = useGym()
   const focused = useIsFocused()
   const isKiosk = useKioskMode() !== 'off'
+  const { wide } = useLayout()
   const { width, height } = useWindowDimensions()
+  const styles = width > height ? sideBySide : stacked
   const { target, controls } = useTarget()
   const [lookUp, setLookUp] = useState<string | null>(null)
   const [followUp, setFollowUp] = useState<FollowUp | null>(null)
@@ -45,30 +52,34 @@ export function ScannerScreen() {
     show(gym.desk.choose(id, target?.mode === 'session' ? target : undefined))
   }
 
+  const toggle =
+    lookUp === null
+      ? { label: 'Look up by name', icon: Search, disabled: !target, onPress: () => setLookUp('') }
+      : { label: 'Back to the camera', icon: ScanLine, onPress: () => setLookUp(null) }
+  // It sits under the thumb, unless that would take a short screen's room for the camera.
+  const isBesideTitle = wide || height < SHORT_SCREEN
+
   return (
     <Screen
       title="Scanner"
       filled
       actions={
         <>
-          <OfflineChip />
+          {isBesideTitle && <LesserButton {...toggle} />}
           <MuteButton />
-          {!isKiosk && <IconButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />}
+          {!isKiosk && (
+            <LesserButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />
+          )}
         </>
       }
-      footer={
-        lookUp === null ? (
-          <Button label="Look up by name" icon={Search} disabled={!target} onPress={() => setLookUp('')} />
-        ) : (
-          <Button label="Back to the camera" onPress={() => setLookUp(null)} />
-        )
-      }
+      footer={!isBesideTitle && <Button {...toggle} />}
     >
       {isKiosk && <AttendedBanner />}
+      <OfflineChip />
       <StaleBanner />
       <RejectedBanner />
       {lookUp === null ? (
-        <View style={[styles.desk, width > height && styles.sideBySide]}>
+        <View style={styles.desk}>
           <Stack gap="md" style={styles.camera}>
             {controls}
             <Viewfinder
@@ -82,6 +93,9 @@ export function ScannerScreen() {
       ) : (
         <>
           <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
+          <Text variant="small" color="muted">
+            Choosing a name checks that person in.
+          </Text>
           <PeopleList filter={{ text: lookUp }} onPress={choose} />
         </>
       )}
@@ -96,12 +110,16 @@ function MuteButton() {
   const device = useDevice()
   const muted = useDeviceState().preferences.muted === true
   const { onPress } = useAction(() => device.setPreference('muted', !muted))
-  return <IconButton icon={muted ? VolumeX : Volume2} label={muted ? 'Unmute' : 'Mute'} onPress={onPress} />
+  return <LesserButton icon={muted ? VolumeX : Volume2} label={muted ? 'Unmute' : 'Mute'} onPress={onPress} />
 }
 
-const styles = StyleSheet.create({
-  desk: { flex: 1, rowGap: space.md, columnGap: space.xl },
-  sideBySide: { flexDirection: 'row' },
-  camera: { flex: 3 },
-  list: { flex: 2, minWidth: 280 },
+const stacked = StyleSheet.create({
+  desk: { flexGrow: 1, gap: space.md },
+  camera: { flexGrow: 1 },
+  list: { flexGrow: 1 },
+})
+const sideBySide = StyleSheet.create({
+  desk: { flexGrow: 1, flexDirection: 'row', gap: space.xl },
+  camera: { flex: 1 },
+  list: { flex: 1 },
 })

@@ -13,6 +13,7 @@ const GLYPHS = { accepted: CircleCheck, duplicate: Repeat, refused: CircleX }
 /** Drawn for a phone of this width, and larger on a larger screen, which is further away. */
 const PHONE_WIDTH = 390
 const LARGEST_SCALE = 1.8
+const LONG_NAME = 22
 
 /** A touch clears it early, to reach the list behind. */
 export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): void }) {
@@ -22,6 +23,7 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
   const { width, height } = useWindowDimensions()
   const photo = usePhoto(person)
   const hasPhoto = Boolean(photo ?? person?.photoVersion)
+  const isLong = headline.length > LONG_NAME
   const isSideways = width > height
   const scale = Math.min(Math.min(width, height * 0.85) / PHONE_WIDTH, LARGEST_SCALE)
   const type = (size: number) => ({ fontSize: size * scale, lineHeight: size * scale * 1.15 })
@@ -41,7 +43,12 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
       {hasPhoto && <Photo uri={photo} name={headline} size={220 * scale} />}
       <Stack gap="md" align="center" style={styles.words}>
         <Glyph color={color} size={(hasPhoto ? 80 : 140) * scale} strokeWidth={1.75} />
-        <Text variant="verdict" align="center" numberOfLines={2} style={[type(44), { color }]}>
+        <Text
+          variant="verdict"
+          align="center"
+          numberOfLines={isLong ? 3 : 2}
+          style={[type(isLong ? 32 : 44), { color }]}
+        >
           {headline}
         </Text>
         <Text variant="title" align="center" style={[type(28), { color }]}>

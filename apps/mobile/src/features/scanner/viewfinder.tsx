@@ -2,14 +2,15 @@ import CameraOff from 'lucide-react-native/icons/camera-off'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import SwitchCamera from 'lucide-react-native/icons/switch-camera'
 import { useEffect, useState, type ComponentProps } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ScannerCamera } from '../../platform/camera'
 import { useCameraPermission } from '../../platform/camera-permission'
 import type { ScannerCameraProps } from '../../platform/camera-types'
 import { Button } from '../../ui/button'
 import { EmptyState } from '../../ui/empty-state'
 import { IconButton } from '../../ui/icon-button'
-import { radius, space, useTheme } from '../../ui/theme'
+import { filling, radius, space, useTheme } from '../../ui/theme'
+import { useLayout } from '../../ui/use-layout'
 
 interface ViewfinderProps extends Pick<ScannerCameraProps, 'active' | 'shutter'> {
   onCode?(code: string): void
@@ -77,14 +78,14 @@ export function Viewfinder({ active, onCode, shutter, unattended = false, otherw
 }
 
 const NoPicture = (props: ComponentProps<typeof EmptyState>) => (
-  <ScrollView tabIndex={0} contentContainerStyle={styles.centred}>
-    <EmptyState icon={CameraOff} {...props} />
-  </ScrollView>
+  <View style={styles.centred}>
+    <EmptyState icon={useLayout().cramped ? undefined : CameraOff} {...props} />
+  </View>
 )
 
 const styles = StyleSheet.create({
   finder: {
-    flex: 1,
+    ...filling,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius,

@@ -1,9 +1,11 @@
 import type { Session } from '@gym/domain/api/records'
 import { createSession, sessionFields, updateSession, type SessionFields } from '@gym/domain/api/sessions'
+import { SESSION_TYPES } from '@gym/domain/session'
 import { useController, useWatch } from 'react-hook-form'
 import { useNavigate, useParams } from '../../navigation/routes'
 import { useGym, useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
+import { Grid } from '../../ui/columns'
 import { DateField, TimeField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
 import { SegmentedField } from '../../ui/form/segmented-field'
@@ -14,11 +16,9 @@ import { useForm } from '../../ui/form/use-form'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { InviteesField } from './invitees-field'
+import { TYPE_LABELS } from './session-words'
 
-const TYPES = [
-  { value: 'group', label: 'Group' },
-  { value: 'personal', label: 'Personal' },
-]
+const TYPES = SESSION_TYPES.map((value) => ({ value, label: TYPE_LABELS[value] }))
 const REPEATS = [1, 4, 8, 12, 26, 52].map((weeks) => ({
   value: weeks,
   label: weeks === 1 ? 'Does not repeat' : `Weekly, for ${weeks} weeks`,
@@ -62,12 +62,19 @@ function SessionForm({ session }: { session: Session | null }) {
   }
 
   return (
-    <Form form={form} onSubmit={save} submitLabel="Save">
+    <Form
+      form={form}
+      onSubmit={save}
+      submitLabel="Save"
+      offlineMessage="Changing sessions needs the server. Could not reach the server, try again."
+    >
       <TextField control={control} name="title" label="Title" />
       <SegmentedField control={control} name="type" label="Type" options={TYPES} />
       <DateField control={control} name="day" label="Day" />
-      <TimeField control={control} name="start" label="Start" />
-      <TimeField control={control} name="end" label="End" />
+      <Grid pairs>
+        <TimeField control={control} name="start" label="Start" />
+        <TimeField control={control} name="end" label="End" />
+      </Grid>
       <TextField control={control} name="capacity" label="Capacity" kind="number" />
       {type === 'personal' && (
         <InviteesField ids={field.value ?? []} error={fieldState.error?.message} onChange={field.onChange} />

@@ -1,52 +1,86 @@
-import type { Session } from '@gym/domain/api/records'
-import { cancelSession, deleteSession } from '@gym/domain/api/sessions'
+import { termsOf } from '@gym/client/gym/session-cache'
 import { can } from '@gym/domain/permissions'
-import { useMutation } from '@tanstack/react-query'
+import { sessionStatus } from '@gym/domain/session'
+import Pencil from 'lucide-react-native/icons/pencil'
 import ScanLine from 'lucide-react-native/icons/scan-line'
+import { View } from 'react-native'
 import { useNavigate, useParams } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState } from '../../state/gym'
+import { useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
-import { useConfirm } from '../../ui/confirm'
 import { EmptyState } from '../../ui/empty-state'
-import { describeFailure } from '../../ui/failure'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { Inline } from '../../ui/stack'
+import { Text } from '../../ui/text'
+import { LesserButton } from '../../ui/title-buttons'
+import { useNow } from '../../ui/use-now'
+import { usePerson } from '../people/use-person'
+import { arrivalsAt, doorsOpenAt, takesScans } from './arrivals'
+import { CallingOff } from './calling-off'
 import { Roster } from './roster'
 import { SessionStatusChip } from './session-status-chip'
+import { sessionTimes, TYPE_LABELS } from './session-words'
 
 export function SessionScreen() {
   const { id } = useParams('Session')
   const navigation = useNavigate()
   const format = useFormat()
   const { me, role } = useGymState()
-  const found = useLocalQuery(['session', id], ({ sessions }) => sessions.byId(id))
-  const when = found.data && `${format.dateTime(found.data.startsAt)} – ${format.time(found.data.endsAt)}`
+  const now = useNow()
+  const found = useLocalQuery(['session with arrivals', id], async (gym) => ({
+    session: await gym.sessions.byId(id),
+    arrivals: await arrivalsAt(gym, id),
+  }))
+  const stored = found.data?.session
+  const session = stored && { ...stored, status: sessionStatus(termsOf(stored), now) }
+  const trainer = usePerson(session?.trainerId).data
+  const mayChange = session && (session.trainerId === me.id || can(role, 'manage'))
 
   return (
     <Screen
-      title={found.data?.title ?? 'Session'}
-      subtitle={when ?? undefined}
+      title={session?.title ?? 'Session'}
       width="narrow"
-      actions={found.data && <SessionStatusChip status={found.data.status} />}
+      actions={
+        mayChange && (
+          <LesserButton
+            label="Edit"
+            icon={Pencil}
+            onPress={() => navigation.navigate('SessionForm', { id })}
+          />
+        )
+      }
     >
       <QueryState query={found}>
-        {(session) =>
+        {({ arrivals }) =>
           session ? (
             <>
+              <Inline align="flex-start">
+                <View style={{ flex: 1 }}>
+                  <Text strong>{`${format.date(session.startsAt)}, ${sessionTimes(session, format)}`}</Text>
+                  <Text variant="small" color="muted">
+                    {[TYPE_LABELS[session.type], session.repeatId && 'Weekly', trainer?.name]
+                      .filter(Boolean)
+                      .join(' · ')}
+                  </Text>
+                </View>
+                <SessionStatusChip status={session.status} />
+              </Inline>
               {['scheduled', 'live'].includes(session.status) && (
                 <Button
                   label="Scan into this session"
                   icon={ScanLine}
-                  variant="primary"
+                  variant={takesScans(session, now) ? 'primary' : 'secondary'}
                   onPress={() => navigation.popTo('Tabs', { screen: 'Scanner', params: { sessionId: id } })}
                 />
               )}
-              <Roster session={session} />
-              {(session.trainerId === me.id || can(role, 'manage')) && <Changes session={session} />}
+              {session.status === 'scheduled' && now < doorsOpenAt(session) && (
+                <Banner message={`Scans are taken from ${format.dateTime(doorsOpenAt(session))}.`} />
+              )}
+              <Roster session={session} arrivals={arrivals} now={now} />
+              {mayChange && <CallingOff session={session} wasAttended={arrivals.length > 0} />}
             </>
           ) : (
             <EmptyState title="This session is not here" message="It was deleted, or is over a week old." />
@@ -54,40 +88,5 @@ export function SessionScreen() {
         }
       </QueryState>
     </Screen>
-  )
-}
-
-function Changes({ session: { id, status, repeatId } }: { session: Session }) {
-  const gym = useGym()
-  const navigation = useNavigate()
-  const confirm = useConfirm()
-  const params = { sid: id }
-  const change = useMutation({
-    async mutationFn({ label, work }: { label: string; work(): Promise<unknown> }) {
-      const question = {
-        title: `${label}?`,
-        message: 'This cannot be undone.',
-        confirmLabel: label,
-        cancelLabel: 'Keep',
-        danger: true,
-      }
-      if (await confirm(question)) await work()
-    },
-  })
-  const button = (label: string, work: () => Promise<unknown>) => (
-    <Button label={label} variant="quiet" onPress={() => change.mutate({ label, work })} />
-  )
-  const cancel = (following: boolean) => () => gym.call(cancelSession, { params, body: { following } })
-
-  return (
-    <>
-      <Inline wrap>
-        <Button label="Edit" onPress={() => navigation.navigate('SessionForm', { id })} />
-        {status !== 'cancelled' && button('Cancel session', cancel(false))}
-        {status !== 'cancelled' && repeatId && button('Cancel this and following', cancel(true))}
-        {button('Delete', () => gym.call(deleteSession, { params }).then(() => navigation.goBack()))}
-      </Inline>
-      {change.error && <Banner tone="bad" message={describeFailure(change.error).message} />}
-    </>
   )
 }

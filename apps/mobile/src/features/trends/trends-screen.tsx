@@ -1,5 +1,6 @@
 import { getTrends, type Trends } from '@gym/domain/api/trends'
 import { DELETED_PERSON } from '@gym/domain/messages'
+import { can } from '@gym/domain/permissions'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
@@ -8,13 +9,14 @@ import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
+import { Columns } from '../../ui/columns'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Select } from '../../ui/select'
-import { Text } from '../../ui/text'
+import { TYPE_LABELS } from '../sessions/session-words'
 
 export function TrendsScreen() {
   const navigation = useNavigate()
@@ -31,10 +33,10 @@ export function TrendsScreen() {
               action={<Button label="Go to Sessions" onPress={() => navigation.navigate('Sessions')} />}
             />
           ) : (
-            <>
+            <Columns>
               <Rates {...data} />
               <Dropped people={data.dropped} />
-            </>
+            </Columns>
           )
         }
       </QueryState>
@@ -49,7 +51,7 @@ function Rates({ weeks, series }: Trends) {
   const options = series.map(({ title, type, trainerId, trainer, rates }) => ({
     value: `${trainerId} ${type} ${title}`,
     label: trainerId === me.id ? title : `${title}, with ${trainer ?? DELETED_PERSON}`,
-    detail: type === 'group' ? 'Group' : 'Personal',
+    detail: TYPE_LABELS[type],
     rates,
   }))
   const shown = options.find(({ value }) => value === chosen) ?? options[0]!
@@ -68,6 +70,8 @@ function Rates({ weeks, series }: Trends) {
 const FIRST_SHOWN = 20
 
 function Dropped({ people }: { people: Trends['dropped'] }) {
+  const navigation = useNavigate()
+  const opensPeople = can(useGymState().role, 'manage')
   const [limit, setLimit] = useState(FIRST_SHOWN)
   return (
     <Section title="Attendance dropped" flush>
@@ -75,15 +79,15 @@ function Dropped({ people }: { people: Trends['dropped'] }) {
         <Row title="Nobody" subtitle="Regulars who come half as often as before appear here." />
       )}
       {people.slice(0, limit).map(({ personId, name, before, lately }) => (
-        <Row key={personId} title={name} value={`${before} → ${lately}`} />
+        <Row
+          key={personId}
+          title={name}
+          subtitle={`${lately} in the last four weeks, down from ${before}`}
+          onPress={opensPeople ? () => navigation.navigate('Person', { id: personId }) : undefined}
+        />
       ))}
       {people.length > limit && (
         <Button label="Show more" variant="quiet" onPress={() => setLimit(limit * 5)} />
-      )}
-      {people.length > 0 && (
-        <Text variant="small" color="muted" style={{ marginTop: 8 }}>
-          Sessions attended in the four weeks before, and in the last four weeks.
-        </Text>
       )}
     </Section>
   )
