@@ -1,20 +1,24 @@
 import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
 import { addDays, type Day } from '@gym/domain/days'
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import { useState } from 'react'
 import { useFormat, type Format } from '../../state/format'
 import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
 import { Chart } from '../../ui/chart'
 import { Columns } from '../../ui/columns'
+import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Segmented } from '../../ui/segmented'
-import { Inline } from '../../ui/stack'
+import { Inline, Stack } from '../../ui/stack'
 import { Stat } from '../../ui/stat'
+import { Text } from '../../ui/text'
 import { BusiestSessions, BusyHours, EndingMemberships, StaffHours } from './dashboard-sections'
 import { FirstSteps } from './first-steps'
 import { PassesOnOldKey, WaitingConflicts } from './notices'
+import { openingHours } from './opening-hours'
 
 const PERIODS = [
   { value: 'day', label: 'Day', figure: 'Today', against: 'yesterday' },
@@ -45,7 +49,12 @@ function Figures(data: Dashboard) {
   return (
     <>
       <WaitingConflicts count={conflicts} />
-      {hasCheckIns ? <CheckIns data={data} period={period} onPeriod={setPeriod} /> : <FirstSteps />}
+      {hasCheckIns ? (
+        <CheckIns data={data} period={period} onPeriod={setPeriod} />
+      ) : (
+        <EmptyState icon={ScanLine} title="No check-ins yet." />
+      )}
+      <FirstSteps hasCheckIns={hasCheckIns} />
       {(hasCheckIns || hours.length > 0 || month.attendance > 0) && (
         <Columns>
           <StaffHours hours={hours} />
@@ -77,28 +86,36 @@ function CheckIns({
 }) {
   const format = useFormat()
   const { bars, from } = data[period.value]
+  const drawn = period.value === 'day' ? openingHours([bars, ...data.heat]) : [...bars.keys()]
   const title = `Check-ins by ${period.value === 'day' ? 'hour' : 'day'}`
   const options = PERIODS.map((each) => ({ value: each, label: each.label }))
   return (
     <>
-      <Inline align="flex-start" gap="lg">
-        {PERIODS.map(({ value, figure, against }) => (
-          <Stat
-            key={value}
-            label={figure}
-            value={data[value].count}
-            comparison={{ change: data[value].count - data[value].before, against }}
-          />
-        ))}
-      </Inline>
-      <Section title={title}>
-        <Segmented label="Range" options={options} value={period} onChange={onPeriod} />
+      <Stack gap="sm">
+        <Inline align="flex-start" gap="lg">
+          {PERIODS.map(({ value, figure, against }) => (
+            <Stat
+              key={value}
+              label={figure}
+              value={data[value].count}
+              comparison={{ change: data[value].count - data[value].before, against }}
+            />
+          ))}
+        </Inline>
+        <Text variant="caption" color="muted">
+          Check-ins so far, each against the same point of the period before.
+        </Text>
+      </Stack>
+      <Section
+        title={title}
+        action={<Segmented label="Range" options={options} value={period} onChange={onPeriod} />}
+      >
         <Chart
           label={title}
           data={{
             kind: 'bar',
-            values: bars,
-            labels: bars.map((_, index) => BAR_LABELS[period.value](index, from, format)),
+            values: drawn.map((index) => bars[index] ?? 0),
+            labels: drawn.map((index) => BAR_LABELS[period.value](index, from, format)),
           }}
         />
       </Section>

@@ -10,20 +10,14 @@ import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
-import { Text } from '../../ui/text'
-
-const Aside = ({ children }: { children: string }) => (
-  <Text variant="small" color="muted" tabular>
-    {children}
-  </Text>
-)
+import { openingHours } from './opening-hours'
 
 export function StaffHours({ hours }: Pick<Dashboard, 'hours'>) {
   const format = useFormat()
   const navigation = useNavigate()
   const total = hours.reduce((sum, { minutes }) => sum + minutes, 0)
   return (
-    <Section title="Staff hours this week" flush action={<Aside>{formatMinutes(total)}</Aside>}>
+    <Section title="Staff hours this week" flush aside={formatMinutes(total)}>
       {hours.length === 0 && <Row title="No shifts yet" subtitle="Staff clock in from the Shift tab." />}
       {hours.map(({ personId, name, minutes, openSince }, index) => (
         <Row
@@ -49,11 +43,7 @@ export function BusiestSessions({ when, busiest, attendance }: Dashboard['day'] 
   const format = useFormat()
   const navigation = useNavigate()
   return (
-    <Section
-      title={`Busiest sessions ${when.toLowerCase()}`}
-      flush
-      action={<Aside>{`${attendance} attended`}</Aside>}
-    >
+    <Section title={`Busiest sessions ${when.toLowerCase()}`} flush aside={`${attendance} attended`}>
       {busiest.length === 0 && (
         <Row title="None yet" subtitle="A session appears once someone is scanned into it." />
       )}
@@ -70,24 +60,18 @@ export function BusiestSessions({ when, busiest, attendance }: Dashboard['day'] 
   )
 }
 
-const USUAL_HOURS = [7, 20]
-
 export function BusyHours({ heat, weekStart }: Pick<Dashboard, 'heat'> & { weekStart: Day }) {
   const format = useFormat()
-  const open = [
-    ...USUAL_HOURS,
-    ...heat.flatMap((day) => day.flatMap((count, hour) => (count > 0 ? hour : []))),
-  ]
-  const [first, last] = [Math.min(...open), Math.max(...open)]
+  const hours = openingHours(heat)
   return (
-    <Section title="Busy hours" action={<Aside>Last four weeks</Aside>}>
+    <Section title="Busy hours" aside="Last four weeks">
       <Chart
         label="Check-ins by weekday and hour"
         data={{
           kind: 'heatmap',
           rows: heat.map((_, index) => format.weekday(addDays(weekStart, index))),
-          columns: Array.from({ length: last - first + 1 }, (_, index) => `${first + index}:00`),
-          values: heat.map((day) => day.slice(first, last + 1)),
+          columns: hours.map((hour) => `${hour}:00`),
+          values: heat.map((day) => hours.map((hour) => day[hour] ?? 0)),
         }}
       />
     </Section>
@@ -105,7 +89,7 @@ export function EndingMemberships() {
   }))
   if (!data) return null
   return (
-    <Section title="Memberships ending" flush action={<Aside>{`Next ${ENDING_SOON_DAYS} days`}</Aside>}>
+    <Section title="Memberships ending" flush aside={`Next ${ENDING_SOON_DAYS} days`}>
       {data.count === 0 && (
         <Row title="None" subtitle="Those with an end date appear here before it comes." />
       )}

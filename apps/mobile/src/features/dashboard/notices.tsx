@@ -24,6 +24,7 @@ export function PassesOnOldKey() {
   return (
     <Banner
       message={`${count === 1 ? '1 pass was' : `${count.toLocaleString()} passes were`} made with an earlier key.`}
+      detail="They still work. Reprint them if a lost scanner or someone who left might copy them."
       action={
         <Button label="Show them" onPress={() => navigation.navigate('People', { status: 'old-key' })} />
       }
