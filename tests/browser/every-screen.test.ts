@@ -2,12 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createSampleGym } from '@gym/server/demo/sample-gym'
 import { testGym } from '../support/gym.ts'
-import { DESKTOP, openProfile, PHONE } from './support/profile.ts'
+import { DESKTOP, openProfile } from './support/profile.ts'
 import { serve, signedIn } from './support/site.ts'
 import { inspect } from './support/tour.ts'
 
 const LOOKS = [
-  { name: 'phone', viewport: PHONE, colorScheme: 'light' },
+  { name: 'phone', viewport: { width: 320, height: 568 }, colorScheme: 'light' },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
   { name: 'desktop', viewport: DESKTOP, colorScheme: 'light' },
 ]
@@ -68,7 +68,10 @@ test('every screen of the sample gym is accessible and leaves the console clean'
       ['people?selecting=yes', 'Select all', 'Print cards'],
       ['reports', 'Everyone'],
       ['reports?report=hours', 'Add shift'],
+      ['reports?report=hours&per=shift&period=last-month', 'Closed automatically'],
       ['sessions', 'Morning HIIT'],
+      ['sessions', 'Spin'],
+      ['settings', 'time zone'],
     ],
     trainer: [['sessions'], ['trends'], ['shift']],
     staff: [['scanner'], ['shift'], ['settings']],

@@ -84,6 +84,7 @@ test('an owner works the app by keyboard', async (t) => {
 
   await t.test('a long list is searched, and chosen from with arrows and Enter', async () => {
     await page.goto(`${server.url}/settings`)
+    await page.getByRole('button', { name: /time zone/ }).press('Enter')
     await page.getByRole('button', { name: /^Time zone/ }).press('Enter')
     await hasFocus(dialog.getByLabel('Search', { exact: true }))
     await page.keyboard.type('europe/l')
@@ -91,6 +92,9 @@ test('an owner works the app by keyboard', async (t) => {
     await dialog.getByRole('radio', { name: 'Europe/Lisbon' }).focus()
     await keys('ArrowDown', 'ArrowDown', 'Enter')
     await hasFocus(page.getByRole('button', { name: 'Time zone: Europe/London' }))
+    await keys('Tab', 'Tab', 'Enter')
+    await owner.sees('Saved.')
+    assert.equal((await gym.pull()).gym.timeZone, 'Europe/London')
   })
 
   assert.deepEqual(owner.problems, [])

@@ -1,19 +1,21 @@
 import { updateGym } from '@gym/domain/api/gyms'
 import { can } from '@gym/domain/permissions'
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
+import Building from 'lucide-react-native/icons/building'
+import DoorOpen from 'lucide-react-native/icons/door-open'
+import LogOut from 'lucide-react-native/icons/log-out'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Tablet from 'lucide-react-native/icons/tablet-smartphone'
-import { View } from 'react-native'
+import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
 import { useGym, useGymState, useSyncStatus } from '../../state/gym'
-import { Button } from '../../ui/button'
 import { useConfirm } from '../../ui/confirm'
-import { Facts } from '../../ui/facts'
+import { Dialog } from '../../ui/dialog'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
-import { Inline } from '../../ui/stack'
 import { useToast } from '../../ui/toast'
 import { GymForm } from '../gyms/gym-form'
 import { ExportSection } from '../import/export-section'
@@ -23,12 +25,11 @@ import { SyncSection } from './sync-section'
 export function SettingsScreen() {
   const device = useDevice()
   const navigation = useNavigate()
-  const { call } = useGym()
   const { account } = useDeviceState()
   const { gym, me, role } = useGymState()
   const { pending } = useSyncStatus()
+  const [editing, setEditing] = useState(false)
   const confirm = useConfirm()
-  const toast = useToast()
 
   const switchGym = useAction(() => device.selectGym(null))
   const signOut = useAction(async () => {
@@ -48,8 +49,13 @@ export function SettingsScreen() {
     <Screen title="Settings" width="narrow">
       <SyncSection />
       {can(role, 'manage') && (
-        <Section title="Gym">
-          <GymForm gym={gym} onSubmit={(body) => call(updateGym, { body }).then(() => toast('Saved.'))} />
+        <Section title="Gym" flush>
+          <Row
+            icon={Building}
+            title={gym.name}
+            subtitle="Name, time zone and first day of the week"
+            onPress={() => setEditing(true)}
+          />
           <Row
             icon={Tablet}
             title="Devices"
@@ -59,21 +65,41 @@ export function SettingsScreen() {
         </Section>
       )}
       {can(role, 'manage') && <ExportSection />}
-      <Section title="Account">
-        <View>
-          <Facts facts={{ 'E-mail': account?.email, Gym: gym.name, Role: ROLE_LABELS[me.role] }} />
-          <Row
-            icon={ShieldCheck}
-            title="Account and security"
-            onPress={() => navigation.navigate('Account')}
-          />
-        </View>
-        <Inline wrap>
-          <Button label="Switch gym" {...switchGym} />
-          <Button label="Sign out" {...signOut} />
-          <Button label="Leave gym" variant="quiet" {...leave} />
-        </Inline>
+      <Section title="Account" flush>
+        <Row
+          icon={ShieldCheck}
+          title="Account and security"
+          subtitle={account?.email ?? undefined}
+          onPress={() => navigation.navigate('Account')}
+        />
+        <Row
+          icon={ArrowLeftRight}
+          title="Switch gym"
+          subtitle={`${ROLE_LABELS[me.role]} at ${gym.name}`}
+          onPress={switchGym.onPress}
+        />
+        <Row icon={LogOut} title="Sign out" onPress={signOut.onPress} />
+        <Row icon={DoorOpen} title="Leave gym" danger onPress={leave.onPress} />
       </Section>
+      {editing && <GymDialog onClose={() => setEditing(false)} />}
     </Screen>
+  )
+}
+
+function GymDialog({ onClose }: { onClose(): void }) {
+  const { call } = useGym()
+  const { gym } = useGymState()
+  const toast = useToast()
+  return (
+    <Dialog title="Gym settings" onClose={onClose}>
+      <GymForm
+        gym={gym}
+        onSubmit={(body) =>
+          call(updateGym, { body })
+            .then(onClose)
+            .then(() => toast('Saved.'))
+        }
+      />
+    </Dialog>
   )
 }
