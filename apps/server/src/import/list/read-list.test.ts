@@ -57,6 +57,18 @@ test('names survive the character sets that spreadsheets save in', async () => {
   }
 })
 
+test('a list of some length may be in a Central European or Greek character set', async () => {
+  for (const [encoding, ...some] of [
+    ['cp1250', 'Małgorzata Wiśniewska', 'Łukasz Dąbrowski', 'Anna Zając'],
+    ['cp1250', 'Jiří Dvořák', 'Kateřina Černá', 'Tomáš Němec'],
+    ['cp1253', 'Ελένη Παπαδοπούλου', 'Γιώργος Νικολάου'],
+  ]) {
+    const names = Array(20).fill(some).flat()
+    const text = ['Name;Status', ...names.map((name) => `${name};Active`)].join('\r\n')
+    assert.deepEqual(await column('name', iconv.encode(text, encoding)), names)
+  }
+})
+
 test('the only accent of a long list may be in its last row', async () => {
   const text = `Name,Note\n${`Ada Stone,${'x'.repeat(1000)}\n`.repeat(400)}José Peña,`
   for (const encoding of ['utf8', 'cp1252'])
@@ -65,11 +77,11 @@ test('the only accent of a long list may be in its last row', async () => {
 
 test('a garbled name is pointed out', async () => {
   const { remarks } = await read(
-    'Name\nZoÃ« MÃ¼ller\nMa³gorzata\nRen\ufffd\nMª João O´Neill\nGal·la «Gal» Puig',
+    'Name\nZoÃ« MÃ¼ller\nMa³gorzata\nRen\ufffd\nÅëÝíç\nMª João O´Neill\nGal·la «Gal» Puig',
   )
   assert.deepEqual(
     remarks.map(({ row }) => row),
-    [2, 3, 4],
+    [2, 3, 4, 5],
   )
 })
 
