@@ -7,6 +7,7 @@ import { createProvider, type Provider } from './auth/provider.ts'
 import type { Store } from './db/engine.ts'
 import { openStore } from './db/open-store.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
+import { createLastList, type LastList } from './import/last-list.ts'
 import { createLog } from './log.ts'
 import { createMailer, type Mailer } from './mail/mailer.ts'
 import { openMonitor, type Monitor } from './monitoring/monitor.ts'
@@ -28,6 +29,7 @@ export interface Context extends Store {
   pollLane: PollLane
   accessTokens: AccessTokens
   rateLimits: RateLimits
+  lastList: LastList
   /** Null when no mail server is set. */
   mail: Mailer | null
   provider: Provider | null
@@ -59,6 +61,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     pollLane: createPollLane(pool),
     accessTokens: await createAccessTokens(store.vault, now),
     rateLimits: createRateLimits(store.vault, pool),
+    lastList: createLastList(),
     mail,
     provider: createProvider(settings),
     stopping,

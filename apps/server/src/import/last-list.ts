@@ -5,16 +5,22 @@ import { LRUCache } from 'lru-cache'
 import type { List } from './list/read-list.ts'
 import { readApart } from './read-apart.ts'
 
-/** One for the whole process, like the lock on imports, since that is what bounds its memory. */
-const last = new LRUCache<string, List>({ max: 1, ttl: 10 * MINUTE, ttlAutopurge: true })
-
 /** A confirmation brings the file of its preview again. A second reading would take the time and the memory twice. */
-export async function readOrRecall(gymId: string, bytes: Buffer, answers: Answers): Promise<List> {
-  const key = JSON.stringify([gymId, hash('sha256', bytes), answers])
-  if (!last.has(key)) last.clear()
-  const list = last.get(key) ?? (await readApart(bytes, answers))
-  last.set(key, list)
-  return list
+export interface LastList {
+  readOrRecall(gymId: string, bytes: Buffer, answers: Answers): Promise<List>
+  forget(): void
 }
 
-export const forgetList = (): void => last.clear()
+export function createLastList(): LastList {
+  const last = new LRUCache<string, List>({ max: 1, ttl: 10 * MINUTE, ttlAutopurge: true })
+  return {
+    async readOrRecall(gymId, bytes, answers) {
+      const key = JSON.stringify([gymId, hash('sha256', bytes), answers])
+      if (!last.has(key)) last.clear()
+      const list = last.get(key) ?? (await readApart(bytes, answers))
+      last.set(key, list)
+      return list
+    },
+    forget: () => last.clear(),
+  }
+}

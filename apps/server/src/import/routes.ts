@@ -5,7 +5,6 @@ import { HttpError } from '../http/errors.ts'
 import { route, type Request } from '../http/route.ts'
 import { Unreadable } from './file/refusals.ts'
 import { prepareImport, type PreparedImport } from './import-people.ts'
-import { forgetList, readOrRecall } from './last-list.ts'
 
 /** One import at a time in a process, so that the memory limit of one is the limit of all. */
 async function importing<Result>(
@@ -15,9 +14,10 @@ async function importing<Result>(
 ): Promise<Result> {
   await context.rateLimits.imports.spend(gym.id)
   try {
-    return await locks.request('import', async () =>
-      finish(await prepareImport(context, gym, await readOrRecall(gym.id, body, answers), answers)),
-    )
+    return await locks.request('import', async () => {
+      const list = await context.lastList.readOrRecall(gym.id, body, answers)
+      return finish(await prepareImport(context, gym, list, answers))
+    })
   } catch (error) {
     throw error instanceof Unreadable ? new HttpError(422, 'unreadable', error.message) : error
   }
@@ -29,7 +29,7 @@ export const importRoutes = [
   route(confirmImport, (request, context) =>
     importing(request, context, async ({ preview, confirm }) => {
       await confirm(request.query.plan, request.caller.personId)
-      forgetList()
+      context.lastList.forget()
       return { counts: preview.counts }
     }),
   ),
