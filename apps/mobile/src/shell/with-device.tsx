@@ -9,6 +9,8 @@ import { Button } from '../ui/button'
 import { EmptyState } from '../ui/empty-state'
 import { Loading } from '../ui/loading'
 
+const SLOW_AFTER_MILLISECONDS = 500
+
 /** Opens the device's encrypted storage, and shows its children once that is done. */
 export function WithDevice({ children }: { children: ReactNode }) {
   const { elsewhere, takeOver } = useTabLock()
@@ -33,5 +35,15 @@ export function WithDevice({ children }: { children: ReactNode }) {
   if (opened instanceof Error) {
     return <EmptyState icon={Lock} title="This device's storage did not open" message={opened.message} />
   }
-  return opened ? <DeviceContext value={opened}>{children}</DeviceContext> : <Loading />
+  return opened ? <DeviceContext value={opened}>{children}</DeviceContext> : <LoadingIfSlow />
+}
+
+/** Most starts are over before a spinner could be seen, and drawing one would only delay them. */
+function LoadingIfSlow() {
+  const [isSlow, setSlow] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MILLISECONDS)
+    return () => clearTimeout(timer)
+  }, [])
+  return isSlow && <Loading />
 }
