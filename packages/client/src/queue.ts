@@ -10,8 +10,11 @@ export function createQueue(): Queue {
   }
 }
 
+export const pause = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds))
+
 /** Lets a request leave, and the screen be drawn, before more work. */
-export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve))
+export const nextTask = (): Promise<void> => pause(0)
 
 /** For work begun ahead of time, whose failure is thrown when its turn comes, if it does. */
 export function awaitedLater<Result>(work: Promise<Result>): Promise<Result> {

@@ -1,4 +1,5 @@
 import { NotPossible } from '@gym/client/errors'
+import { pause } from '@gym/client/queue'
 import { transfer, wrap } from 'comlink'
 import type { DecoderWorker } from './worker-contracts'
 
@@ -6,9 +7,6 @@ import type { DecoderWorker } from './worker-contracts'
 const FRAME_MILLISECONDS = 66
 /** Taking a frame holds up the page, which after a code has a verdict to draw. */
 const AFTER_CODE_MILLISECONDS = 100
-
-const pause = (milliseconds: number): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, milliseconds))
 
 export function openStream(facing: 'front' | 'back'): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({

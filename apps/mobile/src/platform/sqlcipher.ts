@@ -1,4 +1,5 @@
 import type { Database, SqlValue, Statement } from '@gym/client/ports'
+import { createQueue } from '@gym/client/queue'
 import { open, type Scalar, type SQLBatchTuple } from '@op-engineering/op-sqlite'
 
 const SETTINGS = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON', 'temp_store = MEMORY']
@@ -21,12 +22,7 @@ export async function openSqlCipher({ name, location, key }: DatabaseFile): Prom
   }
 
   // op-sqlite starts a batch a tick late, so a read made after a write would overtake it.
-  let last: Promise<unknown> = Promise.resolve()
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = last.then(work)
-    last = result.catch(() => undefined)
-    return result
-  }
+  const inTurn = createQueue()
 
   return {
     read: <Row>(sql: string, parameters?: SqlValue[]) =>

@@ -1,6 +1,7 @@
 import type { Changes } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
 import { MINUTE } from '@gym/domain/time'
+import { pause } from '../queue.ts'
 
 /** A scan waits for the page that is being written, and its verdict is due within a tenth of a second. */
 const WRITE_MILLISECONDS = 20
@@ -20,7 +21,7 @@ export interface PullPace {
   noteWrite(page: Changes, milliseconds: number): void
 }
 
-const timeToDraw = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, DRAW_MILLISECONDS))
+const timeToDraw = (): Promise<void> => pause(DRAW_MILLISECONDS)
 
 export function createPullPace(now: () => number): PullPace {
   let quickSize = SMALLEST
