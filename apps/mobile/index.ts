@@ -1,5 +1,5 @@
-import './src/platform/prepare'
-import { App } from './src/app'
+// First, since it brings the polyfills.
 import { registerRoot } from './src/platform/register-root'
+import { App } from './src/app'
 
 registerRoot(App)

@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo'
 import type { ComponentType } from 'react'
+import { preloadFonts } from './fonts.web'
 
-/**
- * Waits for the bundle's top level to return. The libraries make errors as they load, and with a debugger
- * attached V8 parses every function on their stack again, which for the top level is the whole bundle.
- */
-export const registerRoot = (App: ComponentType): void => queueMicrotask(() => registerRootComponent(App))
+export function registerRoot(App: ComponentType): void {
+  // Libraries make errors as they load. With a debugger attached, V8 then parses each function on the stack
+  // again, so the bundle's top level, which is all of it, must have returned.
+  queueMicrotask(() => {
+    preloadFonts()
+    registerRootComponent(App)
+  })
+}
