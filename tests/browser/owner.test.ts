@@ -6,6 +6,7 @@ import { signUp } from '../support/api.ts'
 import { testGym } from '../support/gym.ts'
 import { testMailServer } from '../support/mail.ts'
 import { addMembers } from '../support/sessions.ts'
+import { until } from '../support/until.ts'
 import { DESKTOP } from './support/profile.ts'
 import { serve, signedIn } from './support/site.ts'
 
@@ -49,7 +50,12 @@ test('the dashboard leads to a waiting conflict, which counts once approved', as
   await gym.push([gym.scan(await gym.add('Sue', { status: 'suspended' }))])
   const owner = await signedIn(t, server, gym.owner)
   await owner.sees('No check-ins yet.')
+  await owner.openTab('Reports')
+  await owner.sees('Choose a longer period')
+  await owner.openTab('Dashboard')
   await owner.press('Review')
+  const chosen = owner.page.getByRole('radio', { name: 'Conflicts', checked: true })
+  await until(() => chosen.evaluate((chip) => chip.getBoundingClientRect().right <= window.innerWidth))
   await owner.press('Approve')
   await owner.sees('No conflicts')
   await owner.openTab('Dashboard')

@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef } from 'react'
+import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { ChoiceGroup } from './choice-group'
 import type { Choice } from './option'
@@ -10,11 +10,16 @@ import { radius, space, useTheme } from './theme'
 export function FilterChips<Value>({ label, options, value, onChange }: Choice<Value>) {
   const { colors } = useTheme()
   const line = useRef<ComponentRef<typeof ScrollView>>(null)
+  const [starts] = useState(() => new Map<Value, number>())
   // A link may choose one that lies past the edge.
-  const reveal = (x: number): void => line.current?.scrollTo({ x: x - 3 * space.xxxl, animated: false })
+  const reveal = useCallback((): void => {
+    line.current?.scrollTo({ x: Math.max(0, (starts.get(value) ?? 0) - 2 * space.xxxl), animated: false })
+  }, [starts, value])
+  useEffect(reveal, [reveal])
   return (
     <ScrollView
       ref={line}
+      onLayout={reveal}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -34,7 +39,10 @@ export function FilterChips<Value>({ label, options, value, onChange }: Choice<V
               aria-checked={on}
               highlight={null}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent }) => on && reveal(nativeEvent.layout.x)}
+              onLayout={({ nativeEvent }) => {
+                starts.set(option.value, nativeEvent.layout.x)
+                if (on) reveal()
+              }}
               style={styles.target}
             >
               <View style={[styles.chip, paint]}>

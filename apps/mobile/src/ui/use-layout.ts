@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 import { space } from './theme'
 
-const wideFrom = 900
+const wideFrom = 1000
 const crampedBelow = 390
 
 /**

@@ -15,6 +15,7 @@ import { Segmented } from '../../ui/segmented'
 import { Inline, Stack } from '../../ui/stack'
 import { Stat } from '../../ui/stat'
 import { Text } from '../../ui/text'
+import { useLayout } from '../../ui/use-layout'
 import { BusiestSessions, BusyHours, EndingMemberships, StaffHours } from './dashboard-sections'
 import { FirstSteps } from './first-steps'
 import { PassesOnOldKey, WaitingConflicts } from './notices'
@@ -85,10 +86,12 @@ function CheckIns({
   onPeriod(period: Period): void
 }) {
   const format = useFormat()
+  const { cramped } = useLayout()
   const { bars, from } = data[period.value]
   const drawn = period.value === 'day' ? openingHours([bars, ...data.heat]) : [...bars.keys()]
   const title = `Check-ins by ${period.value === 'day' ? 'hour' : 'day'}`
   const options = PERIODS.map((each) => ({ value: each, label: each.label }))
+  const range = <Segmented label="Range" options={options} value={period} onChange={onPeriod} />
   return (
     <>
       <Stack gap="sm">
@@ -106,10 +109,8 @@ function CheckIns({
           Check-ins so far, each against the same point of the period before.
         </Text>
       </Stack>
-      <Section
-        title={title}
-        action={<Segmented label="Range" options={options} value={period} onChange={onPeriod} />}
-      >
+      <Section title={title} action={!cramped && range}>
+        {cramped && range}
         <Chart
           label={title}
           data={{

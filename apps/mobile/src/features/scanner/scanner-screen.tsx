@@ -119,7 +119,7 @@ const stacked = StyleSheet.create({
   list: { flexGrow: 1 },
 })
 const sideBySide = StyleSheet.create({
-  desk: { flexGrow: 1, flexDirection: 'row', gap: space.xl },
+  desk: { flexGrow: 1, flexDirection: 'row', gap: space.xl, paddingBottom: space.xl },
   camera: { flex: 1 },
   list: { flex: 1 },
 })

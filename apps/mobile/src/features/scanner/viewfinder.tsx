@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   centred: { flexGrow: 1, justifyContent: 'center' },
-  guide: { height: '66%', maxHeight: 320, aspectRatio: 1, borderWidth: 3, borderRadius: radius },
+  guide: { height: '66%', maxHeight: 300, aspectRatio: 1, borderWidth: 3, borderRadius: radius },
   controls: { position: 'absolute', right: space.sm, bottom: space.sm, borderRadius: radius },
 })
