@@ -54,6 +54,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
       <>
         <Button
           label="Take it"
+          disabled={!shutter}
           icon={Camera}
           variant="primary"
           {...doing(async () => keep(await shutter?.takePicture()))}
@@ -73,7 +74,7 @@ export function PhotoDialog({ personId, onClose }: { personId: string; onClose()
     <Dialog title={person?.name ?? 'Photo'} onClose={onClose}>
       <Stack align="center">
         {step === 'aiming' ? (
-          <View style={{ width: SIDE, height: SIDE }}>
+          <View style={{ width: SIDE, minHeight: SIDE }}>
             <Viewfinder active shutter={setShutter} otherwise="You can choose a picture instead." />
           </View>
         ) : (
