@@ -62,6 +62,17 @@ test('the dashboard leads to a waiting conflict, which counts once approved', as
   await owner.seesToday(1)
 })
 
+test('the first steps stay after an owner tries their own pass, until the gym has a member', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  await gym.push([gym.scan(gym.owner)])
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.seesToday(1)
+  await owner.sees('First steps')
+  await gym.add('Mia')
+  await owner.page.getByText('First steps').waitFor({ state: 'detached' })
+})
+
 test('memberships that end within 14 days are listed, and extended together', async (t) => {
   const server = await serve(t)
   const gym = await testGym(server)

@@ -1,7 +1,6 @@
 import type { Membership } from '@gym/domain/api/records'
 import LogOut from 'lucide-react-native/icons/log-out'
 import Plus from 'lucide-react-native/icons/plus'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import { View } from 'react-native'
 import { z } from 'zod'
 import { useNavigate } from '../../navigation/routes'
@@ -16,6 +15,7 @@ import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Text } from '../../ui/text'
+import { AccountRow } from '../account/account-row'
 import { ROLE_LABELS } from '../people/labels'
 import { accept, readPasted } from './invitation'
 
@@ -65,12 +65,7 @@ export function GymPickerScreen() {
         </Form>
       </Section>
       <Section title="Account" flush>
-        <Row
-          icon={ShieldCheck}
-          title="Account and security"
-          subtitle={account?.email ?? undefined}
-          onPress={() => navigation.navigate('Account')}
-        />
+        <AccountRow />
         <Row icon={LogOut} title="Sign out" onPress={signOut.onPress} />
       </Section>
     </Screen>

@@ -4,12 +4,11 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Building from 'lucide-react-native/icons/building'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import LogOut from 'lucide-react-native/icons/log-out'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Tablet from 'lucide-react-native/icons/tablet-smartphone'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
-import { useDevice, useDeviceState } from '../../state/device'
+import { useDevice } from '../../state/device'
 import { useGym, useGymState, useSyncStatus } from '../../state/gym'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
@@ -17,6 +16,7 @@ import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { useToast } from '../../ui/toast'
+import { AccountRow } from '../account/account-row'
 import { GymForm } from '../gyms/gym-form'
 import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
@@ -25,7 +25,6 @@ import { SyncSection } from './sync-section'
 export function SettingsScreen() {
   const device = useDevice()
   const navigation = useNavigate()
-  const { account } = useDeviceState()
   const { gym, me, role } = useGymState()
   const { pending } = useSyncStatus()
   const [editing, setEditing] = useState(false)
@@ -66,12 +65,7 @@ export function SettingsScreen() {
       )}
       {can(role, 'manage') && <ExportSection />}
       <Section title="Account" flush>
-        <Row
-          icon={ShieldCheck}
-          title="Account and security"
-          subtitle={account?.email ?? undefined}
-          onPress={() => navigation.navigate('Account')}
-        />
+        <AccountRow />
         <Row
           icon={ArrowLeftRight}
           title="Switch gym"
