@@ -51,7 +51,11 @@ async function scanOn(world, scanner, target) {
   assert.equal(at, world.clock.now() + scan.clockWasOffBy, 'Device time, corrected by the last offset')
   // A scanner has a colleague's clock state, not their past, so it cannot place a punch among earlier ones.
   const isPunch = scan.mode === 'shift'
-  if (isPunch && at <= punchesOf(knows.counted, scan.person).at(-1)?.at) knows.unsureOf.add(scan.person)
+  const lastAt = punchesOf(knows.counted, scan.person).at(-1)?.at
+  if (isPunch && at <= lastAt) knows.unsureOf.add(scan.person)
+  // Nor can it tell the last punch from an undone one of the same millisecond.
+  if (punchesOf(world.log.scans, scan.person).some((punch) => punch.undone && punch.at === lastAt))
+    knows.unsureOf.add(scan.person)
   if (!isPunch || !knows.unsureOf.has(scan.person)) {
     const told = `${scan.method} of ${scan.person.name} in ${scan.mode} mode: ${JSON.stringify(given)}`
     assert.equal(given.direction ?? given.result, verdict(world.log, knows, scan), told)
