@@ -40,7 +40,7 @@ function useCatchingUp(): void {
 
   useEffect(() => {
     if (!server || !userId) return
-    const report = (error: unknown): void => toast(describeFailure(error).message)
+    const report = (error: unknown): void => toast(describeFailure(error).message, 'bad')
     const refresh = (): void => void device.refreshAccount().catch(ignoreServerFailure).catch(report)
     refresh()
     const stops = [

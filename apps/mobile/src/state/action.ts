@@ -11,7 +11,7 @@ export function useAction(work: () => Promise<unknown>): { busy: boolean; onPres
     mutationFn: work,
     onError(error) {
       monitor.report(error)
-      toast(describeFailure(error).message)
+      toast(describeFailure(error).message, 'bad')
     },
   })
   return { busy: isPending, onPress: () => mutate() }
