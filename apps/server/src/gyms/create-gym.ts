@@ -32,7 +32,8 @@ export function createGymFor(
       await checkCanJoin(write, userId, gym.id)
       await createPassKey(write, gym)
       const owner = newPerson(gym, { ...(await readUserDetails(write, userId)), role: 'owner' })
-      return membershipView(write, write.gym, await savePerson(write, null, { ...owner, userId }))
+      const saved = await savePerson({ ...write, actorId: owner.id }, null, { ...owner, userId })
+      return membershipView(write, write.gym, saved)
     },
     (db) => db.insertInto('gyms').values(gym).execute(),
   )
