@@ -26,7 +26,10 @@ export interface OpenGym {
   id: string
   state: Observable<GymState>
   status: Observable<SyncStatus>
-  /** Listeners are told after each commit, and after any change on the server that this role may learn of. */
+  /**
+   * Listeners are told after each commit, and after any change on the server that this role may learn of. A long
+   * pull tells them twice a second, and at its end.
+   */
   onChange(listener: () => void): () => void
   now(): number
   desk: Desk

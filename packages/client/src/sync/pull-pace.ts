@@ -4,9 +4,11 @@ import { MINUTE } from '@gym/domain/time'
 import { pause } from '../queue.ts'
 
 /** A scan waits for the page that is being written, and its verdict is due within a tenth of a second. */
-const WRITE_MILLISECONDS = 20
+const WRITE_MILLISECONDS = 15
 const DRAW_MILLISECONDS = 100
 const SMALLEST = 100
+/** Slow, since a quick page says little: now and then a commit also empties the database's log. */
+const GROWTH = 1.2
 const DESK_IDLE_AFTER = 10 * MINUTE
 
 /**
@@ -37,10 +39,10 @@ export function createPullPace(now: () => number): PullPace {
     },
     noteWrite({ more, people, sessions, scans }, milliseconds) {
       const size = Math.max(people.length, sessions.length, scans.length)
-      const fitting = Math.round((size * WRITE_MILLISECONDS) / Math.max(milliseconds, 1))
+      const fitting = (size * WRITE_MILLISECONDS) / Math.max(milliseconds, 1)
       // A record costs less in a large page than in a small one, so each pull starts small and feels its way up.
-      const largest = more && isDeskInUse() ? Math.min(2 * quickSize, LIMITS.recordsPerPull) : SMALLEST
-      quickSize = Math.max(Math.min(fitting, largest), SMALLEST)
+      const largest = more && isDeskInUse() ? Math.min(GROWTH * quickSize, LIMITS.recordsPerPull) : SMALLEST
+      quickSize = Math.max(Math.round(Math.min(fitting, largest)), SMALLEST)
     },
   }
 }

@@ -7,6 +7,7 @@ import type { Outbox } from '../gym/outbox.ts'
 import { awaitedLater, createQueue, nextTask, type Queue } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
+import { createPageNews } from './page-news.ts'
 import { createPullPace } from './pull-pace.ts'
 import { startRetryLoop, type RetryLoop } from './retry-loop.ts'
 import type { PullOptions } from './sync-store.ts'
@@ -46,6 +47,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   let loops: { uploads: RetryLoop; downloads: RetryLoop } | null = null
   let ended = false
   const pace = createPullPace(context.now)
+  const news = createPageNews(context.changed.emit)
   const inTurn = createQueue()
   const oneUploadAtATime = createQueue()
   const onePageAtATime = createQueue()
@@ -83,7 +85,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
     // An upload under way may have been answered by the server as it was before the restore.
     await (restored ? oneUploadAtATime(() => write(page, true).then(outbox.recount)) : write(page, false))
     ;({ cursor, epoch } = page)
-    if (cursor !== after) context.changed.emit()
+    if (cursor !== after) news.add(page)
     if (restored) loops?.uploads.wake()
     return true
   }
@@ -163,6 +165,7 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
       ended = true
       await stop()
       await onePageAtATime(async () => {})
+      news.cancel()
     },
   }
 }
