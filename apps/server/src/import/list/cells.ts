@@ -28,9 +28,14 @@ export const tidyNumber = (text: string): string =>
 /** Excel turns a long number into 1.23457E+11 and forgets the rest. */
 export const isRounded = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text)
 
-/** Signs that no name has, as in MÃ¼ller, Ma³gorzata and ÅëÝíç. */
-export const isGarbled = (name: string): boolean =>
-  /[\ufffd¡-©¬¯±-³µ¶¸¹¼-¿]\p{L}|\p{L}[\ufffd©³¹]|[À-ÿ]{5}/u.test(name)
+const IN_NO_NAME = [
+  /[\ufffd¡-©¬¯±-³µ¶¸¹¼-¿]\p{L}|\p{L}[\ufffd©³¹]/u, // MÃ¼ller, Ma³gorzata
+  /[À-ÿ]{5}/, // ÅëÝíç
+  /ø[áí]|iæ( |$)/, // Dvoøák, Periæ
+  /[a-z][а-я]|[а-я][А-Я]/, // Dvoшбk, ЕлЭнз
+]
+
+export const isGarbled = (name: string): boolean => IN_NO_NAME.some((sign) => sign.test(name))
 
 /** From `mailto:a@b.c`, `Ada <a@b.c>` or a list. */
 export const firstAddress = (text: string): string =>

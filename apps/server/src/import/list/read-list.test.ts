@@ -57,15 +57,18 @@ test('names survive the character sets that spreadsheets save in', async () => {
   }
 })
 
-test('a list of some length may be in a Central European or Greek character set', async () => {
+test('a list in a character set that is not read says how to save it', async () => {
   for (const [encoding, ...some] of [
     ['cp1250', 'Małgorzata Wiśniewska', 'Łukasz Dąbrowski', 'Anna Zając'],
     ['cp1250', 'Jiří Dvořák', 'Kateřina Černá', 'Tomáš Němec'],
+    ['cp1250', 'Ivana Perić', 'Marko Kovačević'],
     ['cp1253', 'Ελένη Παπαδοπούλου', 'Γιώργος Νικολάου'],
   ]) {
-    const names = Array(20).fill(some).flat()
-    const text = ['Name;Status', ...names.map((name) => `${name};Active`)].join('\r\n')
-    assert.deepEqual(await column('name', iconv.encode(text, encoding)), names)
+    for (const names of [some, Array(20).fill(some).flat()]) {
+      const text = ['Name;Status', ...names.map((name) => `${name};Active`)].join('\r\n')
+      const { remarks } = await read(iconv.encode(text, encoding))
+      assert.match(JSON.stringify(remarks), /looks garbled.*CSV UTF-8/)
+    }
   }
 })
 
