@@ -65,7 +65,7 @@ export type PageReader<Row> = (after: string | null | undefined, options?: PageO
 export async function* everyPage<Row>(read: PageReader<Row>): AsyncGenerator<Row[]> {
   let after: string | null = null
   do {
-    const page: Page<Row> = await read(after, { size: 250, order: 'asc' })
+    const page: Page<Row> = await read(after, { size: 100, order: 'asc' })
     yield page.rows
     after = page.next
   } while (after)
