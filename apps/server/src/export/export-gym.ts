@@ -8,7 +8,7 @@ import { readPeople } from '../people/read-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
 import { readPhoto } from '../photos/stored-photos.ts'
 import { AUDIT_COLUMNS, auditList } from '../reports/audit-list.ts'
-import { csvStream, everyPage, type CsvOptions } from '../reports/csv.ts'
+import { csvStream, everyPage, ROWS_PER_BATCH, type CsvOptions } from '../reports/csv.ts'
 import { hoursCsv, hoursList } from '../reports/hours-list.ts'
 import { personNames } from '../reports/labels.ts'
 import { sessionsOf } from '../sessions/read-sessions.ts'
@@ -16,7 +16,6 @@ import { GYM_COLUMNS, PEOPLE_COLUMNS, scanColumns, sessionColumns, type Named } 
 import { zipStream, type ZipEntry } from './zip-stream.ts'
 
 const ALWAYS = { from: '1970-01-01', to: '9998-01-01' }
-const PEOPLE_AT_ONCE = 250
 
 export const exportRoute = route(exportGym, async ({ caller: { gym }, query }, context) => {
   const calendar = context.calendarOf(gym)
@@ -80,8 +79,8 @@ async function* files(context: Context, gym: GymRow, options: CsvOptions): Async
 async function* everyone(context: Context, gymId: string): AsyncGenerator<StoredPerson[]> {
   const rows = await context.db.selectFrom('people').select('id').where('gymId', '=', gymId).execute()
   const all = rows.map(({ id }) => id).sort()
-  for (let start = 0; start < all.length; start += PEOPLE_AT_ONCE) {
-    const ids = all.slice(start, start + PEOPLE_AT_ONCE)
+  for (let start = 0; start < all.length; start += ROWS_PER_BATCH) {
+    const ids = all.slice(start, start + ROWS_PER_BATCH)
     const people = await readPeople(context, gymId, ids)
     yield ids.flatMap((id) => people.get(id) ?? [])
   }

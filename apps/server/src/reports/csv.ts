@@ -61,11 +61,14 @@ export function csvStream<Row>(
 
 export type PageReader<Row> = (after: string | null | undefined, options?: PageOptions) => Promise<Page<Row>>
 
-/** Every row, oldest first, in batches that each take a few milliseconds. */
+/** Few, since a scan waits for the batch that is being made. */
+export const ROWS_PER_BATCH = 100
+
+/** Every row, oldest first. */
 export async function* everyPage<Row>(read: PageReader<Row>): AsyncGenerator<Row[]> {
   let after: string | null = null
   do {
-    const page: Page<Row> = await read(after, { size: 100, order: 'asc' })
+    const page: Page<Row> = await read(after, { size: ROWS_PER_BATCH, order: 'asc' })
     yield page.rows
     after = page.next
   } while (after)
