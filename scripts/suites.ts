@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path'
 import { type Step, tool } from './steps.ts'
 import { fail, filesMatching, mobile, root } from './workspace.ts'
 
-const againstServer = ['tests/{api,devices,simulation}/**/*.test.ts']
+const againstServer = ['tests/{api,devices,released,simulation}/**/*.test.ts']
 
 export const SUITES = {
   node: [
