@@ -7,6 +7,7 @@ import { ATTENDED_KIOSK, destinationsFor, detailsFor, KIOSK, type ScreenEntry } 
 import { SidebarLayout } from '../navigation/sidebar-layout'
 import { useGym, useGymState, useKioskMode } from '../state/gym'
 import { createQueryClient, keepQueriesFresh } from '../state/queries'
+import { TodayProvider } from '../state/today'
 import { OverlayHost } from '../ui/overlay'
 
 const TABS: ScreenEntry = { name: 'Tabs', title: '', path: '', component: GymTabs }
@@ -28,13 +29,15 @@ export function InGym() {
 
   return (
     <QueryClientProvider client={queries}>
-      <OverlayHost>
-        {kiosk === 'off' ? (
-          <ScreenStack key={role} screens={screens} tabs={tabs} layout={withSidebar} />
-        ) : (
-          <ScreenStack key={kiosk} screens={kiosk === 'locked' ? KIOSK : ATTENDED_KIOSK} />
-        )}
-      </OverlayHost>
+      <TodayProvider>
+        <OverlayHost>
+          {kiosk === 'off' ? (
+            <ScreenStack key={role} screens={screens} tabs={tabs} layout={withSidebar} />
+          ) : (
+            <ScreenStack key={kiosk} screens={kiosk === 'locked' ? KIOSK : ATTENDED_KIOSK} />
+          )}
+        </OverlayHost>
+      </TodayProvider>
     </QueryClientProvider>
   )
 }

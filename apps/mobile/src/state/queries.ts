@@ -1,13 +1,15 @@
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import { useIsFocused } from '@react-navigation/native'
 import {
-  keepPreviousData,
+  focusManager,
+  hashKey,
   QueryClient,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
+import { onForeground } from '../platform/foreground'
 import { useGym } from './gym'
 
 type Source = 'local' | 'server'
@@ -19,6 +21,9 @@ type Read<Data> = (gym: OpenGym) => Promise<Data>
  */
 const PAUSES: Record<Source, number> = { local: 100, server: 500 }
 
+// What is in view is read again on each return to the foreground.
+focusManager.setEventListener((onFocus) => onForeground(onFocus))
+
 // Whether the network is up is only a hint, so every query and mutation is tried.
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
@@ -28,24 +33,43 @@ export const createQueryClient = (): QueryClient =>
     },
   })
 
-function useGymQuery<Data>(source: Source, key: unknown[], read: Read<Data>): UseQueryResult<Data> {
+interface Options {
+  /**
+   * What the answer depends on besides its key, such as search text or a number of rows. When this changes, the last
+   * answer stays until the next is there. When the key changes, it goes at once.
+   */
+  refinedBy?: unknown[]
+}
+
+function useGymQuery<Data>(
+  source: Source,
+  key: unknown[],
+  read: Read<Data>,
+  { refinedBy = [] }: Options = {},
+): UseQueryResult<Data> {
   const gym = useGym()
   return useQuery({
-    queryKey: [source, ...key],
+    queryKey: [source, hashKey(key), refinedBy],
     queryFn: () => read(gym),
-    placeholderData: keepPreviousData,
+    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === hashKey(key) ? last : undefined),
     // Tabs stay mounted. One that is out of sight catches up when it is shown.
     enabled: useIsFocused(),
   })
 }
 
 /** Reads the device's own tables, again after each change. */
-export const useLocalQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryResult<Data> =>
-  useGymQuery('local', key, read)
+export const useLocalQuery = <Data>(
+  key: unknown[],
+  read: Read<Data>,
+  options?: Options,
+): UseQueryResult<Data> => useGymQuery('local', key, read, options)
 
 /** Asks the server, again after each change that a sync brings. */
-export const useServerQuery = <Data>(key: unknown[], read: Read<Data>): UseQueryResult<Data> =>
-  useGymQuery('server', key, read)
+export const useServerQuery = <Data>(
+  key: unknown[],
+  read: Read<Data>,
+  options?: Options,
+): UseQueryResult<Data> => useGymQuery('server', key, read, options)
 
 export interface Page<Row> {
   rows: Row[]

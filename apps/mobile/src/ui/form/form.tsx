@@ -5,6 +5,7 @@ import { Banner } from '../banner'
 import { Button, type ButtonProps } from '../button'
 import { describeFailure } from '../failure'
 import { Stack } from '../stack'
+import { useChanges } from './changes'
 import { DiscardGuard } from './discard-guard'
 
 /** Lets Enter in a text field submit the form around it. */
@@ -12,8 +13,11 @@ export const SubmitContext = createContext<(() => void) | undefined>(undefined)
 
 interface FormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>
-  /** If it throws, the form stays as typed, with the server's objections beside their fields. */
-  onSubmit(values: Output): unknown
+  /**
+   * A form that edits something sends `changes`, so that it overwrites nothing that was not touched. If this throws,
+   * the form stays as typed, with the server's objections beside their fields.
+   */
+  onSubmit(values: Output, changes: Partial<Output>): unknown
   submitLabel: string
   variant?: ButtonProps['variant']
   /** Asks before closing on unsaved changes. Turn off where little is typed. */
@@ -27,6 +31,7 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
   const { form, onSubmit, submitLabel, variant = 'primary', guard = true, offlineMessage, children } = props
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
   const monitor = useMonitor()
+  const changesIn = useChanges(form)
 
   function showFailure(error: unknown) {
     monitor.report(error)
@@ -39,7 +44,7 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
 
   const save = form.handleSubmit(async (values) => {
     try {
-      await onSubmit(values)
+      await onSubmit(values, changesIn(values))
     } catch (error) {
       showFailure(error)
     }
