@@ -12,7 +12,10 @@ const filters = reportRange.safeExtend({ personId: id.optional() })
 export const SCAN_LISTS = ['check-ins', 'attendance', 'refused', 'overrides', 'conflicts'] as const
 export type ScanList = (typeof SCAN_LISTS)[number]
 
-const scanFilters = filters.safeExtend({ list: z.enum(SCAN_LISTS), sessionId: id.optional() })
+const scanFilters = filters.safeExtend({
+  list: z.enum(SCAN_LISTS),
+  sessionId: id.optional().describe('Lists the whole session, in place of the days'),
+})
 export type ScanFilters = z.output<typeof scanFilters>
 
 export const listedScan = z.object({

@@ -15,16 +15,22 @@ const PERIOD_OPTIONS = [
 
 export function FilterBar({ person = 'Person', bySession }: { person?: string; bySession?: boolean }) {
   const filters = useReportFilters()
-  const { period, query, change } = filters
+  const { query, change } = filters
   const { from, to, personId } = query
+  // A session is listed whole, whatever the period, so only one of the two is ever shown as chosen.
+  const period = bySession && filters.sessionId ? undefined : filters.period
   return (
     <Grid>
-      <Select<string>
+      <Select<string | undefined>
         label="Period"
+        placeholder="Whole session"
         options={PERIOD_OPTIONS}
         value={period}
         onChange={(chosen) =>
-          change(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined })
+          change({
+            ...(chosen === 'custom' ? { from, to } : { period: chosen, from: undefined, to: undefined }),
+            sessionId: undefined,
+          })
         }
       />
 

@@ -75,10 +75,12 @@ function ExportButton({ report }: { report: Report }) {
         return download(name, exportSessions, { query })
       case 'audit':
         return download(name, exportAudit, { query })
-      default:
-        return download(name, exportScans, {
-          query: { ...query, list: report, sessionId: filters.sessionId },
+      default: {
+        const { sessionId } = filters
+        return download(sessionId ? `${report}-of-one-session.csv` : name, exportScans, {
+          query: { ...query, list: report, sessionId },
         })
+      }
     }
   })
   if (report === 'conflicts' && filters.waiting) return null

@@ -78,9 +78,9 @@ export function ScansReport({ list }: { list: keyof typeof LISTS }) {
 }
 
 function CheckInTotal({ from, to }: DayRange) {
-  const { data, isPlaceholderData } = useServerQuery(['check-in counts', from, to], ({ call }) =>
+  const { data } = useServerQuery(['check-in counts', from, to], ({ call }) =>
     call(getCheckInCounts, { query: { from, to } }),
   )
-  if (!data || isPlaceholderData) return null
+  if (!data) return null
   return <Total value={data.days.reduce((sum, { count }) => sum + count, 0).toLocaleString()} />
 }

@@ -1,6 +1,7 @@
 import type { DayRange } from '@gym/domain/days'
 import { useNavigate, useParams, type ReportParams } from '../../navigation/routes'
-import { useGym, useGymState } from '../../state/gym'
+import { useGymState } from '../../state/gym'
+import { useToday } from '../../state/today'
 import { PERIODS, type Period } from './periods'
 
 export interface ReportFilters {
@@ -17,8 +18,8 @@ export interface ReportFilters {
 
 /** The filters live in the address, so a report outlasts a reload and can be linked to. */
 export function useReportFilters(): ReportFilters {
-  const { gym, calendar } = useGymState()
-  const today = calendar.dayOf(useGym().now())
+  const { gym } = useGymState()
+  const today = useToday()
   const { period: named = 'month', from, to, personId, sessionId, per, by } = useParams('Reports') ?? {}
   const period = Object.hasOwn(PERIODS, named) ? (named as Period) : 'month'
   const range = from && to ? { from, to } : PERIODS[period].rangeOf(today, gym.weekStartsOn)

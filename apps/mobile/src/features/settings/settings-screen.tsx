@@ -9,6 +9,7 @@ import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice } from '../../state/device'
+import { useFormat } from '../../state/format'
 import { useGym, useGymState, useSyncStatus } from '../../state/gym'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
@@ -20,6 +21,7 @@ import { AccountRow } from '../account/account-row'
 import { GymForm } from '../gyms/gym-form'
 import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
+import { useClockedInSince } from '../shifts/use-clocked-in-since'
 import { SyncSection } from './sync-section'
 
 export function SettingsScreen() {
@@ -29,6 +31,8 @@ export function SettingsScreen() {
   const { pending } = useSyncStatus()
   const [editing, setEditing] = useState(false)
   const confirm = useConfirm()
+  const format = useFormat()
+  const clockedInSince = useClockedInSince().data
 
   const switchGym = useAction(() => device.selectGym(null))
   const signOut = useAction(async () => {
@@ -39,7 +43,13 @@ export function SettingsScreen() {
     if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await device.signOut()
   })
   const leave = useAction(async () => {
-    const message = 'Your pass stops working. To come back you need a new invitation.'
+    const message = [
+      clockedInSince &&
+        `You are still clocked in, since ${format.time(clockedInSince)}. Clock out first: once you have left, you cannot.`,
+      'Your pass stops working. To come back you need a new invitation.',
+    ]
+      .filter(Boolean)
+      .join('\n\n')
     if (await confirm({ title: `Leave ${gym.name}?`, message, confirmLabel: 'Leave', danger: true }))
       await device.leaveGym()
   })

@@ -1,14 +1,14 @@
 import { pressClockButton } from '@gym/client/gym/clock-button'
 import { getMyWeek } from '@gym/domain/api/shifts'
-import { isClockedIn } from '@gym/domain/clock-state'
 import type { Direction } from '@gym/domain/scan'
 import { formatMinutes } from '@gym/domain/shifts'
 import { MINUTE } from '@gym/domain/time'
 import { useMutation } from '@tanstack/react-query'
 import { View } from 'react-native'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState, useSyncStatus } from '../../state/gym'
-import { useLocalQuery, useServerQuery } from '../../state/queries'
+import { useGym, useSyncStatus } from '../../state/gym'
+import { useServerQuery } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { describeFailure } from '../../ui/failure'
@@ -20,18 +20,18 @@ import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { useNow } from '../../ui/use-now'
 import { describeShift } from './describe-shift'
+import { useClockedInSince } from './use-clocked-in-since'
 
 export function ShiftScreen() {
   const gym = useGym()
-  const { me } = useGymState()
   const { offline } = useSyncStatus()
   const format = useFormat()
   const now = useNow()
-  const openSince = useLocalQuery(['clock', me.clock], async ({ scans }) => {
-    const clock = await scans.clockOf(me)
-    return isClockedIn(clock, gym.now()) ? clock.openSince : null
+  const openSince = useClockedInSince()
+  // An automatic close changes the week without any word from the server.
+  const week = useServerQuery(['my week', useToday()], ({ call }) => call(getMyWeek), {
+    refinedBy: [openSince.data],
   })
-  const week = useServerQuery(['my week'], ({ call }) => call(getMyWeek))
   const press = useMutation({ mutationFn: (direction: Direction) => pressClockButton(gym, direction) })
 
   return (
