@@ -17,6 +17,10 @@ export interface SessionTerms {
   cancelled: boolean
 }
 
+/** How many it admits. Whoever is invited has a place, also in a stored session that was given too few. */
+export const capacityOf = ({ capacity, invitedIds }: Pick<SessionTerms, 'capacity' | 'invitedIds'>): number =>
+  Math.max(capacity, invitedIds.length)
+
 export function sessionStatus(session: SessionTerms, now: number): SessionStatus {
   if (session.cancelled) return 'cancelled'
   if (now < session.startsAt) return 'scheduled'
