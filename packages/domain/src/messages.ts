@@ -4,7 +4,7 @@ import type { ShiftFlag } from './shifts.ts'
 
 export const REASON_MESSAGES: Record<Reason, string> = {
   not_a_pass: 'Not a valid pass',
-  unknown_person: 'Unknown person – sync needed',
+  unknown_person: 'Unknown person',
   old_pass: 'Old pass – reissued',
   new_pass: 'New pass – sync needed',
   suspended: 'Membership inactive – suspended',
@@ -22,6 +22,7 @@ export const REASON_MESSAGES: Record<Reason, string> = {
 export const CONFLICT_MESSAGES: Record<Conflict, string> = {
   inactive: 'Let in while inactive',
   future: 'Dated in the future',
+  clock: "The scanner's clock was wrong, so the day is a guess",
   removed_staff: 'Handed in by removed staff',
 }
 

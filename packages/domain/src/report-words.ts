@@ -3,8 +3,11 @@ import type { ListedChange, ListedScan } from './api/reports.ts'
 import type { DayRange } from './days.ts'
 import { DELETED_PERSON } from './messages.ts'
 
+/** Refusals that can be of nobody. A new pass is nobody's while the scanner lacks the key to check it. */
+const NAMELESS: ListedScan['reason'][] = ['not_a_pass', 'unknown_person', 'new_pass']
+
 export const whoWasScanned = ({ name, reason }: ListedScan): string =>
-  name ?? (reason === 'not_a_pass' || reason === 'unknown_person' ? 'Unknown' : DELETED_PERSON)
+  name ?? (NAMELESS.includes(reason) ? 'Unknown' : DELETED_PERSON)
 
 export const whoChanged = ({ actorId, actor }: ListedChange): string =>
   actorId ? (actor ?? DELETED_PERSON) : 'The server'

@@ -40,7 +40,7 @@ export const OUTCOMES = ['counted', 'duplicate', 'refused', 'conflict', 'undone'
 export type Outcome = (typeof OUTCOMES)[number]
 
 /** Why an accepted scan waits for the owner's word. */
-export const CONFLICTS = ['inactive', 'future', 'removed_staff'] as const
+export const CONFLICTS = ['inactive', 'future', 'clock', 'removed_staff'] as const
 export type Conflict = (typeof CONFLICTS)[number]
 
 /** The owner's word on a conflict. */
