@@ -34,13 +34,19 @@ export const signPass = (pass: Pass, key: string): string => `${signedPart(pass)
 /** Whether the text has the shape of a pass, genuine or not. */
 export const looksLikePass = (text: string): boolean => CODE.test(text)
 
+/** What a code says of itself, which anyone can write. Null for junk or another gym's. */
+export function readPass(text: string, gymId: string): Pass | null {
+  const [, passGymId, personId, version] = CODE.exec(text) ?? []
+  return passGymId === gymId && personId ? { gymId, personId, codeVersion: Number(version) } : null
+}
+
 /** Null for junk, an altered code, or another gym's. List the newest key first: it signs most passes. */
 export function verifyPass(text: string, gymId: string, keys: readonly PassKey[]): VerifiedPass | null {
-  const [, passGymId, personId, version, signature] = CODE.exec(text) ?? []
-  if (!passGymId || !personId || !signature) return null
-  const pass = { gymId: passGymId, personId, codeVersion: Number(version) }
+  const pass = readPass(text, gymId)
+  if (!pass) return null
+  const signature = text.slice(-SIGNATURE_LENGTH)
   const signer = keys.find(({ key }) => equalInConstantTime(signatureOf(pass, key), signature))
-  return signer && pass.gymId === gymId ? { ...pass, keyVersion: signer.version } : null
+  return signer ? { ...pass, keyVersion: signer.version } : null
 }
 
 function equalInConstantTime(expected: string, given: string): boolean {

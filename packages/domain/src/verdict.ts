@@ -1,7 +1,7 @@
 import { nextClockStep, type ClockState } from './clock-state.ts'
 import type { Day } from './days.ts'
 import type { VerifiedPass } from './pass.ts'
-import { inactiveReason, type Standing } from './person.ts'
+import { freezeOn, hasEnded, inactiveReason, type Standing } from './person.ts'
 import type { Direction, Method, Mode, Reason, Result } from './scan.ts'
 import { isOpenForScans, type SessionTerms } from './session.ts'
 import { MINUTE } from './time.ts'
@@ -22,7 +22,10 @@ export interface Holder extends Standing {
   keyVersion: number
 }
 
-/** `pass` is null for a code that failed `verifyPass` and is nobody's tag. */
+/**
+ * `pass` is null for a code that failed `verifyPass` and is nobody's tag. If it comes with a person, it says that it is
+ * their next pass, which a key that this device has yet to get may have signed.
+ */
 export type Credential = { method: 'pass'; pass: VerifiedPass | null } | { method: Exclude<Method, 'pass'> }
 
 /** What the person is being scanned into, with what is known of their accepted scans there. */
@@ -45,7 +48,7 @@ const invalid = (reason: Reason): Refusal => ({ result: 'invalid', reason })
 /** The one rule for camera, hardware scanner, manual lookup and button alike. The first failed check decides. */
 export function judge({ credential, person, door, at, day }: Attempt): Verdict {
   const pass = credential.method === 'pass' ? credential.pass : undefined
-  if (pass === null) return invalid('not_a_pass')
+  if (pass === null) return invalid(person ? 'new_pass' : 'not_a_pass')
   if (!person) return { result: 'unknown', reason: 'unknown_person' }
   const refusal =
     (pass && checkVersion(pass, person)) ?? checkHolder(person, credential.method, door.mode, day)
@@ -59,7 +62,7 @@ export function judge({ credential, person, door, at, day }: Attempt): Verdict {
     case 'session':
       if (door.attendedAt !== null) return { result: 'duplicate', earlierAt: door.attendedAt }
       if (credential.method === 'override' && door.session) return { result: 'accepted' }
-      return checkSession(door.session, door.attendees, person.id, at) ?? { result: 'accepted' }
+      return sessionRefusals(door, person.id, at)[0] ?? { result: 'accepted' }
     case 'shift': {
       const step = nextClockStep(door.clock, at)
       return 'repeats' in step
@@ -67,6 +70,20 @@ export function judge({ credential, person, door, at, day }: Attempt): Verdict {
         : { result: 'accepted', direction: step.direction }
     }
   }
+}
+
+/** All that "Let in anyway" would set aside, where `judge` stops at the first. */
+export function objectionsTo(
+  person: Holder,
+  { door, at, day }: Omit<Attempt, 'credential' | 'person'>,
+): Reason[] {
+  const ofStanding = [
+    person.status !== 'active' && person.status,
+    hasEnded(person, day) && 'ended',
+    freezeOn(person, day) !== undefined && 'frozen',
+  ] as const
+  const ofSession = door.mode === 'session' ? sessionRefusals(door, person.id, at) : []
+  return [...ofStanding.filter((reason) => reason !== false), ...ofSession.map(({ reason }) => reason)]
 }
 
 /** Looks both ways, since another scanner's clock may be a little ahead. */
@@ -89,16 +106,18 @@ export function checkHolder(standing: Standing, method: Method, mode: Mode, day:
   return method === 'pass' || method === 'button' ? null : invalid('pass_required')
 }
 
-function checkSession(
-  session: SessionTerms | null,
-  attendees: number,
+function sessionRefusals(
+  { session, attendees }: Extract<Door, { mode: 'session' }>,
   personId: string,
   at: number,
-): Refusal | null {
-  if (!session || session.cancelled) return invalid('session_cancelled')
-  if (!isOpenForScans(session, at)) return invalid('session_not_open')
-  if (session.type === 'personal' && !session.invitedIds.includes(personId)) {
-    return { result: 'not_invited', reason: 'not_invited' }
-  }
-  return attendees >= session.capacity ? { result: 'full', reason: 'full' } : null
+): Refusal[] {
+  if (!session) return [invalid('session_cancelled')]
+  const refusals: (Refusal | false)[] = [
+    session.cancelled && invalid('session_cancelled'),
+    !isOpenForScans(session, at) && invalid('session_not_open'),
+    session.type === 'personal' &&
+      !session.invitedIds.includes(personId) && { result: 'not_invited', reason: 'not_invited' },
+    attendees >= session.capacity && { result: 'full', reason: 'full' },
+  ]
+  return refusals.filter((refusal) => refusal !== false)
 }

@@ -5,8 +5,10 @@ import type { Listening } from './keystrokes'
 export function useKeystrokes(onKey: (key: Keystroke) => boolean, { active }: Listening): void {
   const hear = useEffectEvent((event: KeyboardEvent) => {
     const { code, key, shiftKey: shift, timeStamp: at, target } = event
+    // Windows may report AltGr, which many layouts need for a prefix's bracket, as Ctrl with Alt.
+    const isShortcut = (event.ctrlKey && !event.altKey) || event.metaKey
     // A browser's autofill sends key events that name no key.
-    if (event.ctrlKey || event.metaKey || event.repeat || key === undefined) return
+    if (isShortcut || event.repeat || key === undefined) return
     const takeBack = target instanceof HTMLInputElement ? restorerOf(target) : undefined
     if (!onKey({ code: key === 'Enter' ? key : code, character: key, shift, at, takeBack })) return
     event.preventDefault()

@@ -1,6 +1,7 @@
 import { looksLikePass } from '@gym/domain/pass'
 import { SECOND } from '@gym/domain/time'
 import { createSignal } from '../observable.ts'
+import { trailingPrefixLength } from './prefixes.ts'
 import { isPrintable, readingsOf, type Keystroke } from './readings.ts'
 
 /** No person keeps up fewer milliseconds than this between keys. */
@@ -53,14 +54,14 @@ export function createKeyReader(): KeyReader {
     lastKeyAt = key.at
     const pass = keys.length >= SHORTEST_PASS && passesBegun(keys).find(looksLikePass)
     if (pass) {
-      const [before, own] = [keys.slice(0, -pass.length), keys.slice(-pass.length)]
+      const start = endWithoutPrefix(keys.slice(0, -pass.length))
+      const [before, own] = [keys.slice(0, start), keys.slice(start)]
       if (!key.takeBack && isScannerFast(before)) report(before)
       report(own, [pass])
       return true
     }
     if (key.takeBack) return false
-    // A pass that has begun is waited for, since Bluetooth can stall in the middle of one.
-    timer = setTimeout(() => isScannerFast(keys) && passesBegun(keys).length === 0 && report(keys), PAUSE)
+    timer = setTimeout(() => isScannerFast(keys) && !isUnfinished(keys) && report(keys), PAUSE)
     return true
   }
 
@@ -82,6 +83,13 @@ const passesBegun = (keys: Keystroke[]): string[] =>
   readingsOf(keys.slice(-LONGEST_PASS))
     .filter((reading) => PASS_START.test(reading))
     .map((reading) => reading.toLowerCase().replace(PASS_START, 'GA1.'))
+
+const endWithoutPrefix = (keys: Keystroke[]): number =>
+  keys.length - Math.max(...readingsOf(keys).map(trailingPrefixLength))
+
+/** Bluetooth can stall after a prefix, or in the middle of a pass. The rest is waited for. */
+const isUnfinished = (keys: Keystroke[]): boolean =>
+  passesBegun(keys).length > 0 || endWithoutPrefix(keys) === 0
 
 const isScannerFast = (keys: Keystroke[]): boolean =>
   keys.length >= FEWEST_KEYS && (keys.at(-1)?.at ?? 0) - (keys[0]?.at ?? 0) < (keys.length - 1) * SCANNER_PACE

@@ -20,6 +20,8 @@ const US_SIGNS: Record<string, string> = {
   Comma: ',<',
   Slash: '/?',
   Semicolon: ';:',
+  BracketRight: ']}',
+  Backslash: '\\|',
   Space: '  ',
 }
 
