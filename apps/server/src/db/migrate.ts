@@ -4,6 +4,7 @@ import { SetupError } from '../settings.ts'
 import * as accounts from './migrations/001-accounts.ts'
 import * as gymsAndPeople from './migrations/002-gyms-and-people.ts'
 import * as attendance from './migrations/003-attendance.ts'
+import * as keptWrites from './migrations/004-kept-writes.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-gyms-and-people': gymsAndPeople,
   '003-attendance': attendance,
+  '004-kept-writes': keptWrites,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

@@ -209,6 +209,25 @@ export interface AuditRow {
   details: Sealed
 }
 
+/** A write that was made under an `Idempotency-Key`. Each digest holds that key, which is not stored. */
+export interface KeptWriteRow {
+  /** A digest of the caller. */
+  id: string
+  /** Null for a write that needs no sign-in. */
+  deviceDigest: string | null
+  requestDigest: string
+  /** Null when there was none, when it was too large, and once it has been erased. */
+  answer: Sealed | null
+  expiresAt: number
+}
+
+/** An id that a kept answer holds, so that the answer can be erased with that person, account or gym. */
+export interface KeptMentionRow {
+  mentionedId: string
+  writeId: string
+  expiresAt: number
+}
+
 export interface Tables {
   serverFacts: { name: string; value: string }
   /** Laid out and written by rate-limiter-flexible, on PostgreSQL. */
@@ -230,4 +249,6 @@ export interface Tables {
   shifts: ShiftRow
   shiftCorrections: ShiftCorrectionRow
   audit: AuditRow
+  keptWrites: KeptWriteRow
+  keptMentions: KeptMentionRow
 }
