@@ -57,9 +57,9 @@ test("revoking a trainer's phone leaves their other gym alone, and loses none of
 
   await revoke(north, (await scanners(north))[0].id)
   await assert.rejects(phone.gym.sync.now(), { code: 'device_revoked' })
-  await until(() => phone.gym?.id === south.id)
+  await until(() => phone.device.state.get().account.gyms.length === 1)
   assert.deepEqual(phone.device.state.get().account.revokedBy, ['North Studio'])
-  await phone.gym.sync.now()
+  await open(phone, south)
   assert.deepEqual([await keyCount(north), await keyCount(south), await north.checkIns()], [2, 1, 0])
 
   await phone.device.signOut()
@@ -89,7 +89,10 @@ test('a lost phone gets the reissued pass by no route, even while it waits for n
   for (const path of ['/auth/sign-out-everywhere', '/me/delete']) {
     assert.equal((await lost.request('POST', path, { password: lost.password })).status, 403)
   }
-  const replacement = apiClient(server.url, await apiClient(server.url).post('/auth/sign-in', lost))
+  const replacement = apiClient(
+    server.url,
+    await apiClient(server.url).post('/auth/sign-in', { email: lost.email, password: lost.password }),
+  )
   assert.equal((await north.pull(replacement)).people[0].code, code)
 })
 

@@ -9,7 +9,9 @@ export interface DeviceFacts {
   server: string | null
   account: Account | null
   gymId: string | null
-  /** For each server and account, the gyms with data here. It outlasts sign-out, as their outboxes do. */
+  /** The name of the gym that was open when the account lost it here, until another is chosen. */
+  lostGym: string | null
+  /** For each server and account, the gyms that may have data here. It outlasts sign-out, as their outboxes do. */
   shelves: Record<string, Membership[]>
   /** The app's own choices, such as mute. */
   preferences: Record<string, unknown>
@@ -23,7 +25,14 @@ export interface FactStore {
 
 export const DEVICE_DATABASE = 'device'
 
-const NEW_DEVICE: DeviceFacts = { server: null, account: null, gymId: null, shelves: {}, preferences: {} }
+const NEW_DEVICE: DeviceFacts = {
+  server: null,
+  account: null,
+  gymId: null,
+  lostGym: null,
+  shelves: {},
+  preferences: {},
+}
 
 export async function openDeviceFacts(ports: Ports): Promise<FactStore> {
   const database = await openTables(ports, DEVICE_DATABASE, [[CREATE_FACTS]])

@@ -7,6 +7,7 @@ import type { Membership } from '@gym/domain/api/records'
 import { TOKENS_SECRET } from './connection.ts'
 import { openDeviceFacts } from './device-facts.ts'
 import { ignoreServerFailure, NotPossible, Unreachable } from './errors.ts'
+import type { GymState } from './gym/gym-state.ts'
 import type { OpenGym } from './gym/open-gym.ts'
 import { send, type AnyInput, type Call, type Input } from './http.ts'
 import { createSignal, createStore, type Observable } from './observable.ts'
@@ -14,6 +15,8 @@ import type { Ports } from './ports.ts'
 import { createQueue } from './queue.ts'
 import { parseServerAddress } from './server-address.ts'
 import { signedIn, type SignedIn } from './signed-in.ts'
+import { startRetryLoop } from './sync/retry-loop.ts'
+import { createTally, type Waiting } from './waiting.ts'
 
 export interface DeviceState {
   /** The last server signed in to. */
@@ -21,6 +24,8 @@ export interface DeviceState {
   account: Account | null
   /** Call `gym.sync.start()` to keep it current. */
   gym: OpenGym | null
+  /** The name of the gym that was open when the account lost it here, until another is chosen. */
+  lostGym: string | null
   /** The server, not the person, ended the last sign-in. */
   wasSignedOut: boolean
   preferences: Record<string, unknown>
@@ -31,23 +36,30 @@ type BodyOf<E extends Endpoint> = Input<E> extends { body?: infer Body } ? Body 
 /** The app without its screens. Opening it uses no network. */
 export interface Device {
   state: Observable<DeviceState>
+  /** Gyms that are not open are counted in the background, moments after the device opens. */
+  waiting: Observable<Waiting>
   signIn(server: string, body: BodyOf<typeof signIn>): Promise<void>
   signUp(server: string, body: BodyOf<typeof signUp>): Promise<void>
   /** Signs in with tokens that were got another way, such as from an identity provider. */
   adopt(server: string, tokens: Tokens): Promise<void>
   signOut(): Promise<void>
-  /** These two need the server, and upload the queues first. */
+  /** Needs the server, and uploads what waits first. */
   signOutEverywhere(): Promise<void>
+  /** Uploads what waits first, and deletes nothing if that fails. */
   deleteAccount(body: BodyOf<typeof deleteAccount>): Promise<void>
   /** Fetches the account's gyms again, and uploads what any of them has pending. */
   refreshAccount(): Promise<void>
+  /** Uploads all that the account has here, rejected scans too, and brings the open gym up to date. */
+  syncNow(): Promise<void>
+  /** Keeps trying to upload for the gyms that are not open, until the returned function is called. */
+  keepUploading(): () => void
   /** Null returns to the gym picker. */
   selectGym(gymId: string | null): Promise<void>
   createGym(body: BodyOf<typeof createGym>): Promise<void>
   acceptInvite(token: string): Promise<void>
-  /** Uploads the open gym's queue first, and does not leave if that fails. */
+  /** Uploads what waits first, and does not leave if that fails. */
   leaveGym(): Promise<void>
-  /** Locks this sign-in to scanning in the open gym, and erases whatever else the device held. */
+  /** Uploads what waits, locks this sign-in to scanning in the open gym, and erases the other gyms' caches. */
   startKiosk(pin: string): Promise<void>
   /** Calls an endpoint as the signed-in account. */
   call: Call
@@ -59,6 +71,8 @@ export interface Device {
   close(): Promise<void>
 }
 
+const hasGym = ({ gyms }: Account, id: string | null): boolean => gyms.some(({ gym }) => gym.id === id)
+
 export async function openDevice(ports: Ports): Promise<Device> {
   const [facts, storedTokens] = await Promise.all([openDeviceFacts(ports), ports.secrets.get(TOKENS_SECRET)])
   const { server, account, gymId, preferences } = facts.get()
@@ -66,9 +80,11 @@ export async function openDevice(ports: Ports): Promise<Device> {
     server,
     account: null,
     gym: null,
+    lostGym: null,
     wasSignedOut: false,
     preferences,
   })
+  const tally = createTally(ports, facts)
   const faults = createSignal<unknown>()
   const inTurn = createQueue()
   let current: SignedIn | null = null
@@ -79,36 +95,66 @@ export async function openDevice(ports: Ports): Promise<Device> {
   }
 
   function begin(origin: string, tokens: Tokens): SignedIn {
-    const begun: SignedIn = signedIn(ports, facts, origin, tokens, {
+    const begun: SignedIn = signedIn(ports, origin, tokens, {
+      facts,
+      tally,
       onRefused: () => void inTurn(() => end(begun, true)).catch(faults.emit),
       onRemoved: () => void refreshAccount().catch(ignoreServerFailure).catch(faults.emit),
+      onLearned: (learned) => void inTurn(() => learn(begun, learned)).catch(faults.emit),
       onFault: faults.emit,
     })
     return begun
   }
 
+  function setCurrent(next: SignedIn | null): void {
+    current = next
+    tally.showTo(next?.owner ?? null)
+  }
+
   async function end(ending: SignedIn | null, wasSignedOut: boolean): Promise<void> {
     if (!ending || ending !== current) return
-    current = null
-    state.set({ account: null, gym: null, wasSignedOut })
+    setCurrent(null)
+    state.set({ account: null, gym: null, lostGym: null, wasSignedOut })
     await ending.erase()
   }
 
   async function select(id: string | null): Promise<void> {
     const gym = id === null ? null : await requireSignIn().openGym(id)
-    if (id !== facts.get().gymId) await facts.save({ gymId: id })
+    if (id !== facts.get().gymId) await facts.save({ gymId: id, ...(gym && { lostGym: null }) })
     if (gym !== state.get().gym) await state.get().gym?.sync.stop()
-    state.set({ gym, server: facts.get().server, account: facts.get().account, wasSignedOut: false })
+    const { server, account, lostGym } = facts.get()
+    state.set({ gym, server, account, lostGym, wasSignedOut: false })
   }
 
-  /** Keeps the preferred gym open if the account still has it. A single gym needs no picking. */
+  /** A single gym needs no picking, unless it would take the place of a lost one: its scans would go astray. */
+  function onlyGym({ gyms }: Account): string | null {
+    return gyms.length === 1 && facts.get().lostGym === null ? gyms[0]!.gym.id : null
+  }
+
+  /** Keeps the preferred gym open if the account still has it. */
   async function show(next: Account, preferredId: string | null): Promise<void> {
-    const ids = next.gyms.map(({ gym }) => gym.id)
-    if (!ids.some((id) => id === state.get().gym?.id)) state.set({ gym: null })
-    const known = facts.get().account?.gyms.length === ids.length
+    const open = state.get().gym
+    if (open && !hasGym(next, open.id)) {
+      await facts.save({ gymId: null, lostGym: open.state.get().gym.name })
+      state.set({ gym: null, lostGym: facts.get().lostGym })
+    }
+    const hadNone = !facts.get().account?.gyms.length
+    await requireSignIn().forgetLostGyms(next)
     await requireSignIn().remember(next)
-    const only = ids.length === 1 && !known ? ids[0] : undefined
-    await select(ids.find((id) => id === preferredId) ?? only ?? null)
+    await select(hasGym(next, preferredId) ? preferredId : hadNone ? onlyGym(next) : null)
+    await tally.countTheRest()
+  }
+
+  /** The account's list of gyms follows what their pulls bring, so that it is right offline too. */
+  async function learn(learner: SignedIn, { gym, me }: GymState): Promise<void> {
+    const { account } = facts.get()
+    if (learner !== current || !account) return
+    const gyms = account.gyms.map((listed) =>
+      listed.gym.id === gym.id ? { gym, person: { ...listed.person, role: me.role } } : listed,
+    )
+    if (JSON.stringify(gyms) === JSON.stringify(account.gyms)) return
+    await learner.remember({ ...account, gyms })
+    state.set({ account: facts.get().account })
   }
 
   async function refreshAccount(): Promise<void> {
@@ -116,11 +162,20 @@ export async function openDevice(ports: Ports): Promise<Device> {
     if (!asking) return
     const asked = facts.get().account
     const next = await asking.fetchAccount()
-    // An answer that a sign-out, or a newly joined gym, has overtaken is dropped.
-    await inTurn(async () => {
-      if (asking === current && asked === facts.get().account) await show(next, facts.get().gymId)
+    const isOvertaken = await inTurn(async () => {
+      if (asking !== current || asked !== facts.get().account) return true
+      await show(next, facts.get().gymId)
+      return false
     })
-    if (asking === current) await asking.handIn()
+    if (asking !== current) return
+    // An answer may be older than a gym that was joined, or a name that was pulled, while it was on its way.
+    await (isOvertaken ? refreshAccount() : asking.handIn().catch(ignoreServerFailure))
+  }
+
+  /** Does not hold up the device's other work, but lets the counting that is under way finish first. */
+  async function handIn(): Promise<void> {
+    const counted = await inTurn(async () => current)
+    await counted?.handIn()
   }
 
   const adopt = (origin: string, tokens: Tokens): Promise<void> =>
@@ -128,9 +183,9 @@ export async function openDevice(ports: Ports): Promise<Device> {
       const next = begin(parseServerAddress(origin), tokens)
       const fetched = await next.fetchAccount()
       await end(current, false)
-      await facts.save({ account: null })
+      await facts.save({ account: null, gymId: null, lostGym: null })
       await ports.secrets.set(TOKENS_SECRET, JSON.stringify(tokens))
-      current = next
+      setCurrent(next)
       await show(fetched, null)
     })
 
@@ -157,22 +212,16 @@ export async function openDevice(ports: Ports): Promise<Device> {
   const join = (membership: Membership): Promise<void> => replaceGym(membership.gym.id, [membership])
   const { deviceName } = ports
 
-  const endAfter = (request: () => Promise<void>): Promise<void> =>
-    inTurn(async () => {
-      await state.get().gym?.sync.upload()
-      await requireSignIn().handIn()
-      await request()
-      await end(current, false)
-    })
-
   if (server && account && storedTokens) {
-    current = begin(server, JSON.parse(storedTokens) as Tokens)
-    const ids = account.gyms.map(({ gym }) => gym.id)
-    await select(ids.find((id) => id === gymId || ids.length === 1) ?? null)
+    setCurrent(begin(server, JSON.parse(storedTokens) as Tokens))
+    await requireSignIn().remember(account)
+    await select(hasGym(account, gymId) ? gymId : onlyGym(account))
   }
+  void inTurn(tally.countTheRest).catch(faults.emit)
 
   return {
     state,
+    waiting: tally.waiting,
     signIn: (origin, body) => enter(origin, publicApi(origin)(signIn, { body: { ...body, deviceName } })),
     signUp: (origin, body) => enter(origin, publicApi(origin)(signUp, { body: { ...body, deviceName } })),
     adopt,
@@ -181,24 +230,51 @@ export async function openDevice(ports: Ports): Promise<Device> {
         await current?.sayGoodbye()
         await end(current, false)
       }),
-    signOutEverywhere: () => endAfter(() => call(signOutEverywhere)),
-    deleteAccount: (body) => endAfter(() => call(deleteAccount, { body })),
+    signOutEverywhere: () =>
+      inTurn(async () => {
+        // A failed upload must not keep a stolen phone signed in. What it leaves waits for the next sign-in.
+        await requireSignIn().handIn().catch(ignoreServerFailure)
+        await call(signOutEverywhere)
+        await end(current, false)
+      }),
+    deleteAccount: (body) =>
+      inTurn(async () => {
+        const leaving = requireSignIn()
+        await leaving.retryRejected()
+        await leaving.handIn()
+        await call(deleteAccount, { body })
+        await end(leaving, false)
+        await tally.discard(leaving.owner)
+      }),
     refreshAccount,
+    async syncNow() {
+      await inTurn(() => requireSignIn().retryRejected())
+      await handIn().finally(() => state.get().gym?.sync.now())
+    },
+    keepUploading() {
+      const loop = startRetryLoop(() => handIn().then(() => 'rest'))
+      // The gym that was just left has stopped its own sync.
+      const stopWatching = state.subscribe(loop.wake)
+      return () => {
+        stopWatching()
+        void loop.stop()
+      }
+    },
     selectGym: (id) => inTurn(() => select(id)),
     createGym: (body) => call(createGym, { body }).then(join),
     acceptInvite: (token) => call(acceptInvite, { body: { token } }).then(join),
     async leaveGym() {
       const { gym } = state.get()
       if (!gym) return
-      await gym.sync.upload()
+      await handIn()
       await call(leaveGym, { params: { id: gym.id } })
       await replaceGym(gym.id, [])
     },
     async startKiosk(pin) {
       const { gym } = state.get()
       if (!gym) return
-      // Afterwards the account's other gyms would refuse their queues.
-      await requireSignIn().handIn()
+      // Afterwards the account's other gyms would refuse their scans, and every gym its photos.
+      await handIn()
       await gym.kiosk.start(pin)
       await Promise.all([gym.sync.download(), refreshAccount()]).catch(ignoreServerFailure)
     },

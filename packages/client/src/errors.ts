@@ -27,6 +27,10 @@ export class NotPossible extends Error {}
 export const isRefused = (error: unknown, status: number): error is Refused =>
   error instanceof Refused && error.status === status
 
+/** The gym has revoked this device, or it is a kiosk. What it holds can go up after the next sign-in. */
+export const awaitsAnotherSignIn = (error: unknown): boolean =>
+  isRefused(error, 403) && ['device_revoked', 'scan_only'].includes(error.code)
+
 /** For work that is tried again later anyway. Faults of the device itself still surface. */
 export function ignoreServerFailure(error: unknown): void {
   if (!(error instanceof Unreachable || error instanceof Refused)) throw error

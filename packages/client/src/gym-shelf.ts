@@ -1,37 +1,52 @@
 import type { Membership } from '@gym/domain/api/records'
-import { sha256 } from '@noble/hashes/sha2.js'
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import type { Connection } from './connection.ts'
-import { ignoreServerFailure } from './errors.ts'
+import { awaitsAnotherSignIn } from './errors.ts'
+import type { Backlog } from './gym/backlog.ts'
+import type { GymState } from './gym/gym-state.ts'
+import { gymDatabaseName } from './gym/gym-tables.ts'
 import { openGym, type OpenGym } from './gym/open-gym.ts'
 import type { Ports } from './ports.ts'
 
 /** The gyms that one account has data for on this device. Each has a database of its own. */
 export interface GymShelf {
   open(membership: Membership): Promise<OpenGym>
-  /** Uploads what a gym has pending, as far as the server can be reached. True once nothing is left. */
-  handIn(membership: Membership): Promise<boolean>
+  /** Uploads a gym's scans and photos. Throws unless all that this sign-in may send has gone. */
+  handIn(membership: Membership): Promise<void>
   /** Erases a gym's cache and pass keys, and keeps its outbox. */
   forget(membership: Membership): Promise<void>
   close(): Promise<void>
 }
 
-export interface ShelfOptions {
+export interface ShelfEvents {
+  onRemoved(): void
+  /** A pull has changed what the device knows of a gym, or of the account's place in it. */
+  onLearned(state: GymState): void
+  onFault(error: unknown): void
+}
+
+interface ShelfOptions extends ShelfEvents {
   /** Names the server and the account. */
   owner: string
-  onRemoved(): void
-  onFault(error: unknown): void
+  onCounted(gymId: string, backlog: Backlog): void
 }
 
 export function createGymShelf(ports: Ports, connection: Connection, options: ShelfOptions): GymShelf {
   const opened = new Map<string, Promise<OpenGym>>()
 
+  function watched(gym: OpenGym): OpenGym {
+    const report = (): void => options.onCounted(gym.id, gym.status.get())
+    report()
+    gym.status.subscribe(report)
+    gym.state.subscribe(() => options.onLearned(gym.state.get()))
+    return gym
+  }
+
   function open(membership: Membership): Promise<OpenGym> {
     const { id } = membership.gym
     let gym = opened.get(id)
     if (!gym) {
-      const databaseName = `gym-${bytesToHex(sha256(utf8ToBytes(`${options.owner} ${id}`))).slice(0, 32)}`
-      gym = openGym(ports, connection, { ...options, databaseName, membership })
+      const databaseName = gymDatabaseName(options.owner, id)
+      gym = openGym(ports, connection, { ...options, databaseName, membership }).then(watched)
       gym.catch(() => opened.delete(id))
       opened.set(id, gym)
     }
@@ -41,9 +56,15 @@ export function createGymShelf(ports: Ports, connection: Connection, options: Sh
   return {
     open,
     async handIn(membership) {
-      const gym = await open(membership)
-      await gym.sync.upload().catch(ignoreServerFailure)
-      return gym.status.get().pending === 0
+      const opening = open(membership)
+      const { id, sync, photos } = await opening
+      try {
+        await sync.upload()
+        await photos.upload()
+      } catch (error) {
+        const wasClosedMeanwhile = opened.get(id) !== opening
+        if (!wasClosedMeanwhile && !awaitsAnotherSignIn(error)) throw error
+      }
     },
     async forget(membership) {
       const gym = await open(membership)

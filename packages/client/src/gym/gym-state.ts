@@ -6,6 +6,7 @@ import type { Role } from '@gym/domain/person'
 import { DAY } from '@gym/domain/time'
 import type { Signal, Store } from '../observable.ts'
 import type { Database } from '../ports.ts'
+import type { Backlog } from './backlog.ts'
 import type { GymFacts } from './gym-tables.ts'
 
 export interface GymState {
@@ -18,9 +19,7 @@ export interface GymState {
   keys: PassKey[]
 }
 
-export interface SyncStatus {
-  pending: number
-  rejected: number
+export interface SyncStatus extends Backlog {
   /** Null until the cache has been filled. */
   lastSyncAt: number | null
   /** The last try to reach the server failed, whatever the platform says of the network. */

@@ -1,9 +1,15 @@
 import type { Gym, Person } from '@gym/domain/api/records'
 import type { PassKey } from '@gym/domain/pass'
 import type { Role } from '@gym/domain/person'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import type { Statement } from '../ports.ts'
 import { CREATE_FACTS, type Migrations } from '../tables.ts'
 import type { KioskLock } from './kiosk.ts'
+
+/** `owner` names the server and the account. */
+export const gymDatabaseName = (owner: string, gymId: string): string =>
+  `gym-${bytesToHex(sha256(utf8ToBytes(`${owner} ${gymId}`))).slice(0, 32)}`
 
 // `body` holds a record's JSON. The columns beside it are what it is looked up by.
 export const GYM_MIGRATIONS: Migrations = [
@@ -32,6 +38,16 @@ export const GYM_MIGRATIONS: Migrations = [
     'create index photos_missing on photos (person_id, version) where image is null',
     'create table unsent_photos (person_id text primary key, image blob not null)',
   ],
+  [
+    // A photo that already waits is dated at the last contact with the server, or it would have gone then.
+    'alter table unsent_photos add column taken_at integer not null default 0',
+    `update unsent_photos set taken_at = coalesce(
+      (select json_extract(value, '$') from facts where name = 'lastSyncAt'),
+      (select max(uploaded_at) from outbox), 0)`,
+    // These were turned away only because the device had become another gym's kiosk.
+    `update outbox set state = 'pending'
+      where state = 'rejected' and problem = 'This device can only scan. Sign in again to do more.'`,
+  ],
 ]
 
 export interface GymFacts {
@@ -56,3 +72,7 @@ export const CLEAR_CACHE: Statement[] = [
   'delete from scans where id not in (select id from outbox)',
   "delete from facts where name not in ('epoch', 'clockOffset', 'kiosk')",
 ].map((sql) => ({ sql }))
+
+export const CLEAR_OUTBOX: Statement[] = ['outbox', 'scans', 'unsent_photos'].map((table) => ({
+  sql: `delete from ${table}`,
+}))

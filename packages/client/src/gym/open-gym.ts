@@ -10,6 +10,7 @@ import { createLocalStore } from '../sync/local-store.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import { createSync, type Sync, type SyncParts } from '../sync/sync.ts'
 import { commit, openTables, readFacts } from '../tables.ts'
+import { countBacklog } from './backlog.ts'
 import { createDesk, type Desk } from './desk.ts'
 import { initialState, type GymContext, type GymState, type SyncStatus } from './gym-state.ts'
 import { CLEAR_CACHE, GYM_MIGRATIONS, type GymFacts } from './gym-tables.ts'
@@ -63,8 +64,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     database,
     state: createStore(initialState(facts, options.membership, clock.now())),
     status: createStore<SyncStatus>({
-      pending: 0,
-      rejected: 0,
+      ...(await countBacklog(database)),
       lastSyncAt: facts.lastSyncAt ?? null,
       offline: false,
     }),
@@ -73,7 +73,6 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
   }
 
   const outbox = createOutbox(context)
-  await outbox.recount()
   const local = createLocalStore(context)
   const remote = createHttpStore(connection.call, id, clock)
   const sync = createSync(context, { ...options, outbox, remote, facts })
@@ -107,7 +106,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     now: clock.now,
     desk,
     ...caches,
-    photos: createPhotoCache(context, call as Call<'id'>),
+    photos: createPhotoCache(context, caches.people, call as Call<'id'>),
     kiosk: createKiosk(context, connection, facts.kiosk),
     outbox,
     local,

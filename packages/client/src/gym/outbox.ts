@@ -3,6 +3,7 @@ import type { Outcome } from '@gym/domain/scan'
 import type { Statement } from '../ports.ts'
 import type { Upload } from '../sync/sync-store.ts'
 import { commit } from '../tables.ts'
+import { countBacklog } from './backlog.ts'
 import type { GymContext } from './gym-state.ts'
 import { setOutcomes } from './scan-cache.ts'
 
@@ -54,13 +55,7 @@ export function createOutbox({ database, status, changed, now }: GymContext): Ou
     }))
   }
 
-  async function recount(): Promise<void> {
-    const [counts] = await database.read<{ pending: number; rejected: number }>(
-      `select (select count(*) from outbox where state = 'pending') as pending,
-        (select count(*) from outbox where state = 'rejected') as rejected`,
-    )
-    status.set({ ...counts })
-  }
+  const recount = (): Promise<void> => countBacklog(database).then(status.set)
 
   async function settle(sent: readonly Queued[], receipts: readonly Receipt[]): Promise<void> {
     const byId = new Map(receipts.map((receipt) => [receipt.id, receipt]))

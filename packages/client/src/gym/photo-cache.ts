@@ -1,23 +1,28 @@
 import { getPhoto, removePhoto, setPhoto } from '@gym/domain/api/photos'
 import type { Changes } from '@gym/domain/api/sync'
-import { isRefused } from '../errors.ts'
+import { toIso } from '@gym/domain/time'
+import { isRefused, Refused } from '../errors.ts'
 import type { Call } from '../http.ts'
 import { createSignal } from '../observable.ts'
 import type { Statement } from '../ports.ts'
 import { createQueue } from '../queue.ts'
 import { startRetryLoop } from '../sync/retry-loop.ts'
 import { commit } from '../tables.ts'
+import { countBacklog } from './backlog.ts'
 import type { GymContext } from './gym-state.ts'
+import type { PeopleCache } from './people-cache.ts'
 
 /** People's photos as JPEG files, in the gym's encrypted tables. They travel apart from scans and hold none up. */
 export interface PhotoCache {
   of(personId: string): Promise<Uint8Array | null>
   /** Listeners are told whose photo has been taken, fetched or removed. */
   onChange(listener: (personId: string) => void): () => void
-  /** Shows on this device at once, and on the others once the server can be reached. */
+  /** Shows on this device at once, and on the others once the server can be reached, unless it knows a later one. */
   set(personId: string, image: Uint8Array): Promise<void>
   /** Needs the server. */
   remove(personId: string): Promise<void>
+  /** Sends the photos taken here. */
+  upload(): Promise<void>
   /** Sends the photos taken here, and fetches those that are missing. */
   catchUp(): Promise<void>
   /** Catches up after every change, until the returned function is called. */
@@ -26,6 +31,10 @@ export interface PhotoCache {
 
 const FETCHED_AT_ONCE = 4
 const AMONG = 'person_id in (select value from json_each(?))'
+
+/** No later try or sign-in would help: the picture is faulty or overtaken, or the person or the gym is gone. */
+const isFinal = (error: unknown): boolean =>
+  error instanceof Refused && ([400, 404, 409, 413].includes(error.status) || error.code === 'not_in_gym')
 
 /** Notes which photos a page makes wanted, and erases those that it ends. */
 export function trackPhotos({ people, deletedPersonIds }: Changes): Statement[] {
@@ -45,28 +54,41 @@ export function trackPhotos({ people, deletedPersonIds }: Changes): Statement[] 
   ]
 }
 
-export function createPhotoCache({ database, changed }: GymContext, call: Call<'id'>): PhotoCache {
+export function createPhotoCache(context: GymContext, people: PeopleCache, call: Call<'id'>): PhotoCache {
+  const { database, status, changed, now } = context
   // A removal must not be overtaken by an upload that is already under way.
   const inTurn = createQueue()
   const photoChanged = createSignal<string>()
 
+  async function changeUnsent(personId: string, statements: Statement[]): Promise<void> {
+    await commit(database, statements)
+    status.set(await countBacklog(database))
+    photoChanged.emit(personId)
+  }
+
   async function sendOne(): Promise<boolean> {
-    const [next] = await database.read<{ pid: string; image: Uint8Array }>(
-      'select person_id as pid, image from unsent_photos limit 1',
+    const [next] = await database.read<{ pid: string; image: Uint8Array; takenAt: number }>(
+      'select person_id as pid, image, taken_at as takenAt from unsent_photos limit 1',
     )
     if (!next) return false
-    const { pid, image } = next
-    try {
-      await call(setPhoto, { params: { pid }, file: image })
-    } catch (error) {
-      // A kiosk may not send it. It waits for a sign-in that may.
-      if (isRefused(error, 403)) return false
-      if (![400, 404, 413].some((status) => isRefused(error, status))) throw error
-    }
-    await commit(database, [
-      { sql: 'update photos set image = ? where person_id = ? and image is null', rows: [[image, pid]] },
+    const { pid, image, takenAt } = next
+    const statements: Statement[] = [
       { sql: 'delete from unsent_photos where person_id = ? and image = ?', rows: [[pid, image]] },
-    ])
+    ]
+    try {
+      await call(setPhoto, { params: { pid }, query: { takenAt: toIso(takenAt) }, file: image })
+      statements.push({
+        sql: 'update photos set image = ? where person_id = ? and image is null',
+        rows: [[image, pid]],
+      })
+    } catch (error) {
+      if (!isFinal(error)) {
+        // A kiosk may not send it, nor suspended staff. It waits for a sign-in that may.
+        if (isRefused(error, 403)) return false
+        throw error
+      }
+    }
+    await changeUnsent(pid, statements)
     return true
   }
 
@@ -106,17 +128,21 @@ export function createPhotoCache({ database, changed }: GymContext, call: Call<'
     },
     onChange: photoChanged.subscribe,
     async set(personId, image) {
-      await commit(database, [
-        { sql: 'insert or replace into unsent_photos values (?, ?)', rows: [[personId, image]] },
+      // Whatever this device's clock says, the photo is later than every change that the device has seen.
+      const person = await people.byId(personId)
+      const takenAt = Math.max(now(), person ? Date.parse(person.updatedAt) : 0)
+      await changeUnsent(personId, [
+        { sql: 'insert or replace into unsent_photos values (?, ?, ?)', rows: [[personId, image, takenAt]] },
       ])
-      photoChanged.emit(personId)
     },
     remove: (pid) =>
       inTurn(async () => {
         await call(removePhoto, { params: { pid } })
-        await commit(database, [{ sql: 'delete from unsent_photos where person_id = ?', rows: [[pid]] }])
-        photoChanged.emit(pid)
+        await changeUnsent(pid, [{ sql: 'delete from unsent_photos where person_id = ?', rows: [[pid]] }])
       }),
+    async upload() {
+      while (await inTurn(sendOne));
+    },
     async catchUp() {
       while (await step());
     },

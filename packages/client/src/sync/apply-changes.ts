@@ -1,6 +1,7 @@
 import type { Changes } from '@gym/domain/api/sync'
 import { createCalendar } from '@gym/domain/calendar'
 import { DAY } from '@gym/domain/time'
+import { countBacklog } from '../gym/backlog.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import { CLEAR_CACHE, type GymFacts } from '../gym/gym-tables.ts'
 import { SEND_ALL_AGAIN } from '../gym/outbox.ts'
@@ -52,6 +53,8 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
   const calendar = gym.timeZone === before.calendar.timeZone ? before.calendar : createCalendar(gym.timeZone)
   state.set({ gym, calendar, me, role, keys })
   status.set({ lastSyncAt })
+  // Their unsent photos went with them.
+  if (deletedPeople.length > 0) status.set(await countBacklog(database))
 }
 
 const prune = (now: number): Statement[] => [

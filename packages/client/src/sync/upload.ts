@@ -1,6 +1,6 @@
 import type { Receipt } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
-import { isRefused } from '../errors.ts'
+import { awaitsAnotherSignIn, isRefused } from '../errors.ts'
 import type { Outbox, Queued } from '../gym/outbox.ts'
 import { awaitedLater, nextTask } from '../queue.ts'
 import type { HttpStore } from './http-store.ts'
@@ -49,7 +49,6 @@ export async function uploadPending(
 /** Someone who may not hand scans in at all has each of them listed as rejected, not stuck. */
 const send = (remote: HttpStore, batch: Queued[], after?: Promise<unknown>): Promise<Receipt[]> =>
   remote.push(batch, after).catch((error: unknown) => {
-    // A revoked device keeps its queue for the next sign-in.
-    if (!isRefused(error, 403) || error.code === 'device_revoked') throw error
+    if (!isRefused(error, 403) || awaitsAnotherSignIn(error)) throw error
     return batch.map(({ event }) => ({ id: event.id, status: 'rejected', problem: error.message }))
   })
