@@ -29,7 +29,11 @@ test('a deleted account is gone, and the gym keeps its record and counts under a
   const { people, keys } = await gym.pull()
   const { name, status, authUid } = people.find(({ id }) => id === sam.id)
   assert.deepEqual([name, status, authUid, keys.length, await gym.checkIns()], ['Sam', 'expired', null, 2, 1])
-  await apiClient(server.url).post('/auth/sign-up', sam)
+  await apiClient(server.url).post('/auth/sign-up', {
+    name: sam.name,
+    email: sam.email,
+    password: sam.password,
+  })
 })
 
 test('the only owner of a gym with people is told what to do, and loses nothing meanwhile', async (t) => {

@@ -45,7 +45,8 @@ test('a failed request reaches Sentry with its role and mode, and no name, pass 
 test("the browser's faults are passed on without anything else that it sends, up to a limit", async (t) => {
   const { sentry, server } = await setUp(t)
   const report = (body) => apiClient(server.url).request('POST', '/faults', body)
-  await report({ ...FAULT, role: 'member', message: 'Mia', code: 'Mia Moreno', user: { name: 'Mia' } })
+  assert.equal((await report({ ...FAULT, message: 'Mia', user: { name: 'Mia' } })).status, 400)
+  await report({ ...FAULT, role: 'member', code: 'Mia Moreno' })
   assert.deepEqual((await until(() => sentry.events[0])).tags, {
     role: 'member',
     mode: 'none',

@@ -29,9 +29,9 @@ test("a turnstile's time counts in any usual ISO 8601 form, but not without an o
 test('an id or an e-mail address in capitals is the same one', async (t) => {
   const server = await testServer(t)
   const gym = await testGym(server)
-  const account = { ...gym.owner, email: gym.owner.email.toUpperCase() }
+  const account = { email: gym.owner.email.toUpperCase(), password: gym.owner.password }
   const stranger = apiClient(server.url)
-  assert.equal((await stranger.request('POST', '/auth/sign-up', account)).status, 409)
+  assert.equal((await stranger.request('POST', '/auth/sign-up', { ...account, name: 'Olga' })).status, 409)
   const turnstile = apiClient(server.url, await stranger.post('/auth/sign-in', account))
 
   const scan = gym.scan(await gym.add('Mia'))

@@ -38,7 +38,10 @@ async function withMail(t) {
 
 test('changing a password takes the old one, and signs out only the other devices', async (t) => {
   const { server, nobody, mia, signIn } = await setUp(t)
-  const other = apiClient(server.url, await nobody.post('/auth/sign-in', mia))
+  const other = apiClient(
+    server.url,
+    await nobody.post('/auth/sign-in', { email: mia.email, password: mia.password }),
+  )
   const refused = await mia.request('POST', '/me/password', { password: 'not it', newPassword })
   assert.deepEqual([refused.status, refused.body.error.fields], [400, { password: 'Wrong password' }])
   await other.get('/me')

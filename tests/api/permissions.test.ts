@@ -150,15 +150,15 @@ test("no route of an owner's gym reaches another gym's person, session or scan",
     capacity: 1,
   }
   const shift = { clockIn: '2027-01-05T09:00:00Z', clockOut: '2027-01-05T10:00:00Z', reason: 'Forgot' }
-  const body = { ...session, ...shift, status: 'active', review: 'approved' }
+  const given = { ...session, ...shift, status: 'active', review: 'approved' }
 
-  for (const { method, path, upload } of ROUTES.map(({ endpoint }) => endpoint)) {
+  for (const { method, path, upload, body } of ROUTES.map(({ endpoint }) => endpoint)) {
     const address = path.replace(/:(pid|sid|scanId)/, (_, name) => theirs[name])
     if (address === path || upload) continue
     const answer = await gym.owner.request(
       method,
       address.replace(':id', gym.id),
-      method === 'GET' ? undefined : body,
+      body && Object.fromEntries(Object.entries(given).filter(([name]) => name in body.shape)),
     )
     assert.equal(answer.status, 404, `${method} ${path}`)
   }

@@ -88,5 +88,6 @@ test('a provider that is down is named, and passwords still work', async (t) => 
   provider.stop()
   const { body } = await nobody.request('POST', '/auth/provider/start', { app: 'phone' })
   assert.match(body.error.message, /Club ID did not work/)
-  await nobody.post('/auth/sign-in', (await testGym(server)).owner)
+  const { owner } = await testGym(server)
+  await nobody.post('/auth/sign-in', { email: owner.email, password: owner.password })
 })

@@ -42,12 +42,24 @@ export const invalid = (fields: Record<string, string>): HttpError =>
   new HttpError(400, 'invalid', describeFields(fields), fields)
 
 const MOST_FIELDS = 20
+const LONGEST_NAME = 64
 
 /** The first thing wrong with each field. */
 export function fieldsOf({ issues }: z.ZodError, whole: string): Record<string, string> {
-  const fields: Record<string, string> = {}
-  for (const { path, message } of issues.slice(0, MOST_FIELDS)) fields[path.join('.') || whole] ??= message
-  return fields
+  const faults = issues.flatMap((issue) =>
+    issue.code === 'unrecognized_keys'
+      ? issue.keys.map((key) => ({
+          path: [...issue.path, key.slice(0, LONGEST_NAME)],
+          message: 'Unknown field',
+        }))
+      : issue,
+  )
+  const fields = new Map<string, string>()
+  for (const { path, message } of faults.slice(0, MOST_FIELDS)) {
+    const name = path.join('.') || whole
+    if (!fields.has(name)) fields.set(name, message)
+  }
+  return Object.fromEntries(fields)
 }
 
 export function parse<Schema extends z.ZodType>(

@@ -17,9 +17,9 @@ export interface Endpoint {
   /** Also open to a device that is locked to scanning. */
   scanOnly?: boolean
   query?: z.ZodObject
-  body?: z.ZodType
+  body?: z.ZodObject
   /** What the API description shows in place of `body`, where records are checked one by one. */
-  documentedBody?: z.ZodType
+  documentedBody?: z.ZodObject
   /** For a body that is a file rather than JSON. */
   upload?: { type: string; maxBytes: number }
   /** Without this or `download`, the answer is 204. */
@@ -28,7 +28,16 @@ export interface Endpoint {
   download?: string
 }
 
-export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration
+/**
+ * A misspelt field is refused, since passing over it would act on what the caller did not mean. An object inside a
+ * body is declared with `z.strictObject`.
+ */
+export const endpoint = <const E extends Endpoint>(declaration: E): E => ({
+  ...declaration,
+  query: declaration.query?.strict(),
+  body: declaration.body?.strict(),
+  documentedBody: declaration.documentedBody?.strict(),
+})
 
 type ParameterNames<Path> = Path extends `${string}:${infer Rest}`
   ? Rest extends `${infer Name}/${infer Tail}`

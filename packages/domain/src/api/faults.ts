@@ -5,7 +5,7 @@ import { endpoint } from './endpoint.ts'
 
 export const MOST_FRAMES = 50
 
-export const frame = z.object({
+export const frame = z.strictObject({
   file: z.string().regex(/^[\w.-]{1,120}\.(m?js|tsx?|(js)?bundle)$/),
   function: z
     .string()

@@ -63,8 +63,20 @@ export const orBlank = <Schema extends z.ZodType<string, string>>(schema: Schema
     .transform((value) => value?.trim() || null)
     .pipe(schema.nullable())
 
+const readOnly = z.unknown().optional().meta({ readOnly: true, description: 'Ignored if sent back' })
+
+/** Lets a program send back a whole record that it has read: whatever is not among `fields` is dropped. */
+export function withReadOnly<Fields extends z.ZodObject>(fields: Fields, record: z.ZodObject): Fields {
+  const names = Object.keys(record.shape).filter((name) => !(name in fields.shape))
+  const whole: z.ZodObject = fields.safeExtend(Object.fromEntries(names.map((name) => [name, readOnly])))
+  return whole.overwrite((parsed) => {
+    for (const name of names) delete parsed[name]
+    return parsed
+  }) as Fields
+}
+
 export const dayRange = z
-  .object({ from: day, to: day })
+  .strictObject({ from: day, to: day })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before the first day' })
 
 /** The query of a report. Add filters with `safeExtend`. */

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isTimeZone } from '../calendar.ts'
 import { endpoint } from './endpoint.ts'
-import { name } from './fields.ts'
+import { name, withReadOnly } from './fields.ts'
 import { gym, membership, passKeys } from './records.ts'
 
 export const gymSettings = z.object({
@@ -18,7 +18,7 @@ export const createGym = endpoint({
   path: '/gyms',
   summary: 'Create a gym and become its owner',
   access: 'account',
-  body: gymSettings,
+  body: withReadOnly(gymSettings, gym),
   response: membership,
 })
 
@@ -27,7 +27,7 @@ export const updateGym = endpoint({
   path: '/gyms/:id',
   summary: "Change the gym's settings",
   access: 'manage',
-  body: gymSettings.partial(),
+  body: withReadOnly(gymSettings.partial(), gym),
   response: z.object({ gym }),
 })
 

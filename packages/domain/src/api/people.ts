@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
 import { ROLES, STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
-import { day, dayRange, email, id, instant, line, name, orBlank, paragraph } from './fields.ts'
+import { day, dayRange, email, id, instant, line, name, orBlank, paragraph, withReadOnly } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { person, scan } from './records.ts'
 
@@ -26,7 +26,7 @@ export const createPerson = endpoint({
   path: '/gyms/:id/people',
   summary: 'Add a person',
   access: 'manage',
-  body: personFields,
+  body: withReadOnly(personFields, person),
   response: z.object({ person, code: z.string() }),
 })
 
@@ -35,7 +35,7 @@ export const updatePerson = endpoint({
   path: '/gyms/:id/people/:pid',
   summary: 'Change a person',
   access: 'manage',
-  body: personFields.partial(),
+  body: withReadOnly(personFields.partial(), person),
   response: z.object({ person }),
 })
 
@@ -66,12 +66,14 @@ export const getPersonHistory = endpoint({
   response: pageOf(scan),
 })
 
+export const invite = z.object({ personId: id, token: z.string(), url: z.string(), expiresAt: instant })
+
 export const invitePerson = endpoint({
   method: 'POST',
   path: '/gyms/:id/people/:pid/invite',
   summary: 'Make a single-use link that joins an account to this person, in place of any earlier link',
   access: 'manage',
-  response: z.object({ token: z.string(), url: z.string(), expiresAt: instant }),
+  response: invite,
 })
 
 export const sendPassImage = endpoint({

@@ -3,11 +3,11 @@ import { LIMITS } from '../limits.ts'
 import { ROLES } from '../person.ts'
 import { DIRECTIONS, METHODS, MODES, OUTCOMES, REASONS, RESULTS } from '../scan.ts'
 import { endpoint } from './endpoint.ts'
-import { givenInstant, id, instant, reason, requiredLine } from './fields.ts'
+import { givenInstant, id, instant, reason, requiredLine, withReadOnly } from './fields.ts'
 import { gym, passKeys, person, scan, session } from './records.ts'
 
-export const scanUpload = z
-  .object({
+export const scanUpload = withReadOnly(
+  z.strictObject({
     id,
     personId: id.nullish(),
     deviceId: requiredLine(64, 'Name the device'),
@@ -20,12 +20,15 @@ export const scanUpload = z
     note: reason.nullish().describe('Why the person was let in anyway'),
     direction: z.enum(DIRECTIONS).nullish().describe('What a shift scan showed'),
     clockJumped: z.boolean().nullish().describe("The device's clock jumped while it was offline"),
-  })
-  .meta({ id: 'ScanUpload' })
+  }),
+  scan,
+).meta({ id: 'ScanUpload' })
 export type ScanUpload = z.output<typeof scanUpload>
 
 /** Takes back one of the uploader's own scans, which comes in the same push or an earlier one. */
-export const undoUpload = z.object({ id, scanId: id, undoneAt: givenInstant }).meta({ id: 'UndoUpload' })
+export const undoUpload = z
+  .strictObject({ id, scanId: id, undoneAt: givenInstant })
+  .meta({ id: 'UndoUpload' })
 export type UndoUpload = z.output<typeof undoUpload>
 
 const receipt = z.object({
