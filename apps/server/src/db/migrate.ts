@@ -5,6 +5,7 @@ import * as accounts from './migrations/001-accounts.ts'
 import * as gymsAndPeople from './migrations/002-gyms-and-people.ts'
 import * as attendance from './migrations/003-attendance.ts'
 import * as keptWrites from './migrations/004-kept-writes.ts'
+import * as photoTimes from './migrations/005-photo-times.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-gyms-and-people': gymsAndPeople,
   '003-attendance': attendance,
   '004-kept-writes': keptWrites,
+  '005-photo-times': photoTimes,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

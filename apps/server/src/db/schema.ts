@@ -83,6 +83,8 @@ export interface PersonRow extends StandingColumns {
   passPrinted: Flag
   holdsKey: Flag
   photoVersion: number | null
+  /** When their latest photo was taken, or removed. */
+  photoChangedAt: number | null
   tagDigest: string | null
   memberIdDigest: string | null
   details: Sealed

@@ -1,6 +1,6 @@
 import { getPhoto, removePhoto, setPhoto } from '@gym/domain/api/photos'
 import { writeGym } from '../gyms/write-gym.ts'
-import { notFound } from '../http/errors.ts'
+import { conflict, notFound } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { savePeople } from '../people/save-people.ts'
@@ -14,13 +14,19 @@ export const photoRoutes = [
     return { content }
   }),
 
-  route(setPhoto, ({ caller, params, body }, context) => {
+  route(setPhoto, ({ caller, params, query, body }, context) => {
     const image = withPixelsOnly(body)
     return writeGym(context, caller, async (write) => {
       const person = await requirePerson(write, params.id, params.pid)
+      // A time in the future would shut out every photo until then.
+      const takenAt = query.takenAt ? Math.min(Date.parse(query.takenAt), write.now) : write.now
+      if (query.takenAt && person.photoChangedAt !== null && takenAt < person.photoChangedAt) {
+        throw conflict('photo_overtaken', 'Their photo was changed after this one was taken.')
+      }
       await putPhoto(write, params.id, person.id, image)
       // The gym's counter never repeats, so no scanner takes an older photo for this one.
-      await savePeople(write, [{ before: person, after: { ...person, photoVersion: write.gym.seq } }])
+      const after = { ...person, photoVersion: write.gym.seq, photoChangedAt: takenAt }
+      await savePeople(write, [{ before: person, after }])
     })
   }),
 
@@ -28,7 +34,8 @@ export const photoRoutes = [
     writeGym(context, caller, async (write) => {
       const person = await requirePerson(write, params.id, params.pid)
       await write.db.deleteFrom('photos').where('personId', '=', person.id).execute()
-      await savePeople(write, [{ before: person, after: { ...person, photoVersion: null } }])
+      const after = { ...person, photoVersion: null, photoChangedAt: write.now }
+      await savePeople(write, [{ before: person, after }])
     }),
   ),
 ]
