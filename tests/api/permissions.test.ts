@@ -76,6 +76,7 @@ const ALLOWED = {
   'POST /gyms/{id}/kiosk': SCANNERS,
   'POST /gyms/{id}/sessions': TRAINERS,
   'PUT /gyms/{id}/sessions/{sid}': TRAINERS,
+  'PATCH /gyms/{id}/sessions/{sid}': TRAINERS,
   'DELETE /gyms/{id}/sessions/{sid}': TRAINERS,
   'POST /gyms/{id}/sessions/{sid}/cancel': TRAINERS,
   'GET /gyms/{id}/sessions/{sid}/regulars': TRAINERS,

@@ -40,7 +40,7 @@ export async function reissue({ dice, gym, log }) {
 export async function planSession({ dice, gym, log, clock, members }) {
   const start = clock.now() + dice.below(60) * MINUTE
   const invited = dice.chance(30) ? members.slice(0, 1 + dice.below(3)) : null
-  const capacity = 1 + dice.below(3)
+  const capacity = Math.max(1 + dice.below(3), invited?.length ?? 0)
   const { sessions } = await gym.owner.post(`${gym.path}/sessions`, {
     title: 'Yoga',
     type: invited ? 'personal' : 'group',

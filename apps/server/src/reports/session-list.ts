@@ -1,7 +1,7 @@
 import type { ListedSession, ReportFilters } from '@gym/domain/api/reports'
 import { attendanceRate } from '@gym/domain/attendance'
 import { DELETED_PERSON } from '@gym/domain/messages'
-import { DOORS_OPEN_BEFORE, sessionStatus } from '@gym/domain/session'
+import { capacityOf, DOORS_OPEN_BEFORE, sessionStatus } from '@gym/domain/session'
 import { toIso } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import { pageByTime } from '../db/paging.ts'
@@ -44,7 +44,7 @@ export async function listedSessions(
     startsAt: toIso(session.startsAt),
     status: sessionStatus(termsOf(session), now()),
     ...turnoutOf(session),
-    overCapacity: session.attended > session.capacity,
+    overCapacity: session.attended > capacityOf(termsOf(session)),
   }))
 }
 

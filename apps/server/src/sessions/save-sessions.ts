@@ -41,14 +41,11 @@ async function checkRoomOn(write: GymWrite, day: Day): Promise<void> {
 }
 
 /** The scans that tie these sessions to their time. */
-export function admissionsTo(
-  { db, engine }: GymWrite,
-  sessions: readonly SessionRow[],
-): Promise<Pick<ScanRow, 'sessionId' | 'scannedAt'>[]> {
+export function admissionsTo({ db, engine }: GymWrite, sessions: readonly SessionRow[]): Promise<ScanRow[]> {
   const ids = sessions.map(({ id }) => id)
   return db
     .selectFrom('scans')
-    .select(['sessionId', 'scannedAt'])
+    .selectAll()
     .where(engine.among('sessionId', ids))
     .where('result', '=', 'accepted')
     .where('outcome', '<>', 'undone')

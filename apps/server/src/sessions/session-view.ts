@@ -1,5 +1,5 @@
 import type { Session } from '@gym/domain/api/records'
-import { sessionStatus, type SessionTerms } from '@gym/domain/session'
+import { capacityOf, sessionStatus, type SessionTerms } from '@gym/domain/session'
 import { toIso } from '@gym/domain/time'
 import type { Vault } from '../crypto/vault.ts'
 import type { SessionRow } from '../db/schema.ts'
@@ -30,7 +30,7 @@ export function sessionView(vault: Vault, row: SessionRow, now: number): Session
     type: row.type,
     startsAt: toIso(row.startsAt),
     endsAt: toIso(row.endsAt),
-    capacity: row.capacity,
+    capacity: capacityOf(terms),
     invitedIds: [...terms.invitedIds],
     status: sessionStatus(terms, now),
     repeatId: row.repeatId,

@@ -9,6 +9,10 @@ export const turnoutOf = (session: SessionRow): Turnout => ({
   places: placesIn(termsOf(session)),
 })
 
+/** It is over and people came, so it is a record and no longer a plan. */
+export const wasHeld = ({ endsAt, attended }: SessionRow, now: number): boolean =>
+  endsAt <= now && attended > 0
+
 /** Devices count a roster themselves, so this is no change that they need to pull. */
 export async function countAttendees({ db, engine }: Store, sessionIds: readonly string[]): Promise<void> {
   if (sessionIds.length === 0) return

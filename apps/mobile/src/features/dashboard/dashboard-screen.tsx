@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { useFormat, type Format } from '../../state/format'
 import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { Chart } from '../../ui/chart'
 import { Columns } from '../../ui/columns'
 import { EmptyState } from '../../ui/empty-state'
@@ -36,7 +37,7 @@ const BAR_LABELS: Record<Period['value'], (index: number, from: Day, format: For
 
 export function DashboardScreen() {
   const { gym } = useGymState()
-  const dashboard = useServerQuery(['dashboard'], ({ call }) => call(getDashboard))
+  const dashboard = useServerQuery(['dashboard', useToday()], ({ call }) => call(getDashboard))
   return (
     <Screen title="Dashboard" subtitle={gym.name}>
       <QueryState query={dashboard}>{(data) => <Figures {...data} />}</QueryState>

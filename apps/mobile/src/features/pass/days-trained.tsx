@@ -1,13 +1,14 @@
 import { addDays, monthOf, weekOf } from '@gym/domain/days'
-import { useGym, useGymState } from '../../state/gym'
+import { useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { Inline } from '../../ui/stack'
 import { Stat } from '../../ui/stat'
 
 /** On how many days someone came, whether through the door or to a session. */
 export function DaysTrained({ personId }: { personId: string }) {
   const { gym, calendar } = useGymState()
-  const today = calendar.dayOf(useGym().now())
+  const today = useToday()
   const month = monthOf(today)
   const lastMonth = monthOf(addDays(month.from, -1))
   const ranges = {

@@ -14,9 +14,9 @@ export function HistoryScreen() {
   const { person, switcher } = useHousehold()
   const format = useFormat()
   const [limit, setLimit] = useState(100)
-  const history = useLocalQuery(['history', person.id, limit], ({ scans }) =>
-    scans.history(person.id, { limit }),
-  )
+  const history = useLocalQuery(['history', person.id], ({ scans }) => scans.history(person.id, { limit }), {
+    refinedBy: [limit],
+  })
   return (
     <Screen title="History" width="narrow" filled>
       {switcher}

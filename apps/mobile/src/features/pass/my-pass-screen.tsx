@@ -3,7 +3,8 @@ import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useFullBrightness } from '../../platform/brightness'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState } from '../../state/gym'
+import { useGymState } from '../../state/gym'
+import { useToday } from '../../state/today'
 import { Banner } from '../../ui/banner'
 import { QrCode } from '../../ui/qr-code'
 import { Screen } from '../../ui/screen'
@@ -14,12 +15,12 @@ import { StatusChip } from '../people/status-chip'
 import { useHousehold } from './household'
 
 export function MyPassScreen() {
-  const { gym, calendar } = useGymState()
+  const { gym } = useGymState()
   const { person, switcher } = useHousehold()
   const { colors } = useTheme()
   const format = useFormat()
   const size = Math.min(useWindowDimensions().width - 2 * space.lg - 2, 360)
-  const today = calendar.dayOf(useGym().now())
+  const today = useToday()
   const reason = inactiveReason(person, today)
   const inactive = reason !== null
   const freeze = reason === 'frozen' && freezeOn(person, today)

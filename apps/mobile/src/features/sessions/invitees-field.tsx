@@ -21,10 +21,14 @@ export function InviteesField({
   onChange(ids: string[]): void
 }) {
   const [text, setText] = useState('')
-  const { data } = useLocalQuery(['invitees', ids, text], async ({ people }) => ({
-    invited: await people.byIds(ids),
-    found: text ? await people.search({ text }, { limit: SUGGESTIONS }) : [],
-  }))
+  const { data } = useLocalQuery(
+    ['invitees'],
+    async ({ people }) => ({
+      invited: await people.byIds(ids),
+      found: text ? await people.search({ text }, { limit: SUGGESTIONS }) : [],
+    }),
+    { refinedBy: [ids, text] },
+  )
   function invite(id: string): void {
     onChange([...ids, id])
     setText('')

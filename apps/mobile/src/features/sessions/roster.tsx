@@ -1,6 +1,7 @@
 import type { Session } from '@gym/domain/api/records'
 import { getRegulars } from '@gym/domain/api/sessions'
 import { REASON_MESSAGES } from '@gym/domain/messages'
+import { capacityOf } from '@gym/domain/session'
 import { useMutation } from '@tanstack/react-query'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState } from 'react'
@@ -28,13 +29,13 @@ interface RosterProps {
 export function Roster({ session, arrivals, now }: RosterProps) {
   const gym = useGym()
   const toast = useToast()
-  const { id, type, invitedIds, capacity, status } = session
+  const { id, type, invitedIds, status } = session
   const [searching, setSearching] = useState(false)
   const isOpen = takesScans(session, now)
   const regulars = useServerQuery(['regulars', id], ({ call }) => call(getRegulars, { params: { sid: id } }))
   const expected = type === 'personal' ? invitedIds : (regulars.data?.personIds ?? [])
   const listed = status === 'cancelled' ? arrivals : [...arrivals, ...expected]
-  const roster = useLocalQuery(['roster', listed], ({ people }) => people.byIds(listed))
+  const roster = useLocalQuery(['roster', id], ({ people }) => people.byIds(listed), { refinedBy: listed })
   const mark = useMutation({
     mutationFn: (personId: string) => gym.desk.choose(personId, { mode: 'session', sessionId: id }),
     onSuccess: ({ verdict }) => 'reason' in verdict && toast(REASON_MESSAGES[verdict.reason], 'bad'),
@@ -43,7 +44,9 @@ export function Roster({ session, arrivals, now }: RosterProps) {
   function markOf(personId: string): ChipProps {
     const place = arrivals.indexOf(personId)
     if (place < 0) return { label: now < doorsOpenAt(session) ? 'Expected' : 'Absent' }
-    return place < capacity ? { label: 'Attended', tone: 'good' } : { label: 'Over capacity', tone: 'warn' }
+    return place < capacityOf(session)
+      ? { label: 'Attended', tone: 'good' }
+      : { label: 'Over capacity', tone: 'warn' }
   }
 
   return (

@@ -10,7 +10,6 @@ import { useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
-import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { Inline } from '../../ui/stack'
@@ -20,6 +19,7 @@ import { useNow } from '../../ui/use-now'
 import { usePerson } from '../people/use-person'
 import { arrivalsAt, doorsOpenAt, takesScans } from './arrivals'
 import { CallingOff } from './calling-off'
+import { MissingSession } from './missing-session'
 import { Roster } from './roster'
 import { SessionStatusChip } from './session-status-chip'
 import { sessionTimes, TYPE_LABELS } from './session-words'
@@ -83,7 +83,7 @@ export function SessionScreen() {
               {mayChange && <CallingOff session={session} wasAttended={arrivals.length > 0} />}
             </>
           ) : (
-            <EmptyState title="This session is not here" message="It was deleted, or is over a week old." />
+            <MissingSession />
           )
         }
       </QueryState>

@@ -1,6 +1,6 @@
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import type { Session } from '@gym/domain/api/records'
-import { addDays, daysBetween } from '@gym/domain/days'
+import { addDays, daysBetween, type Day } from '@gym/domain/days'
 import { DELETED_PERSON } from '@gym/domain/messages'
 import { MINUTE } from '@gym/domain/time'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
@@ -8,8 +8,9 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState } from '../../state/gym'
+import { useGymState } from '../../state/gym'
 import { useLocalQuery } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { DataList } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
@@ -36,9 +37,8 @@ interface Listed {
   attended: number | null
 }
 
-async function readSessions(gym: OpenGym, past: boolean): Promise<Listed[]> {
+async function readSessions(gym: OpenGym, today: Day, past: boolean): Promise<Listed[]> {
   const { calendar } = gym.state.get()
-  const today = calendar.dayOf(gym.now())
   const sessions = past
     ? (
         await gym.sessions.during(calendar.spanOf({ from: addDays(today, -7), to: addDays(today, -1) }))
@@ -58,8 +58,11 @@ export function SessionsScreen() {
   const navigation = useNavigate()
   const { wide } = useLayout()
   const [past, setPast] = useState(false)
+  const today = useToday()
   const minute = Math.floor(useNow() / MINUTE)
-  const sessions = useLocalQuery(['sessions', past, minute], (gym) => readSessions(gym, past))
+  const sessions = useLocalQuery(['sessions', past, today], (gym) => readSessions(gym, today, past), {
+    refinedBy: [minute],
+  })
   return (
     <Screen
       title="Sessions"
@@ -80,7 +83,7 @@ function Timetable({ items }: { items: Listed[] }) {
   const navigation = useNavigate()
   const format = useFormat()
   const { calendar } = useGymState()
-  const today = calendar.dayOf(useGym().now())
+  const today = useToday()
   const dayOf = ({ session: { startsAt } }: Listed): string =>
     ['Today', 'Tomorrow'][daysBetween(today, calendar.dayOf(Date.parse(startsAt)))] ?? format.date(startsAt)
   const turnoutOf = ({ session, attended }: Listed) =>
