@@ -4,6 +4,7 @@ import { keepDailyBackups } from './backup/daily-backups.ts'
 import type { Context } from './context.ts'
 import { forgetExpiredRateLimits } from './http/rate-limits.ts'
 import { takeKeysFromLapsedStaff } from './people/lapsed-staff.ts'
+import { forgetExpiredWrites } from './repeats/kept-writes.ts'
 
 const EVERY = 10 * MINUTE
 
@@ -11,6 +12,7 @@ const EVERY = 10 * MINUTE
 const JOBS: ((context: Context) => Promise<void>)[] = [
   takeKeysFromLapsedStaff,
   forgetExpiredRateLimits,
+  forgetExpiredWrites,
   keepDailyBackups,
 ]
 

@@ -1,8 +1,11 @@
 import { refresh, type Tokens } from '@gym/domain/api/auth'
 import type { Endpoint } from '@gym/domain/api/endpoint'
+import { takesKey } from '@gym/domain/api/repeats'
+import { keyedCall } from './keyed-call.ts'
 import { isRefused } from './errors.ts'
 import { describeRequest, send, type AnyInput, type Call, type HttpRequest } from './http.ts'
 import type { Ports } from './ports.ts'
+import { parseServerAddress } from './server-address.ts'
 
 export const TOKENS_SECRET = 'tokens'
 
@@ -14,6 +17,20 @@ export interface Connection {
   authorise(endpoint: Endpoint, input: AnyInput): Promise<HttpRequest>
   /** After this, no token is written to the keychain again. */
   end(): void
+}
+
+/** Calls to endpoints that need no sign-in, by the server's origin. */
+export function connectPublicly(ports: Ports): (server: string) => Call {
+  const calls = new Map<string, Call>()
+  return (server) => {
+    const call =
+      calls.get(server) ??
+      keyedCall(ports, async (endpoint, input) =>
+        send(ports.fetch, parseServerAddress(server), endpoint, input),
+      )
+    calls.set(server, call)
+    return call
+  }
 }
 
 export function connect(ports: Ports, server: string, tokens: Tokens, onRefused: () => void): Connection {
@@ -36,7 +53,7 @@ export function connect(ports: Ports, server: string, tokens: Tokens, onRefused:
   }
   const renew = (): Promise<void> => (renewal ??= fetchTokens())
 
-  async function call(endpoint: Endpoint, input: AnyInput = {}): Promise<unknown> {
+  async function sendSignedIn(endpoint: Endpoint, input: AnyInput): Promise<unknown> {
     const used = tokens
     try {
       return await send(ports.fetch, server, endpoint, input, used.accessToken)
@@ -49,10 +66,12 @@ export function connect(ports: Ports, server: string, tokens: Tokens, onRefused:
 
   return {
     deviceId: tokens.deviceId,
-    call: call as Call,
+    call: keyedCall(ports, sendSignedIn),
     async authorise(endpoint, input) {
       await renew()
-      return describeRequest(server, endpoint, input, tokens.accessToken)
+      // A file that never arrived is simply made anew, so each has a key of its own.
+      const key = takesKey(endpoint) ? ports.newId() : undefined
+      return describeRequest(server, endpoint, { ...input, key }, tokens.accessToken)
     },
     end() {
       ended = true

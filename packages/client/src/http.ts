@@ -38,6 +38,8 @@ export interface AnyInput extends Timing {
   query?: Record<string, string | number | boolean | undefined>
   body?: unknown
   file?: Uint8Array
+  /** The `Idempotency-Key` of a write. */
+  key?: string
 }
 
 export interface HttpRequest {
@@ -50,23 +52,26 @@ export interface HttpRequest {
 export const TIMEOUT = 15 * SECOND
 const COMPRESS_FROM = 4096
 
+export const pathOf = (endpoint: Endpoint, { params = {} }: AnyInput): string =>
+  endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''))
+
 export function describeRequest(
   server: string,
   endpoint: Endpoint,
-  { params = {}, query = {}, body = {}, file }: AnyInput,
+  { params, query = {}, body = {}, file, key }: AnyInput,
   accessToken?: string,
 ): HttpRequest {
-  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''))
   const search = Object.entries(query)
     .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
     .join('&')
   const type = endpoint.body ? 'application/json' : endpoint.upload?.type
   return {
-    url: `${server}${path}${search && '?'}${search}`,
+    url: `${server}${pathOf(endpoint, { params })}${search && '?'}${search}`,
     method: endpoint.method,
     headers: {
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
       ...(type && { 'content-type': type }),
+      ...(key && { 'idempotency-key': key }),
     },
     body: endpoint.body ? JSON.stringify(body) : file,
   }
@@ -87,12 +92,21 @@ export async function send(
   const timer = setTimeout(abort, input.timeout ?? TIMEOUT)
   input.signal?.addEventListener('abort', abort)
   if (input.signal?.aborted) abort()
-  try {
+
+  async function exchange(): Promise<unknown> {
     const response = await fetch(url, { ...(request as RequestInit), signal: controller.signal })
     if (response.status === 204) return undefined
     if (response.ok)
       return endpoint.download ? new Uint8Array(await response.arrayBuffer()) : await response.json()
     throw await failureIn(response)
+  }
+
+  try {
+    return await exchange().catch((cause: unknown) => {
+      // A key makes it safe to ask again, so one lost reply troubles nobody.
+      if (!input.key || cause instanceof Refused || controller.signal.aborted) throw cause
+      return exchange()
+    })
   } catch (cause) {
     throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
   } finally {

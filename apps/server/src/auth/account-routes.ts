@@ -6,7 +6,7 @@ import {
   signOutEverywhere,
 } from '@gym/domain/api/account'
 import { conflict, deviceRevoked } from '../http/errors.ts'
-import { publicUrl, route } from '../http/route.ts'
+import { publicUrl, route, stagedRoute } from '../http/route.ts'
 import { replaceAppPasses } from '../people/replace-app-passes.ts'
 import { eraseAccount } from './delete-account.ts'
 import { confirmPassword, forgiveGuesses } from './guesses.ts'
@@ -14,15 +14,17 @@ import { mailResetLink, redeemResetLink, withPassword } from './password-resets.
 import { revokeDevicesOf, signOutDevice } from './revoke-devices.ts'
 
 export const accountRoutes = [
-  route(changePassword, async ({ caller: { userId, deviceId }, body, http }, context) => {
+  stagedRoute(changePassword, async ({ caller: { userId, deviceId }, body, http }, context, commit) => {
     const user = await confirmPassword(context, userId, { ...body, ip: http.ip })
     if (!user.passwordHash) throw conflict('no_password', 'This account signs in through its provider.')
     const changes = await withPassword(body.newPassword)
-    await context.db.updateTable('users').set(changes).where('id', '=', userId).execute()
-    await revokeDevicesOf(context, userId, deviceId)
+    return commit(async (within) => {
+      await within.db.updateTable('users').set(changes).where('id', '=', userId).execute()
+      await revokeDevicesOf(within, userId, deviceId)
+    })
   }),
 
-  route(forgotPassword, async ({ body: { email }, http }, context) => {
+  stagedRoute(forgotPassword, async ({ body: { email }, http }, context, commit) => {
     if (!context.mail) {
       throw conflict(
         'no_mail',
@@ -31,19 +33,26 @@ export const accountRoutes = [
     }
     await context.rateLimits.addressAttempts.spend(http.ip)
     await context.rateLimits.resetLetters.spend(email)
+    // It takes the key, so that a repeat sends no second link, which would end the first.
+    const taken = await commit(async () => {})
     // After the answer, so that its timing does not tell which accounts exist.
     http.res.once('close', () => {
       mailResetLink(context, email, publicUrl(context, http)).catch((error: unknown) =>
         context.log.error({ err: error }, 'A reset link was not made'),
       )
     })
+    return taken
   }),
 
-  route(resetPassword, async ({ body: { token, newPassword }, http }, context) => {
+  stagedRoute(resetPassword, async ({ body: { token, newPassword }, http }, context, commit) => {
     await context.rateLimits.addressAttempts.spend(http.ip)
-    const user = await redeemResetLink(context, token, newPassword)
-    await forgiveGuesses(context, user, http.ip)
-    await revokeDevicesOf(context, user.id)
+    const changes = await withPassword(newPassword)
+    const { committed: user } = await commit(async (within) => {
+      const redeemed = await redeemResetLink(within, token, changes)
+      await revokeDevicesOf(within, redeemed.id)
+      return redeemed
+    })
+    return { committed: await forgiveGuesses(context, user, http.ip) }
   }),
 
   route(signOutEverywhere, async ({ caller: { userId, deviceId, shutOutOf } }, context) => {
@@ -54,9 +63,9 @@ export const accountRoutes = [
     await signOutDevice(context, deviceId)
   }),
 
-  route(deleteAccount, async ({ caller: { userId, shutOutOf }, body, http }, context) => {
+  stagedRoute(deleteAccount, async ({ caller: { userId, shutOutOf }, body, http }, context, commit) => {
     if (shutOutOf) throw deviceRevoked()
     await confirmPassword(context, userId, { ...body, ip: http.ip })
-    await eraseAccount(context, userId)
+    return commit((within) => eraseAccount(within, userId))
   }),
 ]

@@ -7,11 +7,17 @@ import { hasActiveOwner } from '../people/check-people.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { savePerson } from '../people/save-people.ts'
 import { departed } from '../people/stored-person.ts'
+import { eraseAnswersAbout } from '../repeats/kept-writes.ts'
 
 /** A gym's record of a person, with the hours that it paid them for, is the gym's: it stays, as on leaving. */
 export async function eraseAccount(context: Context, userId: string): Promise<void> {
-  const people = await context.db.selectFrom('people').selectAll().where('userId', '=', userId).execute()
-  // Every gym is checked before any is left.
+  const { db } = context
+  const people = await db
+    .selectFrom('people')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('gymId')
+    .execute()
   for (const person of people) await checkMayGo(context, person)
 
   for (const { id, gymId } of people) {
@@ -22,13 +28,12 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     })
   }
 
-  await context.db.transaction().execute(async (db) => {
-    const devices = db.selectFrom('devices').select('id').where('userId', '=', userId)
-    await db.deleteFrom('gymDevices').where('deviceId', 'in', devices).execute()
-    await db.deleteFrom('devices').where('userId', '=', userId).execute()
-    await db.deleteFrom('formerScanners').where('userId', '=', userId).execute()
-    await db.deleteFrom('users').where('id', '=', userId).execute()
-  })
+  const devices = db.selectFrom('devices').select('id').where('userId', '=', userId)
+  await db.deleteFrom('gymDevices').where('deviceId', 'in', devices).execute()
+  await db.deleteFrom('devices').where('userId', '=', userId).execute()
+  await db.deleteFrom('formerScanners').where('userId', '=', userId).execute()
+  await db.deleteFrom('users').where('id', '=', userId).execute()
+  await eraseAnswersAbout(context, userId)
 }
 
 async function checkMayGo(context: Context, { id, gymId }: PersonRow): Promise<void> {

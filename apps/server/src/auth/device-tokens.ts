@@ -13,14 +13,21 @@ const REFRESH_TOKEN = /^([0-9a-f-]{36})\.(\d{1,9})\.[\w-]{43}$/
 const refreshTokenOf = ({ vault }: Context, { id, salt }: DeviceRow, generation: number): string =>
   `${id}.${generation}.${vault.digest('refresh token', `${id}.${salt}.${generation}`)}`
 
-const tokensFor = async (context: Context, device: DeviceRow, generation: number): Promise<Tokens> => ({
+type SignIn = Omit<Tokens, 'accessToken'>
+
+const signInOf = (context: Context, device: DeviceRow, generation: number): SignIn => ({
   userId: device.userId,
   deviceId: device.id,
-  accessToken: await context.accessTokens.issue(device.id),
   refreshToken: refreshTokenOf(context, device, generation),
 })
 
-export async function signInDevice(context: Context, userId: string, name?: string): Promise<Tokens> {
+/** Signing queues behind password hashing, so it is kept out of transactions. */
+export const withAccessToken = async <Given extends SignIn>(
+  { accessTokens }: Context,
+  signIn: Given,
+): Promise<Given & Tokens> => ({ ...signIn, accessToken: await accessTokens.issue(signIn.deviceId) })
+
+export async function signInDevice(context: Context, userId: string, name?: string): Promise<SignIn> {
   const id = uuid()
   const device: DeviceRow = {
     id,
@@ -34,7 +41,7 @@ export async function signInDevice(context: Context, userId: string, name?: stri
     endedAt: null,
   }
   await context.db.insertInto('devices').values(device).execute()
-  return tokensFor(context, device, 1)
+  return signInOf(context, device, 1)
 }
 
 export async function rotateTokens(context: Context, refreshToken: string): Promise<Tokens> {
@@ -59,5 +66,5 @@ export async function rotateTokens(context: Context, refreshToken: string): Prom
     await revokeDevices(context, [id])
     throw signedOut()
   }
-  return tokensFor(context, device, generation + 1)
+  return withAccessToken(context, signInOf(context, device, generation + 1))
 }

@@ -47,10 +47,14 @@ export const withPassword = async (password: string): Promise<Partial<UserRow>> 
   resetExpiresAt: null,
 })
 
-export async function redeemResetLink(context: Context, token: string, password: string): Promise<UserRow> {
+export async function redeemResetLink(
+  context: Context,
+  token: string,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
   const user = await context.db
     .updateTable('users')
-    .set(await withPassword(password))
+    .set(changes)
     .where('resetDigest', '=', context.vault.digest('reset', token))
     .where('resetExpiresAt', '>', context.now())
     .returningAll()

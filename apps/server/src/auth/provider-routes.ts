@@ -8,9 +8,9 @@ import { MINUTE } from '@gym/domain/time'
 import { AuthorizationResponseError, randomNonce, randomPKCECodeVerifier, randomState } from 'openid-client'
 import type { Context } from '../context.ts'
 import { conflict, HttpError, notFound } from '../http/errors.ts'
-import { publicUrl, route } from '../http/route.ts'
+import { publicUrl, route, stagedRoute } from '../http/route.ts'
 import { createAccount } from './create-account.ts'
-import { signInDevice } from './device-tokens.ts'
+import { signInDevice, withAccessToken } from './device-tokens.ts'
 import type { Attempt, Identity, Provider } from './provider.ts'
 import { findUserByEmail } from './users.ts'
 
@@ -41,16 +41,22 @@ export const providerRoutes = [
     http.redirect(`${RETURN_ADDRESSES[app]}?${http.querystring}`)
   }),
 
-  route(finishProviderSignIn, async ({ body, http }, context) => {
-    await context.rateLimits.addressAttempts.spend(http.ip)
-    const ticket = openTicket(context, body.ticket)
-    if (!ticket || ticket.expiresAt <= context.now()) {
-      throw new HttpError(400, 'no_ticket', 'That sign-in took too long. Start again.')
-    }
-    const identity = await ask(context, (provider) => provider.identify(ticket, body.answer))
-    const { userId, isNew } = await accountOf(context, identity, body.invitation)
-    return { ...(await signInDevice(context, userId, body.deviceName)), isNew }
-  }),
+  stagedRoute(
+    finishProviderSignIn,
+    async ({ body, http }, context, commit) => {
+      await context.rateLimits.addressAttempts.spend(http.ip)
+      const ticket = openTicket(context, body.ticket)
+      if (!ticket || ticket.expiresAt <= context.now()) {
+        throw new HttpError(400, 'no_ticket', 'That sign-in took too long. Start again.')
+      }
+      const identity = await ask(context, (provider) => provider.identify(ticket, body.answer))
+      return commit(async (within) => {
+        const { userId, isNew } = await accountOf(within, identity, body.invitation)
+        return { ...(await signInDevice(within, userId, body.deviceName)), isNew }
+      })
+    },
+    { present: (signedIn, _, context) => withAccessToken(context, signedIn) },
+  ),
 ]
 
 function openTicket({ vault }: Context, sealed: string): Ticket | null {

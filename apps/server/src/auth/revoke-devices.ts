@@ -31,6 +31,7 @@ export async function revokeDevices(context: Context, deviceIds: readonly string
     .select('gymId')
     .distinct()
     .where(context.engine.among('deviceId', deviceIds))
+    .orderBy('gymId')
     .execute()
   for (const { gymId } of gyms) {
     await writeGym(context, { gym: { id: gymId }, personId: null }, async (write) => {

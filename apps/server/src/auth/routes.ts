@@ -3,13 +3,13 @@ import { toIso } from '@gym/domain/time'
 import { accountForKiosk } from '../gyms/lock-to-scanning.ts'
 import { listMemberships } from '../gyms/memberships.ts'
 import { HttpError } from '../http/errors.ts'
-import { route } from '../http/route.ts'
+import { route, stagedRoute } from '../http/route.ts'
 import { createAccount, needsInvitation } from './create-account.ts'
-import { rotateTokens, signInDevice } from './device-tokens.ts'
+import { rotateTokens, signInDevice, withAccessToken } from './device-tokens.ts'
 import { tryPassword } from './guesses.ts'
 import { hashPassword } from './passwords.ts'
 import { signOutDevice } from './revoke-devices.ts'
-import { detailsOf, requireUser } from './users.ts'
+import { detailsOf, holdPassword, requireUser } from './users.ts'
 
 const wrongPassword = (): HttpError =>
   new HttpError(401, 'wrong_password', 'Wrong password or e-mail address.')
@@ -27,20 +27,30 @@ export const authRoutes = [
     sentryDsn: context.settings.GYM_SENTRY_DSN ?? null,
   })),
 
-  route(signUp, async ({ body: { name, email, password, invitation, deviceName }, http }, context) => {
-    await context.rateLimits.addressAttempts.spend(http.ip)
-    const user = { name, email, passwordHash: await hashPassword(password) }
-    return signInDevice(context, await createAccount(context, user, invitation), deviceName)
-  }),
+  stagedRoute(
+    signUp,
+    async ({ body: { name, email, password, invitation, deviceName }, http }, { rateLimits }, commit) => {
+      await rateLimits.addressAttempts.spend(http.ip)
+      const user = { name, email, passwordHash: await hashPassword(password) }
+      return commit(async (context) =>
+        signInDevice(context, await createAccount(context, user, invitation), deviceName),
+      )
+    },
+    { present: (signedIn, _, context) => withAccessToken(context, signedIn) },
+  ),
 
-  route(signIn, async ({ body, http }, context) => {
-    const user = await tryPassword(context, { ...body, ip: http.ip })
-    if (!user) throw wrongPassword()
-    const tokens = await signInDevice(context, user.id, body.deviceName)
-    // A change of password during the check has revoked every device but this one.
-    if ((await requireUser(context, user.id)).passwordHash !== user.passwordHash) throw wrongPassword()
-    return tokens
-  }),
+  stagedRoute(
+    signIn,
+    async ({ body, http }, context, commit) => {
+      const user = await tryPassword(context, { ...body, ip: http.ip })
+      if (!user) throw wrongPassword()
+      return commit(async (within) => {
+        if (!(await holdPassword(within, user))) throw wrongPassword()
+        return signInDevice(within, user.id, body.deviceName)
+      })
+    },
+    { present: (signedIn, _, context) => withAccessToken(context, signedIn) },
+  ),
 
   route(refresh, ({ body }, context) => rotateTokens(context, body.refreshToken)),
 

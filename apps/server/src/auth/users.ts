@@ -23,6 +23,17 @@ export const findUserByEmail = ({ db, vault }: Store, email: string): Promise<Us
 export const requireUser = ({ db }: Store, userId: string): Promise<UserRow> =>
   db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(signedOut)
 
+/** False if the password has changed since `user` was read. If not, a change waits for this transaction to end. */
+export async function holdPassword({ db }: Store, { id, passwordHash }: UserRow): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .executeTakeFirstOrThrow()
+  return numUpdatedRows > 0n
+}
+
 export const detailsOf = ({ vault }: Store, { id, details }: UserRow): UserDetails =>
   vault.unseal(details, id)
 

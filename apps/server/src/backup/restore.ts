@@ -8,6 +8,7 @@ import type { Store } from '../db/engine.ts'
 import { newEpoch } from '../gyms/create-gym.ts'
 import { writeGymWithin } from '../gyms/write-gym.ts'
 import { rotatePassKey } from '../people/save-people.ts'
+import { eraseEveryAnswer } from '../repeats/kept-writes.ts'
 import type { Settings } from '../settings.ts'
 import { checkBackup, loadBackup } from './read-backup.ts'
 import { replaceData } from './replace-data.ts'
@@ -68,11 +69,14 @@ export async function restoreBackup(
   return { madeAt, oldData }
 }
 
-async function endOldAccess({ db }: Store, now: number, keepSignIns: boolean): Promise<void> {
+async function endOldAccess(store: Store, now: number, keepSignIns: boolean): Promise<void> {
+  const { db } = store
   // A link for a new password may have been used since.
   await db.updateTable('users').set({ resetDigest: null, resetExpiresAt: null }).execute()
   if (keepSignIns) return
   await db.updateTable('devices').set({ endedAt: now }).where('endedAt', 'is', null).execute()
   await db.deleteFrom('gymDevices').execute()
   await db.deleteFrom('invites').execute()
+  // They hold the tokens, links and passes that end here.
+  await eraseEveryAnswer(store)
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
-import { route } from '../http/route.ts'
+import { stagedRoute } from '../http/route.ts'
 import { changePeople } from '../people/change-people.ts'
 import { requirePeople } from '../people/read-people.ts'
 import { withNewPass } from '../people/stored-person.ts'
@@ -13,17 +13,29 @@ import { passImage } from './pass-image.ts'
 import type { Card } from './render-cards.ts'
 
 export const cardRoutes = [
-  route(printCards, async ({ caller, body: { personIds, paper, renew } }, context) => {
-    const cards = await handOut(context, caller, personIds, renew)
-    // The PDF library is slow to load, and most runs of the server never print.
-    const { renderCards } = await import('./render-cards.ts')
-    return { fileName: 'passes.pdf', content: renderCards({ gymName: caller.gym.name, paper, cards }) }
-  }),
+  stagedRoute(
+    printCards,
+    ({ caller, body }, _, commit) =>
+      commit((context) => handOut(context, caller, body.personIds, body.renew)),
+    {
+      async present(cards, { caller, body: { paper } }) {
+        // The PDF library is slow to load, and most runs of the server never print.
+        const { renderCards } = await import('./render-cards.ts')
+        return { fileName: 'passes.pdf', content: renderCards({ gymName: caller.gym.name, paper, cards }) }
+      },
+    },
+  ),
 
-  route(sendPassImage, async ({ caller, params }, context) => {
-    const [card] = await handOut(context, caller, [params.pid])
-    return { fileName: 'pass.png', content: await passImage({ ...card!, gymName: caller.gym.name }) }
-  }),
+  stagedRoute(
+    sendPassImage,
+    ({ caller, params }, _, commit) => commit((context) => handOut(context, caller, [params.pid])),
+    {
+      present: async ([card], { caller }) => ({
+        fileName: 'pass.png',
+        content: await passImage({ ...card!, gymName: caller.gym.name }),
+      }),
+    },
+  ),
 ]
 
 /** Notes that these passes have left the app, so that a new key does not replace them unnoticed. */

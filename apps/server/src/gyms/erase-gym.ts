@@ -1,4 +1,5 @@
 import type { Tables } from '../db/schema.ts'
+import { eraseAnswersAbout } from '../repeats/kept-writes.ts'
 import type { GymWrite } from './write-gym.ts'
 
 type GymTable = {
@@ -23,7 +24,9 @@ const GYM_TABLES: Record<GymTable, true> = {
   undos: true,
 }
 
-export async function eraseGym({ db, gym }: GymWrite): Promise<void> {
+export async function eraseGym(write: GymWrite): Promise<void> {
+  const { db, gym } = write
+  await eraseAnswersAbout(write, gym.id)
   for (const table of Object.keys(GYM_TABLES) as GymTable[]) {
     await db.deleteFrom(table).where('gymId', '=', gym.id).execute()
   }

@@ -3,6 +3,7 @@ import type { Context } from '../context.ts'
 import type { Database, Store } from '../db/engine.ts'
 import { prepared } from '../db/prepared.ts'
 import type { GymRow } from '../db/schema.ts'
+import { inTransaction } from '../in-transaction.ts'
 
 /** A transaction that has one gym to itself. */
 export interface GymWrite extends Store {
@@ -25,19 +26,18 @@ export interface Writer {
  * Every change to a gym goes through here. Raising the gym's counter first locks its row, so its writes commit in
  * the order of their numbers and a cursor can skip none. Inside, use `write.db`, never `context.db`.
  */
-export async function writeGym<Result>(
+export const writeGym = <Result>(
   context: Context,
   writer: Writer,
   work: (write: GymWrite) => Promise<Result>,
   prepare?: (db: Database) => Promise<unknown>,
-): Promise<Result> {
-  const { result, seq } = await context.db.transaction().execute(async (db) => {
+): Promise<Result> =>
+  inTransaction(context, async ({ db, changes }) => {
     await prepare?.(db)
-    return writeGymWithin(db, context, writer, work)
+    const { result, seq } = await writeGymWithin(db, context, writer, work)
+    changes.announce(writer.gym.id, seq)
+    return result
   })
-  context.changes.announce(writer.gym.id, seq)
-  return result
-}
 
 const raiseCounter = prepared(({ db }, { id }: { id: string }) =>
   db

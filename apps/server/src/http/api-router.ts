@@ -1,52 +1,102 @@
 import type { Endpoint } from '@gym/domain/api/endpoint'
 import { id } from '@gym/domain/api/fields'
+import { answersNothing, takesKey } from '@gym/domain/api/repeats'
 import Router, { type RouterContext } from '@koa/router'
 import { z } from 'zod'
 import type { Context } from '../context.ts'
+import { inTransaction } from '../in-transaction.ts'
+import { findKeptWrite } from '../repeats/kept-writes.ts'
+import { deviceDigestOf, keyedWrite, keyOf, requestDigestOf } from '../repeats/keyed-request.ts'
+import { writeOnce } from '../repeats/write-once.ts'
 import { admitAccount, admitToGym } from './access.ts'
-import { parse, signedOut } from './errors.ts'
+import { HttpError, parse, signedOut } from './errors.ts'
 import { readBody } from './read-body.ts'
-import type { Download, Route } from './route.ts'
+import type { Admitted, Commit, Download, Route } from './route.ts'
 
 const pathIds = z.record(z.string(), id)
 const namesGym = z.object({ gymId: id })
 
 export function createApiRouter(context: Context, routes: readonly Route[]): Router {
   const router = new Router()
-  for (const { endpoint, handle } of routes) {
-    router.register(endpoint.path, [endpoint.method], async (http) => {
+  for (const route of routes) {
+    router.register(route.endpoint.path, [route.endpoint.method], async (http) => {
       http.set('Cache-Control', 'no-store')
-      const request = await admit(context, endpoint, http)
-      answer(http, endpoint, await handle(request as never, context))
+      answer(http, route.endpoint, await serve(context, route, http))
     })
   }
   return router
 }
 
 /** Checks the token, then the caller's right, then the input, so that strangers learn and cost the least. */
-async function admit(context: Context, endpoint: Endpoint, http: RouterContext): Promise<object> {
+async function serve(context: Context, route: Route, http: RouterContext): Promise<unknown> {
+  const { endpoint } = route
+  const { vault } = context
   const deviceId = endpoint.access === 'public' ? null : await bearerDevice(context, http)
   if (deviceId) await context.rateLimits.deviceRequests.spend(deviceId)
+  const key = takesKey(endpoint) ? keyOf(http) : undefined
+
+  let request: Admitted
+  try {
+    request = await admit(context, endpoint, http, deviceId)
+  } catch (error) {
+    const lostRight = error instanceof HttpError && [401, 403].includes(error.status)
+    if (lostRight && key && deviceId && (await wasDoneBy(context, endpoint, http, key, deviceId))) return
+    throw error
+  }
+
+  const write = key && keyedWrite(vault, key, requestDigestOf(vault, key, http, request.sent), request.caller)
+  const result = await (write ? writeOnce(context, route, request, write) : run(context, route, request))
+  return route.present ? route.present(result as never, request as never, context) : result
+}
+
+async function run(context: Context, route: Route, request: Admitted): Promise<unknown> {
+  const commit: Commit = async (work) => ({ committed: await inTransaction(context, work) })
+  const { committed } = await route.handle(request as never, context, commit)
+  return route.followUp ? route.followUp(committed as never, request as never, context) : committed
+}
+
+/** A write can end its caller's right to repeat it, as leaving a gym does. They may learn that much and no more. */
+async function wasDoneBy(
+  context: Context,
+  endpoint: Endpoint,
+  http: RouterContext,
+  key: string,
+  deviceId: string,
+): Promise<boolean> {
+  if (!answersNothing(endpoint)) return false
+  const { vault, now } = context
+  const kept = await findKeptWrite(context, 'deviceDigest', deviceDigestOf(vault, key, deviceId), now())
+  if (!kept) return false
+  return kept.requestDigest === requestDigestOf(vault, key, http, await readBody(http, endpoint))
+}
+
+async function admit(
+  context: Context,
+  endpoint: Endpoint,
+  http: RouterContext,
+  deviceId: string | null,
+): Promise<Admitted> {
   const params = parse(pathIds, http.params, 'path')
 
-  let body: unknown
+  let sent: unknown
   let caller
   if (deviceId && endpoint.access === 'account') {
     caller = await admitAccount(context, endpoint, deviceId)
   } else if (deviceId) {
-    if (!params.id) body = await readBody(http, endpoint)
-    const gymId = params.id ?? parse(namesGym, body ?? http.query, 'body').gymId
+    if (!params.id) sent = await readBody(http, endpoint)
+    const gymId = params.id ?? parse(namesGym, sent ?? http.query, 'body').gymId
     caller = await admitToGym(context, endpoint, deviceId, gymId)
     http.state.role = caller.role
   }
-  body ??= await readBody(http, endpoint)
+  sent ??= await readBody(http, endpoint)
 
   return {
     http,
     caller,
     params,
+    sent,
     query: endpoint.query && parse(endpoint.query, http.query, 'query'),
-    body: endpoint.body ? parse(endpoint.body, body, 'body') : body,
+    body: endpoint.body ? parse(endpoint.body, sent, 'body') : sent,
   }
 }
 

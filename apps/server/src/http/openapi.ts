@@ -1,9 +1,11 @@
 import type { Access, Endpoint } from '@gym/domain/api/endpoint'
 import { id } from '@gym/domain/api/fields'
+import { takesKey } from '@gym/domain/api/repeats'
 import { can } from '@gym/domain/permissions'
 import { ROLES } from '@gym/domain/person'
 import { z } from 'zod'
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi'
+import { idempotencyKey, KEY_HEADER } from '../repeats/keyed-request.ts'
 import { version } from '../version.ts'
 
 const problem = z
@@ -63,7 +65,11 @@ function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
     summary,
     description: whoMayCall(access),
     security: access === 'public' ? [] : [{ bearer: [] }],
-    requestParams: { path: z.object(Object.fromEntries(parameters)), ...(query && { query }) },
+    requestParams: {
+      path: z.object(Object.fromEntries(parameters)),
+      ...(query && { query }),
+      ...(takesKey(endpoint) && { header: z.object({ [KEY_HEADER]: idempotencyKey }) }),
+    },
     requestBody: body
       ? { ...json(body), required: !body.safeParse({}).success }
       : upload && { ...file(upload.type), required: true },

@@ -27,6 +27,8 @@ const RATES = {
   resetLetters: { points: 5, duration: 60 * 60 },
   /** Reports of the browser app's faults from one address. */
   faults: { points: 60, duration: 60 * 60 },
+  /** Writes of one sign-in under an `Idempotency-Key`. Each is kept for a day. */
+  keyedWrites: { points: 20_000, duration: 24 * 60 * 60, sharedEvery: 200 },
   deviceRequests: { points: 30_000, duration: 60, sharedEvery: 200 },
 } satisfies Record<string, Rate>
 

@@ -9,6 +9,7 @@ export async function replaceAppPasses(context: Context, userId: string): Promis
     .selectFrom('people')
     .select(['id', 'gymId'])
     .where('userId', '=', userId)
+    .orderBy('gymId')
     .execute()
   for (const { id, gymId } of own) {
     await writeGym(context, { gym: { id: gymId }, personId: id }, (write) =>
