@@ -31,11 +31,12 @@ export function OnDevice() {
   )
 }
 
-/** Tries the server at the start, on every change of network and on each return to the foreground. */
+/** Tries the server at the start, at the gym picker, on every change of network and on each return to the foreground. */
 function useCatchingUp(): void {
   const device = useDevice()
   const toast = useToast()
-  const { server, account } = useDeviceState()
+  const { server, account, gym } = useDeviceState()
+  const isChoosing = gym === null
   const userId = account?.userId
 
   useEffect(() => {
@@ -45,11 +46,12 @@ function useCatchingUp(): void {
     refresh()
     const stops = [
       device.onFault(report),
+      device.keepUploading(),
       watchNetwork(server, (online) => {
         device.state.get().gym?.sync.wake()
         if (online) refresh()
       }),
     ]
     return () => stops.forEach((stop) => stop())
-  }, [device, server, userId, toast])
+  }, [device, server, userId, isChoosing, toast])
 }

@@ -12,6 +12,10 @@ export interface Question {
   danger?: boolean
 }
 
+/** A message made of the parts that apply. */
+export const paragraphs = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join('\n\n')
+
 type Confirm = (question: Question) => Promise<boolean>
 
 const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false))

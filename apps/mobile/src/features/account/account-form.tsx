@@ -18,6 +18,7 @@ import { Stack } from '../../ui/stack'
 import { radius } from '../../ui/theme'
 import { useLayout } from '../../ui/use-layout'
 import { readPasted, tokenFor } from '../gyms/invitation'
+import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { ForgotPasswordDialog } from './forgot-password-dialog'
 import { useProviderSignIn } from './use-provider-sign-in'
 
@@ -67,13 +68,8 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
       {invitation && (
         <Banner message="You have been invited to a gym. Sign in or create an account to accept." />
       )}
-      {wasSignedOut && (
-        <Banner
-          tone="warn"
-          message="You were signed out."
-          detail="Scans waiting on this device upload when you sign in again."
-        />
-      )}
+      {wasSignedOut && <Banner tone="warn" message="You were signed out." />}
+      <WaitingElsewhere />
       <Form form={form} guard={false} submitLabel={title} onSubmit={submit}>
         {!serverAddress && <TextField control={control} name="server" label="Server address" kind="url" />}
         {isNew && byInvitation && !invitation && (

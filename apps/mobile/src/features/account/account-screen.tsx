@@ -1,29 +1,36 @@
+import { can } from '@gym/domain/permissions'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogOut from 'lucide-react-native/icons/log-out'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useState } from 'react'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
-import { useConfirm } from '../../ui/confirm'
+import { paragraphs, useConfirm } from '../../ui/confirm'
 import { Facts } from '../../ui/facts'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { ChangePasswordDialog } from './change-password-dialog'
 import { DeleteAccountDialog } from './delete-account-dialog'
+import { useSignOutWarning } from './use-sign-out'
 
 export function AccountScreen() {
   const device = useDevice()
   const { account, server } = useDeviceState()
   const confirm = useConfirm()
+  const waiting = useSignOutWarning()
+  const scansSomewhere = account?.gyms.some(({ person }) => can(person.role, 'scan'))
   const [dialog, setDialog] = useState<'password' | 'delete' | null>(null)
   const close = (): void => setDialog(null)
 
   const signOutEverywhere = useAction(async () => {
     const sure = await confirm({
       title: 'Sign out everywhere?',
-      message:
+      message: paragraphs(
         'Every device is signed out, this one too, and you get a new pass. If yours was ever printed, ask the gym to reissue it.',
+        waiting,
+        scansSomewhere ? 'Scans that wait on your other devices upload when you sign in there again.' : null,
+      ),
       confirmLabel: 'Sign out',
       danger: true,
     })

@@ -16,7 +16,9 @@ import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { Text } from '../../ui/text'
 import { AccountRow } from '../account/account-row'
+import { useSignOut } from '../account/use-sign-out'
 import { ROLE_LABELS } from '../people/labels'
+import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { accept, readPasted } from './invitation'
 
 const pasted = z.object({ link: z.string().min(1) })
@@ -24,10 +26,10 @@ const pasted = z.object({ link: z.string().min(1) })
 export function GymPickerScreen() {
   const device = useDevice()
   const navigation = useNavigate()
-  const { account } = useDeviceState()
+  const { account, lostGym } = useDeviceState()
   const gyms = account?.gyms ?? []
   const form = useForm(pasted, { link: '' })
-  const signOut = useAction(device.signOut)
+  const signOut = useSignOut()
 
   return (
     <Screen title="Your gyms" width="narrow">
@@ -36,9 +38,17 @@ export function GymPickerScreen() {
           key={name}
           tone="warn"
           message={`${name} has revoked this device.`}
-          detail="To use it there again, sign out and sign in."
+          detail="Nothing more is recorded there. To use it there again, sign out and sign in."
         />
       ))}
+      {lostGym !== null && !account?.revokedBy.includes(lostGym) && (
+        <Banner
+          tone="warn"
+          message={`You no longer have access to ${lostGym}.`}
+          detail="Nothing more is recorded there."
+        />
+      )}
+      <WaitingElsewhere />
       <View>
         {gyms.length === 0 && (
           <Text color="muted">You do not belong to a gym yet. Create one, or use an invitation.</Text>

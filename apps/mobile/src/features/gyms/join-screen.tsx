@@ -5,6 +5,7 @@ import { Button } from '../../ui/button'
 import { Screen } from '../../ui/screen'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { useSignOut } from '../account/use-sign-out'
 import { accept } from './invitation'
 
 export function JoinScreen() {
@@ -12,7 +13,7 @@ export function JoinScreen() {
   const { account } = useDeviceState()
   const { invitation, clear } = useInvitation()
   const join = useAction(async () => invitation && accept(device, invitation).then(clear))
-  const signOut = useAction(device.signOut)
+  const signOut = useSignOut()
   return (
     <Screen title="Invitation" width="narrow">
       <Text>Join the gym as {account?.email ?? account?.name}, and your pass appears here.</Text>

@@ -6,8 +6,9 @@ import { useDevice } from '../../state/device'
 import { useGym } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
-import { useConfirm } from '../../ui/confirm'
+import { paragraphs, useConfirm } from '../../ui/confirm'
 import { Inline } from '../../ui/stack'
+import { useSignOutWarning } from '../account/use-sign-out'
 
 const UNLOCKED_MINUTES = 5
 
@@ -16,13 +17,16 @@ export function AttendedBanner() {
   const device = useDevice()
   const { kiosk } = useGym()
   const confirm = useConfirm()
+  const waiting = useSignOutWarning()
   useEffect(() => {
     const timer = setTimeout(kiosk.lock, UNLOCKED_MINUTES * MINUTE)
     return () => clearTimeout(timer)
   }, [kiosk])
   const end = useAction(async () => {
-    const message =
-      'This signs the device out. It cannot scan until someone signs in, which needs the server.'
+    const message = paragraphs(
+      waiting,
+      'This signs the device out. It cannot scan until someone signs in, which needs the server.',
+    )
     const confirmed = await confirm({ title: 'End kiosk mode?', message, confirmLabel: 'Sign out' })
     // The question may have outlasted the five minutes.
     if (confirmed && kiosk.state.get().mode === 'attended') await device.signOut()

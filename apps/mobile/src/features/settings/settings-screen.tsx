@@ -10,46 +10,42 @@ import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice } from '../../state/device'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState, useSyncStatus } from '../../state/gym'
-import { useConfirm } from '../../ui/confirm'
+import { useGym, useGymState } from '../../state/gym'
+import { paragraphs, useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
 import { useToast } from '../../ui/toast'
 import { AccountRow } from '../account/account-row'
+import { useSignOut } from '../account/use-sign-out'
 import { GymForm } from '../gyms/gym-form'
 import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
 import { useClockedInSince } from '../shifts/use-clocked-in-since'
+import { useWaitingWarning } from '../waiting/use-waiting-warning'
 import { SyncSection } from './sync-section'
 
 export function SettingsScreen() {
   const device = useDevice()
   const navigation = useNavigate()
   const { gym, me, role } = useGymState()
-  const { pending } = useSyncStatus()
   const [editing, setEditing] = useState(false)
   const confirm = useConfirm()
   const format = useFormat()
   const clockedInSince = useClockedInSince().data
 
   const switchGym = useAction(() => device.selectGym(null))
-  const signOut = useAction(async () => {
-    const message =
-      pending > 0
-        ? 'Scans that cannot upload now stay here until you sign in again.'
-        : 'Signing in again needs a connection.'
-    if (await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) await device.signOut()
-  })
+  const signOut = useSignOut()
+  const waiting = useWaitingWarning('You leave only once what is pending has uploaded.')
   const leave = useAction(async () => {
-    const message = [
-      clockedInSince &&
-        `You are still clocked in, since ${format.time(clockedInSince)}. Clock out first: once you have left, you cannot.`,
+    const message = paragraphs(
+      clockedInSince
+        ? `You are still clocked in, since ${format.time(clockedInSince)}. Clock out first: once you have left, you cannot.`
+        : null,
+      waiting,
       'Your pass stops working. To come back you need a new invitation.',
-    ]
-      .filter(Boolean)
-      .join('\n\n')
+    )
     if (await confirm({ title: `Leave ${gym.name}?`, message, confirmLabel: 'Leave', danger: true }))
       await device.leaveGym()
   })

@@ -1,16 +1,19 @@
 import { useAction } from '../../state/action'
+import { useDevice, usePendingCount } from '../../state/device'
 import { useFormat } from '../../state/format'
-import { useGym, useSyncStatus } from '../../state/gym'
+import { useSyncStatus } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { Facts } from '../../ui/facts'
 import { Section } from '../../ui/section'
+import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { RejectedUploads } from './rejected-uploads'
 
 export function SyncSection() {
-  const { sync, outbox } = useGym()
-  const { pending, rejected, lastSyncAt, offline } = useSyncStatus()
+  const device = useDevice()
+  const pending = usePendingCount()
+  const { rejected, lastSyncAt, offline } = useSyncStatus()
   const format = useFormat()
-  const syncNow = useAction(() => outbox.retryRejected().then(sync.now))
+  const syncNow = useAction(device.syncNow)
   return (
     <Section title="Sync">
       <Facts
@@ -20,6 +23,7 @@ export function SyncSection() {
           'Last sync': lastSyncAt ? format.dateTime(lastSyncAt) : 'Not yet',
         }}
       />
+      <WaitingElsewhere />
       {rejected > 0 && <RejectedUploads count={rejected} />}
       <Button label="Sync now" variant="primary" {...syncNow} />
     </Section>
