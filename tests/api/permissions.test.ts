@@ -49,6 +49,7 @@ const ALLOWED = {
   'POST /gyms/{id}/import': OWNER,
   'GET /gyms/{id}/export.zip': OWNER,
   'POST /gyms/{id}/bulk/status': OWNER,
+  'POST /gyms/{id}/bulk/suspensions': OWNER,
   'POST /gyms/{id}/bulk/extend': OWNER,
   'POST /gyms/{id}/bulk/invites': OWNER,
   'POST /gyms/{id}/bulk/cards': OWNER,

@@ -77,9 +77,10 @@ for (const version of versions) {
       const line = { server: null }
       const device = await openSampleDevice(copyOf(t, 'device'), secrets, line, server.clock)
       defer(t, () => device.close())
-      const { desk, photos, status, sync } = device.state.get().gym
+      const { desk, people: cache, photos, status, sync } = device.state.get().gym
       assert.equal(status.get().pending, 4)
       assert.equal(colourOf(await photos.of(ids.mia)), RED)
+      assert.partialDeepStrictEqual(await cache.search({ status: 'frozen' }), [{ name: 'Ben Frozen' }])
 
       server.clock.advance(HOUR)
       assert.equal((await desk.scan(passes.current)).verdict.result, 'accepted')

@@ -30,6 +30,20 @@ for (const [rule, status, endsOn, by, expected] of [
   ['a month’s last day stays a last day', 'active', '2027-02-28', { months: 1 }, ['active', '2027-03-31']],
   ['February is not overrun', 'active', '2027-01-30', { months: 1 }, ['active', '2027-02-28']],
   ['an expired member is active again', 'expired', null, { months: 12 }, ['active', '2028-01-05']],
+  [
+    'an expired member keeps the days that were paid for',
+    'expired',
+    '2028-12-31',
+    { months: 1 },
+    ['active', '2029-01-31'],
+  ],
+  [
+    'a date that stands for no end is kept',
+    'active',
+    '9998-12-31',
+    { months: 120 },
+    ['active', '9998-12-31'],
+  ],
   ['a suspension stays', 'suspended', '2027-01-15', { days: 1 }, ['suspended', '2027-01-16']],
   ['a membership without an end gets none', 'active', null, { months: 1 }, ['active', null]],
 ]) {

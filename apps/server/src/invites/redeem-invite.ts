@@ -5,6 +5,7 @@ import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { savePerson } from '../people/save-people.ts'
 import { requireInvite } from './invites.ts'
+import { onJoining } from './rejoining.ts'
 
 /** Links the invited person to the account that `userIdIn` names, or creates, in the same transaction. */
 export async function redeemInvite(
@@ -20,7 +21,7 @@ export async function redeemInvite(
     await checkCanJoin(write, userId, gymId)
     await write.db.deleteFrom('invites').where('personId', '=', personId).execute()
     const person = await requirePerson(write, gymId, personId)
-    const linked = await savePerson(write, person, { ...person, userId })
+    const linked = await savePerson(write, person, { ...(await onJoining(write, person)), userId })
     return { userId, membership: await membershipView(write, write.gym, linked) }
   })
 }

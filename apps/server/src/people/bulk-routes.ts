@@ -1,17 +1,26 @@
-import { extendMemberships, setStatuses } from '@gym/domain/api/bulk'
+import { extendMemberships, findSuspensions, setStatuses } from '@gym/domain/api/bulk'
 import { extended } from '@gym/domain/extend'
 import { writeGym } from '../gyms/write-gym.ts'
 import { route } from '../http/route.ts'
 import { changePeople } from './change-people.ts'
+import { requirePeople } from './read-people.ts'
+import { suspensionsOf } from './suspensions.ts'
 
 export const bulkRoutes = [
   route(setStatuses, ({ caller, body: { personIds, status } }, context) =>
     writeGym(context, caller, async (write) => ({
-      changed: await changePeople(write, personIds, (person) =>
-        person.status === status ? person : { ...person, status },
-      ),
+      changed: await changePeople(write, personIds, (person) => {
+        // Lifting the suspension would let in someone who had left.
+        const staysExpired = person.status === 'expired' && status === 'suspended'
+        return person.status === status || staysExpired ? person : { ...person, status }
+      }),
     })),
   ),
+
+  route(findSuspensions, async ({ params, body: { personIds } }, context) => {
+    await requirePeople(context, params.id, personIds)
+    return { suspensions: await suspensionsOf(context, personIds) }
+  }),
 
   route(extendMemberships, ({ caller, body }, context) =>
     writeGym(context, caller, async (write) => {

@@ -47,10 +47,8 @@ export const peopleRoutes = [
     writeGym(context, caller, async (write) => {
       if (body.lostPhone) await shutOutPassHolders(write, params.pid, caller.deviceId)
       const person = await requirePerson(write, params.id, params.pid)
-      return withCode(
-        write,
-        await savePerson(write, person, { ...withNewPass(person, write.gym), tag: null }),
-      )
+      const tag = body.lostPhone ? person.tag : null
+      return withCode(write, await savePerson(write, person, { ...withNewPass(person, write.gym), tag }))
     }),
   ),
 

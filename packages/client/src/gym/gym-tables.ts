@@ -48,6 +48,10 @@ export const GYM_MIGRATIONS: Migrations = [
     `update outbox set state = 'pending'
       where state = 'rejected' and problem = 'This device can only scan. Sign in again to do more.'`,
   ],
+  [
+    'alter table people rename column status to cover',
+    "update people set cover = json_array(cover, ends_on, body -> 'freezes')",
+  ],
 ]
 
 export interface GymFacts {

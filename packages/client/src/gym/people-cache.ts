@@ -1,6 +1,12 @@
 import type { Person } from '@gym/domain/api/records'
-import { addDays } from '@gym/domain/days'
-import { ENDING_SOON_DAYS, normaliseTag, type Role, type Status } from '@gym/domain/person'
+import {
+  isEndingSoon,
+  normaliseTag,
+  statusOn,
+  type Cover,
+  type DayStatus,
+  type Role,
+} from '@gym/domain/person'
 import { searchText } from '@gym/domain/search-text'
 import type { SqlValue, Statement } from '../ports.ts'
 import type { GymContext } from './gym-state.ts'
@@ -9,11 +15,8 @@ export interface PeopleFilter {
   /** Every word must occur in the name, e-mail address, tag or member id. */
   text?: string
   role?: Role
-  /**
-   * `expired` includes those whose end date has passed, and `active` leaves them out. `ending` is active people
-   * whose end date is near. `old-key` is passes that a key made which has since been replaced.
-   */
-  status?: Status | 'ending' | 'old-key'
+  /** Today's. `ending` is those whose end date is near, and `old-key` is passes that a replaced key made. */
+  status?: DayStatus | 'ending' | 'old-key'
 }
 
 export interface PeopleCache {
@@ -29,16 +32,24 @@ export interface PeopleCache {
   withPasses(): Promise<Person[]>
 }
 
+const writeCover = ({ status, membershipEndsOn, freezes }: Cover): string =>
+  JSON.stringify([status, membershipEndsOn, freezes])
+
+function readCover(text: string): Cover {
+  const [status, membershipEndsOn, freezes] = JSON.parse(text)
+  return { status, membershipEndsOn, freezes }
+}
+
 export const savePeople = (people: readonly Person[]): Statement => ({
   // Replacing a row would move it, and so rewrite its entry in every index.
   sql: `insert into people values (?, ?, ?, ?, ?, ?, ?, ?) on conflict (id) do update set
-    search = excluded.search, role = excluded.role, status = excluded.status, ends_on = excluded.ends_on,
+    search = excluded.search, role = excluded.role, cover = excluded.cover, ends_on = excluded.ends_on,
     tag = excluded.tag, has_code = excluded.has_code, body = excluded.body`,
   rows: people.map((person) => [
     person.id,
     searchText([person.name, person.email, person.tag, person.memberId].filter(Boolean).join('\n')),
     person.role,
-    person.status,
+    writeCover(person),
     person.membershipEndsOn,
     person.tag ? normaliseTag(person.tag) : null,
     person.code ? 1 : 0,
@@ -49,7 +60,6 @@ export const savePeople = (people: readonly Person[]): Statement => ({
 type Test = [sql: string, ...parameters: SqlValue[]]
 
 const MOST_WORDS = 8
-const STATUS_TODAY = "case when status = 'active' and ends_on < ? then 'expired' else status end"
 
 export function createPeopleCache({ database, state, now }: GymContext): PeopleCache {
   async function read(clauses: string, parameters: SqlValue[]): Promise<Person[]> {
@@ -57,22 +67,25 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
     return rows.map(({ body }) => JSON.parse(body) as Person)
   }
 
-  function statusTest(status: NonNullable<PeopleFilter['status']>): Test {
+  /** People share few covers, so each is put to the gym's own rule, and SQL need not repeat it. */
+  async function statusTest(status: NonNullable<PeopleFilter['status']>): Promise<Test> {
     const { gym, calendar } = state.get()
-    const today = calendar.dayOf(now())
     // The first test spares a gym that is on its first key from reading everyone.
     if (status === 'old-key')
       return ["? > 1 and body ->> 'keyVersion' < ?", gym.codeSecretVersion, gym.codeSecretVersion]
-    return status === 'ending'
-      ? ["status = 'active' and ends_on between ? and ?", today, addDays(today, ENDING_SOON_DAYS)]
-      : [`${STATUS_TODAY} = ?`, today, status]
+    const today = calendar.dayOf(now())
+    const fits = (cover: Cover): boolean =>
+      status === 'ending' ? isEndingSoon(cover, today) : statusOn(cover, today) === status
+    const rows = await database.read<{ cover: string }>('select distinct cover from people')
+    const fitting = rows.map(({ cover }) => cover).filter((cover) => fits(readCover(cover)))
+    return ['cover in (select value from json_each(?))', JSON.stringify(fitting)]
   }
 
-  function where({ text = '', role, status }: PeopleFilter): [string, SqlValue[]] {
+  async function where({ text = '', role, status }: PeopleFilter): Promise<[string, SqlValue[]]> {
     const words = searchText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS)
     const tests = words.map((word): Test => ['instr(search, ?)', word])
     if (role) tests.push(['role = ?', role])
-    if (status) tests.push(statusTest(status))
+    if (status) tests.push(await statusTest(status))
     return [
       `where ${tests.map(([sql]) => sql).join(' and ') || 'true'}`,
       tests.flatMap(([, ...values]) => values),
@@ -89,18 +102,18 @@ export function createPeopleCache({ database, state, now }: GymContext): PeopleC
       return new Map(holders.sort(([a], [b]) => tags.indexOf(a) - tags.indexOf(b)))
     },
     withPasses: () => read('where has_code = 1 order by search', []),
-    search(filter, { limit = 50, offset = 0 } = {}) {
-      const [sql, parameters] = where(filter)
+    async search(filter, { limit = 50, offset = 0 } = {}) {
+      const [sql, parameters] = await where(filter)
       const order = filter.status === 'ending' ? 'ends_on, search' : 'search'
       return read(`${sql} order by ${order} limit ? offset ?`, [...parameters, limit, offset])
     },
     async count(filter) {
-      const [sql, parameters] = where(filter)
+      const [sql, parameters] = await where(filter)
       const [row] = await database.read<{ n: number }>(`select count(*) as n from people ${sql}`, parameters)
       return row?.n ?? 0
     },
     async ids(filter) {
-      const [sql, parameters] = where(filter)
+      const [sql, parameters] = await where(filter)
       const rows = await database.read<{ id: string }>(
         `select id from people ${sql} order by search`,
         parameters,

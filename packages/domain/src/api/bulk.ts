@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
 import { STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
-import { csvQuery, id } from './fields.ts'
+import { csvQuery, id, instant } from './fields.ts'
 
 /** All must be people of the gym, or nothing is done. */
 const selection = z.object({
@@ -20,16 +20,27 @@ const changed = z.object({ changed: z.int().describe('How many of them it change
 export const setStatuses = endpoint({
   method: 'POST',
   path: '/gyms/:id/bulk/status',
-  summary: 'Give many people one status',
+  summary: 'Give many people one status. Suspending leaves out those who are expired',
   access: 'manage',
   body: selection.extend({ status: z.enum(STATUSES) }),
   response: changed,
 })
 
+export const findSuspensions = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/bulk/suspensions',
+  summary: 'Which of them were suspended together, so that one suspension can be lifted. Nothing is written',
+  access: 'manage',
+  body: selection,
+  response: z.object({
+    suspensions: z.array(z.object({ since: instant, personIds: z.array(id) })).describe('Newest first'),
+  }),
+})
+
 export const extendMemberships = endpoint({
   method: 'POST',
   path: '/gyms/:id/bulk/extend',
-  summary: 'Extend memberships: from their end date, or from today for those that have run out',
+  summary: 'Extend memberships: from their end date, or from today if that has passed',
   access: 'manage',
   body: selection
     .extend({ months: z.int().min(0).max(120).default(0), days: z.int().min(0).max(366).default(0) })
@@ -55,7 +66,8 @@ export const printCards = endpoint({
 export const exportInvites = endpoint({
   method: 'POST',
   path: '/gyms/:id/bulk/invites.csv',
-  summary: 'A new invitation link for each of them who has neither an account nor a guardian',
+  summary:
+    'A new invitation link for each of them who is not expired, and has neither an account nor a guardian',
   access: 'manage',
   body: selection.extend(csvQuery),
   download: 'text/csv',
@@ -65,7 +77,7 @@ export const mailInvites = endpoint({
   method: 'POST',
   path: '/gyms/:id/bulk/invites',
   summary:
-    'E-mail a new invitation to each of them who has an address, and neither an account nor a guardian',
+    'E-mail a new invitation to each of them who is not expired, and has an address but neither an account nor a guardian',
   access: 'manage',
   body: z.object({ personIds: z.array(id).min(1).max(LIMITS.lettersPerRequest) }),
   response: z.object({ sentTo: z.array(id).describe('Those whose e-mail the mail server took') }),

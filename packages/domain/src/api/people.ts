@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
-import { ROLES, STATUSES } from '../person.ts'
+import { INACTIVE_REASONS, ROLES, STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
 import { day, dayRange, email, id, instant, line, name, orBlank, paragraph, withReadOnly } from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
@@ -49,10 +49,13 @@ export const deletePerson = endpoint({
 export const reissuePass = endpoint({
   method: 'POST',
   path: '/gyms/:id/people/:pid/reissue',
-  summary: 'Replace a pass. The old code and any key tag stop working',
+  summary: 'Replace a pass. The old code stops working, and so does any key tag unless a phone was lost',
   access: 'manage',
   body: z.object({
-    lostPhone: z.boolean().optional().describe('First sign out every device that would receive the new pass'),
+    lostPhone: z
+      .boolean()
+      .optional()
+      .describe('First sign out every device that would receive the new pass. The key tag stays'),
   }),
   response: z.object({ person, code: z.string() }),
 })
@@ -66,7 +69,16 @@ export const getPersonHistory = endpoint({
   response: pageOf(scan),
 })
 
-export const invite = z.object({ personId: id, token: z.string(), url: z.string(), expiresAt: instant })
+export const invite = z.object({
+  personId: id,
+  token: z.string(),
+  url: z.string(),
+  expiresAt: instant,
+  inactive: z
+    .enum(INACTIVE_REASONS)
+    .nullable()
+    .describe('Why their pass would be refused if they joined today'),
+})
 
 export const invitePerson = endpoint({
   method: 'POST',
