@@ -1,3 +1,6 @@
+/** In place of a value, for what was typed but is only half there or does not exist, such as 31 April. */
+export const UNREADABLE = 'unreadable'
+
 export interface DateInputProps {
   mode: 'date' | 'time'
   label: string
@@ -8,4 +11,6 @@ export interface DateInputProps {
   min?: string
   max?: string
   invalid?: boolean
+  /** Typing is over. Where days are only picked, it never began. */
+  onBlur?(): void
 }

@@ -6,7 +6,8 @@ import { LIMITS } from '@gym/domain/limits'
 import { useState } from 'react'
 import { useAction } from '../../state/action'
 import { useFormat } from '../../state/format'
-import { useGym, useGymState } from '../../state/gym'
+import { useGym } from '../../state/gym'
+import { useToday } from '../../state/today'
 import { Button } from '../../ui/button'
 import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
@@ -25,7 +26,7 @@ interface Editing {
 
 export function FreezesSection({ person: { id, freezes } }: { person: Person }) {
   const gym = useGym()
-  const today = useGymState().calendar.dayOf(gym.now())
+  const today = useToday()
   const [adding, setAdding] = useState(false)
   function save(next: DayRange[]): Promise<unknown> {
     const latestFirst = [...next].sort((a, b) => daysBetween(a.from, b.from))
@@ -69,7 +70,8 @@ function FreezeRow({ freeze: { from, to }, today, others, save }: Editing & { fr
   const spent = from < today ? [{ from, to: addDays(today, -1) }] : []
   const verb = spent.length > 0 ? 'End now' : 'Remove'
   const end = useAction(async () => {
-    const message = `They can come in again ${state === 'Planned' ? 'on those days' : 'from today'}.`
+    const freed = `They can come in again ${state === 'Planned' ? 'on those days' : 'from today'}.`
+    const message = others.some((other) => other.to >= today) ? `${freed} Their other freezes stay.` : freed
     if (await confirm({ title, message, confirmLabel: verb })) await save([...others, ...spent])
   })
   return (

@@ -1,5 +1,10 @@
+import type { ResponseOf } from '@gym/domain/api/endpoint'
+import type { invitePerson } from '@gym/domain/api/people'
+import type { Person } from '@gym/domain/api/records'
+import { statusOn } from '@gym/domain/person'
 import { shareLink } from '../../platform/share'
 import { useAction } from '../../state/action'
+import { useToday } from '../../state/today'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Dialog } from '../../ui/dialog'
@@ -7,19 +12,40 @@ import { QrCode } from '../../ui/qr-code'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
+import { ReactivateButton } from './reactivate-button'
 
-export function InvitationDialog({ name, link, onClose }: { name: string; link: string; onClose(): void }) {
+interface InvitationDialogProps {
+  person: Person
+  invitation: ResponseOf<typeof invitePerson>
+  onClose(): void
+}
+
+export function InvitationDialog({
+  person,
+  invitation: { url: link, inactive },
+  onClose,
+}: InvitationDialogProps) {
+  const status = statusOn(person, useToday())
+  // The status is looked at too, since Reactivate changes it while this is open.
+  const staysOut = inactive !== null && (status === 'expired' || status === 'suspended')
   const toast = useToast()
   const share = useAction(async () => (await shareLink(link)) === 'copied' && toast('Link copied.'))
   // The server speaks plain HTTP on loopback only.
   const isLocal = link.startsWith('http:')
   return (
     <Dialog
-      title={`Invite ${name}`}
+      title={`Invite ${person.name}`}
       onClose={onClose}
       actions={<Button label="Share link" variant="primary" {...share} />}
     >
       <Text>Send them this link, or let them scan it. It works once, for 14 days.</Text>
+      {staysOut && (
+        <Banner
+          tone="warn"
+          message={`Their pass will be refused while they are ${status}.`}
+          action={<ReactivateButton person={person} />}
+        />
+      )}
       {isLocal && (
         <Banner
           tone="warn"

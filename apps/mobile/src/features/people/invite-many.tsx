@@ -82,7 +82,8 @@ function InviteDialog({ people, canMail, onClose }: Invitees & { onClose(): void
       }
     >
       <Text>
-        Each gets a link that works once, for 14 days. People with an account or a guardian need none.
+        Each gets a link that works once, for 14 days. People with an account or a guardian need none, and
+        expired people are left out.
       </Text>
       {(mail.busy || sent.size > 0) && (
         <Progress

@@ -1,4 +1,4 @@
-import { ROLES, STATUSES, type Role, type Status } from '@gym/domain/person'
+import { ROLES, STATUSES, type DayStatus, type Role } from '@gym/domain/person'
 
 export const ROLE_LABELS: Record<Role, string> = {
   owner: 'Owner',
@@ -6,10 +6,11 @@ export const ROLE_LABELS: Record<Role, string> = {
   trainer: 'Trainer',
   member: 'Member',
 }
-export const STATUS_LABELS: Record<Status, string> = {
+export const STATUS_LABELS: Record<DayStatus, string> = {
   active: 'Active',
   suspended: 'Suspended',
   expired: 'Expired',
+  frozen: 'Frozen',
 }
 
 export const ROLE_OPTIONS = [...ROLES].reverse().map((value) => ({ value, label: ROLE_LABELS[value] }))
@@ -17,3 +18,14 @@ export const STATUS_OPTIONS = STATUSES.map((value) => ({ value, label: STATUS_LA
 
 export const countPeople = (count: number): string =>
   count === 1 ? '1 person' : `${count.toLocaleString()} people`
+
+const MOST_NAMED = 3
+
+export function nameSome(people: readonly { name: string }[]): string {
+  const names = people
+    .slice(0, MOST_NAMED)
+    .map(({ name }) => name)
+    .join(', ')
+  const others = people.length - MOST_NAMED
+  return others > 0 ? `${names} and ${others.toLocaleString()} more` : names
+}

@@ -6,13 +6,15 @@ import { can } from '@gym/domain/permissions'
 import { hasEnded } from '@gym/domain/person'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
-import { useGym, useGymState } from '../../state/gym'
+import { useGym } from '../../state/gym'
+import { useToday } from '../../state/today'
 import { Button } from '../../ui/button'
 import { Grid } from '../../ui/columns'
 import { useConfirm } from '../../ui/confirm'
 import { Section } from '../../ui/section'
 import { useToast } from '../../ui/toast'
 import { ExtendButton } from './extend-button'
+import { ReactivateButton } from './reactivate-button'
 
 const WHEN_A_MEMBER_GOES = 'They are refused at the door until you make them active again.'
 const WHEN_STAFF_GO =
@@ -21,7 +23,7 @@ const WHEN_STAFF_GO =
 export function MembershipSection({ person }: { person: Person }) {
   const { id, name, role, status } = person
   const gym = useGym()
-  const today = useGymState().calendar.dayOf(gym.now())
+  const today = useToday()
   const navigation = useNavigate()
   const confirm = useConfirm()
   const toast = useToast()
@@ -30,7 +32,6 @@ export function MembershipSection({ person }: { person: Person }) {
   // An end date never locks an owner out.
   const hasLeft = status !== 'active' || (role !== 'owner' && hasEnded(person, today))
 
-  const reactivate = useAction(() => gym.call(updatePerson, { params, body: { status: 'active' } }))
   const deactivate = useAction(async () => {
     const isAtWork = isClockedIn(await gym.scans.clockOf(person), gym.now())
     const message = [
@@ -52,8 +53,8 @@ export function MembershipSection({ person }: { person: Person }) {
   return (
     <Section title="Membership">
       <Grid pairs>
-        {canBeExtended && <ExtendButton personIds={[id]} />}
-        {status !== 'active' && <Button label="Reactivate" {...reactivate} />}
+        {canBeExtended && <ExtendButton personIds={[id]} only={person} />}
+        {hasLeft && <ReactivateButton person={person} />}
         {hasLeft ? (
           <Button label="Delete" variant="danger" {...erase} />
         ) : (

@@ -39,7 +39,9 @@ export function PeopleList({ filter, onPress, selection, compact }: PeopleListPr
   const wanted = JSON.stringify(filter)
   const [scrolled, setScrolled] = useState({ wanted, limit: PAGE })
   const limit = scrolled.wanted === wanted ? scrolled.limit : PAGE
-  const found = useLocalQuery(['people', wanted, limit], ({ people }) => people.search(filter, { limit }))
+  const found = useLocalQuery(['people'], ({ people }) => people.search(filter, { limit }), {
+    refinedBy: [wanted, limit],
+  })
   return (
     <QueryState query={found}>
       {(people) => (

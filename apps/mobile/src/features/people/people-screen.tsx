@@ -13,7 +13,7 @@ import { SearchInput } from '../../ui/search-input'
 import { Inline } from '../../ui/stack'
 import { LesserButton, MainButton } from '../../ui/title-buttons'
 import { BulkBar } from './bulk-bar'
-import { ROLE_OPTIONS, STATUS_OPTIONS } from './labels'
+import { ROLE_OPTIONS, STATUS_LABELS, STATUS_OPTIONS } from './labels'
 import { PeopleList } from './people-list'
 import { RenewPassesButton } from './print-cards'
 
@@ -21,6 +21,7 @@ const ROLE_FILTERS = [{ value: undefined, label: 'All roles' }, ...ROLE_OPTIONS]
 const STATUS_FILTERS = [
   { value: undefined, label: 'Any status' },
   ...STATUS_OPTIONS,
+  { value: 'frozen', label: STATUS_LABELS.frozen },
   { value: 'ending', label: 'Ending soon' },
 ] as const
 const OLD_KEY = { value: 'old-key', label: 'Earlier key' } as const
@@ -37,7 +38,9 @@ export function PeopleScreen() {
     role: ROLE_FILTERS.find(({ value }) => value === params.role)?.value,
     status: statuses.find(({ value }) => value === params.status)?.value,
   }
-  const matching = useLocalQuery(['count', filter], ({ people }) => people.count(filter)).data
+  const matching = useLocalQuery(['count'], ({ people }) => people.count(filter), {
+    refinedBy: [filter],
+  }).data
   function setSelecting(on: boolean): void {
     setSelected(new Set())
     navigation.setParams({ selecting: on ? 'yes' : undefined })
@@ -59,11 +62,7 @@ export function PeopleScreen() {
           </>
         )
       }
-      footer={
-        params.selecting && (
-          <BulkBar filter={filter} matching={matching ?? 0} selected={selected} onSelect={setSelected} />
-        )
-      }
+      footer={params.selecting && <BulkBar filter={filter} ticked={selected} onTick={setSelected} />}
     >
       <SearchInput label="Search people" value={text} onChange={setText} />
       <Inline wrap gap="xs" justify="space-between">

@@ -1,6 +1,5 @@
 import { personFields, type PersonFields } from '@gym/domain/api/people'
 import type { Person } from '@gym/domain/api/records'
-import { useFormState } from 'react-hook-form'
 import { DateField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
 import { SegmentedField } from '../../ui/form/segmented-field'
@@ -15,8 +14,7 @@ export function PersonForm({
   onSubmit,
 }: {
   person?: Person
-  /** `edited` leaves out what was not touched, which someone else may have changed since the form opened. */
-  onSubmit(fields: PersonFields, edited: Partial<PersonFields>): Promise<unknown>
+  onSubmit(fields: PersonFields, changes: Partial<PersonFields>): Promise<unknown>
 }) {
   const form = useForm(personFields, {
     name: person?.name ?? '',
@@ -31,15 +29,12 @@ export function PersonForm({
     guardianId: person?.guardianId ?? null,
   })
   const { control } = form
-  const { dirtyFields } = useFormState({ control })
-  const editedOf = (fields: PersonFields): Partial<PersonFields> =>
-    Object.fromEntries(Object.entries(fields).filter(([name]) => dirtyFields[name as keyof PersonFields]))
   const guardian = useField({ control, name: 'guardianId' })
   return (
     <Form
       form={form}
       submitLabel="Save"
-      onSubmit={(fields) => onSubmit(fields, editedOf(fields))}
+      onSubmit={onSubmit}
       offlineMessage="Changing people needs the server. Could not reach the server, try again."
     >
       <TextField control={control} name="name" label="Name" kind="name" />

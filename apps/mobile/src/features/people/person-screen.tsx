@@ -1,11 +1,13 @@
 import { getPersonHistory } from '@gym/domain/api/people'
 import type { Person } from '@gym/domain/api/records'
 import { can } from '@gym/domain/permissions'
+import { freezeOn } from '@gym/domain/person'
 import Pencil from 'lucide-react-native/icons/pencil'
 import StickyNote from 'lucide-react-native/icons/sticky-note'
 import { useNavigate, useParams } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
 import { useServerPages } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Chip } from '../../ui/chip'
@@ -63,6 +65,7 @@ export function PersonScreen() {
 
 function Details({ person }: { person: Person }) {
   const format = useFormat()
+  const freeze = freezeOn(person, useToday())
   const guardian = usePerson(person.guardianId).data
   return (
     <Stack gap="md">
@@ -75,6 +78,7 @@ function Details({ person }: { person: Person }) {
       <Facts
         facts={{
           'Membership ends': person.membershipEndsOn ? format.day(person.membershipEndsOn) : 'Never',
+          'Frozen until': freeze && format.day(freeze.to),
           Account: person.authUid ? 'Joined' : 'Not joined yet',
           'E-mail': person.email,
           Phone: person.phone,

@@ -1,18 +1,18 @@
-import { inactiveReason, type InactiveReason, type Standing } from '@gym/domain/person'
-import { useGym, useGymState } from '../../state/gym'
-import { Chip, type ChipProps } from '../../ui/chip'
+import { statusOn, type Cover, type DayStatus } from '@gym/domain/person'
+import { useToday } from '../../state/today'
+import { Chip } from '../../ui/chip'
+import type { Tone } from '../../ui/theme'
 import { STATUS_LABELS } from './labels'
 
-const CHIPS: Record<InactiveReason | 'active', ChipProps> = {
-  active: { label: STATUS_LABELS.active, tone: 'good' },
-  suspended: { label: STATUS_LABELS.suspended, tone: 'bad' },
-  expired: { label: STATUS_LABELS.expired, tone: 'warn' },
-  ended: { label: STATUS_LABELS.expired, tone: 'warn' },
-  frozen: { label: 'Frozen' },
+const TONES: Record<DayStatus, Tone> = {
+  active: 'good',
+  suspended: 'bad',
+  expired: 'warn',
+  frozen: 'neutral',
 }
 
-/** What the door would say today, which an end date or a freeze can make differ from the stored status. */
-export function StatusChip({ person }: { person: Standing }) {
-  const today = useGymState().calendar.dayOf(useGym().now())
-  return <Chip {...CHIPS[inactiveReason(person, today) ?? 'active']} />
+/** What the door would say today. */
+export function StatusChip({ person }: { person: Cover }) {
+  const status = statusOn(person, useToday())
+  return <Chip label={STATUS_LABELS[status]} tone={TONES[status]} />
 }

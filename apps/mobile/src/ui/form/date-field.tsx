@@ -1,17 +1,17 @@
 import type { FieldValues } from 'react-hook-form'
-import { DatePicker, type DatePickerProps } from '../date-picker'
+import { DateBox, type DatePickerProps } from '../date-picker'
 import { useField, type Binding } from './use-field'
 
 type DateFieldProps = Omit<DatePickerProps, 'value' | 'onChange' | 'error'>
 
-/** A day as `YYYY-MM-DD`. */
+/** A day as `YYYY-MM-DD`. The form's schema must check its form, since typing can leave it `UNREADABLE`. */
 export function DateField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: DateFieldProps & Binding<Values, Output>) {
   const { value, onChange, error } = useField({ control, name })
-  return <DatePicker {...props} value={value ?? null} onChange={onChange} error={error} />
+  return <DateBox {...props} value={value || null} onChange={onChange} error={error} />
 }
 
 /** A time of day as `HH:mm`. */
