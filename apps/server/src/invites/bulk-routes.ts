@@ -5,14 +5,14 @@ import type { Context } from '../context.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
 import { conflict } from '../http/errors.ts'
-import { publicUrl, route } from '../http/route.ts'
+import { publicUrl, stagedRoute } from '../http/route.ts'
 import type { Letter } from '../mail/mailer.ts'
 import { requirePeople } from '../people/read-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
 import { csvStream, type CsvColumns } from '../reports/csv.ts'
 import { createInvites, type Invite } from './invites.ts'
 
-type Invited = Invite & { person: StoredPerson }
+type Invited = Invite & { person: Pick<StoredPerson, 'name' | 'email' | 'phone'> }
 
 const COLUMNS: CsvColumns<Invited> = {
   Name: ({ person }) => person.name,
@@ -23,26 +23,36 @@ const COLUMNS: CsvColumns<Invited> = {
 }
 
 export const bulkInviteRoutes = [
-  route(exportInvites, async ({ caller, body: { personIds, decimal }, http }, context) => {
-    const invited = await inviteAll(context, caller, personIds, publicUrl(context, http))
-    const options = { decimal, calendar: context.calendarOf(caller.gym) }
-    return { fileName: 'invitations.csv', content: csvStream(COLUMNS, Readable.from([invited]), options) }
-  }),
+  stagedRoute(
+    exportInvites,
+    ({ caller, body, http }, _, commit) =>
+      commit((context) => inviteAll(context, caller, body.personIds, publicUrl(context, http))),
+    {
+      async present(invited, { caller, body: { decimal } }, { calendarOf }) {
+        const options = { decimal, calendar: calendarOf(caller.gym) }
+        return { fileName: 'invitations.csv', content: csvStream(COLUMNS, Readable.from([invited]), options) }
+      },
+    },
+  ),
 
-  route(mailInvites, async ({ caller, body: { personIds }, http }, context) => {
-    const { mail, rateLimits } = context
-    if (!mail) throw conflict('no_mail', 'This server sends no e-mail. Save the links instead.')
-    for (const sender of [caller.userId, http.ip]) await rateLimits.invitationMailings.spend(sender)
-    const invited = await inviteAll(
-      context,
-      caller,
-      personIds,
-      publicUrl(context, http),
-      ({ email }) => email !== null,
-    )
-    const taken = await Promise.all(invited.map((invite) => mail.send(letterFor(invite, caller.gym.name))))
-    return { sentTo: invited.filter((_, index) => taken[index]).map(({ personId }) => personId) }
-  }),
+  stagedRoute(
+    mailInvites,
+    async ({ caller, body, http }, { mail, rateLimits }, commit) => {
+      if (!mail) throw conflict('no_mail', 'This server sends no e-mail. Save the links instead.')
+      for (const sender of [caller.userId, http.ip]) await rateLimits.invitationMailings.spend(sender)
+      return commit((context) =>
+        inviteAll(context, caller, body.personIds, publicUrl(context, http), ({ email }) => email !== null),
+      )
+    },
+    {
+      async followUp(invited, { caller }, { mail }) {
+        const taken = await Promise.all(
+          invited.map((invite) => mail?.send(letterFor(invite, caller.gym.name))),
+        )
+        return { sentTo: invited.filter((_, index) => taken[index]).map(({ personId }) => personId) }
+      },
+    },
+  ),
 ]
 
 const letterFor = ({ person, url }: Invited, gymName: string): Letter => ({
@@ -67,5 +77,8 @@ const inviteAll = (
       people.map(({ id }) => id),
       origin,
     )
-    return invites.map((invite, index) => ({ ...invite, person: people[index]! }))
+    return invites.map((invite, index) => {
+      const { name, email, phone } = people[index]!
+      return { ...invite, person: { name, email, phone } }
+    })
   })
