@@ -19,7 +19,8 @@ async function setUp(t, people, env) {
     const [returnedTo, answer] = (await at.visit(url, form)).split('?')
     return { ticket, answer, returnedTo }
   }
-  const finish = (body) => nobody.request('POST', '/auth/provider/finish', body)
+  const finish = ({ ticket, answer, invitation }) =>
+    nobody.request('POST', '/auth/provider/finish', { ticket, answer, invitation })
   async function signIn(subject, { invitation, at } = {}) {
     const { status, body } = await finish({ ...(await begin({ subject }, 'phone', at)), invitation })
     return status === 200 ? apiClient(server.url, body).get('/me') : body.error.code
