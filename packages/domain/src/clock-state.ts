@@ -1,5 +1,4 @@
-import type { Direction } from './scan.ts'
-import { HOUR, SECOND } from './time.ts'
+import { HOUR, MINUTE, SECOND } from './time.ts'
 
 export const DOUBLE_PUNCH = 60 * SECOND
 export const LONGEST_SHIFT = 16 * HOUR
@@ -10,16 +9,18 @@ export interface ClockState {
   lastEventAt: number | null
 }
 
-export type ClockStep = { direction: Direction } | { repeats: number }
+export type ClockStep = { direction: 'in' } | { direction: 'out'; since: number } | { repeats: number }
 
 export const isClockedIn = ({ openSince }: ClockState, at: number): boolean =>
   openSince !== null && at - openSince <= LONGEST_SHIFT
 
 /** What a shift scan or button press at that instant does. */
 export function nextClockStep(state: ClockState, at: number): ClockStep {
-  const { lastEventAt } = state
+  const { openSince, lastEventAt } = state
   if (lastEventAt !== null && Math.abs(at - lastEventAt) < DOUBLE_PUNCH) return { repeats: lastEventAt }
-  return { direction: isClockedIn(state, at) ? 'out' : 'in' }
+  return openSince !== null && isClockedIn(state, at)
+    ? { direction: 'out', since: openSince }
+    : { direction: 'in' }
 }
 
 export function advanceClock(state: ClockState, at: number): ClockState {
@@ -27,6 +28,13 @@ export function advanceClock(state: ClockState, at: number): ClockState {
   if ('repeats' in step) return state
   return { openSince: step.direction === 'in' ? at : null, lastEventAt: at }
 }
+
+/** After "I am starting now", whatever the state was. */
+export const startClock = (at: number): ClockState => ({ openSince: at, lastEventAt: at })
+
+/** Between two readings of a clock that shows no seconds, so 09:00 to 17:00 is always eight hours. */
+export const minutesBetween = (start: number, end: number): number =>
+  Math.max(0, Math.floor(end / MINUTE) - Math.floor(start / MINUTE))
 
 /** Takes back the last event. `earlierAt` is the one before it, if that is known. */
 export const rewindClock = (

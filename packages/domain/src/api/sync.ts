@@ -19,6 +19,12 @@ export const scanUpload = withReadOnly(
     method: z.enum(METHODS).nullish().describe('`pass` if left out'),
     note: reason.nullish().describe('Why the person was let in anyway'),
     direction: z.enum(DIRECTIONS).nullish().describe('What a shift scan showed'),
+    startsShift: z
+      .boolean()
+      .nullish()
+      .describe(
+        '"I am starting now": a clock-in whatever came before. It replaces a punch of the last minute',
+      ),
     clockJumped: z.boolean().nullish().describe("The device's clock jumped while it was offline"),
   }),
   scan,
