@@ -1,6 +1,6 @@
 import type { AuditAction } from './audit.ts'
 import type { Conflict, Method, Mode, Outcome, Reason } from './scan.ts'
-import type { ShiftFlag } from './shifts.ts'
+import type { ShiftFlag } from './shift-flags.ts'
 
 export const REASON_MESSAGES: Record<Reason, string> = {
   not_a_pass: 'Not a valid pass',
@@ -29,9 +29,14 @@ export const CONFLICT_MESSAGES: Record<Conflict, string> = {
 export const SHIFT_FLAG_MESSAGES: Record<ShiftFlag, string> = {
   auto_closed: 'Closed automatically',
   long: 'Over 12 hours',
+  night: 'Through the night',
   other_direction: 'The scanner showed the other direction',
   clock_jumped: "The scanner's clock jumped",
+  arrived_late: 'A punch arrived much later',
+  backdated: 'A punch may be backdated',
+  undone_late: 'A punch was undone later',
   scanned_since: 'Scans arrived after the correction',
+  after_flagged: 'Follows a doubtful shift',
 }
 
 export const MODE_NAMES: Record<Mode, string> = { entry: 'Entry', session: 'Session', shift: 'Shift' }
@@ -69,7 +74,11 @@ export const AUDIT_MESSAGES: Record<AuditAction, string> = {
   shift_added: 'Shift added',
   shift_corrected: 'Shift corrected',
   shift_removed: 'Shift removed',
+  shift_checked: 'Shift checked',
+  shift_unchecked: 'Check of a shift taken back',
   shift_scan_undone: 'Shift scan undone',
+  punch_added: 'Punch added',
+  punch_removed: 'Added punch taken back',
   conflict_approved: 'Conflict approved',
   conflict_dismissed: 'Conflict dismissed',
   backup_restored: 'Backup restored',

@@ -6,6 +6,7 @@ import * as gymsAndPeople from './migrations/002-gyms-and-people.ts'
 import * as attendance from './migrations/003-attendance.ts'
 import * as keptWrites from './migrations/004-kept-writes.ts'
 import * as photoTimes from './migrations/005-photo-times.ts'
+import * as punches from './migrations/006-punches.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-attendance': attendance,
   '004-kept-writes': keptWrites,
   '005-photo-times': photoTimes,
+  '006-punches': punches,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

@@ -1,4 +1,5 @@
 import type { Role, Status } from '@gym/domain/person'
+import type { Arrival, PunchSource, PunchState } from '@gym/domain/recorded-shifts'
 import type { Conflict, Direction, Method, Mode, Outcome, Reason, Result, Review } from '@gym/domain/scan'
 import type { SessionType } from '@gym/domain/session'
 
@@ -64,6 +65,8 @@ export interface GymDeviceRow {
   personId: string
   hasKey: Flag
   lastSyncAt: number
+  /** What `lastSyncAt` was before. */
+  earlierSyncAt: number | null
 }
 
 export interface StandingColumns {
@@ -173,17 +176,31 @@ export interface CheckInCountRow {
   count: number
 }
 
-/** Derived from a person's shift scans; see `RecordedShift`. */
-export interface ShiftRow {
+/** See `Punch`. One that was scanned has its scan's id. */
+export interface PunchRow {
   gymId: string
   id: string
   personId: string
-  clockIn: number
-  clockOut: number | null
-  closesAt: number
-  source: 'scan' | 'button'
-  otherDirection: Flag
+  at: number
+  source: PunchSource
+  state: PunchState
+  shown: Direction | null
+  startsShift: Flag
   clockJumped: Flag
+  receivedAt: number
+  arrival: Arrival
+  madeBy: string | null
+  reason: Sealed | null
+}
+
+/** See `Check`. */
+export interface ShiftCheckRow {
+  gymId: string
+  shiftId: string
+  personId: string
+  clockIn: number
+  basis: string
+  night: Flag
 }
 
 export interface ShiftCorrectionRow {
@@ -191,7 +208,7 @@ export interface ShiftCorrectionRow {
   id: string
   personId: string
   clockIn: number
-  clockOut: number
+  clockOut: number | null
   removed: Flag
   originalClockIn: number | null
   originalClockOut: number | null
@@ -248,7 +265,8 @@ export interface Tables {
   scans: ScanRow
   undos: UndoRow
   checkInCounts: CheckInCountRow
-  shifts: ShiftRow
+  punches: PunchRow
+  shiftChecks: ShiftCheckRow
   shiftCorrections: ShiftCorrectionRow
   audit: AuditRow
   keptWrites: KeptWriteRow

@@ -16,10 +16,11 @@ const GYM_TABLES: Record<GymTable, true> = {
   passKeys: true,
   people: true,
   photos: true,
+  punches: true,
   scans: true,
   sessions: true,
+  shiftChecks: true,
   shiftCorrections: true,
-  shifts: true,
   standings: true,
   undos: true,
 }

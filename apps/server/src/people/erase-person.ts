@@ -1,5 +1,5 @@
-import { sql } from 'kysely'
 import type { GymWrite } from '../gyms/write-gym.ts'
+import { eraseAnswersAbout } from '../repeats/kept-writes.ts'
 import { readPeople } from './read-people.ts'
 import { savePeople } from './save-people.ts'
 import { NO_DETAILS, type StoredPerson } from './stored-person.ts'
@@ -31,19 +31,13 @@ export async function erasePerson(write: GymWrite, person: StoredPerson): Promis
 
   // Devices null their own copies when they pull the deletion, so these rows keep their place in the feed.
   await db.updateTable('scans').set({ personId: null, note: null }).where('personId', '=', id).execute()
+  await eraseAnswersAbout(write, id)
   await db.deleteFrom('photos').where('personId', '=', id).execute()
   await db.deleteFrom('invites').where('personId', '=', id).execute()
   await db.deleteFrom('gymDevices').where('gymId', '=', gym.id).where('personId', '=', id).execute()
-  // Nothing can clock them out any more.
-  await db
-    .updateTable('shifts')
-    .set({ closesAt: sql`case when "clockIn" > ${now} then "clockIn" else ${now} end` })
-    .where('personId', '=', id)
-    .where('clockOut', 'is', null)
-    .where('closesAt', '>', now)
-    .execute()
 
   // Reasons are free text, which may name them.
+  await db.updateTable('punches').set({ reason: null }).where('personId', '=', id).execute()
   for (const row of await db
     .selectFrom('shiftCorrections')
     .select('id')

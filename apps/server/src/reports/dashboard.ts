@@ -1,4 +1,5 @@
 import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
+import type { Calendar } from '@gym/domain/calendar'
 import { monthOf, weekOf, type Day } from '@gym/domain/days'
 import type { Span } from '@gym/domain/time'
 import { sql } from 'kysely'
@@ -6,7 +7,8 @@ import { hasCheckIns } from '../check-ins/counts.ts'
 import { recentCheckIns } from '../check-ins/recent-check-ins.ts'
 import type { Context } from '../context.ts'
 import { route } from '../http/route.ts'
-import { hoursSummary, readShifts } from '../shifts/read-shifts.ts'
+import { readShifts } from '../shifts/read-shifts.ts'
+import { hoursSummary } from '../shifts/shift-views.ts'
 import { personNames, type Labels } from './labels.ts'
 import { waitingConflicts } from './scan-list.ts'
 import { listedSessions } from './session-list.ts'
@@ -33,7 +35,7 @@ export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, co
     week: { ...checkIns.week, ...(await sessionsSince(week)) },
     month: { ...checkIns.month, ...(await sessionsSince(month)) },
     heat: checkIns.heat,
-    hours: await staffHours(context, gym.id, names, calendar.spanOf(week)),
+    hours: await staffHours(context, gym.id, names, calendar, calendar.spanOf(week)),
     conflicts,
   }
 })
@@ -69,9 +71,10 @@ async function staffHours(
   context: Context,
   gymId: string,
   names: Labels,
+  calendar: Calendar,
   span: Span,
 ): Promise<Dashboard['hours']> {
-  const shiftsBy = await readShifts(context, { gymId, span, now: context.now() })
+  const shiftsBy = await readShifts(context, { gymId, span, calendar, now: context.now() })
   const nameOf = await names([...shiftsBy.keys()])
   return [...shiftsBy]
     .map(([id, shifts]) => hoursSummary(id, nameOf(id), shifts, span))

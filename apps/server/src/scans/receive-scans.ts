@@ -1,6 +1,7 @@
 import type { ScanUpload } from '@gym/domain/api/sync'
 import { flag, type ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
+import { isPunch, notePunches } from '../shifts/save-punches.ts'
 import { distinct, readScans } from './read-scans.ts'
 import { readHistories, recheck, type History } from './recheck.ts'
 import { saveScans } from './save-scans.ts'
@@ -12,6 +13,8 @@ export type Answer = ScanRow | string
 
 export interface Scanner {
   personId: string
+  /** The sign-in that sent the scans. */
+  deviceId: string
   /** Handing in a queue after losing the right to scan. */
   removed: boolean
 }
@@ -28,6 +31,7 @@ export async function receiveScans(write: GymWrite, uploads: readonly IncomingSc
   const sessions = await readSessions(write, distinct(uploads.map(({ sessionId }) => sessionId)))
 
   const fresh: ScanRow[] = []
+  const punches: IncomingScan[] = []
   const answers = uploads.map((upload) => {
     const seen = known.get(upload.id)
     if (seen) return seen
@@ -37,9 +41,11 @@ export async function receiveScans(write: GymWrite, uploads: readonly IncomingSc
     const scan = toRow(write, upload, history)
     known.set(scan.id, scan)
     fresh.push(scan)
+    if (isPunch(scan)) punches.push(upload)
     return scan
   })
 
+  await notePunches(write, punches)
   await saveScans(
     write,
     fresh.map((scan) => ({ scan, was: null })),
@@ -61,9 +67,10 @@ async function readSessions({ db, engine, gym }: GymWrite, ids: string[]): Promi
 }
 
 function problemWith(upload: IncomingScan, history: History | undefined, sessions: Sessions): string | null {
-  const { personId, sessionId, mode, result, method, note } = upload
+  const { personId, sessionId, mode, result, method, note, scanner } = upload
   if (personId && !history) return 'personId: Not a person of this gym'
   if (!personId && result === 'accepted') return 'personId: An accepted scan needs a person'
+  if (method === 'button' && personId !== scanner.personId) return 'method: The button clocks only yourself'
   if (sessionId && !sessions.has(sessionId)) return 'sessionId: Not a session of this gym'
   if (!sessionId && mode === 'session') return 'sessionId: A scan in Session mode needs a session'
   return method === 'override' && !note ? 'note: Letting someone in anyway needs a reason' : null
@@ -73,7 +80,13 @@ function toRow(write: GymWrite, upload: IncomingScan, history: History | undefin
   const { id, scanner, mode, result } = upload
   const method = upload.method ?? 'pass'
   const scannedAt = Date.parse(upload.scannedAt)
-  const { outcome, conflict } = recheck(write, { result, method, mode, scannedAt }, history, scanner.removed)
+  const clockJumped = flag(upload.clockJumped ?? false)
+  const { outcome, conflict } = recheck(
+    write,
+    { result, method, mode, scannedAt, clockJumped },
+    history,
+    scanner.removed,
+  )
   const isAnonymous = !history || history.deleted
   return {
     gymId: write.gym.id,
@@ -89,7 +102,7 @@ function toRow(write: GymWrite, upload: IncomingScan, history: History | undefin
     result,
     reason: upload.reason ?? null,
     direction: upload.direction ?? null,
-    clockJumped: flag(upload.clockJumped ?? false),
+    clockJumped,
     note: upload.note && !isAnonymous ? write.vault.seal(upload.note, id) : null,
     outcome,
     conflict,

@@ -1,9 +1,11 @@
 import type { UndoUpload } from '@gym/domain/api/sync'
+import { isLateUndo } from '@gym/domain/shift-flags'
 import { toIso } from '@gym/domain/time'
 import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import type { UndoRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
+import { markUndoneLate } from '../shifts/save-punches.ts'
 import { readScans } from './read-scans.ts'
 import type { Answer, Scanner } from './receive-scans.ts'
 import { saveScans, type ScanChange } from './save-scans.ts'
@@ -37,6 +39,14 @@ export async function receiveUndos(
   await putRows(write, 'undos', undos)
   await saveScans(write, changes)
   const punches = changes.filter(({ scan, was }) => scan.mode === 'shift' && was === 'counted')
+  const undoneAt = new Map(undos.map((undo) => [undo.scanId, undo.undoneAt]))
+  const late = punches.filter(({ scan: { id, scannedAt, receivedAt } }) =>
+    isLateUndo({ at: scannedAt, receivedAt }, { at: undoneAt.get(id)!, receivedAt: write.now }),
+  )
+  await markUndoneLate(
+    write,
+    late.map(({ scan }) => scan.id),
+  )
   await audit(
     write,
     punches.map(({ scan }) => ({

@@ -45,7 +45,13 @@ type Finding = Pick<ScanRow, 'outcome' | 'conflict'>
 /** Checks what a device showed against what the server knows of that moment. */
 export function recheck(
   { calendar, now }: GymWrite,
-  { result, method, mode, scannedAt }: Pick<ScanRow, 'result' | 'method' | 'mode' | 'scannedAt'>,
+  {
+    result,
+    method,
+    mode,
+    scannedAt,
+    clockJumped,
+  }: Pick<ScanRow, 'result' | 'method' | 'mode' | 'scannedAt' | 'clockJumped'>,
   history: History | undefined,
   byRemovedStaff: boolean,
 ): Finding {
@@ -54,6 +60,10 @@ export function recheck(
   if (refusal?.reason === 'pass_required') return { outcome: 'refused', conflict: null }
   if (byRemovedStaff) return { outcome: 'conflict', conflict: 'removed_staff' }
   if (scannedAt > now + CLOCK_ALLOWANCE) return { outcome: 'conflict', conflict: 'future' }
+  // Its time is the scanner's best guess. The true one lies between that and now, so only today's is sure of its day.
+  if (clockJumped && mode !== 'shift' && calendar.dayOf(scannedAt) !== calendar.dayOf(now)) {
+    return { outcome: 'conflict', conflict: 'clock' }
+  }
   // Someone who was made a member while the scanner was offline is no longer active as staff.
   return refusal ? { outcome: 'conflict', conflict: 'inactive' } : { outcome: 'counted', conflict: null }
 }

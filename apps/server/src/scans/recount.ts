@@ -9,7 +9,7 @@ import type { ScanChange } from './save-scans.ts'
 /** More than two windows, so that no stored scan is a neighbour of two runs. */
 const FAR_APART = 6 * ENTRY_WINDOW
 
-export const earliest = (scans: readonly ScanRow[]): number =>
+const earliest = (scans: readonly ScanRow[]): number =>
   scans.reduce((at, scan) => Math.min(at, scan.scannedAt), Infinity)
 const latest = (scans: readonly ScanRow[]): number =>
   scans.reduce((at, scan) => Math.max(at, scan.scannedAt), -Infinity)

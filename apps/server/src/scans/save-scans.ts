@@ -4,9 +4,9 @@ import { putRows } from '../db/put-rows.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { countAttendees } from '../sessions/turnout.ts'
-import { recordShiftsFrom } from '../shifts/record-shifts.ts'
-import { distinct, isContender } from './read-scans.ts'
-import { earliest, recountAttendance, recountEntries } from './recount.ts'
+import { followScans, isPunch } from '../shifts/save-punches.ts'
+import { distinct } from './read-scans.ts'
+import { recountAttendance, recountEntries } from './recount.ts'
 
 export interface ScanChange {
   /** Give an accepted scan that nothing bars the outcome `counted`; it is set to `duplicate` if it is one. */
@@ -36,13 +36,5 @@ export async function saveScans(write: GymWrite, changes: readonly ScanChange[])
   }
   await countAttendees(write, distinct(changes.map(({ scan }) => scan.sessionId)))
 
-  const shiftScans = changes
-    .map(({ scan }) => scan)
-    .filter(({ mode, result }) => mode === 'shift' && result === 'accepted')
-  for (const [personId, scans] of Map.groupBy(shiftScans, (scan) => scan.personId)) {
-    if (personId === null) continue
-    const effective = await recordShiftsFrom(write, personId, earliest(scans))
-    for (const scan of scans.filter(isContender))
-      scan.outcome = effective.has(scan.id) ? 'counted' : 'duplicate'
-  }
+  await followScans(write, changes.map(({ scan }) => scan).filter(isPunch))
 }

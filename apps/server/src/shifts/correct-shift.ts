@@ -1,6 +1,8 @@
-import { correctShift } from '@gym/domain/api/shifts'
+import { addShift, correctShift } from '@gym/domain/api/shifts'
 import { LONGEST_SHIFT } from '@gym/domain/clock-state'
-import { toIso, toIsoOrNull, type Span } from '@gym/domain/time'
+import { recordShifts, type Correction } from '@gym/domain/recorded-shifts'
+import type { FlaggedShift } from '@gym/domain/shift-flags'
+import { DAY, overlap, type Span } from '@gym/domain/time'
 import { v7 as uuid } from 'uuid'
 import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
@@ -8,98 +10,155 @@ import { flag } from '../db/schema.ts'
 import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
 import { conflict, invalid, notFound } from '../http/errors.ts'
 import { route } from '../http/route.ts'
-import { requirePerson } from '../people/read-people.ts'
-import { readShifts, type ExplainedShift } from './read-shifts.ts'
-import { recordShiftsFrom } from './record-shifts.ts'
+import { auditedTimes, saveCheck } from './check-shift.ts'
+import { pairAgain } from './pair-again.ts'
+import { requireShift, shiftsDuring, type OwnedShift } from './read-shifts.ts'
+import { readTimesheet } from './read-timesheets.ts'
+import { requireStaff } from './require-staff.ts'
 
-export const correctShiftRoute = route(correctShift, ({ caller, params, body }, context) =>
-  writeGym(context, caller, async (write) => {
-    const { now, vault } = write
-    const { id: gymId, pid: personId } = params
-    const { shiftId, reason, removed = false } = body
-    const [start, end] = [Date.parse(body.clockIn), Date.parse(body.clockOut)]
-    if (end > now) throw invalid({ clockOut: 'Must not be in the future' })
-    await requirePerson(write, gymId, personId)
+export const correctionRoutes = [
+  route(addShift, ({ caller, params: { pid: personId }, body }, context) =>
+    writeGym(context, caller, async (write) => {
+      const clockIn = Date.parse(body.clockIn)
+      if (body.shiftId) {
+        const found = await requireShift(write, body.shiftId)
+        if (found.personId !== personId) throw notFound('That shift')
+        return correct(write, found, body)
+      }
+      if (body.removed) throw notFound('That shift')
+      await requireStaff(write, personId, clockIn)
+      const clockOut = Date.parse(body.clockOut)
+      const times = { clockIn, clockOut }
+      const added = {
+        id: uuid(),
+        ...times,
+        removed: false,
+        original: null,
+        madeAt: write.now,
+        reason: body.reason,
+      }
+      await checkTimes(write, personId, added)
+      await saveCorrection(write, personId, added, clockIn)
+      await audit(write, [{ action: 'shift_added', personId, to: auditedTimes(times), reason: body.reason }])
+    }),
+  ),
 
-    const shift = shiftId ? await findShift(write, personId, shiftId) : undefined
-    if (!shift && (shiftId || removed)) throw notFound('That shift')
-    const overlapping = removed ? [] : await shiftsDuring(write, personId, { start, end })
-    if (overlapping.some((other) => other.id !== shiftId && !other.correction?.removed)) {
-      throw conflict('overlap', 'This overlaps another of their shifts. Correct that one first.')
-    }
+  route(correctShift, ({ caller, params, body }, context) =>
+    writeGym(context, caller, async (write) =>
+      correct(write, await requireShift(write, params.shiftId), body),
+    ),
+  ),
+]
 
-    // The first correction is when the shift was settled; later scans must keep their pairing.
-    const settledAt = shift?.correction?.madeAt ?? now
-    const madeAt = Math.max(settledAt, end - 1)
-    await checkNoClockIn(write, personId, settledAt, Math.min(madeAt, settledAt + LONGEST_SHIFT))
+interface Changes {
+  clockIn?: string
+  clockOut?: string
+  removed?: boolean
+  reason: string
+}
 
-    // A second correction replaces the first, and keeps what the scans said as the original.
-    const id = shift?.correction?.id ?? uuid()
-    const original = shift?.correction ? shift.correction.original : shift
-    const row = {
-      gymId,
-      id,
+async function correct(write: GymWrite, { personId, shift }: OwnedShift, changes: Changes): Promise<void> {
+  const correction = correctionOf(shift, changes, write.now)
+  const { id, clockIn, clockOut, removed, reason } = correction
+  if (!removed || changes.clockIn || changes.clockOut) await checkTimes(write, personId, correction, shift)
+
+  // The first correction is when the shift was settled; later punches must keep their pairing.
+  const settledAt = correction.madeAt
+  const madeAt = Math.max(settledAt, (clockOut ?? clockIn) - 1)
+  await checkNoClockIn(write, personId, {
+    start: settledAt,
+    end: Math.min(madeAt, settledAt + LONGEST_SHIFT),
+  })
+  await saveCorrection(write, personId, { ...correction, madeAt }, shift.clockIn)
+  // The owner has now seen the scans that arrived after the last correction.
+  if (shift.flags.includes('scanned_since') && clockOut !== null)
+    await saveCheck(write, await requireShift(write, id))
+
+  const to = removed ? null : auditedTimes(correction)
+  await audit(write, [
+    {
+      action: removed ? 'shift_removed' : 'shift_corrected',
       personId,
-      clockIn: start,
-      clockOut: end,
-      removed: flag(removed),
-      originalClockIn: original?.clockIn ?? null,
-      originalClockOut: original?.clockOut ?? null,
-      reason: vault.seal(reason, id),
-      madeBy: caller.personId,
-      madeAt,
-    }
-    await putRows(write, 'shiftCorrections', [row], ['gymId', 'id'])
-    const earliest = Math.min(start, shift?.clockIn ?? start, original?.clockIn ?? start)
-    await recordShiftsFrom(write, personId, earliest - LONGEST_SHIFT)
+      from: auditedTimes(shift),
+      to,
+      reason,
+    },
+  ])
+}
 
-    const action = removed ? 'shift_removed' : shift ? 'shift_corrected' : 'shift_added'
-    const from = shift && `${toIso(shift.clockIn)}/${toIsoOrNull(shift.clockOut) ?? ''}`
-    await audit(write, [
-      { action, personId, from, to: removed ? null : `${toIso(start)}/${toIso(end)}`, reason },
-    ])
-  }),
-)
+/** A second correction replaces the first, and keeps what the punches said as the original. */
+function correctionOf(shift: FlaggedShift, changes: Changes, now: number): Correction {
+  const { removed = false, reason } = changes
+  const earlier = shift.correction
+  const clockIn = changes.clockIn ? Date.parse(changes.clockIn) : shift.clockIn
+  const punchedOut = shift.autoClosed ? null : shift.clockOut
+  const clockOut = changes.clockOut
+    ? Date.parse(changes.clockOut)
+    : (punchedOut ?? (removed ? clockIn : null))
+  const said = { clockIn, clockOut, removed, reason }
+  if (earlier && earlier.clockOut !== null) return { ...earlier, ...said }
+  const original = { clockIn: earlier?.original?.clockIn ?? shift.clockIn, clockOut: shift.clockOut }
+  return { id: earlier?.id ?? uuid(), original, madeAt: now, ...said }
+}
+
+async function checkTimes(
+  write: GymWrite,
+  personId: string,
+  { clockIn, clockOut, removed }: Correction,
+  shift?: FlaggedShift,
+): Promise<void> {
+  const { now } = write
+  const span = { start: clockIn, end: clockOut ?? shift?.clockOut ?? now }
+  const length = span.end - span.start
+  if (clockOut === null) {
+    if (length < 0) throw invalid({ clockIn: 'Must be before the end of the shift, and not in the future' })
+  } else if (length <= 0 || length > DAY) {
+    throw invalid({ clockOut: 'Must be after the start, by 24 hours at most' })
+  } else if (clockOut > now && clockOut !== shift?.clockOut) {
+    throw invalid({ clockOut: 'Must not be in the future' })
+  }
+
+  const isInTheWay = (other: FlaggedShift): boolean =>
+    other.id !== shift?.id &&
+    !other.correction?.removed &&
+    overlap(span, { start: other.clockIn, end: other.clockOut ?? Infinity }) > 0
+  if (!removed && (await shiftsDuring(write, personId, span)).some(isInTheWay)) {
+    throw conflict('overlap', 'This overlaps another of their shifts. Correct that one first.')
+  }
+}
 
 /** A shift that was settled only after the next clock-in would take that for its clock-out. */
-async function checkNoClockIn(
-  { db }: GymWrite,
-  personId: string,
-  after: number,
-  until: number,
-): Promise<void> {
-  const next = await db
-    .selectFrom('shifts')
-    .select('id')
-    .where('personId', '=', personId)
-    .where('clockIn', '>', after)
-    .where('clockIn', '<=', until)
-    .executeTakeFirst()
-  if (next)
+async function checkNoClockIn(write: GymWrite, personId: string, span: Span): Promise<void> {
+  if (span.end === span.start) return
+  const { punches, corrections } = await readTimesheet(write, { gymId: write.gym.id, personId }, span)
+  const starts = recordShifts(punches, corrections).shifts.map(({ opening }) => opening.at)
+  if (starts.some((at) => at > span.start && at <= span.end)) {
     throw conflict(
       'past_next_shift',
       'That is after their next shift. Remove this one, and add the right one.',
     )
+  }
 }
 
-async function shiftsDuring(write: GymWrite, personId: string, span: Span): Promise<ExplainedShift[]> {
-  const shiftsBy = await readShifts(write, { gymId: write.gym.id, personId, span, now: write.now })
-  return shiftsBy.get(personId) ?? []
-}
-
-/** A shift has the id of its correction, or else of the scan that opened it. */
-async function findShift(write: GymWrite, personId: string, id: string): Promise<ExplainedShift | undefined> {
-  const { db, gym } = write
-  const found = await db
-    .selectFrom('shiftCorrections')
-    .select('clockIn')
-    .where('gymId', '=', gym.id)
-    .where('id', '=', id)
-    .unionAll(
-      db.selectFrom('scans').select('scannedAt as clockIn').where('id', '=', id).where('gymId', '=', gym.id),
-    )
-    .executeTakeFirst()
-  if (!found) return undefined
-  const around = { start: found.clockIn - LONGEST_SHIFT, end: found.clockIn + 1 }
-  return (await shiftsDuring(write, personId, around)).find((shift) => shift.id === id)
+async function saveCorrection(
+  write: GymWrite,
+  personId: string,
+  { id, clockIn, clockOut, removed, original, reason, madeAt }: Correction,
+  formerStart: number,
+): Promise<void> {
+  const row = {
+    gymId: write.gym.id,
+    id,
+    personId,
+    clockIn,
+    clockOut,
+    removed: flag(removed),
+    originalClockIn: original?.clockIn ?? null,
+    originalClockOut: original?.clockOut ?? null,
+    reason: write.vault.seal(reason, id),
+    madeBy: write.actorId!,
+    madeAt,
+  }
+  await putRows(write, 'shiftCorrections', [row], ['gymId', 'id'])
+  await pairAgain(write, personId, Math.min(clockIn, formerStart, original?.clockIn ?? clockIn))
 }

@@ -10,19 +10,23 @@ import { conflict } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { receiveScans } from '../scans/receive-scans.ts'
-import { correctShiftRoute } from './correct-shift.ts'
-import { hoursView, readShifts } from './read-shifts.ts'
+import { checkRoutes } from './check-shift.ts'
+import { correctionRoutes } from './correct-shift.ts'
+import { punchRoutes } from './punch-routes.ts'
+import { readShifts } from './read-shifts.ts'
+import { shiftViews, totalsOf } from './shift-views.ts'
 
 export const shiftRoutes = [
   route(getMyWeek, async ({ caller: { gym, personId } }, context) => {
     const calendar = context.calendarOf(gym)
     const now = context.now()
     const span = calendar.spanOf(weekOf(calendar.dayOf(now), gym.weekStartsOn))
-    const shiftsBy = await readShifts(context, { gymId: gym.id, personId, span, now })
-    return hoursView(shiftsBy.get(personId) ?? [], span)
+    const shiftsBy = await readShifts(context, { gymId: gym.id, personId, span, calendar, now })
+    const shifts = shiftsBy.get(personId) ?? []
+    return { ...totalsOf(shifts, span), shifts: await shiftViews(context, gym.id, shifts, span) }
   }),
 
-  route(pressClock, ({ caller, body: { direction } }, context) =>
+  route(pressClock, ({ caller, body: { direction, startsShift } }, context) =>
     writeGym(context, caller, async (write) => {
       const { personId, deviceId } = caller
       const person = await requirePerson(write, write.gym.id, personId)
@@ -36,7 +40,7 @@ export const shiftRoutes = [
       if ('reason' in verdict) throw conflict(verdict.result, REASON_MESSAGES[verdict.reason])
       if (verdict.result === 'duplicate')
         throw conflict('too_soon', 'You clocked in or out less than a minute ago.')
-      if (verdict.direction !== direction)
+      if (verdict.direction !== direction && !startsShift)
         throw conflict('already_clocked', `You are already clocked ${direction}.`)
       const scan: ScanUpload = {
         id: uuid(),
@@ -47,11 +51,14 @@ export const shiftRoutes = [
         scannedAt: toIso(write.now),
         result: 'accepted',
         direction,
+        startsShift,
       }
       await receiveScans(write, [{ ...scan, scanner: caller }])
       return { scan }
     }),
   ),
 
-  correctShiftRoute,
+  ...punchRoutes,
+  ...correctionRoutes,
+  ...checkRoutes,
 ]

@@ -40,6 +40,7 @@ export const getDashboard = endpoint({
           personId: id.nullable(),
           name: z.string().nullable(),
           minutes: z.int(),
+          uncheckedMinutes: z.int(),
           openSince: instant.nullable(),
         }),
       )
