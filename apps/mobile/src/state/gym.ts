@@ -13,3 +13,13 @@ export const useGymState = (): GymState => useObserved(useGym().state)
 export const useSyncStatus = (): SyncStatus => useObserved(useGym().status)
 
 export const useKioskMode = (): KioskMode => useObserved(useGym().kiosk.state).mode
+
+/** Calls the listener each time the server is reached after it was not. Returns the way to stop. */
+export function onReconnect({ status }: OpenGym, listener: () => void): () => void {
+  let wasOffline = status.get().offline
+  return status.subscribe(() => {
+    const { offline } = status.get()
+    if (wasOffline && !offline) listener()
+    wasOffline = offline
+  })
+}

@@ -1,3 +1,4 @@
+import { Unreachable } from '@gym/client/errors'
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import { useIsFocused } from '@react-navigation/native'
 import {
@@ -10,7 +11,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { onForeground } from '../platform/foreground'
-import { useGym } from './gym'
+import { onReconnect, useGym } from './gym'
 
 type Source = 'local' | 'server'
 type Read<Data> = (gym: OpenGym) => Promise<Data>
@@ -106,14 +107,17 @@ export function keepQueriesFresh(client: QueryClient, gym: OpenGym): () => void 
     timers.set(source, setTimeout(run, PAUSES[source]))
   }
 
-  let wasOffline = false
   const stops = [
     gym.onChange(() => refresh('local')),
     gym.onChange(() => refresh('server')),
+    onReconnect(gym, () => refresh('server')),
+    // One request can be lost while the sync notices nothing. The next sync shows that it is worth another try.
     gym.status.subscribe(() => {
-      const { offline } = gym.status.get()
-      if (wasOffline && !offline) refresh('server')
-      wasOffline = offline
+      if (gym.status.get().offline) return
+      void client.invalidateQueries(
+        { predicate: ({ state }) => state.error instanceof Unreachable },
+        { cancelRefetch: false },
+      )
     }),
   ]
   return () => {

@@ -22,6 +22,7 @@ const shownForMs = { neutral: 3500, bad: 7000 }
 const tabBarClearance = 76
 
 const ToastContext = createContext<ShowToast>(() => {})
+const WithdrawContext = createContext<(message: string) => void>(() => {})
 const ShownContext = createContext<Shown>({ toast: null, regions: [], setRegions: () => {} })
 
 /** Says briefly that something was done, or was not. */
@@ -29,10 +30,19 @@ export function useToast(): ShowToast {
   return use(ToastContext)
 }
 
+/** Takes a toast away early, when what it says no longer holds. */
+export function useWithdrawToast(): (message: string) => void {
+  return use(WithdrawContext)
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [regions, setRegions] = useState<string[]>([])
   const [toast, setToast] = useState<Toast | null>(null)
   const show = useCallback<ShowToast>((message, tone = 'neutral') => setToast({ message, tone }), [])
+  const withdraw = useCallback(
+    (message: string) => setToast((shown) => (shown?.message === message ? null : shown)),
+    [],
+  )
 
   useEffect(() => {
     if (!toast) return
@@ -43,10 +53,12 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={show}>
-      <ShownContext value={{ toast, regions, setRegions }}>
-        <ToastRegion />
-        {children}
-      </ShownContext>
+      <WithdrawContext value={withdraw}>
+        <ShownContext value={{ toast, regions, setRegions }}>
+          <ToastRegion />
+          {children}
+        </ShownContext>
+      </WithdrawContext>
     </ToastContext>
   )
 }

@@ -8,6 +8,8 @@ import { SelectField } from '../../ui/form/select-field'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
 
+type Settings = z.output<typeof gymSettings>
+
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
   (label, index) => ({ value: index + 1, label }),
 )
@@ -17,7 +19,7 @@ export function GymForm({
   onSubmit,
 }: {
   gym?: Gym
-  onSubmit(settings: z.output<typeof gymSettings>): Promise<unknown>
+  onSubmit(settings: Settings, changes: Partial<Settings>): Promise<unknown>
 }) {
   const {
     name = '',

@@ -7,6 +7,7 @@ import { useNavigate } from '../../navigation/routes'
 import { useFormat } from '../../state/format'
 import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
+import { useToday } from '../../state/today'
 import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
 import { Columns } from '../../ui/columns'
@@ -20,7 +21,7 @@ import { TYPE_LABELS } from '../sessions/session-words'
 
 export function TrendsScreen() {
   const navigation = useNavigate()
-  const trends = useServerQuery(['trends'], ({ call }) => call(getTrends))
+  const trends = useServerQuery(['trends', useToday()], ({ call }) => call(getTrends))
   return (
     <Screen title="Trends" subtitle="The last twelve weeks">
       <QueryState query={trends}>

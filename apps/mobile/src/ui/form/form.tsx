@@ -1,12 +1,11 @@
 import { createContext, type ReactNode } from 'react'
-import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form'
-import { useMonitor } from '../../state/monitor'
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { Banner } from '../banner'
 import { Button, type ButtonProps } from '../button'
-import { describeFailure } from '../failure'
 import { Stack } from '../stack'
 import { useChanges } from './changes'
 import { DiscardGuard } from './discard-guard'
+import { useFailure } from './use-failure'
 
 /** Lets Enter in a text field submit the form around it. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined)
@@ -30,17 +29,8 @@ interface FormProps<Input extends FieldValues, Output> {
 export function Form<Input extends FieldValues, Output>(props: FormProps<Input, Output>) {
   const { form, onSubmit, submitLabel, variant = 'primary', guard = true, offlineMessage, children } = props
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control })
-  const monitor = useMonitor()
   const changesIn = useChanges(form)
-
-  function showFailure(error: unknown) {
-    monitor.report(error)
-    const failure = describeFailure(error)
-    const ours = Object.entries(failure.fields).filter(([name]) => name in form.getValues())
-    for (const [name, message] of ours) form.setError(name as Path<Input>, { message }, { shouldFocus: true })
-    if (ours.length === 0)
-      form.setError('root', { message: (failure.offline && offlineMessage) || failure.message })
-  }
+  const showFailure = useFailure(form, offlineMessage)
 
   const save = form.handleSubmit(async (values) => {
     try {
@@ -55,7 +45,9 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
     <Stack role="form">
       {guard && <DiscardGuard unsaved={isDirty && !isSubmitSuccessful} saving={isSubmitting} />}
       <SubmitContext value={submit}>{children}</SubmitContext>
-      {errors.root?.message ? <Banner tone="bad" message={errors.root.message} /> : null}
+      {errors.root?.message ? (
+        <Banner tone={errors.root.type === 'reconnected' ? 'warn' : 'bad'} message={errors.root.message} />
+      ) : null}
       <Button label={submitLabel} variant={variant} busy={isSubmitting} onPress={submit} />
     </Stack>
   )
