@@ -1,5 +1,6 @@
 import { Unreachable } from '@gym/client/errors'
 import type { OpenGym } from '@gym/client/gym/open-gym'
+import { MINUTE } from '@gym/domain/time'
 import { useIsFocused } from '@react-navigation/native'
 import {
   focusManager,
@@ -53,6 +54,8 @@ function useGymQuery<Data>(
     queryKey: [source, hashKey(key), refinedBy],
     queryFn: () => read(gym),
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === hashKey(key) ? last : undefined),
+    // Time alone changes the server's answers: sessions finish, and shifts close by themselves.
+    refetchInterval: source === 'server' && MINUTE,
     // Tabs stay mounted. One that is out of sight catches up when it is shown.
     enabled: useIsFocused(),
   })
@@ -65,7 +68,7 @@ export const useLocalQuery = <Data>(
   options?: Options,
 ): UseQueryResult<Data> => useGymQuery('local', key, read, options)
 
-/** Asks the server, again after each change that a sync brings. */
+/** Asks the server, again after each change that a sync brings, and every minute. */
 export const useServerQuery = <Data>(
   key: unknown[],
   read: Read<Data>,

@@ -94,7 +94,7 @@ function GymDialog({ onClose }: { onClose(): void }) {
     <Dialog title="Gym settings" onClose={onClose}>
       <GymForm
         gym={gym}
-        onSubmit={(body) =>
+        onSubmit={(_, body) =>
           call(updateGym, { body })
             .then(onClose)
             .then(() => toast('Saved.'))
