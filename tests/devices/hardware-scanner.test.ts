@@ -26,14 +26,29 @@ test('a scanner that types like a keyboard', async (t) => {
   const names = async () => (await Promise.all(scans.splice(0))).flat().map(({ person }) => person?.name)
   const read = (text, options) => ((at += 10_000), press(text, options), names())
 
+  const setUps = Object.keys(LAYOUTS).flatMap((computer) =>
+    (computer === 'russian' ? ['us'] : ['us', computer]).flatMap((scanner) =>
+      [false, true].map((capsLock) => ({ scanner, computer, capsLock })),
+    ),
+  )
+
   await t.test('is understood under every layout, with Caps Lock on or off', async () => {
-    for (const computer of Object.keys(LAYOUTS)) {
-      for (const scanner of computer === 'russian' ? ['us'] : ['us', computer]) {
-        for (const capsLock of [false, true]) {
-          const setUp = { scanner, computer, capsLock }
-          const found = await read(`${mia.code}\n${mia.tag}\n${ben.tag}\n`, setUp)
-          assert.deepEqual(found, ['Mia', 'Mia', 'Ben'], JSON.stringify(setUp))
-        }
+    for (const setUp of setUps) {
+      const found = await read(`${mia.code}\n${mia.tag}\n${ben.tag}\n`, setUp)
+      assert.deepEqual(found, ['Mia', 'Mia', 'Ben'], JSON.stringify(setUp))
+    }
+  })
+
+  await t.test('may send its usual prefixes, under every layout', async () => {
+    for (const setUp of setUps) {
+      for (const prefix of [']Q1', ']C0', ']d2', '\\000026', ']Q2\\000026']) {
+        const [pass, tag, other] = [mia.code, mia.tag, ben.tag].map((code) => prefix + code)
+        const found = await read(`${pass}\n${tag}\n${tag}${other}\n${other}${pass}\n`, setUp)
+        assert.deepEqual(
+          found,
+          ['Mia', 'Mia', 'Mia', 'Ben', 'Ben', 'Mia'],
+          JSON.stringify({ prefix, ...setUp }),
+        )
       }
     }
   })

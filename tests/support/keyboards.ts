@@ -5,15 +5,20 @@ const ROWS = [
   'Comma',
   'Period',
   'Slash',
+  'BracketRight',
+  'Backslash',
 ]
 
 /** What each of those keys types, without Shift and with it. */
 export const LAYOUTS = {
-  us: ['1234567890-qwertyuiopasdfghjklzxcvbnm,./', '!@#$%^&*()_QWERTYUIOPASDFGHJKLZXCVBNM<>?'],
-  french: ['&é"\'(-è_çà)azertyuiopqsdfghjklwxcvbn,;:!', '1234567890°AZERTYUIOPQSDFGHJKLWXCVBN?./§'],
-  german: ['1234567890ßqwertzuiopasdfghjklyxcvbnm,.-', '!"§$%&/()=?QWERTZUIOPASDFGHJKLYXCVBNM;:_'],
-  russian: ['1234567890-йцукенгшщзфывапролдячсмитьбю.', '!"№;%:?*()_ЙЦУКЕНГШЩЗФЫВАПРОЛДЯЧСМИТЬБЮ,'],
+  us: ['1234567890-qwertyuiopasdfghjklzxcvbnm,./]\\', '!@#$%^&*()_QWERTYUIOPASDFGHJKLZXCVBNM<>?}|'],
+  french: ['&é"\'(-è_çà)azertyuiopqsdfghjklwxcvbn,;:!$*', '1234567890°AZERTYUIOPQSDFGHJKLWXCVBN?./§£µ'],
+  german: ['1234567890ßqwertzuiopasdfghjklyxcvbnm,.-+#', '!"§$%&/()=?QWERTZUIOPASDFGHJKLYXCVBNM;:_*’'],
+  russian: ['1234567890-йцукенгшщзфывапролдячсмитьбю.ъ\\', '!"№;%:?*()_ЙЦУКЕНГШЩЗФЫВАПРОЛДЯЧСМИТЬБЮ,Ъ/'],
 }
+
+/** The keys that give these signs with AltGr. */
+const ALT_GRAPH = { french: { ']': 'Minus', '\\': 'Digit8' }, german: { ']': 'Digit9', '\\': 'Minus' } }
 
 /** The keys that a scanner set to one layout sends for a text, as a computer set to another reports them. */
 export function keysFor(text, { scanner = 'us', computer = 'us', capsLock = false } = {}) {
@@ -21,6 +26,8 @@ export function keysFor(text, { scanner = 'us', computer = 'us', capsLock = fals
     if (sign === '\n' || sign === '\t') {
       return { code: sign === '\n' ? 'Enter' : 'Tab', character: null, shift: false }
     }
+    const withAltGraph = ALT_GRAPH[scanner]?.[sign]
+    if (withAltGraph) return { code: withAltGraph, character: sign, shift: false }
     const shift = !LAYOUTS[scanner][0].includes(sign)
     const place = LAYOUTS[scanner][Number(shift)].indexOf(sign)
     const [plain, shifted] = LAYOUTS[computer].map((row) => row[place])

@@ -3,6 +3,7 @@ import { BackHandler } from 'react-native'
 import { testGym } from '../../../tests/support/gym.ts'
 import { keysFor } from '../../../tests/support/keyboards.ts'
 import { expectUploaded, fill, openScanner, press, scan, serverForTests } from './at-the-gym'
+import { camera } from './hardware/camera'
 import { display } from './hardware/display'
 import { keyboard } from './hardware/keyboard'
 import { network } from './hardware/network'
@@ -60,4 +61,30 @@ test('a kiosk faces the member, stays awake, shows first names and keeps the Bac
   expect(display.wakeLocks.size).toBeGreaterThan(0)
   expect(screen.queryByRole('tab')).toBeNull()
   expect(listenToBack.mock.calls.some(([, handle]) => handle())).toBe(true)
+})
+
+test('a hardware scanner is heard under the photo and PIN dialogs, which open no window of their own', async () => {
+  const gym = await testGym(server)
+  const members = [await gym.add('Mia'), await gym.add('Ben'), await gym.add('Ada')]
+  await openScanner(server, await gym.join('Sam Staff', 'staff'))
+  await type(`${members[0].code}\n`, 'accepted', 'Mia')
+  for (const [index, opener] of ['Photo of Mia', 'Kiosk mode'].entries()) {
+    const { code, name } = members[index + 1]
+    await press(opener)
+    await screen.findByRole('button', { name: 'Close' })
+    expect(screen.container.queryAll((node) => node.type === 'Modal')).toEqual([])
+    await type(`${code}\n`, 'accepted', name)
+    await press('Close')
+  }
+})
+
+test("a drink's barcode does not turn a green into red", async () => {
+  const gym = await testGym(server)
+  const [mia, ben] = [await gym.add('Mia'), await gym.add('Ben')]
+  await openScanner(server, await gym.join('Sam Staff', 'staff'))
+  await waitFor(() => expect(camera.isRunning()).toBe(true))
+  await act(async () => [mia.code, '5449000000996'].forEach(camera.show))
+  await scan(ben.code, 'accepted', 'Ben')
+  await expectUploaded()
+  expect((await gym.pull()).scans.map(({ result }) => result)).toEqual(['accepted', 'accepted'])
 })

@@ -3,7 +3,7 @@ import type { Day } from './days.ts'
 import type { VerifiedPass } from './pass.ts'
 import { freezeOn, hasEnded, inactiveReason, type Standing } from './person.ts'
 import type { Direction, Method, Mode, Reason, Result } from './scan.ts'
-import { isOpenForScans, type SessionTerms } from './session.ts'
+import { capacityOf, isOpenForScans, type SessionTerms } from './session.ts'
 import { MINUTE } from './time.ts'
 
 export const ENTRY_WINDOW = 10 * MINUTE
@@ -117,7 +117,7 @@ function sessionRefusals(
     !isOpenForScans(session, at) && invalid('session_not_open'),
     session.type === 'personal' &&
       !session.invitedIds.includes(personId) && { result: 'not_invited', reason: 'not_invited' },
-    attendees >= session.capacity && { result: 'full', reason: 'full' },
+    attendees >= capacityOf(session) && { result: 'full', reason: 'full' },
   ]
   return refusals.filter((refusal) => refusal !== false)
 }

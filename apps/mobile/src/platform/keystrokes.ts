@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 export interface Listening {
   active: boolean
-  /** A dialog or a text field is open. */
+  /** A text field is open. */
   typing: boolean
 }
 

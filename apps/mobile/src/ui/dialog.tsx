@@ -3,7 +3,9 @@ import { createContext, use, useEffect, useState, type ReactNode, type RefObject
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFocusReturn } from '../platform/keyboard-focus'
+import { ListeningModal } from '../platform/listening-modal'
 import { IconButton } from './icon-button'
+import { OverlayRegion } from './overlay'
 import { Inline } from './stack'
 import { Heading } from './text'
 import { radius, space, useTheme } from './theme'
@@ -24,6 +26,9 @@ interface DialogProps {
 type MayClose = () => Promise<boolean>
 
 const ObjectionsContext = createContext<Set<MayClose> | null>(null)
+
+/** Dialogs under this leave a hardware scanner's keys with the screen. Render them beside it, to cover it. */
+export const KeepingKeyboard = createContext(false)
 
 /** Lets the content of a dialog have its say before the user closes it. Does nothing outside a dialog. */
 export function useBeforeDialogCloses(mayClose: MayClose | null): void {
@@ -51,9 +56,10 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
     onClose()
   }
 
+  const Frame = use(KeepingKeyboard) ? ListeningModal : Modal
   const body = <ObjectionsContext value={objections}>{children}</ObjectionsContext>
   return (
-    <Modal
+    <Frame
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -93,7 +99,8 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
         </View>
       </KeyboardAvoidingView>
       <ToastRegion />
-    </Modal>
+      <OverlayRegion />
+    </Frame>
   )
 }
 

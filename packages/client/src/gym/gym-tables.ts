@@ -52,6 +52,7 @@ export const GYM_MIGRATIONS: Migrations = [
     'alter table people rename column status to cover',
     "update people set cover = json_array(cover, ends_on, body -> 'freezes')",
   ],
+  ['create table deleted_people (id text primary key) without rowid'],
 ]
 
 export interface GymFacts {
@@ -71,6 +72,7 @@ export interface GymFacts {
 /** Drops what was pulled. The outbox, and the scans it stands for, are never touched. */
 export const CLEAR_CACHE: Statement[] = [
   'delete from people',
+  'delete from deleted_people',
   'delete from sessions',
   'delete from photos',
   'delete from scans where id not in (select id from outbox)',

@@ -19,7 +19,7 @@ import { createOutbox, type Outbox } from './outbox.ts'
 import { createPeopleCache, type PeopleCache } from './people-cache.ts'
 import { createPhotoCache, type PhotoCache } from './photo-cache.ts'
 import { createScanCache, type ScanCache } from './scan-cache.ts'
-import { createServerClock } from './server-clock.ts'
+import { openServerClock } from './server-clock.ts'
 import { createSessionCache, type SessionCache } from './session-cache.ts'
 
 /** One account's view of one gym on this device. Its desk and its reads never use the network. */
@@ -59,7 +59,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
   const { id } = options.membership.gym
   const database = await openTables(ports, options.databaseName, GYM_MIGRATIONS)
   const facts = await readFacts<GymFacts>(database)
-  const clock = createServerClock(database, ports.now, facts.clockOffset ?? 0)
+  const clock = await openServerClock(database, ports.now, facts)
   const context: GymContext = {
     database,
     state: createStore(initialState(facts, options.membership, clock.now())),

@@ -1,9 +1,19 @@
 import type { Person, Scan } from '@gym/domain/api/records'
-import { advanceClock, LONGEST_SHIFT, rewindClock, type ClockState } from '@gym/domain/clock-state'
+import type { ScanUpload } from '@gym/domain/api/sync'
+import {
+  advanceClock,
+  LONGEST_SHIFT,
+  rewindClock,
+  startClock,
+  type ClockState,
+} from '@gym/domain/clock-state'
 import type { Mode, Outcome } from '@gym/domain/scan'
 import { parseOrNull } from '@gym/domain/time'
 import type { SqlValue, Statement } from '../ports.ts'
 import type { GymContext } from './gym-state.ts'
+
+/** A scan with what only the device that made it knows. */
+export type OwnScan = Scan & Pick<ScanUpload, 'direction'>
 
 /** This device's scans and the pulled ones, together. One not yet uploaded has the outcome it showed. */
 export interface ScanCache {
@@ -12,7 +22,7 @@ export interface ScanCache {
   /** The counted scans into a session, earliest first. */
   attendance(sessionId: string): Promise<Scan[]>
   /** The last scans made on this device, newest first. */
-  madeHere(limit: number): Promise<Scan[]>
+  madeHere(limit: number): Promise<OwnScan[]>
   /** The times of a person's counted scans after `since`, earliest first. */
   countedTimes(personId: string, mode: Mode, since: number): Promise<number[]>
   /** The server's word on a colleague's clock, moved on by the scans and undos that it had not yet seen. */
@@ -41,6 +51,12 @@ export const setOutcomes = (rows: [outcome: Outcome, scanId: string][]): Stateme
   rows,
 })
 
+/** "I am starting now" is dated one millisecond after the clock-out that it answers. No other punch counts so soon. */
+export const startTimeFor = (clockOutAt: number): number => clockOutAt + 1
+
+const isStartInstead = ({ lastEventAt }: ClockState, at: number): boolean =>
+  lastEventAt !== null && at === startTimeFor(lastEventAt)
+
 interface Row {
   id: string
   person_id: string | null
@@ -48,16 +64,27 @@ interface Row {
   body: string
 }
 
+const toScan = ({ id, person_id: personId, outcome, body }: Row): Scan => ({
+  ...(JSON.parse(body) as Scan),
+  id,
+  personId,
+  outcome,
+})
+
 export function createScanCache({ database }: GymContext): ScanCache {
   async function read(clauses: string, parameters: SqlValue[]): Promise<Scan[]> {
     const sql = `select scans.id, person_id, outcome, scans.body from ${clauses}`
     const rows = await database.read<Row>(sql, parameters)
-    return rows.map(({ id, person_id: personId, outcome, body }) => ({
-      ...(JSON.parse(body) as Scan),
-      id,
-      personId,
-      outcome,
-    }))
+    return rows.map(toScan)
+  }
+
+  async function madeHere(limit: number): Promise<OwnScan[]> {
+    const rows = await database.read<Row & Pick<OwnScan, 'direction'>>(
+      `select id, person_id, outcome, scans.body, outbox.body ->> 'direction' as direction
+        from outbox cross join scans using (id) order by position desc limit ?`,
+      [limit],
+    )
+    return rows.map((row) => ({ ...toScan(row), direction: row.direction }))
   }
 
   async function timesOf(outcome: Outcome, personId: string, mode: Mode, since: number): Promise<number[]> {
@@ -79,7 +106,7 @@ export function createScanCache({ database }: GymContext): ScanCache {
       ),
     attendance: (sessionId) =>
       read("scans where session_id = ? and outcome = 'counted' order by scanned_at", [sessionId]),
-    madeHere: (limit) => read('outbox cross join scans using (id) order by position desc limit ?', [limit]),
+    madeHere,
     all: () => read('scans order by scanned_at', []),
     async clockOf({ id, clock }) {
       const lastEventAt = parseOrNull(clock?.lastEventAt ?? null)
@@ -89,7 +116,9 @@ export function createScanCache({ database }: GymContext): ScanCache {
       const isUndone =
         (await timesOf('undone', id, 'shift', last - 1)).includes(last) && !counted.includes(last)
       const known = isUndone ? rewindClock(told, counted.filter((at) => at < last).at(-1) ?? null) : told
-      return counted.filter((at) => at > last).reduce(advanceClock, known)
+      return counted
+        .filter((at) => at > last)
+        .reduce((state, at) => (isStartInstead(state, at) ? startClock(at) : advanceClock(state, at)), known)
     },
   }
 }

@@ -1,35 +1,61 @@
-import { MINUTE, SECOND } from '@gym/domain/time'
+import { HOUR, MINUTE, SECOND } from '@gym/domain/time'
 import type { Database } from '../ports.ts'
-import { commit, readFacts, saveFacts } from '../tables.ts'
+import { commit, saveFacts } from '../tables.ts'
 import type { GymFacts } from './gym-tables.ts'
 import { FLAG_PENDING_SHIFTS } from './outbox.ts'
 
 const NOISE = SECOND
 const JUMP = 2 * MINUTE
+/** A clock that falls back this far was not adjusted: it has lost the date, as after a flat battery. */
+const RESET = 12 * HOUR
 
-/** The device's clock, corrected by the last offset seen from the server. */
+/** How far the clock has run backwards since the server was last heard. */
+export type ClockFault = 'jumped' | 'reset'
+
+export interface Stamp {
+  at: number
+  fault: ClockFault | null
+}
+
+/**
+ * The device's clock, corrected by the last offset seen from the server. One that falls back to long before the
+ * server was last heard is known to be wrong, and carries on from the latest time that it showed.
+ */
 export interface ServerClock {
   now(): number
-  /** The time for a new scan, and whether the clock has run backwards since the server was last heard. */
-  stamp(): Promise<{ at: number; jumped: boolean }>
+  /** The time for a new scan. */
+  stamp(): Promise<Stamp>
   /** Makes a request, and learns the offset from its answer. */
   timed<Answer extends { serverTime: string }>(request: () => Promise<Answer>): Promise<Answer>
 }
 
-export function createServerClock(database: Database, deviceNow: () => number, offset: number): ServerClock {
-  const now = (): number => Math.round(deviceNow() + offset)
-  let latest: number | undefined
-  let jumped = false
+export async function openServerClock(
+  database: Database,
+  deviceNow: () => number,
+  facts: Partial<GymFacts>,
+): Promise<ServerClock> {
+  let offset = facts.clockOffset ?? 0
+  let heardAt = facts.lastSyncAt ?? 0
+  let latest = Math.max(heardAt, await latestWaiting(database))
+  /** What a clock that was reset is short of `latest`, until it is set right. */
+  let lost = 0
+  let fault: ClockFault | null = null
 
-  async function stamp(): Promise<{ at: number; jumped: boolean }> {
-    latest ??= await lastTimeNoted(database)
+  function now(): number {
+    const shown = Math.round(deviceNow() + offset)
+    const isLost = shown < (lost > 0 ? latest - JUMP : heardAt - RESET)
+    lost = isLost ? Math.max(lost, latest - shown) : 0
+    return shown + lost
+  }
+
+  async function stamp(): Promise<Stamp> {
     const at = now()
-    if (at < latest - JUMP) {
-      await commit(database, [FLAG_PENDING_SHIFTS])
-      jumped = true
-    }
+    const stepBack = latest - at
+    if (stepBack > JUMP) await commit(database, [FLAG_PENDING_SHIFTS])
+    if (stepBack > JUMP) fault ??= 'jumped'
+    if (stepBack > RESET) fault = 'reset'
     latest = at
-    return { at, jumped }
+    return { at, fault: lost > 0 ? 'reset' : fault }
   }
 
   return {
@@ -49,20 +75,18 @@ export function createServerClock(database: Database, deviceNow: () => number, o
         await commit(database, [saveFacts<GymFacts>({ clockOffset: least }), ...flags])
         offset = least
       }
-      latest = now()
-      jumped = false
+      heardAt = latest = Math.round(deviceNow() + offset)
+      lost = 0
+      fault = null
       return answer
     },
   }
 }
 
 /** How far the clock had got before the app was restarted. */
-async function lastTimeNoted(database: Database): Promise<number> {
-  const [{ lastSyncAt }, [waiting]] = await Promise.all([
-    readFacts<GymFacts>(database),
-    database.read<{ madeAt: number }>(
-      "select made_at as madeAt from outbox where state = 'pending' order by position desc limit 1",
-    ),
-  ])
-  return Math.max(lastSyncAt ?? 0, waiting?.madeAt ?? 0)
+async function latestWaiting(database: Database): Promise<number> {
+  const [waiting] = await database.read<{ madeAt: number | null }>(
+    "select max(made_at) as madeAt from outbox where state = 'pending'",
+  )
+  return waiting?.madeAt ?? 0
 }

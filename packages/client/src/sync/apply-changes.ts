@@ -2,6 +2,7 @@ import type { Changes } from '@gym/domain/api/sync'
 import { createCalendar } from '@gym/domain/calendar'
 import { DAY } from '@gym/domain/time'
 import { countBacklog } from '../gym/backlog.ts'
+import { noteDeleted } from '../gym/deleted-people.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import { CLEAR_CACHE, type GymFacts } from '../gym/gym-tables.ts'
 import { SEND_ALL_AGAIN } from '../gym/outbox.ts'
@@ -39,6 +40,7 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
     saveSessions(page.sessions),
     saveScans(page.scans),
     { sql: 'delete from people where id = ?', rows: deletedPeople },
+    noteDeleted(page.deletedPersonIds),
     { sql: 'update scans set person_id = null where person_id = ?', rows: deletedPeople },
     {
       // Replaced, not removed: the server takes no "Let in anyway" without a reason.

@@ -2,9 +2,8 @@ import { MINUTE } from '@gym/domain/time'
 import Lock from 'lucide-react-native/icons/lock'
 import { useEffect, useState } from 'react'
 import { useBackButtonOff } from '../../platform/back-button'
-import { useKeepAwake } from '../../platform/keep-awake'
 import { useGym, useGymState } from '../../state/gym'
-import { Dialog } from '../../ui/dialog'
+import { Dialog, KeepingKeyboard } from '../../ui/dialog'
 import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
@@ -14,15 +13,14 @@ import { useScanning } from '../scanner/use-scanning'
 import { Viewfinder } from '../scanner/viewfinder'
 import { PinPad } from './pin-pad'
 
-/** Someone who opens the PIN dialog and walks away must not hold up the next member. */
+/** Someone who opens the PIN dialog and walks away must not leave it over the camera's picture. */
 const ASKED_FOR = MINUTE
 
 export function KioskScreen() {
   const { gym } = useGymState()
   const { kiosk } = useGym()
   const [asking, setAsking] = useState(false)
-  const { onCode, overlay } = useScanning(asking ? null : { mode: 'entry' }, { typing: false })
-  useKeepAwake(true)
+  const { onCode, overlay } = useScanning({ mode: 'entry' }, { active: true, typing: false })
   useBackButtonOff()
   useEffect(() => {
     if (!asking) return
@@ -31,34 +29,38 @@ export function KioskScreen() {
   }, [asking])
 
   return (
-    <Screen
-      title={gym.name}
-      filled
-      actions={
-        <>
-          <OfflineChip />
-          <IconButton icon={Lock} label="Leave kiosk" onPress={() => setAsking(true)} />
-        </>
-      }
-      footer={
-        <Text variant="verdict" align="center" style={{ paddingVertical: space.md }}>
-          Show your pass
-        </Text>
-      }
-    >
-      <StaleBanner />
-      <Viewfinder
-        active
-        unattended
-        onCode={onCode}
-        otherwise="Use the scanner beside this screen, or ask a member of staff."
-      />
+    <>
+      <Screen
+        title={gym.name}
+        filled
+        actions={
+          <>
+            <OfflineChip />
+            <IconButton icon={Lock} label="Leave kiosk" onPress={() => setAsking(true)} />
+          </>
+        }
+        footer={
+          <Text variant="verdict" align="center" style={{ paddingVertical: space.md }}>
+            Show your pass
+          </Text>
+        }
+      >
+        <StaleBanner />
+        <Viewfinder
+          active
+          unattended
+          onCode={onCode}
+          otherwise="Use the scanner beside this screen, or ask a member of staff."
+        />
+      </Screen>
       {asking && (
-        <Dialog title="Leave kiosk" onClose={() => setAsking(false)}>
-          <PinPad prompt="Enter the staff PIN" submitLabel="Unlock" onSubmit={kiosk.unlock} />
-        </Dialog>
+        <KeepingKeyboard value>
+          <Dialog title="Leave kiosk" onClose={() => setAsking(false)}>
+            <PinPad prompt="Enter the staff PIN" submitLabel="Unlock" onSubmit={kiosk.unlock} />
+          </Dialog>
+        </KeepingKeyboard>
       )}
       {overlay}
-    </Screen>
+    </>
   )
 }

@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { useAction } from '../../state/action'
 import { useFormat } from '../../state/format'
 import { useGym } from '../../state/gym'
+import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
 import { Dialog } from '../../ui/dialog'
 import { Form } from '../../ui/form/form'
@@ -55,6 +56,7 @@ const USUAL_REASONS = ['Paid at the desk', 'Will renew', 'Owner agreed']
 function LetInDialog({ scan, person, onVerdict, onClose }: FollowUpProps) {
   const { desk } = useGym()
   const form = useForm(letInFields, { reason: '' })
+  const { data: objections = [] } = useLocalQuery(['objections', scan.id], () => desk.objectionsTo(scan))
   async function letIn(fields: z.output<typeof letInFields>): Promise<void> {
     const admission = desk.letIn(scan, fields.reason)
     await admission
@@ -63,7 +65,14 @@ function LetInDialog({ scan, person, onVerdict, onClose }: FollowUpProps) {
   }
   return (
     <Dialog title={`Let ${person.name} in anyway?`} onClose={onClose}>
-      {scan.reason && <Text color="bad">{REASON_MESSAGES[scan.reason]}</Text>}
+      {[...new Set([...(scan.reason ? [scan.reason] : []), ...objections])].map((each) => (
+        <Text key={each} color="bad">
+          {REASON_MESSAGES[each]}
+        </Text>
+      ))}
+      {desk.claimedIn(scan.id) && (
+        <Text>This scanner could not check the pass. Make sure that it is them.</Text>
+      )}
       <Form form={form} onSubmit={letIn} submitLabel="Let in" guard={false}>
         <TextField
           control={form.control}

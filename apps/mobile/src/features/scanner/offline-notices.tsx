@@ -1,11 +1,13 @@
 import { isStale } from '@gym/client/gym/gym-state'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { usePendingCount } from '../../state/device'
 import { useGym, useSyncStatus } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { Chip } from '../../ui/chip'
 
 export function OfflineChip() {
-  const { offline, pending } = useSyncStatus()
+  const { offline } = useSyncStatus()
+  const pending = usePendingCount()
   return offline && <Chip tone="warn" icon={CloudOff} label={`Offline – ${pending} pending`} />
 }
 

@@ -1,3 +1,5 @@
+import { mayStartInstead } from '@gym/client/gym/desk'
+import type { OwnScan } from '@gym/client/gym/scan-cache'
 import type { Person, Scan } from '@gym/domain/api/records'
 import { METHOD_NAMES, OUTCOME_NAMES, REASON_MESSAGES } from '@gym/domain/messages'
 import { HOUR } from '@gym/domain/time'
@@ -11,7 +13,9 @@ import { Section } from '../../ui/section'
 import { Tappable } from '../../ui/tappable'
 import { filling, space, touchTarget } from '../../ui/theme'
 import { useLayout } from '../../ui/use-layout'
+import { useNow } from '../../ui/use-now'
 import { Photo, usePhoto } from '../photos/photo'
+import { DONE } from './describe-verdict'
 
 const MOST_LISTED = 20
 const LISTED_FOR = 12 * HOUR
@@ -28,22 +32,29 @@ interface RecentScansProps {
   /** Left out of a kiosk, which may not send one. */
   takesPhotos: boolean
   onFollowUp(followUp: FollowUp): void
+  onStartInstead(clockOutId: string): void
   style?: StyleProp<ViewStyle>
 }
 
 /** This device's last scans. */
 export function RecentScans({ style, ...props }: RecentScansProps) {
   const format = useFormat()
-  const { data: rows } = useLocalQuery(['recent scans'], async (gym) => {
-    const made = await gym.scans.madeHere(MOST_LISTED)
-    const scans = made.filter(({ scannedAt }) => Date.parse(scannedAt) > gym.now() - LISTED_FOR)
-    const people = await gym.people.byIds(scans.flatMap(({ personId }) => personId ?? []))
-    return scans.map((scan, index) => ({
-      scan,
-      person: people.find(({ id }) => id === scan.personId),
-      remedy: remedyFor(scan, scans.slice(0, index)),
+  const now = useNow()
+  const { data } = useLocalQuery(['recent scans'], async (gym) => {
+    const scans = (await gym.scans.madeHere(MOST_LISTED)).map((scan) => ({
+      ...scan,
+      personId: scan.personId ?? gym.desk.claimedIn(scan.id),
     }))
+    return { scans, people: await gym.people.byIds(scans.flatMap(({ personId }) => personId ?? [])) }
   })
+  const rows = data?.scans
+    .filter(({ scannedAt }) => Date.parse(scannedAt) > now - LISTED_FOR)
+    .map((scan, index, scans) => ({
+      scan,
+      person: data.people.find(({ id }) => id === scan.personId),
+      remedy: remedyFor(scan, scans.slice(0, index)),
+      offersStart: mayStartInstead(scan, scans.slice(0, index), now),
+    }))
   return (
     <Section title="Last scans" flush style={style}>
       <ScrollView
@@ -73,7 +84,8 @@ function remedyFor({ personId, sessionId, mode, outcome }: Scan, later: Scan[]):
 }
 
 interface RecentScanProps extends Omit<RecentScansProps, 'style'> {
-  scan: Scan
+  scan: OwnScan
+  offersStart: boolean
   person: Person | undefined
   remedy: 'undo' | 'letIn' | null
   format: Format
@@ -83,16 +95,18 @@ const RecentScan = memo(function RecentScan({
   scan,
   person,
   remedy,
+  offersStart,
   format,
   takesPhotos,
   onFollowUp,
+  onStartInstead,
 }: RecentScanProps) {
-  const { scannedAt, outcome, reason, mode, method } = scan
+  const { scannedAt, outcome, reason, mode, method, direction } = scan
   const { wide } = useLayout()
   const photo = usePhoto(person ?? null)
   const follow = (kind: FollowUp['kind']) => () => person && onFollowUp({ kind, scan, person })
-  const what =
-    outcome === 'counted' ? COUNTED[mode] : reason ? REASON_MESSAGES[reason] : OUTCOME_NAMES[outcome]
+  const counted = direction ? DONE[direction] : COUNTED[mode]
+  const what = outcome === 'counted' ? counted : reason ? REASON_MESSAGES[reason] : OUTCOME_NAMES[outcome]
   const picture = <Photo uri={photo} size={touchTarget} offersCamera={person && takesPhotos} />
   return (
     <Row
@@ -115,6 +129,7 @@ const RecentScan = memo(function RecentScan({
           <View style={beside}>{picture}</View>
         )
       }
+      below={offersStart && <Button label="I am starting now" onPress={() => onStartInstead(scan.id)} />}
       trailing={
         person &&
         remedy && (
@@ -132,11 +147,12 @@ const RecentScan = memo(function RecentScan({
 
 /** Each scan has the whole list read again, and changes one row of it. */
 function looksTheSame(before: RecentScanProps, after: RecentScanProps): boolean {
-  const looks = ({ scan, person, remedy, format }: RecentScanProps) => [
+  const looks = ({ scan, person, remedy, offersStart, format }: RecentScanProps) => [
     scan.outcome,
     person?.name,
     person?.photoVersion,
     remedy,
+    offersStart,
     format,
   ]
   return looks(before).every((look, index) => look === looks(after)[index])

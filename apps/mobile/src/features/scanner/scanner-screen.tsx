@@ -9,8 +9,10 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
-import { useGym, useKioskMode } from '../../state/gym'
+import { useGym, useGymState, useKioskMode } from '../../state/gym'
 import { Button } from '../../ui/button'
+import { ConfirmProvider } from '../../ui/confirm'
+import { KeepingKeyboard } from '../../ui/dialog'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
 import { Stack } from '../../ui/stack'
@@ -32,6 +34,7 @@ const SHORT_SCREEN = 640
 
 export function ScannerScreen() {
   const gym = useGym()
+  const gymName = useGymState().gym.name
   const focused = useIsFocused()
   const isKiosk = useKioskMode() !== 'off'
   const { wide } = useLayout()
@@ -41,68 +44,84 @@ export function ScannerScreen() {
   const [lookUp, setLookUp] = useState<string | null>(null)
   const [followUp, setFollowUp] = useState<FollowUp | null>(null)
   const [startingKiosk, setStartingKiosk] = useState(false)
+  const typing = lookUp !== null || followUp?.kind === 'letIn'
+  const { onCode, show, overlay } = useScanning(target, { active: focused, typing })
   // The photo dialog needs the camera.
-  const active = focused && target !== null && followUp?.kind !== 'photo'
-  const typing = lookUp !== null || followUp !== null || startingKiosk
-  const { onCode, show, overlay } = useScanning(active ? target : null, { typing })
+  const hasCamera = focused && target !== null && followUp?.kind !== 'photo'
+  // A shift needs a pass.
+  const takesNames = target !== null && target.mode !== 'shift'
 
   function choose({ id }: Person): void {
     setLookUp(null)
-    // A shift needs a pass, so there a name is an entry.
-    show(gym.desk.choose(id, target?.mode === 'session' ? target : undefined))
+    if (target) show(gym.desk.choose(id, target))
   }
 
   const toggle =
     lookUp === null
-      ? { label: 'Look up by name', icon: Search, disabled: !target, onPress: () => setLookUp('') }
+      ? { label: 'Look up by name', icon: Search, disabled: !takesNames, onPress: () => setLookUp('') }
       : { label: 'Back to the camera', icon: ScanLine, onPress: () => setLookUp(null) }
   // It sits under the thumb, unless that would take a short screen's room for the camera.
   const isBesideTitle = wide || height < SHORT_SCREEN
 
   return (
-    <Screen
-      title="Scanner"
-      filled
-      actions={
-        <>
-          {isBesideTitle && <LesserButton {...toggle} />}
-          <MuteButton />
-          {!isKiosk && (
-            <LesserButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />
-          )}
-        </>
-      }
-      footer={!isBesideTitle && <Button {...toggle} />}
-    >
-      {isKiosk && <AttendedBanner />}
-      <OfflineChip />
-      <StaleBanner />
-      <RejectedBanner />
-      {lookUp === null ? (
-        <View style={styles.desk}>
-          <Stack gap="md" style={styles.camera}>
-            {controls}
-            <Viewfinder
-              active={active}
-              onCode={onCode}
-              otherwise="A USB or Bluetooth scanner works without it, and so does looking up by name."
+    <>
+      <Screen
+        title="Scanner"
+        subtitle={gymName}
+        filled
+        actions={
+          <>
+            {isBesideTitle && <LesserButton {...toggle} />}
+            <MuteButton />
+            {!isKiosk && (
+              <LesserButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />
+            )}
+          </>
+        }
+        footer={!isBesideTitle && <Button {...toggle} />}
+      >
+        {isKiosk && (
+          // Its question is asked from here, where a verdict can cover it.
+          <ConfirmProvider>
+            <AttendedBanner />
+          </ConfirmProvider>
+        )}
+        <OfflineChip />
+        <StaleBanner />
+        <RejectedBanner />
+        {lookUp === null ? (
+          <View style={styles.desk}>
+            <Stack gap="md" style={styles.camera}>
+              {controls}
+              <Viewfinder
+                active={hasCamera}
+                onCode={onCode}
+                otherwise={`A USB or Bluetooth scanner works without it${takesNames ? ', and so does looking up by name' : ''}.`}
+              />
+            </Stack>
+            <RecentScans
+              takesPhotos={!isKiosk}
+              onFollowUp={setFollowUp}
+              onStartInstead={(id) => show(gym.desk.startInstead(id))}
+              style={styles.list}
             />
-          </Stack>
-          <RecentScans takesPhotos={!isKiosk} onFollowUp={setFollowUp} style={styles.list} />
-        </View>
-      ) : (
-        <>
-          <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
-          <Text variant="small" color="muted">
-            Choosing a name checks that person in.
-          </Text>
-          <PeopleList filter={{ text: lookUp }} onPress={choose} />
-        </>
-      )}
-      {followUp && <FollowUpDialog {...followUp} onVerdict={show} onClose={() => setFollowUp(null)} />}
-      {startingKiosk && <StartKioskDialog onClose={() => setStartingKiosk(false)} />}
+          </View>
+        ) : (
+          <>
+            <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
+            <Text variant="small" color="muted">
+              Choosing a name checks that person in.
+            </Text>
+            <PeopleList filter={{ text: lookUp }} onPress={choose} />
+          </>
+        )}
+      </Screen>
+      <KeepingKeyboard value={!typing}>
+        {followUp && <FollowUpDialog {...followUp} onVerdict={show} onClose={() => setFollowUp(null)} />}
+        {startingKiosk && <StartKioskDialog onClose={() => setStartingKiosk(false)} />}
+      </KeepingKeyboard>
       {overlay}
-    </Screen>
+    </>
   )
 }
 

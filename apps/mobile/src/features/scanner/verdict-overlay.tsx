@@ -3,6 +3,7 @@ import CircleX from 'lucide-react-native/icons/circle-x'
 import Repeat from 'lucide-react-native/icons/repeat'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Inline, Stack } from '../../ui/stack'
+import { Tappable } from '../../ui/tappable'
 import { Text } from '../../ui/text'
 import { radius, space, verdictColors } from '../../ui/theme'
 import { Photo, usePhoto } from '../photos/photo'
@@ -15,9 +16,14 @@ const PHONE_WIDTH = 390
 const LARGEST_SCALE = 1.8
 const LONG_NAME = 22
 
+interface VerdictOverlayProps extends Shown {
+  onDismiss(): void
+  onStartInstead?(): void
+}
+
 /** A touch clears it early, to reach the list behind. */
-export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): void }) {
-  const { signal, headline, line, notes, person } = shown
+export function VerdictOverlay({ onDismiss, onStartInstead, ...shown }: VerdictOverlayProps) {
+  const { signal, headline, lead, line, notes, person } = shown
   const { background, text: color } = verdictColors[signal]
   const Glyph = GLYPHS[signal]
   const { width, height } = useWindowDimensions()
@@ -40,9 +46,9 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
         { backgroundColor: background, flexDirection: isSideways ? 'row' : 'column' },
       ]}
     >
-      {hasPhoto && <Photo uri={photo} name={headline} size={220 * scale} />}
+      {hasPhoto && <Photo uri={photo} name={headline} size={(lead ? 120 : 220) * scale} />}
       <Stack gap="md" align="center" style={styles.words}>
-        <Glyph color={color} size={(hasPhoto ? 80 : 140) * scale} strokeWidth={1.75} />
+        <Glyph color={color} size={(lead ? 56 : hasPhoto ? 80 : 140) * scale} strokeWidth={1.75} />
         <Text
           variant="verdict"
           align="center"
@@ -51,7 +57,12 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
         >
           {headline}
         </Text>
-        <Text variant="title" align="center" style={[type(28), { color }]}>
+        {lead && (
+          <Text variant="verdict" align="center" style={[type(48), { color }]}>
+            {lead}
+          </Text>
+        )}
+        <Text variant="title" align="center" style={[type(lead ? 22 : 28), { color }]}>
           {line}
         </Text>
         <Inline wrap justify="center">
@@ -63,6 +74,13 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
             </View>
           ))}
         </Inline>
+        {onStartInstead && (
+          <Tappable highlight={null} onPress={onStartInstead} style={[styles.button, { borderColor: color }]}>
+            <Text variant="title" align="center" style={[type(28), { color }]}>
+              I am starting now
+            </Text>
+          </Tappable>
+        )}
       </Stack>
     </Pressable>
   )
@@ -71,5 +89,6 @@ export function VerdictOverlay({ onDismiss, ...shown }: Shown & { onDismiss(): v
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
   words: { flexShrink: 1, maxWidth: '100%' },
+  button: { padding: space.lg, borderWidth: 3, borderRadius: radius },
   note: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius },
 })
