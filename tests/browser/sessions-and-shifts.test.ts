@@ -83,6 +83,7 @@ test('check 9: scans at 09:00 and 13:30 make 4 h 30 m, which the owner corrects 
   await owner.page.getByRole('radio', { name: 'Hours' }).click()
   await owner.page.getByRole('row', { name: /Tara Trainer.*4 h 30 m 4.50/ }).click()
   await owner.page.getByRole('row', { name: /6 Jan 2027.*4 h 30 m/ }).click()
+  await owner.press('Correct')
   await owner.fill('Clock in', '09:00')
   await owner.fill('Clock out', '13:00')
   await owner.fill('Reason', 'Left early')
@@ -138,13 +139,15 @@ test('on a small phone, the owner settles two forgotten clock-outs before paying
   const owner = await signedIn(t, server, gym.owner, { viewport: { width: 320, height: 568 } })
   const { page } = owner
   const totalIs = (hours) => page.getByRole('group', { name: 'Total' }).getByText(hours).waitFor()
-  const openFlagged = () =>
-    page.getByRole('listitem').filter({ hasText: 'To check' }).getByRole('button').click()
+  async function correctFlagged() {
+    await page.getByRole('button', { name: 'Closed automatically' }).first().click()
+    await owner.press(/^Correct$/)
+  }
   await page.goto(`${server.url}/reports?report=hours&from=2026-12-01&to=2026-12-31`)
   await totalIs('48 h 0 m')
-  await owner.press('2 flagged')
+  await owner.press('4 flagged')
 
-  await openFlagged()
+  await correctFlagged()
   await owner.fill('Reason', 'Forgot')
   await owner.press('Save')
   await owner.sees('Choose a time')
@@ -152,7 +155,7 @@ test('on a small phone, the owner settles two forgotten clock-outs before paying
   await owner.press('Save')
   await totalIs('36 h 30 m')
 
-  await openFlagged()
+  await correctFlagged()
   await page.getByRole('switch').click()
   await owner.fill('Reason', 'Came to train')
   await owner.press('Save')

@@ -16,6 +16,7 @@ import { pageByTime } from '../db/paging.ts'
 import type { GymRow, ScanRow } from '../db/schema.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { requireSession } from '../sessions/read-sessions.ts'
+import { punchEffect } from '../shifts/punch-effect.ts'
 import type { CsvColumns, PageReader } from './csv.ts'
 import { personNames, sessionTitles } from './labels.ts'
 
@@ -50,12 +51,12 @@ export async function scanList(
 }
 
 export function scanPages(
-  store: Store,
+  context: Context,
   gymId: string,
   scans: ReturnType<typeof scansIn>,
   within?: Span,
 ): PageReader<ListedScan> {
-  const [names, titles] = [personNames(store, gymId), sessionTitles(store)]
+  const [names, titles] = [personNames(context, gymId), sessionTitles(context)]
   const query = scans
     .select(['id', 'personId', 'scannerPersonId', 'sessionId', 'scannedAt', 'mode', 'method'])
     .select(['result', 'outcome', 'reason', 'note', 'conflict', 'review'])
@@ -63,6 +64,7 @@ export function scanPages(
     const { rows, next } = await pageByTime(query, 'scannedAt', after, { ...options, within })
     const nameOf = await names(rows.flatMap((row) => [row.personId, row.scannerPersonId]))
     const titleOf = await titles(rows.map((row) => row.sessionId))
+    const paid = await paidEitherWay(context, gymId, rows)
     return {
       next,
       rows: rows.map((row) => ({
@@ -77,12 +79,26 @@ export function scanPages(
         outcome: row.outcome,
         result: row.result,
         reason: row.reason ?? impliedReason(row),
-        note: row.note && store.vault.unseal<string>(row.note, row.id),
+        note: row.note && context.vault.unseal<string>(row.note, row.id),
         conflict: row.conflict,
         review: row.review,
+        paidMinutes: paid.get(row.id) ?? null,
       })),
     }
   }
+}
+
+async function paidEitherWay(
+  context: Context,
+  gymId: string,
+  scans: Pick<ScanRow, 'id' | 'mode' | 'conflict'>[],
+): Promise<Map<string, ListedScan['paidMinutes']>> {
+  const paid = new Map<string, ListedScan['paidMinutes']>()
+  for (const { id } of scans.filter(({ mode, conflict }) => mode === 'shift' && conflict)) {
+    const effect = await punchEffect(context, { id: gymId }, id)
+    paid.set(id, effect && { approved: effect.minutesWith, dismissed: effect.minutesWithout })
+  }
+  return paid
 }
 
 /** Another program may push a refusal without a reason, and the server gives none for its own. */

@@ -33,6 +33,10 @@ export const listedScan = z.object({
   note: z.string().nullable().describe('Why the person was let in anyway'),
   conflict: z.enum(CONFLICTS).nullable(),
   review: z.enum(REVIEWS).nullable(),
+  paidMinutes: z
+    .object({ approved: z.int(), dismissed: z.int() })
+    .nullable()
+    .describe('For a punch in conflict: what the shifts that it changes come to after each decision'),
 })
 export type ListedScan = z.output<typeof listedScan>
 

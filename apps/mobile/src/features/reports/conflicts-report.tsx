@@ -1,6 +1,5 @@
 import { getConflicts, reviewConflict } from '@gym/domain/api/conflicts'
 import { listScans, type ListedScan } from '@gym/domain/api/reports'
-import { CONFLICT_MESSAGES } from '@gym/domain/messages'
 import { whoWasScanned } from '@gym/domain/report-words'
 import type { Review } from '@gym/domain/scan'
 import { useAction } from '../../state/action'
@@ -9,7 +8,9 @@ import { useGym } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { Segmented } from '../../ui/segmented'
 import { Inline, Stack } from '../../ui/stack'
+import { Text } from '../../ui/text'
 import { useLayout } from '../../ui/use-layout'
+import { causeOf, effectsOf, kindOf } from './describe-conflict'
 import { FilterBar } from './filter-bar'
 import { PagedReport } from './paged-report'
 import { useReportFilters } from './use-report-filters'
@@ -18,10 +19,6 @@ const VIEWS = [
   { value: true, label: 'Waiting' },
   { value: false, label: 'By period' },
 ]
-const DECISIONS = { approved: 'Approved', dismissed: 'Dismissed' }
-
-const describe = ({ conflict, review }: ListedScan): string =>
-  [conflict && CONFLICT_MESSAGES[conflict], review && DECISIONS[review]].filter(Boolean).join(' · ')
 
 export function ConflictsReport() {
   const format = useFormat()
@@ -54,13 +51,20 @@ export function ConflictsReport() {
         }}
         row={(scan) => ({
           title: whoWasScanned(scan),
-          subtitle: `${describe(scan)} · ${format.dateTime(scan.scannedAt)}`,
-          below: <Decision key={scan.id} scan={scan} />,
+          subtitle: `${kindOf(scan)} · ${format.dateTime(scan.scannedAt)}\n${causeOf(scan)}`,
+          below: (
+            <Stack gap="sm">
+              <Effects scan={scan} />
+              <Decision key={scan.id} scan={scan} />
+            </Stack>
+          ),
         })}
         columns={[
-          { title: 'Time', width: 210, cell: ({ scannedAt }) => format.dateTime(scannedAt) },
+          { title: 'Time', width: 140, cell: ({ scannedAt }) => format.dateTime(scannedAt) },
           { title: 'Name', cell: whoWasScanned },
-          { title: 'Conflict', flex: 1.3, cell: describe },
+          { title: 'Kind', cell: kindOf },
+          { title: 'Why it waits', flex: 1.2, cell: causeOf },
+          { title: 'Effect', flex: 1.8, cell: (scan) => <Effects scan={scan} /> },
           {
             title: 'Decision',
             width: 240,
@@ -70,6 +74,14 @@ export function ConflictsReport() {
         ]}
       />
     </>
+  )
+}
+
+function Effects({ scan }: { scan: ListedScan }) {
+  return (
+    <Text variant="small" style={{ flexShrink: 1 }}>
+      {effectsOf(scan).join('\n')}
+    </Text>
   )
 }
 

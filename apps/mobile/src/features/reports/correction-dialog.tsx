@@ -1,11 +1,9 @@
-import { day, reason } from '@gym/domain/api/fields'
-import { correctShift, type ShiftEntry } from '@gym/domain/api/shifts'
-import { LONGEST_SHIFT } from '@gym/domain/clock-state'
-import { HOUR, MINUTE, toIso } from '@gym/domain/time'
-import { z } from 'zod'
+import { addShift, correctShift, type ShiftEntry } from '@gym/domain/api/shifts'
+import { formatMinutes } from '@gym/domain/shifts'
+import { MINUTE, toIso } from '@gym/domain/time'
+import { useWatch, type Control } from 'react-hook-form'
 import { useGym, useGymState } from '../../state/gym'
-import { useLocalQuery } from '../../state/queries'
-import { Banner } from '../../ui/banner'
+import { useToday } from '../../state/today'
 import { Dialog } from '../../ui/dialog'
 import { DateField, TimeField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
@@ -13,87 +11,105 @@ import { SelectField } from '../../ui/form/select-field'
 import { SwitchField } from '../../ui/form/switch-field'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
+import type { Option } from '../../ui/option'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
-import { usePerson } from '../people/use-person'
+import { RepeatedHourField } from './repeated-hour-field'
+import { blankFields, changedTimes, fieldsOf, shiftFields, typedTimes, type ShiftFields } from './shift-form'
 
-const filled = z.string().min(1)
-const fields = z
-  .object({
-    pid: filled,
-    day,
-    clockIn: filled,
-    clockOut: z.string().nullable(),
-    removed: z.boolean(),
-    reason,
-  })
-  .refine(({ clockOut, removed }) => removed || clockOut, { path: ['clockOut'], error: 'Choose a time' })
+const SAVED = 'The hours are updated.'
 
-export interface Correcting {
-  personId: string
-  /** Left out to add a shift. */
-  shift?: ShiftEntry
+interface CorrectionDialogProps {
+  name: string
+  shift: ShiftEntry
+  onClose(): void
 }
 
-const PAID_ROLES = ['staff', 'trainer', 'owner'] as const
-
-export function CorrectionDialog({ personId, shift, onClose }: Correcting & { onClose(): void }) {
-  const { data: staff = [] } = useLocalQuery(['staff'], async ({ people }) => {
-    const found = await Promise.all(PAID_ROLES.map((role) => people.search({ role }, { limit: 1000 })))
-    return found.flat().map(({ id, name }) => ({ value: id, label: name }))
-  })
+export function CorrectionDialog({ name, shift, onClose }: CorrectionDialogProps) {
   const gym = useGym()
   const toast = useToast()
-  const name = usePerson(personId).data?.name
   const { calendar } = useGymState()
-  const startsAt = shift ? Date.parse(shift.clockIn) : gym.now()
-  const form = useForm(fields, {
-    pid: personId,
-    day: calendar.dayOf(startsAt),
-    clockIn: shift ? calendar.timeOf(startsAt) : '',
-    clockOut: shift?.clockOut && !shift.autoClosed ? calendar.timeOf(Date.parse(shift.clockOut)) : '',
-    removed: shift?.correction?.removed ?? false,
-    reason: '',
-  })
+  const form = useForm(shiftFields(shift), fieldsOf(shift, calendar))
   const { control } = form
 
-  async function save({ pid, day: on, clockIn, clockOut, ...rest }: z.output<typeof fields>): Promise<void> {
-    // The server wants an end even for a shift that did not happen, where it counts for nothing.
-    const span = clockOut
-      ? calendar.between(on, clockIn, clockOut)
-      : { start: startsAt, end: startsAt + MINUTE }
-    const body = { ...rest, shiftId: shift?.id, clockIn: toIso(span.start), clockOut: toIso(span.end) }
-    await gym.call(correctShift, { params: { pid }, body })
+  async function save(values: ShiftFields, changes: Partial<ShiftFields>): Promise<void> {
+    const { removed, reason } = values
+    const body = { ...changedTimes(shift, typedTimes(values, calendar), changes), removed, reason }
+    await gym.call(correctShift, { params: { shiftId: shift.id }, body })
     onClose()
-    toast('The hours are updated.')
+    toast(SAVED)
   }
 
   return (
-    <Dialog title={shift ? 'Correct shift' : 'Add shift'} onClose={onClose}>
+    <Dialog title="Correct shift" onClose={onClose}>
       <Form form={form} onSubmit={save} submitLabel="Save">
-        {shift ? (
-          <Text strong>{name}</Text>
-        ) : (
-          <SelectField control={control} name="pid" label="Person" options={staff} />
-        )}
-        {shift?.autoClosed && (
-          <Banner
-            tone="warn"
-            message={`They did not clock out, so it counts as ${LONGEST_SHIFT / HOUR} hours.`}
-          />
-        )}
-
-        <DateField control={control} name="day" label="Day" />
-        <TimeField control={control} name="clockIn" label="Clock in" />
-        <TimeField
-          control={control}
-          name="clockOut"
-          label="Clock out"
-          hint="A time before the clock-in is on the next day."
-        />
-        {shift && <SwitchField control={control} name="removed" label="This shift did not happen" />}
+        <Text strong>{name}</Text>
+        <Times control={control} mayStayOpen={shift.clockOut === null} />
+        <SwitchField control={control} name="removed" label="This shift did not happen" />
         <TextField control={control} name="reason" label="Reason" />
       </Form>
     </Dialog>
+  )
+}
+
+interface AddShiftDialogProps {
+  staff: Option<string>[]
+  /** Chosen at first, if they are among the staff. */
+  suggested: string | undefined
+  onClose(): void
+}
+
+export function AddShiftDialog({ staff, suggested, onClose }: AddShiftDialogProps) {
+  const gym = useGym()
+  const toast = useToast()
+  const { calendar } = useGymState()
+  const chosen = staff.find(({ value }) => value === suggested)?.value ?? ''
+  const form = useForm(shiftFields(undefined), blankFields(chosen, useToday()))
+  const { control } = form
+
+  async function save(values: ShiftFields): Promise<void> {
+    const [start, end] = typedTimes(values, calendar)
+    const body = { clockIn: toIso(start!.at), clockOut: toIso(end!.at), reason: values.reason }
+    await gym.call(addShift, { params: { pid: values.pid }, body })
+    onClose()
+    toast(SAVED)
+  }
+
+  return (
+    <Dialog title="Add shift" onClose={onClose}>
+      <Form form={form} onSubmit={save} submitLabel="Save">
+        <SelectField control={control} name="pid" label="Person" options={staff} />
+        <Times control={control} />
+        <TextField control={control} name="reason" label="Reason" />
+      </Form>
+    </Dialog>
+  )
+}
+
+function Times({
+  control,
+  mayStayOpen,
+}: {
+  control: Control<ShiftFields, unknown, ShiftFields>
+  mayStayOpen?: boolean
+}) {
+  const { calendar } = useGymState()
+  const [start, end] = typedTimes(useWatch({ control }), calendar)
+  function outcome(): string {
+    if (!start || !end)
+      return mayStayOpen
+        ? 'Leave it empty while they are still at work.'
+        : 'A time before the clock-in is on the next day.'
+    const nextDay = calendar.dayOf(end.at) > calendar.dayOf(start.at) ? ', ending the next day' : ''
+    return `That makes ${formatMinutes((end.at - start.at) / MINUTE)}${nextDay}.`
+  }
+  return (
+    <>
+      <DateField control={control} name="day" label="Day" />
+      <TimeField control={control} name="clockIn" label="Clock in" />
+      <RepeatedHourField control={control} name="inIsSecond" of="In" readings={start?.readings} />
+      <TimeField control={control} name="clockOut" label="Clock out" hint={outcome()} />
+      <RepeatedHourField control={control} name="outIsSecond" of="Out" readings={end?.readings} />
+    </>
   )
 }

@@ -3,11 +3,10 @@ import { DELETED_PERSON } from '@gym/domain/messages'
 import { formatMinutes } from '@gym/domain/shifts'
 import Clock from 'lucide-react-native/icons/clock'
 import Flag from 'lucide-react-native/icons/flag'
-import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useFormat } from '../../state/format'
+import { useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
-import { Button } from '../../ui/button'
 import { Chip } from '../../ui/chip'
 import { DataList } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
@@ -15,10 +14,11 @@ import { QueryState } from '../../ui/query-state'
 import { Segmented } from '../../ui/segmented'
 import { Inline } from '../../ui/stack'
 import type { Column } from '../../ui/table'
-import { useLayout } from '../../ui/use-layout'
 import { describeShift, shiftRemarks, shiftTimes } from '../shifts/describe-shift'
-import { CorrectionDialog, type Correcting } from './correction-dialog'
+import { uncheckedNote } from '../shifts/unchecked-note'
+import { AddShiftButton } from './add-shift-button'
 import { FilterBar } from './filter-bar'
+import { ShiftDialog, type PersonShift } from './shift-dialog'
 import { Total } from './total'
 import { useReportFilters } from './use-report-filters'
 
@@ -46,10 +46,12 @@ const HOURS_COLUMNS: Column<{ minutes: number | null }>[] = [
   },
 ]
 
+const sumOf = (people: PersonHours[], figure: 'minutes' | 'uncheckedMinutes'): number =>
+  people.reduce((sum, person) => sum + person[figure], 0)
+
 export function HoursReport() {
   const { query, perShift, change } = useReportFilters()
-  const { cramped } = useLayout()
-  const [correcting, setCorrecting] = useState<Correcting | null>(null)
+  const [opened, open] = useState<PersonShift | null>(null)
   const per = perShift ? 'shift' : 'person'
   const report = useServerQuery(['hours', query, per], ({ call }) =>
     call(getHours, { query: { ...query, per } }),
@@ -64,12 +66,7 @@ export function HoursReport() {
           value={perShift}
           onChange={(on) => change(on ? { per: 'shift' } : { per: undefined, personId: undefined })}
         />
-        <Button
-          label="Add shift"
-          icon={Plus}
-          iconOnly={cramped}
-          onPress={() => setCorrecting({ personId: query.personId ?? '' })}
-        />
+        <AddShiftButton suggested={query.personId} />
       </Inline>
       <QueryState query={report}>
         {({ people }) =>
@@ -82,26 +79,35 @@ export function HoursReport() {
           ) : (
             <>
               {perShift ? (
-                <Shifts people={people} onPress={setCorrecting} />
+                <Shifts people={people} onPress={open} />
               ) : (
                 <Totals people={people} onPress={(personId) => change({ per: 'shift', personId })} />
               )}
-              <Total value={formatMinutes(people.reduce((sum, { minutes }) => sum + minutes, 0))} />
+              <Total
+                value={formatMinutes(sumOf(people, 'minutes'))}
+                warning={uncheckedNote(sumOf(people, 'uncheckedMinutes'))}
+              />
             </>
           )
         }
       </QueryState>
-      {correcting && <CorrectionDialog {...correcting} onClose={() => setCorrecting(null)} />}
+      {opened && <ShiftDialog {...opened} onClose={() => open(null)} />}
     </>
   )
 }
 
 function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: string | undefined): void }) {
   const format = useFormat()
-  const remarks = ({ flagged, openSince }: PersonHours): ReactNode =>
+  const remarks = ({ flagged, uncheckedMinutes, openSince }: PersonHours): ReactNode =>
     (flagged > 0 || openSince) && (
       <>
-        {flagged > 0 && <Chip tone="warn" icon={Flag} label={`${flagged} flagged`} />}
+        {flagged > 0 && (
+          <Chip
+            tone="warn"
+            icon={Flag}
+            label={[`${flagged} flagged`, uncheckedNote(uncheckedMinutes)].filter(Boolean).join(' · ')}
+          />
+        )}
         {openSince && <Chip label={`In since ${format.time(openSince)}, not yet counted`} />}
       </>
     )
@@ -127,8 +133,9 @@ function Totals({ people, onPress }: { people: PersonHours[]; onPress(personId: 
   )
 }
 
-function Shifts({ people, onPress }: { people: PersonHours[]; onPress(correcting: Correcting): void }) {
+function Shifts({ people, onPress }: { people: PersonHours[]; onPress(shift: PersonShift): void }) {
   const format = useFormat()
+  const { calendar } = useGymState()
   const shifts = people.flatMap(({ personId, name, shifts: own }) =>
     own.map((shift) => ({
       personId,
@@ -145,14 +152,14 @@ function Shifts({ people, onPress }: { people: PersonHours[]; onPress(correcting
       label="Hours per shift"
       items={[...flagged, ...others]}
       keyOf={({ shift }) => shift.id}
-      onPress={({ personId, shift }) => personId && onPress({ personId, shift })}
+      onPress={(item) => onPress(item)}
       headingOf={({ name, shift }) => (shift.flags.length > 0 ? `To check: ${name}` : name)}
-      row={({ shift }) => describeShift(shift, format)}
+      row={({ shift }) => describeShift(shift, format, calendar)}
       columns={[
         { title: 'Name', cell: ({ name }) => name },
         { title: 'Day', width: 144, cell: ({ shift }) => format.date(shift.clockIn) },
         { title: 'Time', flex: 1.15, cell: ({ shift }) => shiftTimes(shift, format) },
-        { title: 'To check', flex: 1.7, cell: ({ shift }) => shiftRemarks(shift, format) },
+        { title: 'Remarks', flex: 1.7, cell: ({ shift }) => shiftRemarks(shift, format, calendar) },
         ...HOURS_COLUMNS,
       ]}
     />

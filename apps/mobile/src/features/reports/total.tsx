@@ -1,4 +1,5 @@
 import { useFormat } from '../../state/format'
+import { Chip } from '../../ui/chip'
 import { DoubleRule } from '../../ui/double-rule'
 import { Inline, Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
@@ -6,7 +7,7 @@ import { space } from '../../ui/theme'
 import { useReportFilters } from './use-report-filters'
 
 /** The foot of a report, which also spells out the days that it covers. */
-export function Total({ value }: { value: string }) {
+export function Total({ value, warning }: { value: string; warning?: string }) {
   const format = useFormat()
   const { from, to } = useReportFilters().query
   return (
@@ -17,6 +18,7 @@ export function Total({ value }: { value: string }) {
         <Text variant="small" color="muted" style={{ flexGrow: 1 }}>
           {from === to ? format.shortDay(from) : `${format.shortDay(from)} – ${format.shortDay(to)}`}
         </Text>
+        {warning && <Chip tone="warn" label={warning} />}
         <Text strong tabular>
           {value}
         </Text>

@@ -1,0 +1,23 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
+import { useLocalQuery } from '../../state/queries'
+import { Button } from '../../ui/button'
+import { useLayout } from '../../ui/use-layout'
+import { AddShiftDialog } from './correction-dialog'
+
+const PAID_ROLES = ['staff', 'trainer', 'owner'] as const
+
+export function AddShiftButton({ suggested }: { suggested: string | undefined }) {
+  const { cramped } = useLayout()
+  const [open, setOpen] = useState(false)
+  const { data: staff } = useLocalQuery(['staff'], async ({ people }) => {
+    const found = await Promise.all(PAID_ROLES.map((role) => people.search({ role }, { limit: 1000 })))
+    return found.flat().map(({ id, name }) => ({ value: id, label: name }))
+  })
+  return (
+    <>
+      <Button label="Add shift" icon={Plus} iconOnly={cramped} onPress={() => setOpen(true)} />
+      {open && staff && <AddShiftDialog staff={staff} suggested={suggested} onClose={() => setOpen(false)} />}
+    </>
+  )
+}
