@@ -47,3 +47,32 @@ test("the command imports into a running server's gym, and only once confirmed",
   assert.equal((await command('--gym', 'North Studio', '--yes')).code, 0)
   assert.equal((await gym.pull()).people.at(-1).name, 'Ada Stone')
 })
+
+test('the command lists the rows that it asks about, and takes one answer for all or one for some', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  await gym.add('Ada Stnoe', { memberId: '1' })
+  await gym.add('Ben Marsh', { memberId: '2' })
+  const command = (...options) =>
+    run(t, server.environment, 'ID,Name\n1,Ada Stone\n2,Cy Young', '--yes', ...options)
+  const asked = await command()
+  assert.equal(asked.code, 1)
+  assert.match(
+    asked.stderr,
+    /--answer renamed=CHOICE.*Row 2: Ada Stone.*Ada Stnoe.*Row 3: Cy Young.*Ben Marsh/s,
+  )
+  assert.equal((await command('--answer', 'renamed=same', '--answer', 'renamed:different=3')).code, 0)
+  const names = (await gym.pull()).people.map(({ name }) => name)
+  assert.deepEqual(names.sort(), ['Ada Stone', 'Ben Marsh', 'Cy Young', 'Olga Owner'])
+})
+
+test('the command says which character set it read, and reads another when told', async (t) => {
+  const file = Buffer.from('Name\nPawe\xb3 D\xb9browski', 'latin1')
+  const json = async (...options) =>
+    JSON.parse((await run(t, {}, file, '--dry-run', '--json', ...options)).stdout)
+  assert.match(
+    (await json()).problems[0].message,
+    /Character set.*: "windows-125\d" was read.*--answer charset=/,
+  )
+  assert.equal((await json('--answer', 'charset=windows-1250')).people[0].name, 'Paweł Dąbrowski')
+})

@@ -2,11 +2,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { LIMITS } from '@gym/domain/limits'
 import { testGym } from '../support/gym.ts'
-import { importer } from '../support/imports.ts'
+import { importer, open, pick } from '../support/imports.ts'
 import { testServer } from '../support/server.ts'
-
-const pick = (people, ...fields) => people.map((person) => fields.map((field) => person[field])).sort()
-const open = ({ questions }) => questions.filter(({ answer }) => answer === null).map(({ key }) => key)
 
 test('importing people', async (t) => {
   const server = await testServer(t)
@@ -37,7 +34,9 @@ Ada Stone,,0042`
     const { gym, run, people } = await fresh()
     await gym.add('Ada Stone', { memberId: '7', tag: 'old', status: 'suspended', note: 'Knee', phone: '555' })
     await gym.add('Ben Marsh', { tag: 'ab12' })
-    const { lines } = await run('Name,Member id,Tag,Note\nAda Hill,7,0042,\nBen Marsh,8,AB12,')
+    const { lines } = await run('Name,Member id,Tag,Note\nAda Hill,7,0042,\nBen Marsh,8,AB12,', {
+      renamed: 'same',
+    })
     assert.equal(lines.updated[0].message, 'Full name: Ada Stone → Ada Hill; Key tag: old → 0042')
     assert.deepEqual(pick(await people(), 'name', 'memberId', 'status', 'note', 'phone'), [
       ['Ada Hill', '7', 'suspended', 'Knee', '555'],
@@ -81,7 +80,9 @@ Ada Stone,,0042`
   await t.test('people may swap tags, but nobody takes one from a person who keeps it', async () => {
     const { run, people } = await fresh()
     await run('Name,ID,Tag\nAda,1,11\nBen,2,22\nCy,3,33\nDee,4,44')
-    const { lines } = await run('Name,ID,Tag\nAda,1,22\nBen,2,11\nEve,5,33\nCy,3,44')
+    const { lines } = await run('Name,ID,Tag\nAda,1,22\nBen,2,11\nEve,5,33\nCy,3,44', {
+      'move-tags': 'leave',
+    })
     assert.deepEqual(
       lines.remarks.map(({ row }) => row),
       [4, 5],
@@ -93,17 +94,17 @@ Ada Stone,,0042`
     const { gym, preview, confirm, run, people } = await fresh()
     await gym.join('Sam Staff', 'staff')
     const file = 'Name,Role,Status\nOlga Owner,member,cancelled\nSam Staff,,cancelled\nEve New,owner,active'
-    const asked = await preview(file)
+    const asked = await preview(file, { names: 'same' })
     assert.deepEqual([open(asked), asked.plan], [['roles'], null])
     assert.match(
-      asked.questions[0].message,
+      asked.questions[1].message,
       /Eve New \(row 4\) as owner, Sam Staff \(row 3\) Status: active → expired/,
     )
     assert.equal((await confirm(file, 'null')).status, 409)
 
-    await run(file, { roles: 'ignore' })
+    await run(file, { names: 'same', roles: 'ignore' })
     assert.equal(pick(await people(), 'role', 'status').join(' '), 'member,active staff,active')
-    const { lines } = await run(file, { roles: 'apply' })
+    const { lines } = await run(file, { names: 'same', roles: 'apply' })
     assert.equal(pick(await people(), 'role', 'status').join(' '), 'owner,active staff,expired')
     assert.match(lines.remarks[0].message, /never changed by a file/)
     const owner = (await gym.pull()).people.find(({ id }) => id === gym.owner.id)
@@ -115,16 +116,16 @@ Ada Stone,,0042`
     async () => {
       const { gym, run, people } = await fresh()
       await gym.join('Sam Staff', 'staff')
-      await run('Name,Status\nAda Stone,active\nSam Staff,cancelled', { roles: 'apply' })
+      await run('Name,Status\nAda Stone,active\nSam Staff,cancelled', { names: 'same', roles: 'apply' })
       assert.equal((await people()).find(({ name }) => name === 'Ada Stone').keyVersion, 2)
     },
   )
 
   await t.test('only the changes that were previewed are made, and only once', async () => {
     const { gym, preview, confirm, people } = await fresh()
-    const file = 'Name,Status\nAda Stone,active\nBen Marsh,active'
+    const file = 'Name,Tag,Status\nAda Stone,1,active\nBen Marsh,2,active'
     const early = await preview(file)
-    await gym.add('Ada Stone', { status: 'suspended' })
+    await gym.add('Ada Stone', { tag: '1', status: 'expired' })
     assert.equal((await confirm(file, early.plan)).error.code, 'plan_changed')
     assert.equal((await people()).length, 1)
 
@@ -144,10 +145,10 @@ Ada Stone,,0042`
 
   await t.test('an import that would overfill the gym changes nobody', async () => {
     const { gym, preview, confirm, people } = await fresh()
-    await gym.add('Ada Stone')
+    await gym.add('Ada Stone', { tag: '1' })
     const full = { peopleCount: LIMITS.peoplePerGym }
     await server.context.db.updateTable('gyms').set(full).where('id', '=', gym.id).execute()
-    const file = 'Name,Status\nAda Stone,frozen\nBen Marsh,active'
+    const file = 'Name,Tag,Status\nAda Stone,1,frozen\nBen Marsh,2,active'
     assert.equal((await confirm(file, (await preview(file)).plan)).error.code, 'too_many_people')
     assert.deepEqual(pick(await people(), 'status'), [['active']])
   })
@@ -169,12 +170,12 @@ test("a key tag that has gone to someone new does not turn a pass holder's recor
   assert.deepEqual(open(await preview(file)), ['tags'])
   assert.equal((await preview(file, { tags: 'same' })).counts.updated, 2)
 
-  await run(file, { tags: 'different' })
+  await run(file, { tags: 'different', 'tags:same': '3' })
   assert.partialDeepStrictEqual((await gym.pull(anna)).people, [{ name: 'Anna Berg', status: 'expired' }])
-  assert.equal((await run(file, { tags: 'different' })).counts.unchanged, 2)
+  assert.equal((await run(file)).counts.unchanged, 2)
   assert.deepEqual(pick(await people(), 'name', 'tag'), [
-    ['Anna Berg', '0007'],
-    ['Bob Ward', null],
+    ['Anna Berg', null],
+    ['Bob Ward', '0007'],
     ['Cleo Hill', '0008'],
   ])
 })

@@ -5,6 +5,7 @@ import { PDFiumLibrary } from '@hyzyla/pdfium'
 import { strFromU8, unzipSync } from 'fflate'
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 import { testGym } from '../support/gym.ts'
+import { importer, pick } from '../support/imports.ts'
 import { DESKTOP, openProfile } from './support/profile.ts'
 import { serve, signedIn } from './support/site.ts'
 import { inspect } from './support/tour.ts'
@@ -93,7 +94,7 @@ test('on a phone, the owner answers what a file leaves open, corrects a column, 
   await choose(owner, 'members.pdf', '%PDF-1.7')
   await owner.sees('This file is a PDF, not a table.')
 
-  const file = `Name,Email,Status,Expiry,Door,Frozen,Blocked
+  const file = `Name,Email,Status,Expiry,Extra,Frozen,Blocked
 Ada Stone,ada@example.com,Active,03/04/2031,0042,yes,yes
 Ben Marsh,ben@example.com,Collections,11/12/2031,0043
 Cy Young,,Active,soon,0044`
@@ -106,7 +107,7 @@ Cy Young,,Active,soon,0044`
     .getByRole('radiogroup', { name: /"Expiry"/ })
     .getByText('Month first')
     .click()
-  await owner.press('Door')
+  await owner.press('Extra')
   await page.getByRole('radio', { name: 'Key tag' }).click()
   await owner.sees(/Row 2 · .* · 0042/)
   for (const flag of ['Frozen', 'Blocked']) {
@@ -130,5 +131,43 @@ Cy Young,,Active,soon,0044`
   await page.goto(`${server.url}/settings`)
   const people = strFromU8(unzipSync(await saved(owner, 'Export all data'))['people.csv'])
   assert.match(people, /"Ben Marsh","ben@example.com",,"member","suspended","2031-11-12","0043"/)
+  assert.deepEqual(owner.problems, [])
+})
+
+test('on a phone, the owner picks the character set, and says who is who for all rows and for one', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  await gym.add('Pawel Dabrowsky', { tag: '101' })
+  await gym.add('Cleo Dunn', { tag: '102' })
+  await gym.add('Anna Berg', { tag: '103', note: 'Asthma' })
+  const owner = await signedIn(t, server, gym.owner)
+  const { page } = owner
+  await owner.openTab('People')
+  await owner.press('Import')
+  const file = 'Name,Tag,Date left\nPawe\xb3 D\xb9browski,101,\nCleo Hill,102,2020-01-31\nBob Ward,103,'
+  await choose(owner, 'members.csv', file)
+  await owner.press(/"Date left"/)
+  await page.getByRole('radio', { name: 'Memberships end on that day' }).click()
+  await owner.press(/Character set/)
+  await page.getByRole('radio', { name: 'Central European (Windows)' }).click()
+  await owner.sees(/Row 2 · Paweł Dąbrowski .* In the gym: Pawel Dabrowsky/)
+  assert.deepEqual(await inspect(page, 'phone import who is who'), [])
+
+  const previewed = page.waitForResponse(/import\/preview/)
+  await page.getByRole('radio', { name: 'Same: update them' }).click()
+  await previewed
+  await owner.press('Answer row by row')
+  await page.getByRole('radiogroup', { name: 'Row 4' }).getByText('Different').click()
+  assert.deepEqual(await inspect(page, 'phone import row by row'), [])
+  await owner.press('Done')
+  await owner.sees('Answered row by row.')
+  await owner.press('Import 4 people')
+  await owner.sees('1 person added, 3 updated')
+  assert.deepEqual(pick(await importer(server, gym).people(), 'name', 'tag', 'note', 'membershipEndsOn'), [
+    ['Anna Berg', null, 'Asthma', null],
+    ['Bob Ward', '103', null, null],
+    ['Cleo Hill', '102', null, '2020-01-31'],
+    ['Paweł Dąbrowski', '101', null, null],
+  ])
   assert.deepEqual(owner.problems, [])
 })

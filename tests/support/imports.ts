@@ -26,3 +26,8 @@ export function importer(server, gym) {
     people: async () => (await gym.pull()).people.filter(({ id }) => id !== gym.owner.id),
   }
 }
+
+/** The keys of the questions that a preview waits for. */
+export const open = ({ questions }) => questions.filter(({ answer }) => answer === null).map(({ key }) => key)
+
+export const pick = (people, ...fields) => people.map((person) => fields.map((field) => person[field])).sort()

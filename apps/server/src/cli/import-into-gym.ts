@@ -25,7 +25,7 @@ export async function importIntoGym(list: List, options: ImportOptions): Promise
     if (options.dryRun) return preview.questions
     if (!options.yes && !(await agrees()))
       throw new SetupError('Nothing was imported. Confirm, or add --yes.')
-    await confirm(preview.plan, null)
+    await confirm(context, preview.plan, null)
     say('Imported.')
     return preview.questions
   } catch (error) {

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs'
 import type { Preview, PreviewLine, Question } from '@gym/domain/api/imports'
-import { FIELD_LABELS, isOffer, type Answers } from '@gym/domain/import-fields'
+import { FIELD_LABELS, isOffer, rowsKey, type Answers } from '@gym/domain/import-fields'
 import { LIMITS } from '@gym/domain/limits'
 import { count, tooManyBytes, Unreadable } from '../import/file/refusals.ts'
 import type { List } from '../import/list/read-list.ts'
@@ -51,8 +51,18 @@ async function readLimited(path: string): Promise<Buffer> {
   return bytes
 }
 
-const howToAnswer = ({ key, message, options }: Question): string =>
-  `${message} Add --answer ${key}=CHOICE, with one of: ${options.map(({ value }) => value).join(', ')}.`
+function howToAnswer({ key, message, options, cases }: Question): string {
+  const choices = options.map(({ value }) => value).join(', ')
+  const how = `${message} Add --answer ${key}=CHOICE, with one of: ${choices}.`
+  if (!cases) return how
+  const open = cases.listed.filter(({ answer }) => answer === null)
+  const unlisted = cases.count - cases.listed.length
+  return [
+    `${how} For some rows only, add --answer ${rowsKey(key, 'CHOICE')}=ROW,ROW.`,
+    ...open.map(({ row, message }) => describeLine({ row, name: '', message })),
+    ...(unlisted > 0 ? [`  And ${count(unlisted)} more.`] : []),
+  ].join('\n')
+}
 
 const problemsOf = ({ faulty, remarks }: List): PreviewLine[] =>
   [...faulty.map((line) => ({ ...line, message: `Skipped. ${line.message}` })), ...remarks].sort(

@@ -16,7 +16,7 @@ import { planImport } from './plan-import.ts'
 export interface PreparedImport {
   preview: Preview
   /** Makes the changes that `plan` stands for, all or none. */
-  confirm(plan: string, actorId: string | null): Promise<void>
+  confirm(context: Context, plan: string, actorId: string | null): Promise<void>
 }
 
 /** Does the long work before the gym is locked, and again inside only if one of its people has changed since. */
@@ -40,21 +40,21 @@ export async function prepareImport(
     return seen > before
   }
   // In the order they were added, which no edit changes, so that namesakes pair off the same way each time.
-  const planFor = (current: GymRow) =>
-    planImport(list, current, new Map([...inGym].sort(([a], [b]) => (a < b ? -1 : 1))), answers)
+  const planFor = (store: Store, current: GymRow) =>
+    planImport(store, list, current, new Map([...inGym].sort(([a], [b]) => (a < b ? -1 : 1))), answers)
 
   await catchUp(context)
-  const prepared = await planFor(gym)
+  const prepared = await planFor(context, gym)
   return {
     preview: prepared.preview,
-    confirm: (plan, personId) =>
-      writeGym(context, { gym, personId }, async (write) => {
+    confirm: (within, plan, personId) =>
+      writeGym(within, { gym, personId }, async (write) => {
         const isStale = (await catchUp(write)) || write.gym.keyVersion !== gym.keyVersion
-        const { preview, changes } = isStale ? await planFor(write.gym) : prepared
+        const { preview, changes } = isStale ? await planFor(write, write.gym) : prepared
         if (preview.plan !== plan)
           throw conflict(
             'plan_changed',
-            'People have changed since the preview, so nothing was imported. Check it again.',
+            'People have changed since the preview. Check what is left to import.',
           )
         await saveInTurns(write, changes)
       }),

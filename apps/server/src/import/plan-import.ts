@@ -1,54 +1,56 @@
 import { createHash } from 'node:crypto'
 import { LINES_LISTED, OUTCOMES, type Outcome, type Preview, type PreviewLine } from '@gym/domain/api/imports'
-import { FIELD_LABELS, type Answers } from '@gym/domain/import-fields'
-import { ROLES } from '@gym/domain/person'
+import type { Answers } from '@gym/domain/import-fields'
+import type { Store } from '../db/engine.ts'
 import type { GymRow } from '../db/schema.ts'
 import type { PersonChange } from '../people/record-changes.ts'
 import { newPerson, withFields, type StoredPerson } from '../people/stored-person.ts'
+import { changed, COMPARED, describeChanges, NUMBERS, type Entry, type Remark } from './entries.ts'
+import { guardLaterChanges } from './guard-later-changes.ts'
+import { guardRoles } from './guard-roles.ts'
+import { handOnNumbers } from './hand-on-numbers.ts'
 import { inTurns } from './in-turns.ts'
-import { KEYS } from './list/merge-rows.ts'
-import type { List } from './list/read-list.ts'
 import type { Listed } from './list/listed.ts'
+import type { List } from './list/read-list.ts'
 import { keepZeros } from './lost-zeros.ts'
-import { inRow, matchPeople, some } from './match-people.ts'
-import { asker, isOpen, type Ask } from './questions.ts'
+import { matchPeople } from './match-people.ts'
+import { asker, isOpen } from './questions.ts'
 
 export interface Plan {
   preview: Preview
   changes: PersonChange[]
 }
 
-interface Entry extends PersonChange {
-  listed: Listed
-}
-type Remark = (entry: Entry, message: string) => void
-
 /** What importing the list would do to the gym's people. A blank cell erases nothing but an end date. */
 export async function planImport(
+  store: Store,
   list: List,
   gym: GymRow,
   inGym: ReadonlyMap<string, StoredPerson>,
   answers: Answers,
 ): Promise<Plan> {
   const questions = [...list.questions]
-  const ask = asker(answers, questions)
   const remarks = [...list.remarks]
   const remark: Remark = ({ listed: { row, name } }, message) => remarks.push({ row, name, message })
 
-  const matches = await matchPeople(list.people, inGym, ask)
+  const matched = await matchPeople(
+    list.people,
+    inGym.values(),
+    nothingNewIn(list, gym),
+    asker(answers, questions),
+  )
+  // The other questions depend on who is who, and wait for that.
+  const ask = asker(answers, questions.some(isOpen) ? [] : questions)
   const entries: Entry[] = []
   await inTurns(list.people, (listed) => {
-    const { row: _row, personId: _personId, guardianId: _guardianId, ...fields } = listed
-    const before = matches.get(listed) ?? null
-    const after = before
-      ? withFields(before, fields)
-      : newPerson(gym, { ...fields, role: fields.role ?? 'member' })
-    entries.push({ listed, before, after })
+    const before = matched.matches.get(listed) ?? null
+    entries.push({ listed, before, after: applied(listed, before, gym) })
   })
-  guardAccess(entries, ask, remark)
+  guardRoles(entries, ask, remark)
   keepZeros(entries, ask)
-  for (const field of ['tag', 'memberId'] as const) keepUnique(field, entries, inGym, remark)
+  await guardLaterChanges(store, entries, ask)
   linkGuardians(entries, inGym)
+  for (const field of NUMBERS) handOnNumbers(field, entries, inGym, matched, ask, remark)
 
   const lines = Object.fromEntries(
     OUTCOMES.map((outcome) => [outcome, [] as PreviewLine[]]),
@@ -81,83 +83,19 @@ export async function planImport(
   }
 }
 
-const STANDING = ['role', 'status', 'membershipEndsOn', 'freezes'] as const
-const COMPARED = ['name', 'email', 'phone', ...STANDING, 'tag', 'memberId', 'note', 'guardianId'] as const
-
-const changed = <Name extends keyof StoredPerson>(
-  fields: readonly Name[],
-  a: StoredPerson,
-  b: StoredPerson,
-): Name[] =>
-  fields.filter((field) => a[field] !== b[field] && JSON.stringify(a[field]) !== JSON.stringify(b[field]))
-
-const describeChanges = (
-  before: StoredPerson,
-  after: StoredPerson,
-  fields: readonly (typeof COMPARED)[number][] = COMPARED,
-): string =>
-  changed(fields, before, after)
-    .map((field) =>
-      field === 'note' || field === 'freezes' || field === 'guardianId'
-        ? `${FIELD_LABELS[field]} changed`
-        : `${FIELD_LABELS[field]}: ${before[field] ?? 'none'} → ${after[field] ?? 'none'}`,
-    )
-    .join('; ')
-
-/** A file never changes what an owner may do, and changes what anyone else may do only after a yes. */
-function guardAccess(entries: Entry[], ask: Ask, remark: Remark): void {
-  function keep({ before, after }: Entry): void {
-    after.role = before?.role ?? 'member'
-    if (!before || before.role === 'member') return
-    const { status, membershipEndsOn, freezes } = before
-    Object.assign(after, { status, membershipEndsOn, freezes })
-  }
-
-  const affected = entries.filter((entry) => {
-    const { before, after } = entry
-    if (!before || before.role === 'member') return after.role !== 'member'
-    if (changed(STANDING, before, after).length === 0) return false
-    if (before.role !== 'owner') return true
-    keep(entry)
-    remark(entry, "An owner's role, status and end date are never changed by a file.")
-    return false
-  })
-  if (affected.length === 0) return
-
-  const described = affected
-    .toSorted((a, b) => ROLES.indexOf(a.after.role) - ROLES.indexOf(b.after.role))
-    .map(({ listed, before, after }) =>
-      before
-        ? `${inRow(listed)} ${describeChanges(before, after, STANDING)}`
-        : `${inRow(listed)} as ${after.role}`,
-    )
-  const message = `The file changes who works at the gym: ${some(described)}. Apply that?`
-  if (ask('roles', message, { apply: 'Apply', ignore: 'Give and take no roles' }) === 'ignore')
-    affected.forEach(keep)
+function applied(listed: Listed, before: StoredPerson | null, gym: GymRow): StoredPerson {
+  const { row: _row, personId: _personId, guardianId: _guardianId, ...fields } = listed
+  return before ? withFields(before, fields) : newPerson(gym, { ...fields, role: fields.role ?? 'member' })
 }
 
-/** People may swap numbers, but nobody takes one from a person who keeps it. */
-function keepUnique(
-  field: 'tag' | 'memberId',
-  entries: Entry[],
-  inGym: ReadonlyMap<string, StoredPerson>,
-  remark: Remark,
-): void {
-  const keyOf = KEYS[field]
-  const movers = entries.filter(
-    ({ before, after }) => after[field] && (!before || keyOf(before) !== keyOf(after)),
-  )
-  const wanted = new Map(movers.map((entry) => [keyOf(entry.after), entry]))
-  const moving = new Set(movers.map(({ before }) => before))
-  // Someone who is refused keeps their old number after all, and so joins the list.
-  const keepers = [...inGym.values()].filter((person) => !moving.has(person))
-  for (const keeper of keepers) {
-    const entry = keeper[field] && wanted.get(keyOf(keeper))
-    if (!entry) continue
-    remark(entry, `${FIELD_LABELS[field]} "${entry.after[field]}" is left out. It belongs to ${keeper.name}.`)
-    entry.after[field] = entry.before?.[field] ?? null
-    if (entry.before) keepers.push(entry.before)
-  }
+/** A member id that the file gives to several people, as to a family, is no news about those who go without it. */
+function nothingNewIn(list: List, gym: GymRow): (listed: Listed, person: StoredPerson) => boolean {
+  const uses = new Map<unknown, number>()
+  for (const { memberId } of list.people) uses.set(memberId, (uses.get(memberId) ?? 0) + 1)
+  return (listed, person) =>
+    changed(COMPARED, person, applied(listed, person, gym)).every(
+      (field) => field === 'memberId' && !person.memberId && uses.get(listed.memberId)! > 1,
+    )
 }
 
 /** An export names guardians by the ids of the gym that it came from. */

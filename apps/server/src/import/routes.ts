@@ -2,7 +2,7 @@ import { locks } from 'node:worker_threads'
 import { confirmImport, previewImport } from '@gym/domain/api/imports'
 import type { Context } from '../context.ts'
 import { HttpError } from '../http/errors.ts'
-import { route, type Request } from '../http/route.ts'
+import { route, stagedRoute, type Request } from '../http/route.ts'
 import { Unreadable } from './file/refusals.ts'
 import { prepareImport, type PreparedImport } from './import-people.ts'
 
@@ -26,11 +26,14 @@ async function importing<Result>(
 export const importRoutes = [
   route(previewImport, (request, context) => importing(request, context, async ({ preview }) => preview)),
 
-  route(confirmImport, (request, context) =>
+  stagedRoute(confirmImport, (request, context, commit) =>
     importing(request, context, async ({ preview, confirm }) => {
-      await confirm(request.query.plan, request.caller.personId)
+      const imported = await commit(async (within) => {
+        await confirm(within, request.query.plan, request.caller.personId)
+        return { counts: preview.counts }
+      })
       context.lastList.forget()
-      return { counts: preview.counts }
+      return imported
     }),
   ),
 ]

@@ -5,11 +5,26 @@ import { ROLES, STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
 import { csvQuery, day } from './fields.ts'
 
+export const LINES_LISTED = 1000
+
+const rowNumber = z.int().describe('As a spreadsheet numbers it')
+
 const question = z.object({
   key: z.string(),
   message: z.string(),
   options: z.array(z.object({ value: z.string(), label: z.string() })),
-  answer: z.string().nullable().describe('Null while the import waits for it'),
+  answer: z.string().nullable().describe('Null while the import waits for it, `by-row` if its rows differ'),
+  cases: z
+    .object({
+      count: z.int(),
+      listed: z
+        .array(z.object({ row: rowNumber, message: z.string(), answer: z.string().nullable() }))
+        .describe(`The first ${LINES_LISTED}`),
+    })
+    .optional()
+    .describe(
+      'The rows that it is about. `{"KEY": "CHOICE"}` answers for all, `{"KEY:CHOICE": "4,7"}` for some',
+    ),
 })
 export type Question = z.output<typeof question>
 
@@ -17,7 +32,7 @@ export const OUTCOMES = ['added', 'updated', 'unchanged', 'skipped', 'remarks'] 
 export type Outcome = (typeof OUTCOMES)[number]
 
 const line = z.object({
-  row: z.int().describe('As a spreadsheet numbers it'),
+  row: rowNumber,
   name: z.string(),
   message: z.string().optional(),
   person: z
@@ -25,8 +40,6 @@ const line = z.object({
     .optional(),
 })
 export type PreviewLine = z.output<typeof line>
-
-export const LINES_LISTED = 1000
 
 const preview = z.object({
   columns: z.array(

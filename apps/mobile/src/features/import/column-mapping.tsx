@@ -1,5 +1,13 @@
 import type { Preview } from '@gym/domain/api/imports'
-import { FIELD_LABELS, FIELDS, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-fields'
+import {
+  columnKey,
+  FIELD_LABELS,
+  FIELDS,
+  hasSeveralColumns,
+  NO_COLUMN,
+  type Answers,
+  type Field,
+} from '@gym/domain/import-fields'
 import { useState } from 'react'
 import { Button } from '../../ui/button'
 import { Select } from '../../ui/select'
@@ -44,14 +52,15 @@ export function ColumnMapping({
   )
 }
 
-/** Reads the column as `chosen`. Only a further status keeps the columns that it already has. */
+/** Reads the column as `chosen`. A field that may have several keeps the columns that it already has. */
 function answersFor(columns: Column[], letter: string, chosen: Field | null): Answers {
   const others = (field: Field): string[] =>
     columns.flatMap((one) =>
-      one.field === 'stopped' && one.field === field && one.letter !== letter ? one.letter : [],
+      hasSeveralColumns(field) && one.field === field && one.letter !== letter ? one.letter : [],
     )
   const former = columns.find((one) => one.letter === letter)?.field
   return {
+    [columnKey(letter)]: NO_COLUMN,
     ...(former && { [former]: others(former).join() || NO_COLUMN }),
     ...(chosen && { [chosen]: [...others(chosen), letter].join() }),
   }

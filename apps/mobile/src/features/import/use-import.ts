@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { PickedFile } from '../../platform/file-transfer'
 import { useGym } from '../../state/gym'
+import { withAnswers } from './answers'
 
 interface Draft {
   file: PickedFile
@@ -40,13 +41,9 @@ export function useImport() {
 
   return {
     fileName: draft?.file.name,
-    // An answer shows at once, while the server is still working out what follows from it.
     preview: preview && {
       ...preview,
-      questions: preview.questions.map((asked) => ({
-        ...asked,
-        answer: draft?.answers[asked.key] ?? asked.answer,
-      })),
+      questions: preview.questions.map((asked) => withAnswers(asked, draft?.answers ?? {})),
     },
     reading: previewing.isPending,
     importing: confirming.isPending,

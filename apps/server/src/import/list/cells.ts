@@ -1,7 +1,6 @@
 import { stripVTControlCharacters } from 'node:util'
-import type { Status } from '@gym/domain/person'
 import { ESCAPED_FORMULA } from '../../reports/csv.ts'
-import { fold, statusMeant } from './words.ts'
+import { statusOfSection } from './sections.ts'
 
 /** Without the apostrophe that keeps a spreadsheet from running it. */
 export const asWritten = (cell: string): string => cell.replace(ESCAPED_FORMULA, '').trim()
@@ -28,18 +27,12 @@ export const tidyNumber = (text: string): string =>
 /** Excel turns a long number into 1.23457E+11 and forgets the rest. */
 export const isRounded = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text)
 
-const IN_NO_NAME = [
-  /[\ufffd¡-©¬¯±-³µ¶¸¹¼-¿]\p{L}|\p{L}[\ufffd©³¹]/u, // MÃ¼ller, Ma³gorzata
-  /[À-ÿ]{5}/, // ÅëÝíç
-  /ø[áí]|iæ( |$)/, // Dvoøák, Periæ
-  /[a-z][а-я]|[а-я][А-Я]/, // Dvoшбk, ЕлЭнз
-]
-
-export const isGarbled = (name: string): boolean => IN_NO_NAME.some((sign) => sign.test(name))
-
 /** From `mailto:a@b.c`, `Ada <a@b.c>` or a list. */
 export const firstAddress = (text: string): string =>
   text.split(/[\s<>,;:/()]+/).find((word) => word.includes('@')) ?? text
+
+/** Google Contacts puts several values in one cell. */
+export const firstOfSeveral = (text: string): string => text.split(' ::: ')[0] ?? text
 
 const SUMS = `(grand |sub-?)?totals?|totale|totaal|totalt|summe|zwischensumme|gesamt|gesamtsumme|insgesamt|anzahl|sum|count|razem|toplam|итого|всего|合計|合计`
 const COUNTED = `records?|rows?|results?|members?|clients?|customers?|people|active|count|general|général|mitglieder|membres|socios`
@@ -68,12 +61,3 @@ export const isFigure = (text: string): boolean => /^[\d\s.,%\p{Sc}]+$/u.test(te
 export const isProse = (text: string): boolean =>
   /^[*#] |:/.test(text) ||
   (text.split(' ').length > 2 && /^(This|These|Report) | (for|is|are|by|as of|only)( |$)/.test(text))
-
-/** For a line such as "Cancelled members (12)", above the people that it describes. "Complete list" is none. */
-export function statusOfSection(text: string): Status | undefined {
-  const word = fold(text).replace(
-    /^(status|all)|(members|memberships|clients|customers)?(list|report)?\d*$/g,
-    '',
-  )
-  return /^(complete|finished)/.test(word) ? undefined : statusMeant(word)
-}

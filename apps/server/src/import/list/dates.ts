@@ -36,15 +36,15 @@ export function dateReader(cells: readonly string[], column: string, ask: Ask): 
   return (cell) => readings.get(cell)?.[order]
 }
 
-/** Whether these are dates of which some are still to come, as no birthday, joining or visit is. */
-export function reachAhead(cells: readonly string[]): boolean {
+/** Says whether a cell has a date that is past or one that is still to come, in whichever order it is read. */
+export function tenseReader(): (cell: string) => 'past' | 'future' | undefined {
   const [monthNamed, today] = [monthNames(), new Date().toJSON()]
-  const dates = cells.flatMap((cell) => {
+  return (cell) => {
     // Bare digits could be any number.
-    const readings = /\d[-/.]\d+[-/.]\d|\d\W\p{L}+\W+\d\d|\d, \d{4}/u.test(cell) && read(cell, monthNamed)
-    return (readings && Object.values(readings).filter(Boolean).sort()[0]) || []
-  })
-  return dates.length > cells.length / 2 && dates.some((date) => date > today)
+    if (!/\d[-/.]\d+[-/.]\d|\d\W+\p{L}+\W+(de )?\d\d|\d\w*, \d{4}/u.test(cell.slice(0, 80))) return undefined
+    const [date] = Object.values(read(cell, monthNamed)).filter(Boolean).sort()
+    return date ? (date > today ? 'future' : 'past') : undefined
+  }
 }
 
 function monthNames(): (word: string) => number | undefined {

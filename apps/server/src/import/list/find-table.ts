@@ -5,8 +5,8 @@ import { isAboutSomethingElse, isName, matchHeading } from './headings.ts'
 import { mapColumns, type Column } from './map-columns.ts'
 
 export interface Table {
-  /** The cells of each row above the headings. */
-  titles: string[][]
+  /** The rows above the headings. */
+  titles: Row[]
   headings: string[]
   rows: Row[]
   columns: Column[]
@@ -40,7 +40,7 @@ export function findTable(all: Row[], answers: Answers, ask: Ask): Table {
   const [upper = [], lower] = all.slice(from, to).map(cellsOf)
   const [headings, rows] = [lower ? joinHeadings(upper, lower) : upper, all.slice(to)]
   return {
-    titles: all.slice(0, from).map(cellsOf),
+    titles: all.slice(0, from),
     headings,
     rows,
     columns: mapColumns(headings, rows, answers),

@@ -1,9 +1,9 @@
 import { FIELDS, type Field } from '@gym/domain/import-fields'
 import { DATE_PATTERN } from './dates.ts'
-import { fold, wordsIn } from './words.ts'
+import { fold, tellingWordsOf, wordsIn } from './words.ts'
 
 // The likeliest first, for files that have several. "Number", "No." and "#" only count rows, and are left out.
-const HEADINGS: Record<Field, string> = {
+const HEADINGS: Partial<Record<Field, string>> = {
   name: `full name, name, names, name and surname, first and last name, first name last name, last name first name,
     name surname, display name, member,
     client, customer, athlete, student, participant, person, Vor- und Nachname, Name Vorname, Vorname Name, Vorname Nachname,
@@ -87,17 +87,23 @@ export const isName = (field: Field | null): boolean =>
 /** "Member #" is not "Member". */
 const keyOf = (heading: string): string => fold(heading.replace(/(?<=\w ?)#\s*$/, ' number'))
 
-const KNOWN = new Map(
-  FIELDS.flatMap((field) =>
-    HEADINGS[field]
-      .split(',')
-      .map(keyOf)
-      .map((known, rank): [string, Match] => [known, { field, rank, known }]),
-  ),
+const ALL = FIELDS.flatMap((field) =>
+  (HEADINGS[field]?.split(',') ?? []).map((text, rank) => ({
+    text,
+    match: { field, rank, known: keyOf(text) },
+  })),
+)
+const KNOWN = new Map<string, Match>(ALL.map(({ match }) => [match.known, match]))
+
+const inAnyOrder = (words: string[]): string => words.toSorted().join(' ')
+const BY_WORDS = new Map<string, Match>(
+  ALL.toReversed().map(({ text, match }) => [inAnyOrder(tellingWordsOf(text.replace('#', 'number'))), match]),
 )
 
 const PERSON = '(member|client|customer|athlete|student|participant|player|person|mbr|mem|cust|primary|your)'
-const MEMBERSHIP = '(membership|contract|subscription|plan|package|pass|agreement|term|period)'
+const MEMBERSHIP = `(${wordsIn(`membership, contract, subscription, plan, package, pass, agreement, term, period, Vertrag,
+  Mitgliedschaft, abonnement, abo, adhésion, contrat, abono, contrato, cuota, membresía, suscripción, abbonamento,
+  contratto, iscrizione, plano, lidmaatschap`).join('|')})`
 
 /** Words around a known heading: the fields that they may stand with, and what they add to its rank. */
 const TRIMMINGS: [RegExp, readonly Field[], number][] = [
@@ -112,6 +118,7 @@ const TRIMMINGS: [RegExp, readonly Field[], number][] = [
   [/^(date|fecha|data)(of|de|di)?|(date|datum|dt|on|at)$/, ['membershipEndsOn'], 0.5],
   [/^(numero|nr|no|n)(de|di)?|(number|nummer|num|nr|no|id)$/, ['tag'], 0.5],
   [/(description|desc|name|text|code)$/, ['status'], 0.5],
+  [/value$/, ['email', 'phone'], 0],
   [/s$/, ['name', 'email', 'phone'], RANKS.ofAnother],
   [/^user/, FIELDS, RANKS.ofAnother],
   // Not its number, which a family shares.
@@ -149,9 +156,26 @@ function byTrimming(key: string, times = 2): Match | undefined {
   return undefined
 }
 
+const OF_A_MEMBERSHIP = new RegExp(`^(${PERSON}s?|${MEMBERSHIP}|current)$`)
+const A_DATE = /^(date|fecha|data|datum)$/
+
+/** The words of a known heading in any order, with or without those that say whose it is. */
+function byWords(words: string[]): Match | undefined {
+  const own = words.filter((word) => !OF_A_MEMBERSHIP.test(word))
+  const whole = BY_WORDS.get(inAnyOrder(words))
+  const part = [own, own.filter((word) => !A_DATE.test(word))]
+    .map((some) => BY_WORDS.get(inAnyOrder(some)))
+    .find(
+      (match, isUndated) => match?.field === 'membershipEndsOn' || (!isUndated && match?.field === 'status'),
+    )
+  const match = whole ?? part
+  return match && { ...match, rank: match.rank + 0.5 }
+}
+
 export function matchHeading(heading: string): Match | undefined {
-  const key = keyOf(heading.replace(/[([].{0,40}[)\]]/, '').replace(DATE_PATTERN, ''))
-  const known = byTrimming(key)
+  const bare = heading.replace(/[([].{0,40}[)\]]/, '').replace(DATE_PATTERN, '')
+  const key = keyOf(bare)
+  const known = byTrimming(key) ?? byWords(tellingWordsOf(bare))
   if (known) return known
   if (ENDS_AT_A_PINCH.includes(key.replace(new RegExp(`^${MEMBERSHIP}`), '')))
     return { field: 'membershipEndsOn', rank: RANKS.atAPinch, known: key }

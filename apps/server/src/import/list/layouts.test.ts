@@ -83,8 +83,9 @@ test('each further status can stop someone, and a word unknown there is asked ab
   const two = 'Name,Membership status,Account status\nAda,Active,Collections\nBen,Expired,Odd'
   assert.deepEqual(await asked(two), ['status-C:collections'])
   const left = 'Name,Date left\nAda,2020-01-01\nBen,2021-05-06\nCy,'
-  assert.deepEqual(await asked(left), ['status-B:date'])
-  assert.equal(await all('status', left, { 'status-B:date': 'expired' }), 'expired,expired,')
+  assert.deepEqual(await asked(left), ['column-B'])
+  const answers = { 'column-B': 'stopped', 'status-B:date': 'expired' }
+  assert.equal(await all('status', left, answers), 'expired,expired,')
 })
 
 test('a reason after a status needs no question, unless it says that the stop is still to come', async () => {

@@ -1,8 +1,6 @@
-import { FIELDS, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-fields'
+import { FIELDS, hasSeveralColumns, NO_COLUMN, type Answers, type Field } from '@gym/domain/import-fields'
 import { Unreadable } from '../file/refusals.ts'
 import { cellsOf, columnLetter, type Row } from '../file/sheet.ts'
-import type { Ask } from '../questions.ts'
-import { reachAhead } from './dates.ts'
 import { isAboutSomethingElse, matchHeading, RANKS, type Match } from './headings.ts'
 import { fold, roleMeant, statusMeant, yesOrNo } from './words.ts'
 
@@ -42,25 +40,6 @@ export function mapColumns(headings: string[], rows: Row[], answers: Answers): C
   return columns
 }
 
-/** To overlook the end dates would let everyone in for ever, so a column that may hold them is asked about. */
-export function askForEnds(columns: Column[], ask: Ask): void {
-  if (holding(columns, 'membershipEndsOn')) return
-  const suspects = columns.filter(
-    ({ field, heading, values }) =>
-      !field && !isAboutSomethingElse(heading) && !NOT_AN_END.test(fold(heading)) && reachAhead(values),
-  )
-  if (suspects.length === 0) return
-  const options = suspects.map(({ index, heading }) => [columnLetter(index), heading || columnLetter(index)])
-  const names = options.map(([, heading]) => `"${heading?.slice(0, 60)}"`).join(' or ')
-  ask('membershipEndsOn', `Does column ${names} say when memberships end?`, {
-    ...Object.fromEntries(options),
-    [NO_COLUMN]: 'No, they have no end',
-  })
-}
-
-const NOT_AN_END =
-  /next|pay|bill|start|begin|from|since|join|sign|creat|added|regist|visit|check|book|class|birth|cancel|stamp/
-
 function sampleValues(headings: string[], rows: Row[]): string[][] {
   const values = headings.map((): string[] => [])
   for (const row of rows) {
@@ -73,9 +52,10 @@ function sampleValues(headings: string[], rows: Row[]): string[][] {
 }
 
 type Fits = (value: string) => unknown
-const mostly = ({ values }: Column, fits: Fits): boolean => values.filter(fits).length > values.length / 2
+export const mostly = ({ values }: Column, fits: Fits): boolean =>
+  values.filter(fits).length > values.length / 2
 const holds = ({ values }: Column, sign: RegExp): boolean => values.some((value) => sign.test(value))
-const holding = (columns: Column[], field: Field) => columns.find((column) => column.field === field)
+export const holding = (columns: Column[], field: Field) => columns.find((column) => column.field === field)
 
 const SIGNS: Partial<Record<Field, Fits>> = {
   name: (value) => /\p{L}/u.test(value),
@@ -101,8 +81,11 @@ function isLookAlike(column: Column, { field, rank }: Match): boolean {
   if (field === 'membershipEndsOn') return rank >= RANKS.loose && !holds(column, /\d/)
   if (field !== 'tag') return false
   const isLabels = new Set(column.values).size < column.values.length && !holds(column, /\d/)
-  return isLabels || mostly(column, (value) => /^(visa|master ?card|amex)\b|[*•x]{4}\W?\d{4}$/i.test(value))
+  return isLabels || mostly(column, isPaymentCard)
 }
+
+export const isPaymentCard = (value: string): boolean =>
+  /^(visa|master ?card|amex)\b|[*•x]{4}\W?\d{4}$/i.test(value)
 
 /** To overlook a column of statuses would make people active, so its words give it away when its heading does not. */
 function findStatuses(columns: Column[]): void {
@@ -115,7 +98,7 @@ function findStatuses(columns: Column[]): void {
   }
   for (const column of free) {
     const { match, heading, values } = column
-    const isFlag = match?.field === 'stopped' && (!holding(columns, 'status') || !holds(column, /[2-9]/))
+    const isFlag = match?.field === 'stopped' && !holds(column, /[2-9]/)
     const isSecond =
       match?.field === 'status' &&
       (values.some(SIGNS.status!) || (match.rank < RANKS.loose && /status/i.test(heading)))
@@ -156,6 +139,6 @@ function applyAnswers(columns: Column[], answers: Answers): void {
   for (const field of FIELDS) {
     const answer = answers[field]
     if (!answer || answer === NO_COLUMN) continue
-    for (const text of field === 'stopped' ? answer.split(',') : [answer]) named(text).field = field
+    for (const text of hasSeveralColumns(field) ? answer.split(',') : [answer]) named(text).field = field
   }
 }

@@ -1,54 +1,30 @@
 import { normaliseTag, STATUSES } from '@gym/domain/person'
-import { searchText } from '@gym/domain/search-text'
+import { differ, identityOf, withName } from './identity.ts'
 import type { Listed, Rows } from './listed.ts'
 
-type Known = Pick<Listed, 'name' | 'email' | 'phone' | 'tag' | 'memberId'>
+type Reports = Omit<Rows, 'people'>
 
-/** "Stone, Ada" in one report is "Ada Stone" in the next. */
-const nameKey = ({ name }: Known): string =>
-  searchText(name)
-    .replace(/^([^,]+),\s*([^,]+)$/, '$2 $1')
-    .replace(/\s+/g, ' ')
-const withName = (person: Known, contact: string | null | undefined) =>
-  contact && `${contact} ${nameKey(person)}`
-
-/** What a person can be told by. An e-mail or a phone counts only with the name: families share them. */
-export const KEYS = {
-  memberId: ({ memberId }) => memberId && normaliseTag(memberId),
-  tag: ({ tag }) => tag && normaliseTag(tag),
-  email: (person) => withName(person, person.email),
-  phone: (person) => withName(person, person.phone?.replace(/\D/g, '')),
-  name: nameKey,
-} satisfies Record<string, (person: Known) => string | null | undefined>
-export type Key = keyof typeof KEYS
-
-/** Both have one, and it is not the same even without the leading zeros that a spreadsheet drops. */
-export function differ(key: Key, a: Known, b: Known): boolean {
-  const [ours, theirs] = [KEYS[key](a), KEYS[key](b)]
-  return Boolean(ours && theirs && ours.replace(/^0+/, '') !== theirs.replace(/^0+/, ''))
-}
-
-/** Makes one person of the rows that are one person's, in the order of their first rows. */
+/** Makes one person of the rows with one name and one identifier, in the order of their first rows. */
 export function mergeRows({ people, ...lists }: Rows): Rows {
   const leaders = people.map((_, index) => index)
   function leaderOf(index: number): number {
     while (leaders[index] !== index) index = leaders[index] = leaders[leaders[index] ?? 0] ?? 0
     return index
   }
-  const isNumbered = ({ tag, memberId }: Listed): boolean => Boolean(tag || memberId)
+  const identities = people.map((person) => identityOf(person, person.personId))
 
   for (const key of ['memberId', 'tag', 'email', 'phone'] as const) {
     const isContact = key === 'email' || key === 'phone'
-    if (isContact && people.every(isNumbered)) continue
     const firsts = new Map<string, number>()
     // People with numbers first, so that a row without any joins one of them and never bridges two.
     for (const numbered of [true, false]) {
-      people.forEach((person, index) => {
-        const value = isNumbered(person) === numbered && !(isContact && person.personId) && KEYS[key](person)
+      identities.forEach((identity, index) => {
+        const isDue = Boolean(identity.tag || identity.memberId) === numbered && !identity.personId
+        const value = isDue && withName(identity, key)
         if (!value) return
         const first = firsts.get(value)
         if (first === undefined) firsts.set(value, index)
-        else if (!isContact || (!numbered && !differ('email', person, people[first]!)))
+        else if (!isContact || (!numbered && !differ('email', identity, identities[first]!)))
           leaders[leaderOf(index)] = leaderOf(first)
       })
     }
@@ -59,23 +35,41 @@ export function mergeRows({ people, ...lists }: Rows): Rows {
     const earlier = byLeader.get(leaderOf(index))
     byLeader.set(leaderOf(index), earlier ? merged(earlier, person, lists) : person)
   })
-  return { ...lists, people: [...byLeader.values()] }
+  const distinct = [...byLeader.values()]
+  settleSharedTags(distinct, lists)
+  return { ...lists, people: distinct }
 }
 
 const rank = ({ status = 'active' }: Listed): number => STATUSES.indexOf(status)
 const lastDay = ({ membershipEndsOn }: Listed): string => membershipEndsOn ?? '9999'
 
-function merged(first: Listed, later: Listed, { passedOver, remarks }: Omit<Rows, 'people'>): Listed {
-  const isBetter =
-    rank(later) < rank(first) || (rank(later) === rank(first) && lastDay(later) > lastDay(first))
-  const [best, other] = isBetter ? [later, first] : [first, later]
+const bestFirst = (first: Listed, later: Listed): [Listed, Listed] =>
+  rank(later) < rank(first) || (rank(later) === rank(first) && lastDay(later) > lastDay(first))
+    ? [later, first]
+    : [first, later]
+
+function merged(first: Listed, later: Listed, { passedOver, remarks }: Reports): Listed {
+  const [best, other] = bestFirst(first, later)
   const line = { row: later.row, name: later.name }
   passedOver.push({ ...line, message: `The same person as row ${first.row}. The best membership is kept.` })
-  for (const key of ['name', 'tag', 'memberId'] as const) {
-    if (!differ(key, best, other)) continue
+  for (const key of ['tag', 'memberId'] as const) {
+    if (!differ(key, identityOf(best), identityOf(other))) continue
     const message = `It is one person with row ${first.row}, so "${best[key]}" is kept and "${other[key]}" is not.`
     remarks.push({ ...line, message })
   }
   const given = Object.entries(best).filter(([, value]) => value !== undefined)
   return { ...other, ...(Object.fromEntries(given) as Listed), status: best.status, row: first.row }
+}
+
+/** A tag lets in one person. A former member's row often still has the one that was handed on. */
+function settleSharedTags(people: Listed[], { remarks }: Reports): void {
+  const tagged = people.filter(({ tag }) => tag)
+  for (const sharers of Map.groupBy(tagged, ({ tag }) => normaliseTag(tag!)).values()) {
+    const holder = sharers.reduce((first, later) => bestFirst(first, later)[0])
+    for (const person of sharers.filter((one) => one !== holder)) {
+      const message = `Key tag "${person.tag}" is left out. ${holder.name} in row ${holder.row} has it too.`
+      remarks.push({ row: person.row, name: person.name, message })
+      person.tag = undefined
+    }
+  }
 }

@@ -1,7 +1,7 @@
 import { FIELD_LABELS } from '@gym/domain/import-fields'
 import { personFields } from '@gym/domain/api/people'
 import type { Row } from '../file/sheet.ts'
-import { firstAddress, isRounded, tidyNumber } from './cells.ts'
+import { firstAddress, firstOfSeveral, isRounded, tidyNumber } from './cells.ts'
 import type { Listed, Report } from './listed.ts'
 import type { PersonRow } from './pick-rows.ts'
 import { quoted, type TableReader } from './table-reader.ts'
@@ -34,7 +34,11 @@ export function detailsReader(
       return meansNoNumber(number) || shared[field].has(text.toUpperCase()) ? '' : number
     }
     if (meansNothing(text)) return ''
-    return field === 'email' ? firstAddress(text) : field === 'phone' ? tidyNumber(text) : text
+    return field === 'email'
+      ? firstAddress(text)
+      : field === 'phone'
+        ? tidyNumber(firstOfSeveral(text))
+        : text
   }
 
   function readDetail(row: Row, field: Detail): string | undefined {

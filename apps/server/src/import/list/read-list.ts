@@ -7,13 +7,15 @@ import type { Sheet } from '../file/read-workbook.ts'
 import { notATable, tooManyRows, Unreadable } from '../file/refusals.ts'
 import { columnLetter, TOP_ROWS, type Row } from '../file/sheet.ts'
 import { asker, isOpen, type Ask } from '../questions.ts'
-import { statusOfSection } from './cells.ts'
+import { askAboutColumns } from './doubtful-columns.ts'
 import { findHeadings, findTable } from './find-table.ts'
 import { isName } from './headings.ts'
 import { noRows, type Rows } from './listed.ts'
-import { askForEnds, type Column } from './map-columns.ts'
+import type { Column } from './map-columns.ts'
 import { mergeRows } from './merge-rows.ts'
 import { readRows } from './read-rows.ts'
+import { statusOfSection } from './sections.ts'
+import { quoted } from './table-reader.ts'
 
 /** What a file says, whichever gym it is for. It lists nobody while a question is open. */
 export interface List extends Rows {
@@ -27,6 +29,7 @@ export async function readList(bytes: Buffer, answers: Answers = {}): Promise<Li
   const { name, rows } = await readFile(bytes, ask)
   if (rows.length === 0) throw new Unreadable('The file is empty.')
   const table = findTable(rows, answers, ask)
+  askAboutColumns(table.columns, answers, ask)
   const columns = table.columns.map(shown).filter(({ heading, sample }) => heading || sample)
   if (table.rows.length === 0) throw new Unreadable('The file has only headings, and no people.')
 
@@ -36,12 +39,19 @@ export async function readList(bytes: Buffer, answers: Answers = {}): Promise<Li
     ask('name', 'No column of names was found. Which one holds them?', Object.fromEntries(options))
     return nobody
   }
-  if (!answers.membershipEndsOn) askForEnds(table.columns, ask)
   // A sheet's name is a title too, and may be "Former members".
-  if (name) table.titles.unshift([name])
+  if (name) table.titles.unshift({ number: 0, packed: name })
   const read = readRows({ ...table, canShift: !isWorkbook(bytes) && table.headings.length > 0 }, ask)
   if (read.people.length + read.faulty.length > LIMITS.importRows) throw tooManyRows()
+  showLetters(questions, read)
   return questions.some(isOpen) ? nobody : { columns, questions, ...mergeRows(read) }
+}
+
+/** The only name that tells a wrong character set may be far down the list. */
+function showLetters(questions: Question[], { people }: Rows): void {
+  const offer = questions.find(({ key }) => key === 'charset')
+  const telling = offer && people.find(({ name }) => /\P{ASCII}/u.test(name))
+  if (telling) offer.message += ` (row ${telling.row} reads ${quoted(telling.name)})`
 }
 
 const shown = ({ index, heading, values: [sample = ''], field }: Column): Preview['columns'][number] => ({
@@ -64,7 +74,7 @@ async function readFile(bytes: Buffer, ask: Ask): Promise<Content> {
   if (start === '%PDF') throw notATable('This file is a PDF, not a table.')
   if (start === '\xd0\xcf\x11\xe0')
     throw notATable('This is an old .xls file, or a workbook with a password.')
-  if (!isWorkbook(bytes)) return { rows: readText(decode(bytes), (top) => findHeadings(top).score) }
+  if (!isWorkbook(bytes)) return { rows: readText(decode(bytes, ask), (top) => findHeadings(top).score) }
   const { readWorkbook } = await import('../file/read-workbook.ts')
   const sheet = await chooseSheet(await readWorkbook(bytes), ask)
   return { name: sheet?.name, rows: (await sheet?.read()) ?? [] }

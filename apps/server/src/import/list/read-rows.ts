@@ -1,7 +1,6 @@
 import { personFields } from '@gym/domain/api/people'
 import type { DayRange } from '@gym/domain/days'
 import type { Ask } from '../questions.ts'
-import { isGarbled } from './cells.ts'
 import { dateReader } from './dates.ts'
 import type { Table } from './find-table.ts'
 import { noRows, type Listed, type Report, type Rows } from './listed.ts'
@@ -10,8 +9,6 @@ import { detailsReader } from './read-details.ts'
 import { readStatuses } from './statuses.ts'
 import { columnName, quoted, tableReader } from './table-reader.ts'
 
-const GARBLED = 'The name looks garbled. Save the list as an Excel workbook (.xlsx) or as CSV UTF-8.'
-
 /** One person for each row. A row is skipped whole if anything that decides who may come in cannot be read. */
 export function readRows(table: Table, ask: Ask): Rows {
   const result = noRows()
@@ -19,21 +16,24 @@ export function readRows(table: Table, ask: Ask): Rows {
   const report: Report = (list, row, message) =>
     void result[list].push({ row: row.number, name: read.name(row).slice(0, 120), message })
 
-  const picked = pickRows(table, read, report)
+  const picked = pickRows(table, read, ask, report)
   const statuses = readStatuses(picked, read, ask, report)
-  const [endColumn = ''] = read.columns('membershipEndsOn').map(columnName)
-  const ends = endColumn ? picked.map(({ row }) => read.cell(row, 'membershipEndsOn')) : []
-  const readEnd = dateReader(ends, endColumn, ask)
+  const endColumns = [...read.columns('membershipEndsOn'), ...read.columns('leavesOn')]
+  const ends = endColumns.map((column) => picked.map(({ row }) => read.cellIn(row, column)))
+  const readEnd = dateReader(ends.flat(), endColumns.map(columnName).join(' or '), ask)
   const readDetails = detailsReader(picked, read, report)
 
   picked.forEach(({ row, name }, index) => {
-    const [status, end] = [statuses[index], ends[index]]
+    const status = statuses[index]
     if (status === null) return
     const person: Listed = { row: row.number, name, status }
-    if (end !== undefined) {
-      person.membershipEndsOn = readEnd(end)
-      if (person.membershipEndsOn === undefined)
-        return report('faulty', row, `${quoted(end)} in column ${endColumn} is not a date.`)
+    if (read.has('membershipEndsOn')) person.membershipEndsOn = null
+    for (const [at, column] of endColumns.entries()) {
+      const cell = ends[at]?.[index] ?? ''
+      const end = readEnd(cell)
+      if (end === undefined)
+        return report('faulty', row, `${quoted(cell)} in column ${columnName(column)} is not a date.`)
+      if (end && end < (person.membershipEndsOn ?? '9999')) person.membershipEndsOn = end
     }
     if (read.has('freezes')) {
       person.freezes = readFreezes(read.cell(row, 'freezes'))
@@ -41,7 +41,6 @@ export function readRows(table: Table, ask: Ask): Rows {
     }
     const nameFault = personFields.shape.name.safeParse(name).error?.issues[0]?.message
     if (nameFault) return report('faulty', row, `The name does not fit. ${nameFault}.`)
-    if (isGarbled(name) && !read.isOwn(row)) report('remarks', row, GARBLED)
     result.people.push(Object.assign(person, readDetails(row)))
   })
   return result

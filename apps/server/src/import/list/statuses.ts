@@ -1,6 +1,7 @@
 import type { Status } from '@gym/domain/person'
 import { columnLetter } from '../file/sheet.ts'
 import type { Ask } from '../questions.ts'
+import { tenseReader } from './dates.ts'
 import type { Report } from './listed.ts'
 import type { Column } from './map-columns.ts'
 import type { PersonRow } from './pick-rows.ts'
@@ -48,12 +49,22 @@ export function readStatuses(
   return statuses
 }
 
-/** The dates under a heading such as "Cancelled" are one question. */
-const A_DATE = 'date'
-const wordOf = (cell: string, { match }: Column): string =>
-  match?.field === 'stopped' && /\d\D.*\d\d/.test(cell.slice(0, 40))
-    ? A_DATE
-    : (fold(cell) || cell).slice(0, 40)
+/** In a further status, these are one question each, whatever the date or the number. */
+const KINDS = new Map([
+  ['date', 'has a date that is past'],
+  ['later', 'has a date that is still to come'],
+  ['number', 'has a number above 0'],
+])
+
+function wordReader({ field }: Column): (cell: string) => string {
+  const tenseOf = tenseReader()
+  return (cell) => {
+    const tense = field === 'stopped' && tenseOf(cell)
+    if (tense) return tense === 'past' ? 'date' : 'later'
+    if (field === 'stopped' && /^[1-9][\d.,]*$/.test(cell)) return 'number'
+    return (fold(cell) || cell).slice(0, 40)
+  }
+}
 
 /** Asks about each word that it does not know, a blank included. */
 function meaningsOf(cells: string[], column: Column, ask: Ask): Map<string, Meaning> {
@@ -61,9 +72,9 @@ function meaningsOf(cells: string[], column: Column, ask: Ask): Map<string, Mean
   const isFirst = column.field === 'status'
   const unknown = cells.filter((cell) => !meanings.get(cell))
   let open = 0
-  for (const [word, found] of Map.groupBy(unknown, (cell) => wordOf(cell, column))) {
+  for (const [word, found] of Map.groupBy(unknown, wordReader(column))) {
     const [cell = ''] = found
-    const what = word === A_DATE ? 'has a date' : cell ? `says "${cell.slice(0, 80)}"` : 'is blank'
+    const what = KINDS.get(word) ?? (cell ? `says "${cell.slice(0, 80)}"` : 'is blank')
     const meaning = ask(
       `status${isFirst ? '' : `-${columnLetter(column.index)}`}:${word}`,
       `Column ${columnName(column)} ${what} in ${found.length === 1 ? '1 row' : `${found.length} rows`}. Which status is that?`,

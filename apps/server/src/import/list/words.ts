@@ -5,6 +5,17 @@ import { searchText } from '@gym/domain/search-text'
 export const fold = (text: string): string =>
   searchText(text.slice(0, 100)).replace(/[^\p{L}\p{M}\p{N}]/gu, '')
 
+/** The words of a heading, folded. `endDate` and `end_date` have two each, and `member's` has one. */
+export const wordsOf = (text: string): string[] =>
+  searchText(text.slice(0, 100).replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\b[dl])['’]/gu, ' ')).match(
+    /[\p{L}\p{M}]+|\p{N}+/gu,
+  ) ?? []
+
+const LINKS = new Set('of the de del di da do du des d l la le el der van'.split(' '))
+
+/** "Fecha de baja" is also written "Fecha baja". */
+export const tellingWordsOf = (text: string): string[] => wordsOf(text).filter((word) => !LINKS.has(word))
+
 export const wordsIn = (list: string): string[] => list.split(',').map(fold)
 
 function dictionary<Meaning extends string>(lists: Record<Meaning, string>) {
