@@ -4,12 +4,12 @@ import type { Endpoint } from '@gym/domain/api/endpoint'
 import { createGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
 import type { Membership } from '@gym/domain/api/records'
-import { TOKENS_SECRET } from './connection.ts'
+import { connectPublicly, TOKENS_SECRET } from './connection.ts'
 import { openDeviceFacts } from './device-facts.ts'
 import { ignoreServerFailure, NotPossible, Unreachable } from './errors.ts'
 import type { GymState } from './gym/gym-state.ts'
 import type { OpenGym } from './gym/open-gym.ts'
-import { send, type AnyInput, type Call, type Input } from './http.ts'
+import type { Call, Input } from './http.ts'
 import { createSignal, createStore, type Observable } from './observable.ts'
 import type { Ports } from './ports.ts'
 import { createQueue } from './queue.ts'
@@ -189,9 +189,7 @@ export async function openDevice(ports: Ports): Promise<Device> {
       await show(fetched, null)
     })
 
-  const publicApi = (origin: string): Call =>
-    (async (endpoint: Endpoint, input: AnyInput = {}) =>
-      send(ports.fetch, parseServerAddress(origin), endpoint, input)) as Call
+  const publicApi = connectPublicly(ports)
 
   const enter = (origin: string, request: Promise<Tokens>): Promise<void> =>
     request
