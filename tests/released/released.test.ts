@@ -2,12 +2,13 @@ import assert from 'node:assert/strict'
 import { cpSync, globSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { describe, test } from 'node:test'
-import { HOUR } from '@gym/domain/time'
+import { setPhoto } from '@gym/domain/api/photos'
+import { HOUR, MINUTE } from '@gym/domain/time'
 import { apiClient, signIn, signUp } from '../support/api.ts'
 import { restoreInto } from '../support/backups.ts'
 import { defer, tempFolder } from '../support/cleanup.ts'
 import { testClock } from '../support/clock.ts'
-import { BLUE, colourOf, RED } from '../support/pictures.ts'
+import { BLUE, colourOf, photoOf, RED } from '../support/pictures.ts'
 import { freshEnvironment, testServer } from '../support/server.ts'
 import { openSampleDevice } from './sample-device.ts'
 
@@ -98,6 +99,25 @@ for (const version of versions) {
       const { people } = await owner.get(`/gyms/${gymId}/reports/hours?${today}`)
       assert.equal(people.find(({ personId }) => personId === ids.sam).openSince, sample.stoppedAt)
       assert.equal(colourOf(await owner.get(`/gyms/${gymId}/people/${ids.zoe}/photo`)), BLUE)
+    })
+
+    test('its photos, stored or waiting, keep their place in time', async (t) => {
+      const { gymId, ids, secrets, ...sample } = readSample()
+      const server = await serverOnDataFolder(t, sample)
+      const owner = apiClient(server.url, sample.owner.tokens)
+      const device = await openSampleDevice(copyOf(t, 'device'), secrets, { server }, server.clock)
+      defer(t, () => device.close())
+      assert.deepEqual(device.waiting.get().own[gymId], { pending: 4, unsentPhotos: 1, rejected: 0 })
+
+      server.clock.advance(MINUTE)
+      const zoesPhoto = `/gyms/${gymId}/people/${ids.zoe}/photo`
+      await owner.delete(zoesPhoto)
+      await device.syncNow()
+      assert.equal(device.waiting.get().own[gymId].unsentPhotos, 0)
+      assert.equal((await owner.request('GET', zoesPhoto)).status, 404)
+
+      const old = { params: { pid: ids.mia }, query: { takenAt: '2026-01-01T00:00Z' }, file: photoOf(BLUE) }
+      await assert.rejects(device.state.get().gym.call(setPhoto, old), { code: 'photo_overtaken' })
     })
   })
 }
