@@ -60,6 +60,11 @@ const ALLOWED = {
   'POST /gyms/{id}/people/{pid}/invite': OWNER,
   'GET /gyms/{id}/people/{pid}/scans': OWNER,
   'POST /gyms/{id}/people/{pid}/shifts': OWNER,
+  'POST /gyms/{id}/people/{pid}/punches': OWNER,
+  'DELETE /gyms/{id}/punches/{punchId}': OWNER,
+  'PATCH /gyms/{id}/shifts/{shiftId}': OWNER,
+  'PUT /gyms/{id}/shifts/{shiftId}/check': OWNER,
+  'DELETE /gyms/{id}/shifts/{shiftId}/check': OWNER,
   'GET /gyms/{id}/reports/check-ins': OWNER,
   'GET /gyms/{id}/reports/hours': OWNER,
   'GET /gyms/{id}/reports/hours.csv': OWNER,
@@ -152,7 +157,7 @@ test("no route of an owner's gym reaches another gym's person, session or scan",
     capacity: 1,
   }
   const shift = { clockIn: '2027-01-05T09:00:00Z', clockOut: '2027-01-05T10:00:00Z', reason: 'Forgot' }
-  const given = { ...session, ...shift, status: 'active', review: 'approved' }
+  const given = { ...session, ...shift, at: shift.clockIn, status: 'active', review: 'approved' }
 
   for (const { method, path, upload, body } of ROUTES.map(({ endpoint }) => endpoint)) {
     const address = path.replace(/:(pid|sid|scanId)/, (_, name) => theirs[name])

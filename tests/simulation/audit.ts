@@ -59,7 +59,9 @@ export async function auditHours(world) {
   const expected = [sam, tara, ...members].map((person) => [person, shiftsOf(counted, person, clock.now())])
   const hoursOf = await hoursReport(world)
   for (const [person, shifts] of expected) {
-    const reported = hoursOf(person).shifts.map(({ clockIn, clockOut, autoClosed }) => ({
+    // A punch that was undone late is listed even where no shift is left.
+    const worked = hoursOf(person).shifts.filter(({ punches }) => punches[0].kind !== 'undone')
+    const reported = worked.map(({ clockIn, clockOut, autoClosed }) => ({
       clockIn: Date.parse(clockIn),
       clockOut: clockOut && Date.parse(clockOut),
       autoClosed,

@@ -72,15 +72,17 @@ export function shiftsOf(counted, person, now) {
 
 export function minutesOn(gym, shifts, day) {
   const QUARTER = 15 * MINUTE
+  const withoutSeconds = (at) => at - (at % MINUTE)
   let worked = 0
-  for (const { clockIn, clockOut } of shifts.filter((shift) => shift.clockOut !== null)) {
+  for (const shift of shifts.filter(({ clockOut }) => clockOut !== null)) {
+    const [clockIn, clockOut] = [shift.clockIn, shift.clockOut].map(withoutSeconds)
     // Midnight falls on a quarter hour in every time zone.
     for (let from = clockIn, to; from < clockOut; from = to) {
       to = Math.min(clockOut, (Math.floor(from / QUARTER) + 1) * QUARTER)
       if (dayOf(gym, from) === day) worked += to - from
     }
   }
-  return Math.round(worked / MINUTE)
+  return worked / MINUTE
 }
 
 /** All that a scanner learns from one whole sync. */

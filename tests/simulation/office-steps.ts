@@ -61,11 +61,11 @@ export async function cancelSession({ gym, log }) {
   session.cancelled = true
 }
 
-export async function reviewConflict({ dice, gym, log }) {
+export async function reviewConflict({ dice, gym, log, clock }) {
   const approved = log.scans.filter((scan) => scan.approved && !scan.undoArrived)
   const scan = dice.pick([...withOutcome(log, 'conflict'), ...approved])
   if (!scan) return
-  scan.approved = dice.chance(70)
+  scan.approved = dice.chance(70) && !(scan.mode === 'shift' && scan.at > clock.now())
   await gym.owner.post(`${gym.path}/scans/${scan.id}/review`, {
     review: scan.approved ? 'approved' : 'dismissed',
   })

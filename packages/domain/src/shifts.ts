@@ -1,4 +1,4 @@
-import { LONGEST_SHIFT, minutesBetween } from './clock-state.ts'
+import { DOUBLE_PUNCH, LONGEST_SHIFT, minutesBetween } from './clock-state.ts'
 import { inScanOrder } from './counting.ts'
 import {
   isMadeOn,
@@ -41,10 +41,12 @@ export interface Shift {
 
 /** One person's punched shifts with the owner's corrections laid over them, earliest first. */
 export function settleShifts({ punches, corrections, leftAt }: Timesheet, now: number): Shift[] {
-  const recorded = recordShifts(punches, corrections).shifts
+  const { shifts: recorded, effective } = recordShifts(punches, corrections)
+  const isMissed = ({ at }: Punch): boolean =>
+    effective.every((other) => Math.abs(other.at - at) >= DOUBLE_PUNCH)
   const punched = withLateUndos(
     recorded.map((shift, index) => asPunched(shift, index < recorded.length - 1, leftAt, now)),
-    punches.filter(({ state }) => state === 'undone_late'),
+    punches.filter((punch) => punch.state === 'undone_late' && isMissed(punch)),
   )
   const corrected = corrections.map((correction) => asCorrected(correction, corrections, punched))
   const covered = new Set(corrected.flatMap(({ covers }) => covers))

@@ -5,7 +5,7 @@ import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import type { UndoRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
-import { markUndoneLate } from '../shifts/save-punches.ts'
+import { isPunch, markUndoneLate } from '../shifts/save-punches.ts'
 import { readScans } from './read-scans.ts'
 import type { Answer, Scanner } from './receive-scans.ts'
 import { saveScans, type ScanChange } from './save-scans.ts'
@@ -38,7 +38,7 @@ export async function receiveUndos(
 
   await putRows(write, 'undos', undos)
   await saveScans(write, changes)
-  const punches = changes.filter(({ scan, was }) => scan.mode === 'shift' && was === 'counted')
+  const punches = changes.filter(({ scan, was }) => isPunch(scan) && was !== 'conflict' && was !== 'refused')
   const undoneAt = new Map(undos.map((undo) => [undo.scanId, undo.undoneAt]))
   const late = punches.filter(({ scan: { id, scannedAt, receivedAt } }) =>
     isLateUndo({ at: scannedAt, receivedAt }, { at: undoneAt.get(id)!, receivedAt: write.now }),
@@ -49,11 +49,13 @@ export async function receiveUndos(
   )
   await audit(
     write,
-    punches.map(({ scan }) => ({
-      action: 'shift_scan_undone',
-      personId: scan.personId,
-      from: toIso(scan.scannedAt),
-    })),
+    punches
+      .filter(({ was }) => was === 'counted')
+      .map(({ scan }) => ({
+        action: 'shift_scan_undone',
+        personId: scan.personId,
+        from: toIso(scan.scannedAt),
+      })),
   )
   return answers
 }
