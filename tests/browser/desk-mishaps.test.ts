@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { DAY, HOUR } from '@gym/domain/time'
+import { DAY, HOUR, toIso } from '@gym/domain/time'
 import { heldSession } from '../support/sessions.ts'
 import { barcode, gymWithStaff, openDesk } from './support/desk.ts'
 import { inspect } from './support/tour.ts'
@@ -81,7 +81,7 @@ test('the desk says what it knows of a code that it cannot accept', async (t) =>
 test('Shift mode outlasts a reload, takes no names, and mends a missed punch offline', async (t) => {
   const { server, gym, staff } = await gymWithStaff(t)
   const [tara, cora] = [await gym.add('Tara', { role: 'trainer' }), await gym.add('Cora', { role: 'staff' })]
-  const clockIn = { mode: 'shift', scannedAt: server.clock.iso(-8 * HOUR) }
+  const clockIn = { mode: 'shift', scannedAt: toIso(server.clock.now() - 8 * HOUR) }
   await gym.push([gym.scan(tara, clockIn), gym.scan(cora, clockIn)])
   const desk = await openDesk(t, server, staff)
   const starting = (place) => place.getByRole('button', { name: 'I am starting now' })
