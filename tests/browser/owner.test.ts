@@ -82,16 +82,16 @@ test('memberships that end within 14 days are listed, and extended together', as
     await gym.change(member, { membershipEndsOn: `2027-01-${endDays[index]}` })
   await gym.push([gym.scan(gym.owner)])
   const owner = await signedIn(t, server, gym.owner)
-  for (const button of ['Show all 6', /^Select$/, 'Select all 6', 'Extend', 'Extend'])
-    await owner.press(button)
+  for (const button of ['Show all 6', /^Select$/, 'Select all 6', 'Invite']) await owner.press(button)
+  assert.equal((await saved(owner, 'Save links')).match(/\/join\//g).length, 6)
+  await owner.page.keyboard.press('Escape')
+  for (const button of ['Extend', 'Extend']) await owner.press(button)
   await owner.sees('Extended for 6 people.')
   const { people } = await gym.pull()
   assert.deepEqual(
     members.map(({ id }) => people.find((person) => person.id === id).membershipEndsOn.slice(5)),
     ['01-05', '02-06', '02-07', '02-08', '02-09', '02-10', '02-20', '01-21'],
   )
-  await owner.press('Invite')
-  assert.equal((await saved(owner, 'Save links')).match(/\/join\//g).length, 6)
 })
 
 test('after staff leave, the owner is shown the cards of the earlier key and replaces them in one step', async (t) => {

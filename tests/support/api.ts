@@ -12,7 +12,7 @@ export function apiClient(url, tokens) {
         'content-type': 'application/json',
         ...(tokens && { authorization: `Bearer ${tokens.accessToken}` }),
       },
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
     })
     const isJson = response.headers.get('content-type')?.includes('json')
     const content = isJson ? await response.json() : Buffer.from(await response.arrayBuffer())
