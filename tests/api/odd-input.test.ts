@@ -64,13 +64,13 @@ async function stockedGym(server) {
 }
 
 /** Whatever was stored must also be readable, by the routes that a gym cannot do without. */
-async function readBack({ path, id }, reader) {
+async function readBack({ owner, path, id }) {
   const range = 'from=2027-01-01&to=2027-01-31'
   const reports = [`hours?${range}`, `scans.csv?${range}&list=check-ins`, `sessions?${range}`, 'conflicts']
   for (const page of ['dashboard', 'trends', ...reports.map((name) => `reports/${name}`)]) {
-    await reader.get(`${path}/${page}`)
+    await owner.get(`${path}/${page}`)
   }
-  changes.parse(await reader.get(`/sync/pull?gymId=${id}`))
+  changes.parse(await owner.get(`/sync/pull?gymId=${id}`))
 }
 
 const LIST = Buffer.from('Name,E-mail\nAda Stone,ada@example.com\n')
@@ -82,7 +82,11 @@ const GENUINE = {
   'POST /auth/sign-in': ({ gym: { owner } }) => ({ body: { email: owner.email, password: owner.password } }),
   'POST /auth/refresh': ({ gym }) => ({ body: { refreshToken: gym.owner.tokens.refreshToken } }),
   'POST /me/password': ({ gym }) => ({ body: { password: gym.owner.password } }),
-  'POST /me/delete': ({ gym }) => ({ body: { password: gym.owner.password } }),
+  async 'POST /me/delete'({ gym }) {
+    await gym.join('Otto', 'owner')
+    return { body: { password: gym.owner.password } }
+  },
+  'PATCH /gyms/:id/shifts/:shiftId': () => ({ body: WORKED }),
   'PUT /gyms/:id/shifts/:shiftId/check': () => ({ body: WORKED }),
   async 'POST /auth/reset-password'({ gym: { owner }, letters }) {
     await owner.post('/auth/forgot-password', { email: owner.email })
@@ -168,14 +172,12 @@ test('odd input gets an answer or a refusal that says why, on every route, and n
     const { method, path } = endpoint
     await t.test(`${method} ${path}`, async () => {
       const { gym, idFor, send } = await callerOf(server, endpoint)
-      // Some routes end the caller's sign-in.
-      const reader = method === 'GET' ? null : await gym.join('Rita Reader', 'owner')
       const described = paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()]
       const known = { idFor, components: components.schemas }
       const { failing, passing } = await requestsFor(endpoint, described, known)
       const answers = []
       for (const request of [...failing, ...passing]) answers.push(await send(...request))
-      if (reader) await readBack(gym, reader)
+      if (method !== 'GET') await readBack(gym)
 
       const genuineFor = GENUINE[`${method} ${path}`]
       if (genuineFor) {

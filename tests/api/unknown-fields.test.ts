@@ -39,6 +39,10 @@ test('a record that was read can be sent back, and what cannot be changed in it 
   const read = (await gym.pull()).gym
   const saved = await gym.owner.patch(gym.path, { ...read, id: mia.id, codeSecretVersion: 9, name: 'South' })
   assert.deepEqual(saved.gym, { ...read, name: 'South' })
+
+  const { name, email, password } = gym.owner
+  const tokens = await gym.owner.post('/auth/sign-in', { name, email, password })
+  assert.equal((await gym.owner.post('/auth/refresh', tokens)).deviceId, tokens.deviceId)
 })
 
 test('a scan with a misspelt field is rejected by itself, and one that was pulled can be pushed again', async (t) => {

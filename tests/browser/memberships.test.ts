@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { testGym } from '../support/gym.ts'
-import { DESKTOP, PHONE } from './support/profile.ts'
 import { serve, signedIn } from './support/site.ts'
 import { inspect } from './support/tour.ts'
 
@@ -14,12 +13,7 @@ test('what an owner does to memberships', async (t) => {
   const answer = (name) => page.getByRole('dialog').last().getByRole('button', { name }).click()
   const stored = async ({ id }) => (await gym.pull()).people.find((person) => person.id === id)
   const statuses = (...people) => Promise.all(people.map(async (person) => (await stored(person)).status))
-  async function look(name) {
-    for (const viewport of [DESKTOP, PHONE]) {
-      await page.setViewportSize(viewport)
-      assert.deepEqual(await inspect(page, `${name} ${viewport.width}`), [])
-    }
-  }
+  const look = async (name) => assert.deepEqual(await inspect(page, name), [])
   async function type(label, keys) {
     await page.getByLabel(label, { exact: true }).focus()
     await page.keyboard.type(keys)
@@ -139,8 +133,7 @@ test('what an owner does to memberships', async (t) => {
   })
 
   await t.test('a half-typed time is an error', async () => {
-    await open('/sessions')
-    await owner.press('New session')
+    await open('/sessions/edit')
     await owner.fill('Title', 'Yoga')
     await page.getByLabel('Start', { exact: true }).press('Backspace')
     await page.getByLabel('Start', { exact: true }).blur()

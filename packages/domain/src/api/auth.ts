@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
 import { endpoint } from './endpoint.ts'
-import { email, id, instant, line, name } from './fields.ts'
+import { email, id, instant, line, name, withReadOnly } from './fields.ts'
 import { membership } from './records.ts'
 
 export const password = z
@@ -29,6 +29,16 @@ export const tokens = z.object({
   refreshToken: z.string(),
 })
 export type Tokens = z.output<typeof tokens>
+
+const account = z.object({
+  userId: id,
+  name: z.string(),
+  email: z.string().nullable(),
+  hasPassword: z.boolean(),
+  gyms: z.array(membership),
+  revokedBy: z.array(z.string()).describe('The names of the gyms left out because they revoked this device'),
+})
+export type Account = z.output<typeof account>
 
 export const health = endpoint({
   method: 'GET',
@@ -68,7 +78,7 @@ export const signIn = endpoint({
   path: '/auth/sign-in',
   summary: 'Sign in with an e-mail address and a password',
   access: 'public',
-  body: z.object({ email, password, deviceName }),
+  body: withReadOnly(z.object({ email, password, deviceName }), account),
   response: tokens,
 })
 
@@ -77,7 +87,7 @@ export const refresh = endpoint({
   path: '/auth/refresh',
   summary: 'Trade a refresh token for new tokens',
   access: 'public',
-  body: z.object({ refreshToken: token }),
+  body: withReadOnly(z.object({ refreshToken: token }), tokens),
   response: tokens,
 })
 
@@ -88,16 +98,6 @@ export const signOut = endpoint({
   access: 'account',
   scanOnly: true,
 })
-
-const account = z.object({
-  userId: id,
-  name: z.string(),
-  email: z.string().nullable(),
-  hasPassword: z.boolean(),
-  gyms: z.array(membership),
-  revokedBy: z.array(z.string()).describe('The names of the gyms left out because they revoked this device'),
-})
-export type Account = z.output<typeof account>
 
 export const getAccount = endpoint({
   method: 'GET',

@@ -23,7 +23,7 @@ import { ForgotPasswordDialog } from './forgot-password-dialog'
 import { useProviderSignIn } from './use-provider-sign-in'
 
 const extras = { server: z.string().min(1), link: z.string() }
-const SIGN_IN = signIn.body.extend({ ...extras, name: z.string() })
+const SIGN_IN = z.object({ ...signIn.body.shape, ...extras, name: z.string() })
 const SIGN_UP = signUp.body.extend(extras)
 
 export function AccountForm({ isNew, children }: { isNew: boolean; children?: ReactNode }) {

@@ -85,7 +85,7 @@ function ReactivateDialog({ since, latest, earlier, onClose }: Suspended & { onC
       actions={<Button label="Reactivate" variant="primary" {...reactivate} />}
     >
       <Text>
-        This lifts the suspension of {format.dateTime(since)}: {nameSome(latest)}.
+        This is for {nameSome(latest)}, suspended on {format.dateTime(since)}.
       </Text>
       {earlier.length > 0 && (
         <Switch
