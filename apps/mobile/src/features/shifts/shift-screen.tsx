@@ -47,10 +47,19 @@ function Clock({ since }: { since: number | null }) {
   const gym = useGym()
   const { offline } = useSyncStatus()
   const toggle = useAction(() => pressClockButton(gym, since ? 'out' : 'in'))
+  const start = useAction(() => pressClockButton(gym, 'in', { startsShift: true }))
   return (
     <Stack>
       {since ? <ClockedIn since={since} /> : <Text variant="title">Clocked out</Text>}
       <Button label={since ? 'Clock out' : 'Clock in'} variant="primary" disabled={offline} {...toggle} />
+      {since ? (
+        <Stack gap="xs">
+          <Button label="I am starting now" disabled={offline} {...start} />
+          <Text variant="small" color="muted">
+            If you forgot to clock out, this starts a new shift and leaves the last for the owner to correct.
+          </Text>
+        </Stack>
+      ) : null}
       {offline && (
         <Banner tone="warn" message="The button needs a connection. Scan your pass in Shift mode instead." />
       )}
