@@ -34,9 +34,11 @@ export const listedScan = z.object({
   conflict: z.enum(CONFLICTS).nullable(),
   review: z.enum(REVIEWS).nullable(),
   paidMinutes: z
-    .object({ approved: z.int(), dismissed: z.int() })
+    .object({ approved: z.int().nullable(), dismissed: z.int().nullable() })
     .nullable()
-    .describe('For a punch in conflict: what the shifts that it changes come to after each decision'),
+    .describe(
+      'For a punch in conflict: the shifts that it changes, after each decision. Null while one stays open',
+    ),
 })
 export type ListedScan = z.output<typeof listedScan>
 

@@ -53,8 +53,8 @@ export function ConflictsReport() {
           title: whoWasScanned(scan),
           subtitle: `${kindOf(scan)} · ${format.dateTime(scan.scannedAt)}\n${causeOf(scan)}`,
           below: (
-            <Stack gap="sm">
-              <Effects scan={scan} />
+            <Stack gap="sm" style={{ flexShrink: 1 }}>
+              <Lines lines={effectsOf(scan)} />
               <Decision key={scan.id} scan={scan} />
             </Stack>
           ),
@@ -62,9 +62,8 @@ export function ConflictsReport() {
         columns={[
           { title: 'Time', width: 140, cell: ({ scannedAt }) => format.dateTime(scannedAt) },
           { title: 'Name', cell: whoWasScanned },
-          { title: 'Kind', cell: kindOf },
-          { title: 'Why it waits', flex: 1.2, cell: causeOf },
-          { title: 'Effect', flex: 1.8, cell: (scan) => <Effects scan={scan} /> },
+          { title: 'Scan', flex: 1.6, cell: (scan) => <Lines lines={[kindOf(scan), causeOf(scan)]} /> },
+          { title: 'Effect', flex: 1.8, cell: (scan) => <Lines lines={effectsOf(scan)} /> },
           {
             title: 'Decision',
             width: 240,
@@ -77,10 +76,10 @@ export function ConflictsReport() {
   )
 }
 
-function Effects({ scan }: { scan: ListedScan }) {
+function Lines({ lines }: { lines: string[] }) {
   return (
     <Text variant="small" style={{ flexShrink: 1 }}>
-      {effectsOf(scan).join('\n')}
+      {lines.join('\n')}
     </Text>
   )
 }

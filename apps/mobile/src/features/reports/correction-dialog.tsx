@@ -23,9 +23,10 @@ interface CorrectionDialogProps {
   name: string
   shift: ShiftEntry
   onClose(): void
+  onSaved(): void
 }
 
-export function CorrectionDialog({ name, shift, onClose }: CorrectionDialogProps) {
+export function CorrectionDialog({ name, shift, onClose, onSaved }: CorrectionDialogProps) {
   const gym = useGym()
   const toast = useToast()
   const { calendar } = useGymState()
@@ -36,7 +37,7 @@ export function CorrectionDialog({ name, shift, onClose }: CorrectionDialogProps
     const { removed, reason } = values
     const body = { ...changedTimes(shift, typedTimes(values, calendar), changes), removed, reason }
     await gym.call(correctShift, { params: { shiftId: shift.id }, body })
-    onClose()
+    onSaved()
     toast(SAVED)
   }
 

@@ -1,6 +1,8 @@
 import type { ListedScan } from '@gym/domain/api/reports'
+import { LONGEST_SHIFT } from '@gym/domain/clock-state'
 import { CONFLICT_MESSAGES } from '@gym/domain/messages'
 import { formatMinutes } from '@gym/domain/shifts'
+import { HOUR } from '@gym/domain/time'
 
 export function kindOf({ mode, sessionTitle }: ListedScan): string {
   return { entry: 'Entry', session: `Session: ${sessionTitle}`, shift: 'Punch for wages' }[mode]
@@ -15,13 +17,15 @@ export function causeOf({ conflict, mode, review }: ListedScan): string {
 }
 
 /** What each decision does. */
-export function effectsOf({ mode, paidMinutes }: ListedScan): [approve: string, dismiss: string] {
+export function effectsOf({ mode, paidMinutes }: ListedScan): string[] {
   if (mode === 'entry') return ['Approve: counts as a check-in', 'Dismiss: no check-in']
   if (mode === 'session') return ['Approve: counts as attended', 'Dismiss: did not attend']
-  if (!paidMinutes || paidMinutes.approved === paidMinutes.dismissed)
-    return ['Approve: clocks them in or out', 'Dismiss: as if it was never made']
-  return [
-    `Approve: paid ${formatMinutes(paidMinutes.approved)}`,
-    `Dismiss: paid ${formatMinutes(paidMinutes.dismissed)}`,
-  ]
+  if (!paidMinutes) return ['Approve: clocks them in or out', 'Dismiss: as if it was never made']
+  if (paidMinutes.approved === 0 && paidMinutes.dismissed === 0) return ['The hours are the same either way']
+  return [`Approve: ${pay(paidMinutes.approved)}`, `Dismiss: ${pay(paidMinutes.dismissed)}`]
 }
+
+const pay = (minutes: number | null): string =>
+  minutes === null
+    ? `still clocked in, and paid up to ${LONGEST_SHIFT / HOUR} h`
+    : `paid ${formatMinutes(minutes)}`

@@ -26,9 +26,10 @@ interface PunchDialogProps {
   /** The day to start on. */
   around: Day
   onClose(): void
+  onSaved(): void
 }
 
-export function PunchDialog({ personId, name, around, onClose }: PunchDialogProps) {
+export function PunchDialog({ personId, name, around, onClose, onSaved }: PunchDialogProps) {
   const gym = useGym()
   const toast = useToast()
   const { calendar } = useGymState()
@@ -40,7 +41,7 @@ export function PunchDialog({ personId, name, around, onClose }: PunchDialogProp
   async function save(values: z.output<typeof fields>): Promise<void> {
     const at = toIso(chosenReading(readingsOf(calendar, values.day, values.at), values.isSecond))
     await gym.call(addPunch, { params: { pid: personId }, body: { at, reason: values.reason } })
-    onClose()
+    onSaved()
     toast('The punch is added, and those after it are paired again.')
   }
 

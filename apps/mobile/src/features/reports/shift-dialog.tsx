@@ -25,23 +25,21 @@ export interface PersonShift {
   shift: ShiftEntry
 }
 
+const WIDE = { flexGrow: 1 }
+
 /** A shift as the owner opened it, and the ways to settle it. */
 export function ShiftDialog({ personId, name, shift, onClose }: PersonShift & { onClose(): void }) {
   const { calendar } = useGymState()
   const [form, setForm] = useState<'correction' | 'punch' | null>(null)
-  if (form === 'correction') return <CorrectionDialog name={name} shift={shift} onClose={onClose} />
-  if (form === 'punch' && personId) {
-    const around = calendar.dayOf(Date.parse(shift.clockIn))
-    return <PunchDialog personId={personId} name={name} around={around} onClose={onClose} />
-  }
+  const closing = { onClose: () => setForm(null), onSaved: onClose }
   return (
     <Dialog
       title={name}
       onClose={onClose}
       actions={
         <>
-          {personId && <Button label="Add missing punch" onPress={() => setForm('punch')} />}
-          <Button label="Correct" onPress={() => setForm('correction')} />
+          {personId && <Button label="Add missing punch" style={WIDE} onPress={() => setForm('punch')} />}
+          <Button label="Correct" style={WIDE} onPress={() => setForm('correction')} />
           <CheckButton shift={shift} onDone={onClose} />
         </>
       }
@@ -57,6 +55,15 @@ export function ShiftDialog({ personId, name, shift, onClose }: PersonShift & { 
           “Looks right” also says that they work nights, so their other nights are not flagged.
         </Text>
       )}
+      {form === 'correction' && <CorrectionDialog name={name} shift={shift} {...closing} />}
+      {form === 'punch' && personId && (
+        <PunchDialog
+          personId={personId}
+          name={name}
+          around={calendar.dayOf(Date.parse(shift.clockIn))}
+          {...closing}
+        />
+      )}
     </Dialog>
   )
 }
@@ -71,8 +78,8 @@ function CheckButton({ shift, onDone }: { shift: ShiftEntry; onDone(): void }) {
     onDone()
     toast(checked ? 'The shift is unchecked again.' : 'The shift is checked.')
   })
-  if (checked) return <Button label="Mark as unchecked" {...toggle} />
-  return flags.length > 0 && <Button label="Looks right" variant="primary" icon={Check} {...toggle} />
+  if (checked) return <Button label="Mark as unchecked" style={WIDE} {...toggle} />
+  return flags.length > 0 && <Button label="Looks right" icon={Check} style={WIDE} {...toggle} />
 }
 
 function RemovePunchButton({ punch, onDone }: { punch: PunchEntry; onDone(): void }) {
