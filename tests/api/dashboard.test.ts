@@ -49,6 +49,12 @@ test('staff hours start with the week, and an open shift is shown apart', async 
   const times = ['03T22:00', '04T06:00', '06T08:00']
   await gym.push(times.map((time) => gym.scan(sam, { mode: 'shift', scannedAt: `2027-01-${time}:00+01:00` })))
   assert.deepEqual((await dashboard(gym)).hours, [
-    { personId: sam.id, name: 'Sam', minutes: 360, openSince: '2027-01-06T07:00:00.000Z' },
+    {
+      personId: sam.id,
+      name: 'Sam',
+      minutes: 360,
+      uncheckedMinutes: 360,
+      openSince: '2027-01-06T07:00:00.000Z',
+    },
   ])
 })

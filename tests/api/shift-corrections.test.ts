@@ -111,6 +111,16 @@ test("a deleted person's late clock-out counts, without a name", async (t) => {
   assert.ok(!JSON.stringify(await january()).includes(tara.id))
 })
 
+test('the reason for an added punch is in the file, until its person is deleted', async (t) => {
+  const { gym, tara, addPunch } = await payroll(t)
+  const punches = async () => (await fileOf(gym, '2027-01-06', '2027-01-06'))[0].Punches
+  const withoutReason = 'in 2027-01-06 08:00 by Olga Owner, arrived 2027-01-06 09:00'
+  await addPunch('06T08:00')
+  assert.equal(await punches(), `${withoutReason} (Missed)`)
+  await gym.owner.delete(`${gym.path}/people/${tara.id}`)
+  assert.equal(await punches(), withoutReason)
+})
+
 test('rows are whole minutes of the clock, add up to the total, and say where the range cuts them', async (t) => {
   const { gym, work, hours } = await payroll(t)
   await work('06T22:00:50', '07T01:00:40', '07T09:00:50', '07T17:00:05', '07T23:00:10', '08T02:00:00')

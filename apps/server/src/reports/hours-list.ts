@@ -78,8 +78,8 @@ function offsetAt(calendar: Calendar, iso: string | null): string {
   return `UTC${minutes < 0 ? '-' : '+'}${inHours(Math.abs(minutes))}`
 }
 
-const punchInWords = ({ kind, at, by, receivedAt }: PunchEntry, format: CsvFormat): string =>
-  `${kind} ${format.dateTime(at)} by ${by ?? DELETED_PERSON}, arrived ${format.dateTime(receivedAt)}`
+const punchInWords = ({ kind, at, by, receivedAt, reason }: PunchEntry, format: CsvFormat): string =>
+  `${kind} ${format.dateTime(at)} by ${by ?? DELETED_PERSON}, arrived ${format.dateTime(receivedAt)}${reason ? ` (${reason})` : ''}`
 
 type ShiftLine = ShiftEntry & Worker & { uncheckedMinutes: number }
 
