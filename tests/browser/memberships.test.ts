@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { testGym } from '../support/gym.ts'
+import { until } from '../support/until.ts'
 import { serve, signedIn } from './support/site.ts'
 import { inspect } from './support/tour.ts'
 
@@ -65,7 +66,6 @@ test('what an owner does to memberships', async (t) => {
       await look('invite inactive')
       await answer('Reactivate')
       await owner.sees('ended on 20 Dec 2026')
-      await look('new end')
       await owner.fill('Membership ends', '2027-01-05')
       await answer('Reactivate')
       await owner.sees('Choose today or a later day')
@@ -93,7 +93,6 @@ test('what an owner does to memberships', async (t) => {
       ]) {
         await owner.press(button)
         await owner.sees(words)
-        await look(button)
         await page.keyboard.press('Escape')
         await page.getByRole('dialog').waitFor({ state: 'detached' })
       }
@@ -124,6 +123,7 @@ test('what an owner does to memberships', async (t) => {
       await type('Membership ends', keys)
       await owner.press('Save')
       await owner.sees('Enter a date that exists')
+      assert.equal(await page.locator(':focus').getAttribute('aria-label'), 'Membership ends')
       assert.partialDeepStrictEqual(await stored(una), { name: 'Una', membershipEndsOn })
     }
     await look('unreadable date')
@@ -132,15 +132,26 @@ test('what an owner does to memberships', async (t) => {
     await owner.sees('Never')
   })
 
-  await t.test('a half-typed time is an error', async () => {
-    await open('/sessions/edit')
-    await owner.fill('Title', 'Yoga')
-    await page.getByLabel('Start', { exact: true }).press('Backspace')
-    await page.getByLabel('Start', { exact: true }).blur()
-    await owner.sees('Enter the whole time')
-    await type('Start', '0730A')
-    assert.equal(await page.getByLabel('Start', { exact: true }).inputValue(), '07:30')
-  })
+  await t.test(
+    'a half-typed time is an error, and the time before it is not saved in its place',
+    async () => {
+      await open('/sessions/edit')
+      await owner.fill('Title', 'Yoga')
+      await owner.fill('Start', '18:00')
+      await owner.fill('End', '19:00')
+      await page.getByLabel('Start', { exact: true }).press('Backspace')
+      await owner.fill('Title', 'Yoga flow')
+      await page.keyboard.press('Enter')
+      await owner.sees('Enter the whole time')
+      await type('Start', '0630P')
+      await page.getByLabel('Title').press('Enter')
+      const [session] = await until(async () => {
+        const { sessions } = await gym.pull()
+        return sessions.length > 0 && sessions
+      })
+      assert.equal(session.startsAt, '2027-01-06T17:30:00.000Z')
+    },
+  )
 
   await t.test("a report's period takes a date that is typed over, and no impossible one", async () => {
     await open('/reports?from=2026-03-31&to=2026-12-31')

@@ -1,3 +1,5 @@
+import type { Ref } from 'react'
+
 /** In place of a value, for what was typed but is only half there or does not exist, such as 31 April. */
 export const UNREADABLE = 'unreadable'
 
@@ -11,6 +13,7 @@ export interface DateInputProps {
   min?: string
   max?: string
   invalid?: boolean
-  /** Typing is over. Where days are only picked, it never began. */
+  // These two are for the browser, where a value can be typed.
   onBlur?(): void
+  ref?: Ref<{ focus(): void }>
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type SyntheticEvent } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState, type SyntheticEvent } from 'react'
 import { View } from 'react-native'
 import { useFieldBox } from '../ui/field'
 import { space, touchTarget, useTheme } from '../ui/theme'
@@ -19,10 +19,12 @@ export function DateInput({
   max = '9999-12-31',
   invalid,
   onBlur,
+  ref,
 }: DateInputProps) {
   const { colors, scheme } = useTheme()
   const [focused, setFocused] = useState(false)
   const input = useRef<HTMLInputElement>(null)
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), [])
 
   // Typing over a date passes through impossible ones, and writing to the field then would wipe what was typed.
   useEffect(() => {

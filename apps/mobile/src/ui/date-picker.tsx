@@ -15,7 +15,7 @@ const COMPLAINTS = {
 }
 
 /** A day as `YYYY-MM-DD` or, with `mode="time"`, a time as `HH:mm`. Typing can make it `UNREADABLE`. */
-export function DateBox({ mode = 'date', value, onChange, min, max, ...field }: DatePickerProps) {
+export function DateBox({ mode = 'date', value, onChange, min, max, ref, ...field }: DatePickerProps) {
   // Every date is unreadable on its way in, so the complaint waits until they leave the field or try to save.
   const [wasLeft, setWasLeft] = useState(false)
   const error = value === UNREADABLE && (wasLeft || field.error) ? COMPLAINTS[mode] : field.error
@@ -28,6 +28,7 @@ export function DateBox({ mode = 'date', value, onChange, min, max, ...field }: 
       <Inline gap="xs">
         <Stack style={{ flexGrow: 1, flexShrink: 1 }}>
           <DateInput
+            ref={ref}
             mode={mode}
             label={field.label}
             value={value}

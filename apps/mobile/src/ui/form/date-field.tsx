@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form'
 import { DateBox, type DatePickerProps } from '../date-picker'
 import { useField, type Binding } from './use-field'
 
-type DateFieldProps = Omit<DatePickerProps, 'value' | 'onChange' | 'error'>
+type DateFieldProps = Omit<DatePickerProps, 'value' | 'onChange' | 'error' | 'ref'>
 
 /** A day as `YYYY-MM-DD`. The form's schema must check its form, since typing can leave it `UNREADABLE`. */
 export function DateField<Values extends FieldValues, Output>({
@@ -10,8 +10,8 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   ...props
 }: DateFieldProps & Binding<Values, Output>) {
-  const { value, onChange, error } = useField({ control, name })
-  return <DateBox {...props} value={value || null} onChange={onChange} error={error} />
+  const { value, onChange, error, attach } = useField({ control, name })
+  return <DateBox {...props} ref={attach} value={value || null} onChange={onChange} error={error} />
 }
 
 /** A time of day as `HH:mm`. */
