@@ -11,7 +11,8 @@ import { writeGym } from './write-gym.ts'
 
 export const newEpoch = (): string => randomBytes(6).toString('hex')
 
-export function createGymFor(
+/** Call it in a transaction. */
+export async function createGymFor(
   context: Context,
   userId: string,
   { name, timeZone, weekStartsOn = 1 }: { name: string; timeZone: string; weekStartsOn?: number },
@@ -25,16 +26,12 @@ export function createGymFor(
     createdAt: context.now(),
   }
   const gym = { ...fresh, name, timeZone, weekStartsOn }
-  return writeGym(
-    context,
-    { gym, personId: null },
-    async (write) => {
-      await checkCanJoin(write, userId, gym.id)
-      await createPassKey(write, gym)
-      const owner = newPerson(gym, { ...(await readUserDetails(write, userId)), role: 'owner' })
-      const saved = await savePerson({ ...write, actorId: owner.id }, null, { ...owner, userId })
-      return membershipView(write, write.gym, saved)
-    },
-    (db) => db.insertInto('gyms').values(gym).execute(),
-  )
+  await context.db.insertInto('gyms').values(gym).execute()
+  return writeGym(context, { gym, personId: null }, async (write) => {
+    await checkCanJoin(write, userId, gym.id)
+    await createPassKey(write, gym)
+    const owner = newPerson(gym, { ...(await readUserDetails(write, userId)), role: 'owner' })
+    const saved = await savePerson({ ...write, actorId: owner.id }, null, { ...owner, userId })
+    return membershipView(write, write.gym, saved)
+  })
 }

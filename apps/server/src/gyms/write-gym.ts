@@ -30,10 +30,8 @@ export const writeGym = <Result>(
   context: Context,
   writer: Writer,
   work: (write: GymWrite) => Promise<Result>,
-  prepare?: (db: Database) => Promise<unknown>,
 ): Promise<Result> =>
   inTransaction(context, async ({ db, changes }) => {
-    await prepare?.(db)
     const { result, seq } = await writeGymWithin(db, context, writer, work)
     changes.announce(writer.gym.id, seq)
     return result

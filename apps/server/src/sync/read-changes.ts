@@ -56,6 +56,7 @@ export async function readChanges(
     gym: gymView(gym),
     personId,
     role,
+    scanOnly: caller.scanOnly,
     keys:
       audience.isScanner && from.keyVersion !== gym.keyVersion ? await readPassKeys(context, gym) : undefined,
     people: await viewPeople(

@@ -17,6 +17,8 @@ export interface GymState {
   role: Role
   /** Empty on a member's device. */
   keys: PassKey[]
+  /** A pull has said that this sign-in is locked to scanning. */
+  scanOnly?: boolean
 }
 
 export interface SyncStatus extends Backlog {

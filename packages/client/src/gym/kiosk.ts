@@ -16,6 +16,8 @@ export interface KioskLock {
   wrongPins: number
   /** No PIN is tried before this. */
   waitUntil: number
+  /** Asked for, but the server has not been heard to agree. Until it has, this is no kiosk. */
+  unconfirmed?: true
 }
 
 /** `attended` is a kiosk whose PIN has been given. It can still only scan, and every start locks it again. */
@@ -36,10 +38,23 @@ const TRIES = 5
 const waitAfter = (wrongPins: number): number =>
   wrongPins < TRIES ? 0 : Math.min(2 ** (wrongPins - TRIES) * MINUTE, HOUR)
 
-export function createKiosk(context: GymContext, connection: Connection, stored?: KioskLock): Kiosk {
+export interface KioskOptions {
+  stored?: KioskLock
+  /** The kiosk has started on a pull's word, after `start` had failed. */
+  onLateStart(): void
+  onFault(error: unknown): void
+}
+
+export function createKiosk(
+  context: GymContext,
+  connection: Connection,
+  { stored, onLateStart, onFault }: KioskOptions,
+): Kiosk {
   const { database, now } = context
   const { deviceId } = connection
-  let lock = stored?.deviceId === deviceId ? stored : undefined
+  const own = stored?.deviceId === deviceId ? stored : undefined
+  let lock = own?.unconfirmed ? undefined : own
+  let asked = own?.unconfirmed && own
   const state = createStore<{ mode: KioskMode }>({ mode: lock ? 'locked' : 'off' })
   const inTurn = createQueue()
   const digest = (pin: string): string => bytesToHex(sha256(utf8ToBytes(`${deviceId} ${pin}`)))
@@ -56,13 +71,33 @@ export function createKiosk(context: GymContext, connection: Connection, stored?
     if (minutes > 0) throw new NotPossible(`Too many wrong PINs. Try again in ${minutes} min.`)
   }
 
+  /** True if this is what started the kiosk. */
+  const confirm = (): Promise<boolean> =>
+    inTurn(async () => {
+      if (!asked) return false
+      await save(asked.pinDigest, 0)
+      asked = undefined
+      state.set({ mode: 'locked' })
+      return true
+    })
+
+  // With its reply lost, the tablet would otherwise be held down to scanning and yet stand open without a PIN.
+  context.state.subscribe(() => {
+    if (asked && context.state.get().scanOnly) confirm().then((started) => started && onLateStart(), onFault)
+  })
+
   return {
     state,
     async start(pin) {
+      const pinDigest = digest(pin)
+      if (lock?.pinDigest === pinDigest) return
       if (lock) throw new NotPossible('This device is already a kiosk.')
+      await inTurn(async () => {
+        asked = { deviceId, pinDigest, wrongPins: 0, waitUntil: 0, unconfirmed: true }
+        await commit(database, [saveFacts({ kiosk: asked })])
+      })
       await connection.call(lockToScanning, { params: { id: context.state.get().gym.id } })
-      await save(digest(pin), 0)
-      state.set({ mode: 'locked' })
+      await confirm()
     },
     unlock: (pin) =>
       inTurn(async () => {

@@ -107,7 +107,12 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     desk,
     ...caches,
     photos: createPhotoCache(context, caches.people, call as Call<'id'>),
-    kiosk: createKiosk(context, connection, facts.kiosk),
+    kiosk: createKiosk(context, connection, {
+      stored: facts.kiosk,
+      // A kiosk has lost the account's other gyms.
+      onLateStart: options.onRemoved,
+      onFault: options.onFault,
+    }),
     outbox,
     local,
     sync,

@@ -53,7 +53,7 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
   ])
 
   const calendar = gym.timeZone === before.calendar.timeZone ? before.calendar : createCalendar(gym.timeZone)
-  state.set({ gym, calendar, me, role, keys })
+  state.set({ gym, calendar, me, role, keys, scanOnly: page.scanOnly })
   status.set({ lastSyncAt })
   // Their unsent photos went with them.
   if (deletedPeople.length > 0) status.set(await countBacklog(database))

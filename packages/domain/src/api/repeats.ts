@@ -1,4 +1,5 @@
 import { refresh } from './auth.ts'
+import { findSuspensions } from './bulk.ts'
 import type { Endpoint } from './endpoint.ts'
 import { reportFault } from './faults.ts'
 import { previewImport } from './imports.ts'
@@ -6,7 +7,14 @@ import { startProviderSignIn } from './provider.ts'
 import { push } from './sync.ts'
 
 /** The first two are repeatable by their own ids, and the rest store nothing. */
-const SAFE_TO_REPEAT: readonly Endpoint[] = [push, refresh, previewImport, startProviderSignIn, reportFault]
+const SAFE_TO_REPEAT: readonly Endpoint[] = [
+  push,
+  refresh,
+  previewImport,
+  findSuspensions,
+  startProviderSignIn,
+  reportFault,
+]
 
 /** Whether the endpoint is a write that takes an `Idempotency-Key`. A new one does, unless it is listed above. */
 export const takesKey = (endpoint: Endpoint): boolean =>

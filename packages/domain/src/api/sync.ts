@@ -79,6 +79,7 @@ export const changes = z.object({
   gym,
   personId: id,
   role: z.enum(ROLES).describe('The role whose permissions the caller has now'),
+  scanOnly: z.boolean().optional().describe('Whether this sign-in is locked to scanning, as a kiosk is'),
   keys: passKeys.optional().describe('For scanners, when they changed'),
   people: z.array(person),
   sessions: z.array(session),
