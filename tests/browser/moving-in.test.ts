@@ -161,6 +161,10 @@ test('on a phone, the owner picks the character set, and says who is who for all
   assert.deepEqual(await inspect(page, 'phone import row by row'), [])
   await owner.press('Done')
   await owner.sees('Answered row by row.')
+  const phone = page.viewportSize()
+  await page.setViewportSize(DESKTOP)
+  assert.deepEqual(await inspect(page, 'desktop import who is who'), [])
+  await page.setViewportSize(phone)
   await owner.press('Import 4 people')
   await owner.sees('1 person added, 3 updated')
   assert.deepEqual(pick(await importer(server, gym).people(), 'name', 'tag', 'note', 'membershipEndsOn'), [
@@ -170,4 +174,21 @@ test('on a phone, the owner picks the character set, and says who is who for all
     ['Paweł Dąbrowski', '101', null, null],
   ])
   assert.deepEqual(owner.problems, [])
+})
+
+test('an import whose reply was lost is not called a failure, and pressing again adds nobody twice', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  const owner = await signedIn(t, server, gym.owner)
+  await owner.openTab('People')
+  await owner.press('Import')
+  await choose(owner, 'members.csv', 'Name\nAda Stone\nBen Marsh')
+  const loseReply = (route) => route.fetch().then(() => route.abort())
+  await owner.page.context().route(/\/import\?/, loseReply)
+  await owner.press('Import 2 people')
+  await owner.sees('The import may have gone through.')
+  await owner.page.context().unroute(/\/import\?/)
+  await owner.press('Import 2 people')
+  await owner.sees('2 people added')
+  assert.equal((await importer(server, gym).people()).length, 2)
 })

@@ -24,6 +24,7 @@ import { QuestionField } from './question-field'
 import { useImport } from './use-import'
 
 const MOST_MEGABYTES = LIMITS.importBytes / 1024 / 1024
+const MAY_BE_DONE = 'The import may have gone through. Press Import again: nobody is added twice.'
 
 export function ImportScreen() {
   const toast = useToast()
@@ -51,6 +52,7 @@ export function ImportScreen() {
                 <Banner
                   tone="bad"
                   message={failure.message}
+                  detail={failure.offline && !retry ? MAY_BE_DONE : undefined}
                   action={failure.offline && retry && <Button label="Try again" onPress={retry} />}
                 />
               </Stack>
