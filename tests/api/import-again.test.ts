@@ -23,6 +23,7 @@ test('importing into a gym that has people', async (t) => {
     const file = 'Name,Email,Phone\nAda Stone,,\nBen Marsh,ben@example.com,\nCy Young,,0555123'
     const asked = await preview(file)
     assert.deepEqual([open(asked), asked.plan, asked.questions[0].cases.count], [['renamed'], null, 3])
+    assert.partialDeepStrictEqual(asked.counts, { added: 0, updated: 0 })
     await run(file, { renamed: 'same' })
     assert.equal(pick(await people(), 'name').join(), 'Ada Stone,Ben Marsh,Cy Young')
   })

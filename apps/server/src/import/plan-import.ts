@@ -33,16 +33,11 @@ export async function planImport(
   const remarks = [...list.remarks]
   const remark: Remark = ({ listed: { row, name } }, message) => remarks.push({ row, name, message })
 
-  const matched = await matchPeople(
-    list.people,
-    inGym.values(),
-    nothingNewIn(list, gym),
-    asker(answers, questions),
-  )
-  // The other questions depend on who is who, and wait for that.
-  const ask = asker(answers, questions.some(isOpen) ? [] : questions)
+  const ask = asker(answers, questions)
+  const matched = await matchPeople(list.people, inGym.values(), nothingNewIn(list, gym), ask)
   const entries: Entry[] = []
-  await inTurns(list.people, (listed) => {
+  // Everything else depends on who is who, and waits for that.
+  await inTurns(questions.some(isOpen) ? [] : list.people, (listed) => {
     const before = matched.matches.get(listed) ?? null
     entries.push({ listed, before, after: applied(listed, before, gym) })
   })

@@ -1,4 +1,3 @@
-import type { Question } from '@gym/domain/api/imports'
 import { FIELD_LABELS, isOffer, type Answers } from '@gym/domain/import-fields'
 import { useState } from 'react'
 import { Button } from '../../ui/button'
@@ -6,7 +5,7 @@ import { Field } from '../../ui/field'
 import { Select } from '../../ui/select'
 import { Inline, Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { answerForAll } from './answers'
+import { answerForAll, type Asked } from './answers'
 import { Choices, fitSideBySide } from './choices'
 import { RowByRowDialog } from './row-by-row-dialog'
 
@@ -14,7 +13,7 @@ const FIRST_SHOWN = 3
 const CHARSET_HINT = 'The file does not say which it has. Choose another if letters in the names look wrong.'
 
 interface Props {
-  question: Question
+  question: Asked
   onAnswer(answers: Answers): void
 }
 

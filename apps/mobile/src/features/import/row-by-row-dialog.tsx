@@ -1,4 +1,3 @@
-import type { Question } from '@gym/domain/api/imports'
 import type { Answers } from '@gym/domain/import-fields'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -8,11 +7,11 @@ import { LongList } from '../../ui/long-list'
 import { Stack } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { space } from '../../ui/theme'
-import { answerByRow } from './answers'
+import { answerByRow, type Asked } from './answers'
 import { Choices } from './choices'
 
 /** The choices are sent together when it closes, since each preview uploads the file again. */
-export function RowByRowDialog({ question, onDone }: { question: Question; onDone(answers: Answers): void }) {
+export function RowByRowDialog({ question, onDone }: { question: Asked; onDone(answers: Answers): void }) {
   const { listed = [], count = 0 } = question.cases ?? {}
   const [choices, setChoices] = useState(() => new Map(listed.map(({ row, answer }) => [row, answer])))
   const done = () => onDone(answerByRow(question, choices))

@@ -122,3 +122,7 @@ test('rows with different names are never one person, and their tag goes to the 
   )
   assert.match(remarks[0].message, /"07" is left out. Bob Berg in row 3/)
 })
+
+test('a full stop or a hyphen does not make another name', async () => {
+  assert.equal(await all('tag', 'Name,Tag\nAnne-Marie J. Berg,07\nAnne Marie J Berg,07'), '07')
+})

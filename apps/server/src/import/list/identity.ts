@@ -9,11 +9,12 @@ export type Identifier = (typeof IDENTIFIERS)[number]
 /** Each in the form in which it is compared, and empty when it is not known. */
 export type Identity = Record<'name' | Identifier, string>
 
-/** "Stone, Ada" in one report is "Ada Stone" in the next. */
+/** "Stone, Ada" in one report is "Ada Stone" in the next, and "Anne-Marie" is "Anne Marie". */
 export const nameKey = (name: string): string =>
   searchText(name)
     .replace(/^([^,]+),\s*([^,]+)$/, '$2 $1')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s.-]+/g, ' ')
+    .trim()
 
 /** Without the leading zeros that a spreadsheet drops. */
 const numberKey = (number?: string | null): string => normaliseTag(number ?? '').replace(/^0+(?=.)/, '')
