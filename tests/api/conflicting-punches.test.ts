@@ -27,6 +27,8 @@ test('a punch in Conflicts gives the hours that approving and dismissing it then
   server.clock.advance(3 * HOUR)
   const clockOut = gym.scan(sam, { mode: 'shift' })
   await gym.push([gym.scan(sam, { scannedAt: server.clock.iso(-HOUR) }), clockOut])
+  // Without its clock-out the shift has no length yet, which is not the same as no pay.
+  assert.deepEqual((await listed())[0].paidMinutes, { approved: 4 * 60, dismissed: null })
   server.clock.advance(20 * HOUR)
 
   const eitherWay = [{ approved: 4 * 60, dismissed: 16 * 60 }, null]

@@ -138,7 +138,8 @@ test('on a small phone, the owner settles two forgotten clock-outs before paying
   )
   const owner = await signedIn(t, server, gym.owner, { viewport: { width: 320, height: 568 } })
   const { page } = owner
-  const totalIs = (hours) => page.getByRole('group', { name: 'Total' }).getByText(hours).waitFor()
+  const totalIs = (hours) =>
+    page.getByRole('group', { name: 'Total' }).getByText(hours, { exact: true }).waitFor()
   async function correctFlagged() {
     await page.getByRole('button', { name: 'Closed automatically' }).first().click()
     await owner.press(/^Correct$/)

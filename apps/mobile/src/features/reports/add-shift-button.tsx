@@ -2,8 +2,9 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useLocalQuery } from '../../state/queries'
 import { Button } from '../../ui/button'
+import { Dialog } from '../../ui/dialog'
 import { useLayout } from '../../ui/use-layout'
-import { AddShiftDialog } from './correction-dialog'
+import { AddShiftForm } from './shift-forms'
 
 const PAID_ROLES = ['staff', 'trainer', 'owner'] as const
 
@@ -14,10 +15,15 @@ export function AddShiftButton({ suggested }: { suggested: string | undefined })
     const found = await Promise.all(PAID_ROLES.map((role) => people.search({ role }, { limit: 1000 })))
     return found.flat().map(({ id, name }) => ({ value: id, label: name }))
   })
+  const close = () => setOpen(false)
   return (
     <>
       <Button label="Add shift" icon={Plus} iconOnly={cramped} onPress={() => setOpen(true)} />
-      {open && staff && <AddShiftDialog staff={staff} suggested={suggested} onClose={() => setOpen(false)} />}
+      {open && staff && (
+        <Dialog title="Add shift" onClose={close}>
+          <AddShiftForm staff={staff} suggested={suggested} onSaved={close} />
+        </Dialog>
+      )}
     </>
   )
 }

@@ -15,8 +15,8 @@ import { Dialog } from '../../ui/dialog'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
 import { ShiftDetails } from '../shifts/shift-details'
-import { CorrectionDialog } from './correction-dialog'
-import { PunchDialog } from './punch-dialog'
+import { CorrectionForm } from './shift-forms'
+import { PunchForm } from './punch-form'
 
 export interface PersonShift {
   /** Null once the person is deleted. */
@@ -31,7 +31,23 @@ const WIDE = { flexGrow: 1 }
 export function ShiftDialog({ personId, name, shift, onClose }: PersonShift & { onClose(): void }) {
   const { calendar } = useGymState()
   const [form, setForm] = useState<'correction' | 'punch' | null>(null)
-  const closing = { onClose: () => setForm(null), onSaved: onClose }
+  if (form === 'correction')
+    return (
+      <Dialog title="Correct shift" onClose={onClose}>
+        <CorrectionForm name={name} shift={shift} onSaved={onClose} />
+      </Dialog>
+    )
+  if (form === 'punch' && personId)
+    return (
+      <Dialog title="Add missing punch" onClose={onClose}>
+        <PunchForm
+          personId={personId}
+          name={name}
+          around={calendar.dayOf(Date.parse(shift.clockIn))}
+          onSaved={onClose}
+        />
+      </Dialog>
+    )
   return (
     <Dialog
       title={name}
@@ -54,15 +70,6 @@ export function ShiftDialog({ personId, name, shift, onClose }: PersonShift & { 
         <Text variant="small" color="muted">
           “Looks right” also says that they work nights, so their other nights are not flagged.
         </Text>
-      )}
-      {form === 'correction' && <CorrectionDialog name={name} shift={shift} {...closing} />}
-      {form === 'punch' && personId && (
-        <PunchDialog
-          personId={personId}
-          name={name}
-          around={calendar.dayOf(Date.parse(shift.clockIn))}
-          {...closing}
-        />
       )}
     </Dialog>
   )

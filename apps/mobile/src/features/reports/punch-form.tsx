@@ -8,7 +8,6 @@ import { z } from 'zod'
 import { useFormat } from '../../state/format'
 import { useGym, useGymState } from '../../state/gym'
 import { useServerQuery } from '../../state/queries'
-import { Dialog } from '../../ui/dialog'
 import { DateField, TimeField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
 import { TextField } from '../../ui/form/text-field'
@@ -16,20 +15,19 @@ import { useForm } from '../../ui/form/use-form'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
 import { chosenReading, RepeatedHourField } from './repeated-hour-field'
-import { timeOfDay } from './shift-form'
+import { timeOfDay } from './shift-fields'
 
 const fields = z.object({ day, at: timeOfDay, isSecond: z.boolean(), reason })
 
-interface PunchDialogProps {
+interface PunchFormProps {
   personId: string
   name: string
   /** The day to start on. */
   around: Day
-  onClose(): void
   onSaved(): void
 }
 
-export function PunchDialog({ personId, name, around, onClose, onSaved }: PunchDialogProps) {
+export function PunchForm({ personId, name, around, onSaved }: PunchFormProps) {
   const gym = useGym()
   const toast = useToast()
   const { calendar } = useGymState()
@@ -46,21 +44,19 @@ export function PunchDialog({ personId, name, around, onClose, onSaved }: PunchD
   }
 
   return (
-    <Dialog title="Add missing punch" onClose={onClose}>
-      <Form form={form} onSubmit={save} submitLabel="Add punch">
-        <Text strong>{name}</Text>
-        <DateField control={control} name="day" label="Day" />
-        {on && <PunchesOn day={on} personId={personId} />}
-        <TimeField control={control} name="at" label="Time" hint="When they came or left without scanning." />
-        <RepeatedHourField
-          control={control}
-          name="isSecond"
-          of="Was that"
-          readings={on && time ? readingsOf(calendar, on, time) : undefined}
-        />
-        <TextField control={control} name="reason" label="Reason" />
-      </Form>
-    </Dialog>
+    <Form form={form} onSubmit={save} submitLabel="Add punch">
+      <Text strong>{name}</Text>
+      <DateField control={control} name="day" label="Day" />
+      {on && <PunchesOn day={on} personId={personId} />}
+      <TimeField control={control} name="at" label="Time" hint="When they came or left without scanning." />
+      <RepeatedHourField
+        control={control}
+        name="isSecond"
+        of="Was that"
+        readings={on && time ? readingsOf(calendar, on, time) : undefined}
+      />
+      <TextField control={control} name="reason" label="Reason" />
+    </Form>
   )
 }
 

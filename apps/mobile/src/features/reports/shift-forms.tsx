@@ -4,7 +4,6 @@ import { MINUTE, toIso } from '@gym/domain/time'
 import { useWatch, type Control } from 'react-hook-form'
 import { useGym, useGymState } from '../../state/gym'
 import { useToday } from '../../state/today'
-import { Dialog } from '../../ui/dialog'
 import { DateField, TimeField } from '../../ui/form/date-field'
 import { Form } from '../../ui/form/form'
 import { SelectField } from '../../ui/form/select-field'
@@ -15,18 +14,24 @@ import type { Option } from '../../ui/option'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
 import { RepeatedHourField } from './repeated-hour-field'
-import { blankFields, changedTimes, fieldsOf, shiftFields, typedTimes, type ShiftFields } from './shift-form'
+import {
+  blankFields,
+  changedTimes,
+  fieldsOf,
+  shiftFields,
+  typedTimes,
+  type ShiftFields,
+} from './shift-fields'
 
 const SAVED = 'The hours are updated.'
 
-interface CorrectionDialogProps {
+interface CorrectionFormProps {
   name: string
   shift: ShiftEntry
-  onClose(): void
   onSaved(): void
 }
 
-export function CorrectionDialog({ name, shift, onClose, onSaved }: CorrectionDialogProps) {
+export function CorrectionForm({ name, shift, onSaved }: CorrectionFormProps) {
   const gym = useGym()
   const toast = useToast()
   const { calendar } = useGymState()
@@ -42,25 +47,23 @@ export function CorrectionDialog({ name, shift, onClose, onSaved }: CorrectionDi
   }
 
   return (
-    <Dialog title="Correct shift" onClose={onClose}>
-      <Form form={form} onSubmit={save} submitLabel="Save">
-        <Text strong>{name}</Text>
-        <Times control={control} mayStayOpen={shift.clockOut === null} />
-        <SwitchField control={control} name="removed" label="This shift did not happen" />
-        <TextField control={control} name="reason" label="Reason" />
-      </Form>
-    </Dialog>
+    <Form form={form} onSubmit={save} submitLabel="Save">
+      <Text strong>{name}</Text>
+      <Times control={control} mayStayOpen={shift.clockOut === null} />
+      <SwitchField control={control} name="removed" label="This shift did not happen" />
+      <TextField control={control} name="reason" label="Reason" />
+    </Form>
   )
 }
 
-interface AddShiftDialogProps {
+interface AddShiftFormProps {
   staff: Option<string>[]
   /** Chosen at first, if they are among the staff. */
   suggested: string | undefined
-  onClose(): void
+  onSaved(): void
 }
 
-export function AddShiftDialog({ staff, suggested, onClose }: AddShiftDialogProps) {
+export function AddShiftForm({ staff, suggested, onSaved }: AddShiftFormProps) {
   const gym = useGym()
   const toast = useToast()
   const { calendar } = useGymState()
@@ -72,18 +75,16 @@ export function AddShiftDialog({ staff, suggested, onClose }: AddShiftDialogProp
     const [start, end] = typedTimes(values, calendar)
     const body = { clockIn: toIso(start!.at), clockOut: toIso(end!.at), reason: values.reason }
     await gym.call(addShift, { params: { pid: values.pid }, body })
-    onClose()
+    onSaved()
     toast(SAVED)
   }
 
   return (
-    <Dialog title="Add shift" onClose={onClose}>
-      <Form form={form} onSubmit={save} submitLabel="Save">
-        <SelectField control={control} name="pid" label="Person" options={staff} />
-        <Times control={control} />
-        <TextField control={control} name="reason" label="Reason" />
-      </Form>
-    </Dialog>
+    <Form form={form} onSubmit={save} submitLabel="Save">
+      <SelectField control={control} name="pid" label="Person" options={staff} />
+      <Times control={control} />
+      <TextField control={control} name="reason" label="Reason" />
+    </Form>
   )
 }
 
