@@ -67,7 +67,7 @@ test('a single lost reply needs no second press', async (t) => {
 })
 
 test('a write that outlasts its time-out is not made again by the second press', async (t) => {
-  const { server, phone, extend, storedMia } = await setUp(t)
+  const { server, extend, storedMia } = await setUp(t)
   const [busy, givenUp] = [Promise.withResolvers(), Promise.withResolvers()]
   const otherWrite = server.context.db.transaction().execute(async (db) => {
     await db.updateTable('gyms').set({ name: 'North' }).execute()
