@@ -14,7 +14,7 @@ export async function punchEffect(
   context: Context,
   gym: { id: string },
   scanId: string,
-): Promise<{ minutesWith: number; minutesWithout: number } | null> {
+): Promise<Record<'minutesWith' | 'minutesWithout', number | null> | null> {
   const found = await context.db
     .selectFrom('punches')
     .select(['personId', 'at'])
@@ -34,8 +34,10 @@ export async function punchEffect(
   return { minutesWith: minutesOnlyIn(counted, uncounted), minutesWithout: minutesOnlyIn(uncounted, counted) }
 }
 
-const minutesOnlyIn = (these: Shift[], those: Shift[]): number =>
-  minutesWorked(
-    these.filter((a) => !those.some((b) => a.clockIn === b.clockIn && a.clockOut === b.clockOut)),
-    ALWAYS,
+/** Null while one of them is open, since its length is not known yet. */
+function minutesOnlyIn(these: Shift[], those: Shift[]): number | null {
+  const differing = these.filter(
+    (a) => !those.some((b) => a.clockIn === b.clockIn && a.clockOut === b.clockOut),
   )
+  return differing.some(({ clockOut }) => clockOut === null) ? null : minutesWorked(differing, ALWAYS)
+}
