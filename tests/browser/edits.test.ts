@@ -34,6 +34,21 @@ test('moving a session’s start keeps its length, and saving keeps what someone
   assert.deepEqual(owner.problems, [])
 })
 
+test('a field that is put back after a save whose answer was lost is put back on the server too', async (t) => {
+  const { gym, owner, url } = await editing(t)
+  const browser = owner.page.context()
+  await browser.route(`**${url}`, (route) => route.fetch().then(() => route.abort()))
+  await owner.fill('Title', 'Cycling')
+  await owner.press('Save')
+  await owner.sees('Changing sessions needs the server.')
+  assert.equal((await gym.pull()).sessions[0].title, 'Cycling')
+  await browser.unrouteAll()
+  await owner.fill('Title', 'Spin')
+  await owner.press('Save')
+  await noLongerSees(owner, 'Edit session')
+  assert.equal((await gym.pull()).sessions[0].title, 'Spin')
+})
+
 test('saving a session that was deleted meanwhile says so, and makes none', async (t) => {
   const { gym, owner, url } = await editing(t)
   await owner.fill('Title', 'Cycling')

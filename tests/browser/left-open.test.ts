@@ -54,3 +54,21 @@ test('a failure’s message goes as soon as the next try starts', async (t) => {
   await owner.press('Cancel session')
   await failure.waitFor({ state: 'detached' })
 })
+
+test('a screen whose request was lost loads by itself', async (t) => {
+  const { owner, pass } = await leftOpen(t)
+  await owner.page.context().route(/\/gyms\/.*trends/, (route) => route.abort())
+  await owner.openTab('Trends')
+  await owner.sees('This needs a connection')
+  await owner.page.context().unrouteAll()
+  await pass(MINUTE)
+  await owner.sees('No finished sessions yet')
+})
+
+test('the Dashboard says how much of the week’s hours is unchecked once a shift closes by itself', async (t) => {
+  const { gym, owner, pass } = await leftOpen(t)
+  await gym.push([gym.scan(await gym.add('Sam Staff', { role: 'staff' }), { mode: 'shift' })])
+  await owner.sees('In since')
+  await pass(17 * HOUR)
+  await owner.page.getByRole('button', { name: /Sam Staff.*16 h 0 m unchecked/ }).waitFor()
+})

@@ -1,4 +1,3 @@
-import { Unreachable } from '@gym/client/errors'
 import type { OpenGym } from '@gym/client/gym/open-gym'
 import { MINUTE } from '@gym/domain/time'
 import { useIsFocused } from '@react-navigation/native'
@@ -22,6 +21,9 @@ type Read<Data> = (gym: OpenGym) => Promise<Data>
  * does not become a rush of requests.
  */
 const PAUSES: Record<Source, number> = { local: 100, server: 500 }
+
+/** Time alone changes an answer, as sessions finish and shifts close. And a request can be lost while the sync is well. */
+const ASK_AGAIN_AFTER = MINUTE
 
 // What is in view is read again on each return to the foreground.
 focusManager.setEventListener((onFocus) => onForeground(onFocus))
@@ -54,8 +56,7 @@ function useGymQuery<Data>(
     queryKey: [source, hashKey(key), refinedBy],
     queryFn: () => read(gym),
     placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === hashKey(key) ? last : undefined),
-    // Time alone changes the server's answers: sessions finish, and shifts close by themselves.
-    refetchInterval: source === 'server' && MINUTE,
+    refetchInterval: source === 'server' && ASK_AGAIN_AFTER,
     // Tabs stay mounted. One that is out of sight catches up when it is shown.
     enabled: useIsFocused(),
   })
@@ -92,6 +93,7 @@ export function useServerPages<Row>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) => pages.flatMap(({ rows }) => rows),
+    refetchInterval: ASK_AGAIN_AFTER,
     enabled: useIsFocused(),
   })
 }
@@ -114,14 +116,6 @@ export function keepQueriesFresh(client: QueryClient, gym: OpenGym): () => void 
     gym.onChange(() => refresh('local')),
     gym.onChange(() => refresh('server')),
     onReconnect(gym, () => refresh('server')),
-    // One request can be lost while the sync notices nothing. The next sync shows that it is worth another try.
-    gym.status.subscribe(() => {
-      if (gym.status.get().offline) return
-      void client.invalidateQueries(
-        { predicate: ({ state }) => state.error instanceof Unreachable },
-        { cancelRefetch: false },
-      )
-    }),
   ]
   return () => {
     stops.forEach((stop) => stop())

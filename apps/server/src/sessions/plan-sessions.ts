@@ -1,7 +1,7 @@
 import type { Session } from '@gym/domain/api/records'
 import type { SessionChanges, SessionFields } from '@gym/domain/api/sessions'
 import { placesIn } from '@gym/domain/attendance'
-import { addDays, type Day } from '@gym/domain/days'
+import type { Day } from '@gym/domain/days'
 import {
   edited,
   editOf,

@@ -10,20 +10,31 @@ import { Button } from '../../ui/button'
 import { Chart } from '../../ui/chart'
 import { Row } from '../../ui/row'
 import { Section } from '../../ui/section'
+import { uncheckedNote } from '../shifts/unchecked-note'
 import { openingHours } from './opening-hours'
+
+const joined = (...parts: (string | null | undefined)[]): string | undefined =>
+  parts.filter(Boolean).join(' · ') || undefined
 
 export function StaffHours({ hours }: Pick<Dashboard, 'hours'>) {
   const format = useFormat()
   const navigation = useNavigate()
-  const total = hours.reduce((sum, { minutes }) => sum + minutes, 0)
+  const total = (of: 'minutes' | 'uncheckedMinutes'): number => hours.reduce((sum, each) => sum + each[of], 0)
   return (
-    <Section title="Staff hours this week" flush aside={formatMinutes(total)}>
+    <Section
+      title="Staff hours this week"
+      flush
+      aside={joined(formatMinutes(total('minutes')), uncheckedNote(total('uncheckedMinutes')))}
+    >
       {hours.length === 0 && <Row title="No shifts yet" subtitle="Staff clock in from the Shift tab." />}
-      {hours.map(({ personId, name, minutes, openSince }, index) => (
+      {hours.map(({ personId, name, minutes, uncheckedMinutes, openSince }, index) => (
         <Row
           key={personId ?? index}
           title={name ?? DELETED_PERSON}
-          subtitle={openSince ? `In since ${format.time(openSince)}` : undefined}
+          subtitle={joined(
+            openSince && `In since ${format.time(openSince)}`,
+            uncheckedNote(uncheckedMinutes),
+          )}
           value={formatMinutes(minutes)}
           onPress={() =>
             navigation.navigate('Reports', {
