@@ -5,7 +5,7 @@ import { useState } from 'react'
 import type { Control } from 'react-hook-form'
 import type { z } from 'zod'
 import { Grid } from '../../ui/columns'
-import { DatePicker } from '../../ui/date-picker'
+import { DateBox } from '../../ui/date-picker'
 import { useField } from '../../ui/form/use-field'
 
 type Times = Pick<SessionFields, 'start' | 'end'>
@@ -48,14 +48,8 @@ export function TimesField({
 
   return (
     <Grid pairs>
-      <DatePicker
-        mode="time"
-        label="Start"
-        value={times.start}
-        error={startField.error}
-        onChange={moveStart}
-      />
-      <DatePicker
+      <DateBox mode="time" label="Start" value={times.start} error={startField.error} onChange={moveStart} />
+      <DateBox
         mode="time"
         label="End"
         hint={lengthToKeep(times) && times.end < times.start ? 'On the next day' : undefined}
