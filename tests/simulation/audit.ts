@@ -16,13 +16,15 @@ export async function auditScans({ server, log }) {
   assert.deepEqual(idsOf(log.scans.filter((scan) => !scan.arrival || (scan.undone && !scan.undoArrived))), [])
   const columns = ['id', 'scannedAt', 'mode', 'result', 'outcome']
   const stored = await server.context.db.selectFrom('scans').select(columns).execute()
-  const expected = [...outcomes(log)].map(([{ id, at, mode, result }, outcome]) => ({
-    id,
-    scannedAt: at,
-    mode,
-    result,
-    outcome,
-  }))
+  const expected = [...outcomes(log)]
+    .filter(([{ method }]) => method !== 'owner')
+    .map(([{ id, at, mode, result }, outcome]) => ({
+      id,
+      scannedAt: at,
+      mode,
+      result,
+      outcome,
+    }))
   assert.deepEqual(stored.map((row) => ({ ...row })).sort(byId), expected.sort(byId))
 }
 
@@ -54,9 +56,12 @@ export async function auditAttendance(world) {
 }
 
 export async function auditHours(world) {
-  const { log, clock, sam, tara, members } = world
+  const { log, clock, sam, tara, lou, members } = world
   const counted = withOutcome(log, 'counted')
-  const expected = [sam, tara, ...members].map((person) => [person, shiftsOf(counted, person, clock.now())])
+  const expected = [sam, tara, lou, ...members].map((person) => [
+    person,
+    shiftsOf(counted, person, clock.now(), person.deletedAt),
+  ])
   const hoursOf = await hoursReport(world)
   for (const [person, shifts] of expected) {
     // A punch that was undone late is listed even where no shift is left.

@@ -8,9 +8,10 @@ const MISHAPS = ['lost request', 'lost reply', 'lost reply', 'portal', 'server r
 const canScan = ({ phone }) => phone.gym.state.get().keys.length > 0
 const online = ({ scanners }) => scanners.filter(({ isOffline }) => !isOffline)
 
-async function chooseTarget({ dice, log, clock, members, sam, tara, cora }, { phone }) {
+async function chooseTarget({ dice, log, clock, members, sam, tara, cora, lou }, { phone }) {
   const mode = dice.pick(['entry', 'session', 'shift'])
-  if (mode === 'shift') return { mode, person: dice.pick([sam, sam, tara, tara, cora, cora, members[0]]) }
+  if (mode === 'shift')
+    return { mode, person: dice.pick([sam, sam, tara, tara, cora, cora, lou, members[0]]) }
   const person = dice.pick([...members, ...members, tara])
   const session = dice.pick(log.sessions.filter(({ endsAt }) => endsAt > clock.now() - HOUR))
   const isListed = mode === 'session' && session && (await phone.gym.sessions.byId(session.id))
@@ -46,7 +47,7 @@ async function scanOn(world, scanner, target) {
   world.log.scans.push(scan)
 
   const { knows, phone } = scanner
-  if (!knows) return
+  if (!knows) return { scan, given }
   scan.clockWasOffBy = phone.clockError - knows.clockError
   assert.equal(at, world.clock.now() + scan.clockWasOffBy, 'Device time, corrected by the last offset')
   // A scanner has a colleague's clock state, not their past, so it cannot place a punch among earlier ones.
@@ -61,6 +62,24 @@ async function scanOn(world, scanner, target) {
     assert.equal(given.direction ?? given.result, verdict(world.log, knows, scan), told)
   }
   if (given.result === 'accepted') knows.counted.push(scan)
+  return { scan, given }
+}
+
+/** Someone punches, and comes back hours later. Told that they are clocking out, they say "I am starting now". */
+export async function missPunch(world) {
+  const { dice, log, clock, scanners, sam, tara, lou } = world
+  const target = { mode: 'shift', person: dice.pick([sam, tara, lou]) }
+  const scanner = dice.pick(scanners)
+  await scanOn(world, scanner, target)
+  clock.advance(dice.below(5 * HOUR))
+  const { scan, given } = (await scanOn(world, scanner, target)) ?? {}
+  if (given?.direction !== 'out') return
+  clock.advance(dice.below(2 * MINUTE))
+  const { id, at } = await scanner.phone.gym.desk.startInstead(scan.id)
+  const start = { ...scan, id, at, startsShift: true }
+  log.scans.push(start)
+  const { knows } = scanner
+  if (knows) knows.counted = [...knows.counted.filter((other) => other !== scan), start]
 }
 
 export async function scan(world) {
@@ -85,7 +104,7 @@ export async function scanAgain(world) {
 
 export async function undo({ dice, log }) {
   const scan = dice.pick(
-    log.scans.filter(({ method, result }) => method !== 'button' && result === 'accepted').slice(-8),
+    log.scans.filter(({ scanner, result }) => scanner && result === 'accepted').slice(-8),
   )
   if (!scan || !canScan(scan.scanner)) return
   await scan.scanner.phone.gym.desk.undo(scan.id)
@@ -95,7 +114,7 @@ export async function undo({ dice, log }) {
   if (scan.mode === 'shift') {
     // From a clock state, a scanner can take back the last punch, and only that one.
     const isLast = punchesOf(knows.counted, scan.person).at(-1) === scan
-    if (!isLast || knows.hasUndonePunch) knows.unsureOf.add(scan.person)
+    if (!isLast || scan.startsShift || knows.hasUndonePunch) knows.unsureOf.add(scan.person)
     knows.hasUndonePunch = true
   }
   knows.counted = knows.counted.filter((other) => other !== scan)

@@ -38,17 +38,21 @@ const repeats = (earlier, scan) =>
 
 /** What each scan that has reached the server comes to. */
 export function outcomes(gym) {
-  const counted = []
+  const results = new Map()
   function outcomeOf(scan) {
     if (scan.undoArrived) return 'undone'
     if (scan.result !== 'accepted') return scan.result === 'duplicate' ? 'duplicate' : 'refused'
-    if (isConflict(gym, scan) && !scan.approved) return 'conflict'
-    if (counted.some((earlier) => repeats(earlier, scan))) return 'duplicate'
-    counted.push(scan)
+    if (scan.method !== 'owner' && isConflict(gym, scan) && !scan.approved) return 'conflict'
+    // Nothing says whose visits these were any more, so none can repeat another. Hours are still one person's.
+    if (scan.person.deletedAt && scan.mode !== 'shift') return scan.wasDuplicate ? 'duplicate' : 'counted'
+    const [repeated] = [...results].find(([other, came]) => came === 'counted' && repeats(other, scan)) ?? []
+    if (repeated && !scan.startsShift) return 'duplicate'
+    if (repeated) results.set(repeated, 'duplicate')
     return 'counted'
   }
-  const arrived = inTimeOrder(gym.scans.filter(({ arrival }) => arrival))
-  return new Map(arrived.map((scan) => [scan, outcomeOf(scan)]))
+  for (const scan of inTimeOrder(gym.scans.filter(({ arrival }) => arrival)))
+    results.set(scan, outcomeOf(scan))
+  return results
 }
 
 export const withOutcome = (gym, wanted) =>
@@ -57,16 +61,18 @@ export const withOutcome = (gym, wanted) =>
 export const punchesOf = (scans, person) =>
   inTimeOrder(scans.filter((scan) => scan.mode === 'shift' && scan.person === person))
 
-export function shiftsOf(counted, person, now) {
+export function shiftsOf(counted, person, now, leftAt = Infinity) {
   const shifts = []
-  for (const { at } of punchesOf(counted, person)) {
+  for (const { at, startsShift } of punchesOf(counted, person)) {
     const last = shifts.at(-1)
-    if (last?.clockOut === null && at - last.clockIn <= 16 * HOUR) last.clockOut = at
+    if (last?.clockOut === null && at - last.clockIn <= 16 * HOUR && !startsShift) last.clockOut = at
     else shifts.push({ clockIn: at, clockOut: null })
   }
-  return shifts.map(({ clockIn, clockOut }) => {
-    const autoClosed = clockOut === null && now - clockIn > 16 * HOUR
-    return { clockIn, clockOut: autoClosed ? clockIn + 16 * HOUR : clockOut, autoClosed }
+  return shifts.map(({ clockIn, clockOut }, index) => {
+    const next = shifts[index + 1]
+    const autoClosed = clockOut === null && (next !== undefined || now - clockIn > 16 * HOUR || now >= leftAt)
+    const closesAt = Math.min(clockIn + 16 * HOUR, next?.clockIn ?? Infinity, Math.max(clockIn, leftAt))
+    return { clockIn, clockOut: autoClosed ? closesAt : clockOut, autoClosed }
   })
 }
 
@@ -85,9 +91,13 @@ export function minutesOn(gym, shifts, day) {
   return worked / MINUTE
 }
 
+export const stillThere = (people) => people.filter(({ deletedAt }) => !deletedAt)
+
 /** All that a scanner learns from one whole sync. */
 export const knowledgeOf = (gym) => ({
-  people: new Map(gym.people.map((person) => [person, { ...person.standings.at(-1), code: person.code }])),
+  people: new Map(
+    stillThere(gym.people).map((person) => [person, { ...person.standings.at(-1), code: person.code }]),
+  ),
   sessions: new Map(gym.sessions.map((session) => [session, { ...session }])),
   counted: withOutcome(gym, 'counted'),
 })
@@ -96,7 +106,9 @@ export const knowledgeOf = (gym) => ({
 export function verdict(gym, { people, sessions, counted }, scan) {
   const { person, method, code, mode, at } = scan
   const known = people.get(person)
-  if (!known || (method === 'pass' && code !== known.code)) return 'invalid'
+  const isGenuine = method !== 'pass' || [person.code, ...person.oldCodes].includes(code)
+  if (!known) return isGenuine && method !== 'tag' ? 'unknown' : 'invalid'
+  if (method === 'pass' && code !== known.code) return 'invalid'
   if (method !== 'override' && !isActive(known, dayOf(gym, at))) return 'inactive'
   if (mode === 'shift' && (person.role === 'member' || !['pass', 'button'].includes(method))) return 'invalid'
   if (counted.some((earlier) => repeats(earlier, scan))) return 'duplicate'

@@ -1,5 +1,15 @@
 import assert from 'node:assert/strict'
-import { dayOf, HOUR, knowledgeOf, MINUTE, punchesOf, verdict, withOutcome } from './model.ts'
+import {
+  dayOf,
+  HOUR,
+  knowledgeOf,
+  MINUTE,
+  outcomes,
+  punchesOf,
+  stillThere,
+  verdict,
+  withOutcome,
+} from './model.ts'
 
 function replaceCode(person, code) {
   if (code !== person.code) Object.assign(person, { code, oldCodes: [...person.oldCodes, person.code] })
@@ -16,7 +26,7 @@ export async function setStanding({ gym, clock, sam }, person, fields) {
 
 export async function changeStanding(world) {
   const { dice, log, clock, sam } = world
-  const person = dice.pick(log.people)
+  const person = dice.pick(stillThere(log.people))
   const day = () => dayOf(log, clock.now() + (dice.below(3) - 1) * 24 * HOUR)
   const [from, to] = [day(), day()].sort()
   const lapses = [{ status: 'suspended' }, { status: 'expired' }, { freezes: [{ from, to }] }]
@@ -28,18 +38,32 @@ export const ACTIVE = { status: 'active', membershipEndsOn: null, freezes: [] }
 export async function reinstate(world) {
   const isActive = ({ status, membershipEndsOn, freezes }) =>
     status === 'active' && !membershipEndsOn && !freezes[0]
-  const person = world.dice.pick(world.log.people.filter(({ standings }) => !isActive(standings.at(-1))))
+  const person = world.dice.pick(
+    stillThere(world.log.people).filter(({ standings }) => !isActive(standings.at(-1))),
+  )
   if (person) await setStanding(world, person, ACTIVE)
 }
 
 export async function reissue({ dice, gym, log }) {
-  const person = dice.pick(log.people)
+  const person = dice.pick(stillThere(log.people))
   replaceCode(person, (await gym.owner.post(`${gym.path}/people/${person.id}/reissue`)).code)
+}
+
+export async function deletePerson({ dice, gym, log, clock, lou, members }) {
+  const person = dice.pick(stillThere([lou, ...members.slice(2)]))
+  if (!person) return
+  clock.advance(1)
+  await gym.owner.delete(`${gym.path}/people/${person.id}`)
+  for (const [scan, outcome] of outcomes(log)) {
+    if (scan.person === person) scan.wasDuplicate = outcome === 'duplicate'
+  }
+  person.deletedAt = clock.now()
+  person.standings.push({ ...person.standings.at(-1), status: 'expired', since: clock.now() })
 }
 
 export async function planSession({ dice, gym, log, clock, members }) {
   const start = clock.now() + dice.below(60) * MINUTE
-  const invited = dice.chance(30) ? members.slice(0, 1 + dice.below(3)) : null
+  const invited = dice.chance(30) ? stillThere(members).slice(0, 1 + dice.below(3)) : null
   const capacity = Math.max(1 + dice.below(3), invited?.length ?? 0)
   const { sessions } = await gym.owner.post(`${gym.path}/sessions`, {
     title: 'Yoga',
@@ -62,7 +86,7 @@ export async function cancelSession({ gym, log }) {
 }
 
 export async function reviewConflict({ dice, gym, log, clock }) {
-  const approved = log.scans.filter((scan) => scan.approved && !scan.undoArrived)
+  const approved = log.scans.filter((scan) => scan.approved && !scan.undoArrived && !scan.wasDuplicate)
   const scan = dice.pick([...withOutcome(log, 'conflict'), ...approved])
   if (!scan) return
   scan.approved = dice.chance(70) && !(scan.mode === 'shift' && scan.at > clock.now())
@@ -82,10 +106,25 @@ export async function pressClock({ dice, gym, log, clock, sam }) {
   if (status === 200) log.scans.push({ ...press, id: body.scan.id, arrival: { at: press.at } })
 }
 
+/** The owner adds a punch that was missed, and those after it pair up again. */
+export async function addPunch({ dice, gym, log, clock, sam, tara }) {
+  const person = dice.pick([sam, tara])
+  const at = clock.now() - dice.below(10 * HOUR)
+  const punch = { at: new Date(at).toISOString(), reason: 'Missed' }
+  const { status, body } = await gym.owner.request('POST', `${gym.path}/people/${person.id}/punches`, punch)
+  if (status !== 200) return assert.equal(body.error.code, 'already_punched')
+  const { id } = body.punch
+  log.scans.push({ id, at, person, mode: 'shift', method: 'owner', result: 'accepted', arrival: { at } })
+}
+
 export async function hoursReport({ gym, log, clock, openedAt }, range) {
   const [from, to] = range ?? [dayOf(log, openedAt - 48 * HOUR), dayOf(log, clock.now() + 48 * HOUR)]
   const { people } = await gym.owner.get(`${gym.path}/reports/hours?from=${from}&to=${to}`)
-  return ({ id }) => people.find(({ personId }) => personId === id) ?? { minutes: 0, shifts: [] }
+  return ({ id, deletedAt, role }) =>
+    people.find(({ personId }) => personId === (deletedAt && role === 'staff' ? null : id)) ?? {
+      minutes: 0,
+      shifts: [],
+    }
 }
 
 export async function correctShift(world) {

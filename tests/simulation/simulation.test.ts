@@ -3,6 +3,7 @@ import { auditAttendance, auditCheckIns, auditCorrections, auditHours, auditScan
 import * as desk from './desk-steps.ts'
 import { HOUR, MINUTE } from './model.ts'
 import * as office from './office-steps.ts'
+import { loseAndRestore } from './restore-step.ts'
 import { openWorld, restartServer, sync } from './world.ts'
 
 /** One seed, such as `17`, or a range, such as `1-1000`. */
@@ -13,9 +14,10 @@ const passTime = ({ dice, clock }) =>
   clock.advance(dice.below(dice.pick([MINUTE, 12 * MINUTE, 12 * MINUTE, 3 * HOUR])))
 
 /** Each with how often it is taken. */
-const STEPS = [
+const DESK_STEPS = [
   [60, desk.scan],
   [24, desk.scanAgain],
+  [4, desk.missPunch],
   [24, passTime],
   [28, desk.syncWell],
   [10, desk.syncBadly],
@@ -25,6 +27,12 @@ const STEPS = [
   [3, desk.restartScanner],
   [4, desk.setScannerClock],
   [1, restartServer],
+]
+const STEPS = [
+  ...DESK_STEPS,
+  [1, (world) => loseAndRestore(world, DESK_STEPS)],
+  [1, office.deletePerson],
+  [3, office.addPunch],
   [5, office.changeStanding],
   [6, office.reinstate],
   [1, office.reissue],

@@ -31,12 +31,14 @@ export async function openWorld(t, seed) {
   const sam = { ...logged(account, 'staff'), account }
   // Cora's shifts are the ones that the owner corrects.
   const [tara, cora] = [await add('Tara', 'trainer'), await add('Cora', 'staff')]
+  const lou = await add('Lou', 'staff')
   const members = []
   for (const name of ['Ada', 'Ben', 'Cleo', 'Dev']) members.push(await add(name, 'member'))
 
-  const people = [...members, sam, tara, cora]
+  const people = [...members, sam, tara, cora, lou]
   const log = { wallClock: wallClockOf(timeZone), people, sessions: [], scans: [], corrections: new Map() }
   const world = {
+    t,
     dice,
     clock,
     server,
@@ -46,6 +48,7 @@ export async function openWorld(t, seed) {
     sam,
     tara,
     cora,
+    lou,
     scanners: [],
     openedAt: clock.now(),
   }
@@ -88,7 +91,7 @@ export async function noteArrivals(world) {
   const undone = new Set(
     (await db.selectFrom('undos').select('scanId').execute()).map(({ scanId }) => scanId),
   )
-  for (const scan of world.log.scans) {
+  for (const scan of world.log.scans.filter(({ method }) => method !== 'owner')) {
     if (scanIds.delete(scan.id)) {
       scan.arrival ??= { at: world.clock.now(), byRemovedStaff: isRemoved(world, scan.scanner) }
     } else assert.ok(!scan.arrival, `The server lost scan ${scan.id}`)
