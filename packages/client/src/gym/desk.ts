@@ -1,7 +1,7 @@
 import type { Person, Scan } from '@gym/domain/api/records'
 import type { ScanUpload } from '@gym/domain/api/sync'
 import type { Method, Mode, Reason } from '@gym/domain/scan'
-import { MINUTE, toIso } from '@gym/domain/time'
+import { toIso } from '@gym/domain/time'
 import { ENTRY_WINDOW, judge, objectionsTo, type Door, type Verdict } from '@gym/domain/verdict'
 import { NotPossible } from '../errors.ts'
 import type { Queue } from '../queue.ts'
@@ -9,9 +9,10 @@ import type { SyncStore } from '../sync/sync-store.ts'
 import type { GymContext } from './gym-state.ts'
 import { createIdentifier, type Identity } from './identify.ts'
 import type { PeopleCache } from './people-cache.ts'
-import { startTimeFor, type OwnScan, type ScanCache } from './scan-cache.ts'
+import type { ScanCache } from './scan-cache.ts'
 import type { ClockFault, ServerClock } from './server-clock.ts'
 import { termsOf, type SessionCache } from './session-cache.ts'
+import { mayStartInstead, startTimeFor } from './starting-now.ts'
 
 export type Target = { mode: Exclude<Mode, 'session'> } | { mode: 'session'; sessionId: string }
 
@@ -71,21 +72,10 @@ export interface DeskParts {
 
 const ENTRY: Target = { mode: 'entry' }
 const SHIFT: Target = { mode: 'shift' }
-/** Later than this, a missed punch is the owner's to add. */
-const START_INSTEAD_WITHIN = 5 * MINUTE
-/** More than a desk makes in that time. */
+/** More than a desk makes while a clock-out can still be made a start. */
 const LATEST_SCANS = 500
 
 const targetOf = ({ sessionId }: Refused): Target => (sessionId ? { mode: 'session', sessionId } : ENTRY)
-
-/** `later` is the scans made on the device since. */
-export const mayStartInstead = (scan: OwnScan, later: readonly OwnScan[], now: number): boolean =>
-  scan.direction === 'out' &&
-  scan.outcome === 'counted' &&
-  now - Date.parse(scan.scannedAt) < START_INSTEAD_WITHIN &&
-  !later.some(
-    ({ personId, direction, outcome }) => personId === scan.personId && direction && outcome !== 'undone',
-  )
 
 export function createDesk(context: GymContext, parts: DeskParts): Desk {
   const { state } = context

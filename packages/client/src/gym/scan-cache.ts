@@ -11,6 +11,7 @@ import type { Mode, Outcome } from '@gym/domain/scan'
 import { parseOrNull } from '@gym/domain/time'
 import type { SqlValue, Statement } from '../ports.ts'
 import type { GymContext } from './gym-state.ts'
+import { isStartInstead } from './starting-now.ts'
 
 /** A scan with what only the device that made it knows. */
 export type OwnScan = Scan & Pick<ScanUpload, 'direction'>
@@ -50,12 +51,6 @@ export const setOutcomes = (rows: [outcome: Outcome, scanId: string][]): Stateme
   sql: "update scans set outcome = ? where id = ? and outcome <> 'undone'",
   rows,
 })
-
-/** "I am starting now" is dated one millisecond after the clock-out that it answers. No other punch counts so soon. */
-export const startTimeFor = (clockOutAt: number): number => clockOutAt + 1
-
-const isStartInstead = ({ lastEventAt }: ClockState, at: number): boolean =>
-  lastEventAt !== null && at === startTimeFor(lastEventAt)
 
 interface Row {
   id: string

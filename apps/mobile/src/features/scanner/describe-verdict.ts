@@ -61,7 +61,11 @@ export function describeVerdict(result: ScanResult, setting: Setting): Shown {
     const line = `${DONE[direction ?? 'entry']} at ${format.time(at)}`
     if (since !== null) {
       const lead = `Out · ${formatMinutes(minutesBetween(since, at))}`
-      return { ...shown('accepted', line, [`In since ${format.time(since)}`]), lead, clockOutId: result.id }
+      return {
+        ...shown('accepted', `${line}, in since ${format.time(since)}`, []),
+        lead,
+        clockOutId: result.id,
+      }
     }
     if (direction) return { ...shown('accepted', line, []), lead: 'In' }
     return shown('accepted', line, [

@@ -1,5 +1,5 @@
-import { mayStartInstead } from '@gym/client/gym/desk'
 import type { OwnScan } from '@gym/client/gym/scan-cache'
+import { mayStartInstead } from '@gym/client/gym/starting-now'
 import type { Person, Scan } from '@gym/domain/api/records'
 import { METHOD_NAMES, OUTCOME_NAMES, REASON_MESSAGES } from '@gym/domain/messages'
 import { HOUR } from '@gym/domain/time'

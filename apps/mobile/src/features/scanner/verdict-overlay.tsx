@@ -89,6 +89,7 @@ export function VerdictOverlay({ onDismiss, onStartInstead, ...shown }: VerdictO
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
   words: { flexShrink: 1, maxWidth: '100%' },
-  button: { padding: space.lg, borderWidth: 3, borderRadius: radius },
+  // Well below the middle, where a finger lands to clear the verdict.
+  button: { marginTop: space.xl, padding: space.lg, borderWidth: 3, borderRadius: radius },
   note: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius },
 })
