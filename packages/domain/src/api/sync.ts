@@ -25,7 +25,12 @@ export const scanUpload = withReadOnly(
       .describe(
         '"I am starting now": a clock-in whatever came before. It replaces a punch of the last minute',
       ),
-    clockJumped: z.boolean().nullish().describe("The device's clock jumped while it was offline"),
+    clockJumped: z
+      .boolean()
+      .nullish()
+      .describe(
+        "The device's clock jumped while it was offline. It flags a shift, and makes a conflict of a visit that is not dated today",
+      ),
   }),
   scan,
 ).meta({ id: 'ScanUpload' })
