@@ -14,6 +14,7 @@ async function leftOpen(t) {
   await heldSession(gym, '2027-01-06', [mia], { start: '09:00', end: '09:30' })
   await heldSession(gym, '2027-01-07', [], { title: 'Yoga' })
   const owner = await signedIn(t, server, gym.owner, { viewport: DESKTOP })
+  await owner.page.evaluate(() => navigator.serviceWorker.ready)
   await owner.page.clock.install()
   await owner.page.reload()
   await owner.seesToday(1)
