@@ -179,12 +179,12 @@ test("no report can be turned on another gym's person or session", async (t) => 
   const server = await testServer(t)
   const [gym, other] = [await testGym(server), await testGym(server)]
   const session = await heldSession(other, '2027-01-05', [other.owner])
-  const status = async (report, query) =>
-    (await gym.owner.request('GET', address(gym, report, { list: 'attendance', ...query }))).status
+  const status = async (report, query) => (await gym.owner.request('GET', address(gym, report, query))).status
   for (const report of ['scans', 'sessions', 'audit', 'hours'].flatMap((name) => [name, `${name}.csv`])) {
-    assert.equal(await status(report, { personId: other.owner.id }), 404, report)
+    const list = report.startsWith('scans') && { list: 'attendance' }
+    assert.equal(await status(report, { ...list, personId: other.owner.id }), 404, report)
   }
-  assert.equal(await status('scans', { sessionId: session.id }), 404)
+  assert.equal(await status('scans', { list: 'attendance', sessionId: session.id }), 404)
 })
 
 test('no report names a deleted person, even in a reason that somebody typed', async (t) => {
@@ -194,7 +194,7 @@ test('no report names a deleted person, even in a reason that somebody typed', a
   const shift = { clockIn: '2027-01-05T09:00:00Z', clockOut: '2027-01-05T12:00:00Z', reason: 'Zelda forgot' }
   await gym.owner.post(`${gym.path}/people/${zelda.id}/shifts`, shift)
   async function mentions() {
-    const files = ['scans', 'hours', 'audit'].map((report) => fileOf(gym, report, { list: 'overrides' }))
+    const files = [fileOf(gym, 'scans', { list: 'overrides' }), fileOf(gym, 'hours'), fileOf(gym, 'audit')]
     return [...(await Promise.all(files)), JSON.stringify(await gym.pull())].map((text) =>
       text.includes('Zelda'),
     )

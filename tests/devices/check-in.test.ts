@@ -95,7 +95,7 @@ test('signing out erases the cache and keeps the queue for that account', async 
   await desk.gym.desk.scan(mia.code)
   await desk.device.signOut()
   desk.network.set('up')
-  await desk.signIn(staff)
+  await desk.device.signIn(desk.device.state.get().server, { email: staff.email, password: staff.password })
   const { people, keys, scans } = await desk.gym.local.pull()
   assert.deepEqual([people, keys, scans.length], [[], [], 1])
   await desk.gym.sync.now()
