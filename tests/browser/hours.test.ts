@@ -160,6 +160,8 @@ test('the owner settles the hours on a phone', async (t) => {
     await open('report=hours&per=shift&from=2026-11-01&to=2026-11-30')
     await totalIs('16 h 0 m')
     await owner.press(/Closed automatically/)
+    await page.setViewportSize({ width: 320, height: 568 })
+    await looksWell('hours shift that scrolls')
     await owner.press('Correct')
     await owner.fill('Clock out', '10:00')
     await owner.fill('Reason', 'Forgot')

@@ -62,7 +62,8 @@ export function ShiftDetails({ shift, actionFor }: ShiftDetailsProps) {
       {shift.flags.map((flag) => (
         <Banner key={flag} tone="warn" message={SHIFT_FLAG_MESSAGES[flag]} detail={FLAG_EXPLANATIONS[flag]} />
       ))}
-      <View>
+      {/* A stop for Tab, or a keyboard could not scroll down to it. */}
+      <View role="group" aria-label="Punches" tabIndex={0}>
         {shift.punches.map((punch) => (
           <Row
             key={punch.id}
