@@ -15,6 +15,10 @@ test('a misspelt field is refused by name, and nothing is done', async (t) => {
     ['lostphone', 'POST', `people/${mia.id}/reissue`, { lostphone: true }],
     ['freezes.0.until', 'PATCH', `people/${mia.id}`, { freezes }],
     ['constructor', 'PATCH', `people/${mia.id}`, { constructor: 1 }],
+    ['lostPhone', 'POST', `people/${mia.id}/reissue?lostPhone=true`, {}],
+    ['email', 'POST', `people/${mia.id}/invite`, { email: 'mia@example.com' }],
+    ['keepScans', 'DELETE', `people/${mia.id}`, { keepScans: true }],
+    ['dryRun', 'DELETE', `people/${mia.id}?dryRun=true`],
     ['personid', 'GET', `reports/hours?${range}&personid=${mia.id}`],
   ]) {
     assert.deepEqual(refusal(await gym.owner.request(method, `${gym.path}/${path}`, body)), [400, [field]])
@@ -43,6 +47,10 @@ test('a record that was read can be sent back, and what cannot be changed in it 
   const { name, email, password } = gym.owner
   const tokens = await gym.owner.post('/auth/sign-in', { name, email, password })
   assert.equal((await gym.owner.post('/auth/refresh', tokens)).deviceId, tokens.deviceId)
+})
+
+test('a monitor may add a parameter to the health check', async (t) => {
+  assert.equal((await fetch(`${(await testServer(t)).url}/health?nocache=1`)).status, 200)
 })
 
 test('a scan with a misspelt field is rejected by itself, and one that was pulled can be pushed again', async (t) => {

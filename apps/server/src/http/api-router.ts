@@ -15,6 +15,7 @@ import type { Admitted, Commit, Download, Route } from './route.ts'
 
 const pathIds = z.record(z.string(), id)
 const namesGym = z.object({ gymId: id })
+const noFields = z.strictObject({}).optional()
 
 export function createApiRouter(context: Context, routes: readonly Route[]): Router {
   const router = new Router()
@@ -90,13 +91,15 @@ async function admit(
   }
   sent ??= await readBody(http, endpoint)
 
+  // Monitors and sign-in providers add parameters of their own to the addresses that anyone may read.
+  const isOpenPage = endpoint.access === 'public' && endpoint.method === 'GET'
   return {
     http,
     caller,
     params,
     sent,
-    query: endpoint.query && parse(endpoint.query, http.query, 'query'),
-    body: endpoint.body ? parse(endpoint.body, sent, 'body') : sent,
+    query: parse(endpoint.query ?? (isOpenPage ? z.unknown() : noFields), http.query, 'query'),
+    body: endpoint.upload ? sent : parse(endpoint.body ?? noFields, sent, 'body'),
   }
 }
 

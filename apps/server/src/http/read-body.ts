@@ -6,13 +6,17 @@ import getRawBody from 'raw-body'
 import { HttpError, invalid } from './errors.ts'
 
 // No route takes anything but JSON this way, so a forgotten Content-Type is no error.
-const parseJson = bodyParser({ detectJSON: () => true, jsonLimit: LIMITS.bodyBytes })
+const parseJson = bodyParser({
+  detectJSON: () => true,
+  jsonLimit: LIMITS.bodyBytes,
+  parsedMethods: ['POST', 'PUT', 'PATCH', 'DELETE'],
+})
 
-export async function readBody(http: Koa.Context, { body, upload }: Endpoint): Promise<unknown> {
+export async function readBody(http: Koa.Context, { method, upload }: Endpoint): Promise<unknown> {
   const limit = upload?.maxBytes ?? LIMITS.bodyBytes
   try {
     if (upload) return await getRawBody(http.req, { limit, length: http.request.length })
-    if (!body) return undefined
+    if (method === 'GET') return undefined
     await parseJson(http, async () => {})
     return http.request.body
   } catch (error) {
