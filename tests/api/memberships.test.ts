@@ -31,6 +31,15 @@ test('suspending many leaves the expired alone, and is told apart from earlier s
   assert.equal((await bulk('suspensions', [ada, other.owner])).status, 404)
 })
 
+test('suspending many and then activating them lets in nobody who had left', async (t) => {
+  const gym = await testGym(await testServer(t))
+  const [ada, gone] = [await gym.add('Ada'), await gym.add('Gone', { status: 'expired' })]
+  for (const status of ['suspended', 'active'])
+    await gym.owner.post(`${gym.path}/bulk/status`, { personIds: idsOf(ada, gone), status })
+  const outcomes = (await gym.push([gym.scan(ada), gym.scan(gone)])).map(({ outcome }) => outcome)
+  assert.deepEqual(outcomes, ['counted', 'conflict'])
+})
+
 test('someone who left by themselves is active again once they accept a new invitation', async (t) => {
   const gym = await testGym(await testServer(t))
   const mia = await gym.join('Mia')

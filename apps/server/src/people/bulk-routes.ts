@@ -9,11 +9,10 @@ import { suspensionsOf } from './suspensions.ts'
 export const bulkRoutes = [
   route(setStatuses, ({ caller, body: { personIds, status } }, context) =>
     writeGym(context, caller, async (write) => ({
-      changed: await changePeople(write, personIds, (person) => {
-        // Lifting the suspension would let in someone who had left.
-        const staysExpired = person.status === 'expired' && status === 'suspended'
-        return person.status === status || staysExpired ? person : { ...person, status }
-      }),
+      changed: await changePeople(write, personIds, (person) =>
+        // Or lifting a suspension would let in those who had left.
+        person.status === status || person.status === 'expired' ? person : { ...person, status },
+      ),
     })),
   ),
 

@@ -20,7 +20,7 @@ const changed = z.object({ changed: z.int().describe('How many of them it change
 export const setStatuses = endpoint({
   method: 'POST',
   path: '/gyms/:id/bulk/status',
-  summary: 'Give many people one status. Suspending leaves out those who are expired',
+  summary: 'Give many people one status. Those who are expired are left out',
   access: 'manage',
   body: selection.extend({ status: z.enum(STATUSES) }),
   response: changed,
