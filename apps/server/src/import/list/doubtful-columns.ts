@@ -19,15 +19,19 @@ const saysTag =
   llave* pulsera acceso tessera cartao pas pasje druppel* kort* karta karty карт* брелок*`)
 const saysEnd =
   anyOf(`end ends ended ending expir* until till thru through valid* leav* left exit* quit* depart* cancel*
-  terminat* resign* laps* stop* deactivat* *ende bis ablauf* austritt* ausgetreten *kundig* fin sortie resili* radiation
+  terminat* resign* laps* stop* deactivat* inactiv* disabl* churn* dropped dropout withdr* closed archiv* delet* remov*
+  *ende bis ablauf* austritt* ausgetreten *kundig* fin sortie resili* radiation
   baja venc* caduc* hasta salida fine scad* disdett* cessaz* saida termino eind* opzeg* opgezegd uitschrij* slut* koniec`)
 const saysStart = anyOf(
   'start* begin* activation effective from *beginn eintritt* debut inicio alta inizio ingang*',
 )
-const saysLimit =
+/** Under these it is a "no" that keeps someone out. */
+const saysPermission = anyOf('allow* permit* access acces acceso accesso zugang* zutritt*')
+const saysRestriction =
   anyOf(`remain* left unused credits punch* clips rest restan* residu* rimanent* verbleib* ubrig* guthaben
-  restbesuche limit* allow* restrict* access acces acceso accesso zugang* zutritt* peak offpeak ban banned barred
+  restbesuche limit* restrict* peak offpeak ban banned barred
   block* suspen* freez* frozen hold paus* *sperr* overdue arrears`)
+const saysLimit = (heading: string): boolean => saysPermission(heading) || saysRestriction(heading)
 const isNotAboutAccess =
   anyOf(`waiver* medical insurance certificat* licen* passport visa credit debit cc bank payment
   billing invoice gift birth* dob emergency *mail* sms marketing newsletter photo* reason locker`)
@@ -70,7 +74,9 @@ export function askAboutColumns(columns: Column[], answers: Answers, ask: Ask): 
     }
     const isLimit = saysLimit(heading) || match?.field === 'stopped'
     const limitsNobody =
-      values.every((value) => yesOrNo(value) === 'no') && values.some((value) => value !== '0')
+      !saysPermission(heading) &&
+      values.every((value) => yesOrNo(value) === 'no') &&
+      values.some((value) => value !== '0')
     return isLimit && !limitsNobody ? { looksLike: 'a limit on access', options: BY_VALUE } : undefined
   }
 

@@ -43,6 +43,25 @@ test('a leaving date is asked about, and ends a membership that would run longer
   }
 })
 
+test('a "no" is asked about where it keeps someone out, and not where it lets them in', async () => {
+  const list = (heading) => `Name,${heading}\nAda Stone,No\nBen Marsh,`
+  for (const heading of ['Door access', 'Entry allowed'])
+    assert.deepEqual(await asked(list(heading)), ['column-B'], heading)
+  assert.deepEqual(await asked(list('Off-peak only')), [])
+})
+
+test('a day on which someone was dropped, closed or archived is asked about', async () => {
+  for (const heading of [
+    'Churn date',
+    'Dropped',
+    'Inactive since',
+    'Withdrawal date',
+    'Closed on',
+    'Deleted at',
+  ])
+    assert.deepEqual(await asked(`Name,${heading}\nAda Stone,2020-06-30\nBen Marsh,`), ['column-B'], heading)
+})
+
 test('visits left, a start to come and other limits are asked about, and can stop those whom they bar', async () => {
   const visits = 'Name,Classes left\nAda,0\nBen,4\nCy,1\nDee,'
   assert.deepEqual(await asked(visits), ['column-B'])
