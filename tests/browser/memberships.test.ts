@@ -66,6 +66,7 @@ test('what an owner does to memberships', async (t) => {
       await look('invite inactive')
       await answer('Reactivate')
       await owner.sees('ended on 20 Dec 2026')
+      await look('new end over the invitation')
       await owner.fill('Membership ends', '2027-01-05')
       await answer('Reactivate')
       await owner.sees('Choose today or a later day')
@@ -129,7 +130,7 @@ test('what an owner does to memberships', async (t) => {
     await look('unreadable date')
     await owner.press('Clear Membership ends')
     await owner.press('Save')
-    await owner.sees('Never')
+    await owner.sees(/^Never$/)
   })
 
   await t.test(

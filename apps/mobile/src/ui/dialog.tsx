@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFocusReturn } from '../platform/keyboard-focus'
 import { ListeningModal } from '../platform/listening-modal'
 import { IconButton } from './icon-button'
-import { OverlayRegion } from './overlay'
+import { useOverlayRegion } from './overlay'
 import { Inline } from './stack'
 import { Heading } from './text'
 import { radius, space, useTheme } from './theme'
@@ -50,6 +50,7 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
     if (shown) firstField?.current?.focus()
   }, [shown, firstField])
   useFocusReturn()
+  const { overlay, isCovered } = useOverlayRegion()
 
   async function close() {
     for (const mayClose of [...objections]) if (!(await mayClose())) return
@@ -65,6 +66,7 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       onShow={() => setShown(true)}
       onRequestClose={close}
     >
@@ -99,7 +101,7 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
         </View>
       </KeyboardAvoidingView>
       <ToastRegion />
-      <OverlayRegion />
+      {overlay}
     </Frame>
   )
 }

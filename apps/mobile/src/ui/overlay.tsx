@@ -25,14 +25,15 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 }
 
 /** A dialog covers the host, so the one in front draws the overlay in its place. */
-export function OverlayRegion() {
+export function useOverlayRegion(): { overlay: ReactNode; isCovered: boolean } {
   const { content, regions, setRegions } = use(DrawnContext)
   const id = useId()
   useLayoutEffect(() => {
     setRegions((others) => [...others, id])
     return () => setRegions((all) => all.filter((each) => each !== id))
   }, [id, setRegions])
-  return regions.at(-1) === id ? content : null
+  const isInFront = regions.at(-1) === id
+  return { overlay: isInFront && content, isCovered: !isInFront && regions.includes(id) }
 }
 
 /** Draws over the tab bar and the sidebar too. A `Modal` would take the focus, and with it a hardware scanner's keys. */
