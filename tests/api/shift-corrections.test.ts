@@ -103,7 +103,12 @@ test("a deleted person's auto-closed shift can be corrected", async (t) => {
 test("a deleted person's late clock-out counts, without a name", async (t) => {
   const { gym, tara, punch, january } = await deletedAtWork(t)
   await punch('07T11:00')
-  assert.partialDeepStrictEqual(await january(), { personId: null, name: null, minutes: 120, flagged: 0 })
+  assert.partialDeepStrictEqual(await january(), {
+    personId: null,
+    name: null,
+    minutes: 120,
+    shifts: [{ autoClosed: false, flags: ['arrived_late'] }],
+  })
   assert.deepEqual(
     (await gym.pull()).scans.map(({ personId }) => personId),
     [null, null],

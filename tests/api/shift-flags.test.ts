@@ -35,7 +35,7 @@ test('"Looks right" clears a shift and those after it, until an upload changes i
   })
 
   await gym.push([scanAt('07T20:59:30')])
-  assert.deepEqual(await rows(), ['779 long', '60 after_flagged'])
+  assert.deepEqual(await rows(), ['779 long arrived_late', '60 after_flagged'])
   assert.equal((await looksRight(long)).body.error.code, 'shift_changed')
 })
 
@@ -87,18 +87,45 @@ test('punches are flagged if their sender synced in between, and not if it only 
       waitUntil(`${day}T${time}`)
       await gym.pull(sam)
     }
-    await gym.push([scanAt(`${day}T09:00`), scanAt(`${day}T17:00`)], sam)
+    await gym.push([scanAt(`${day}T09:00`), scanAt(`${day}T11:00`)], sam)
   }
-  await uploadDay('07', ['08:55', '18:00'])
-  await uploadDay('09', ['08:55', '13:00', '18:00'])
-  assert.deepEqual(await rows(), ['480', '480 backdated'])
+  await uploadDay('07', ['08:55', '12:00'])
+  await uploadDay('09', ['08:55', '10:00', '12:00'])
+  await uploadDay('11', ['08:55', '12:01'])
+  assert.deepEqual(await rows(), ['120', '120 backdated', '120 arrived_late'])
+})
+
+test('a sender that only ever pushes has synced too, and is not taken for a holder of the pass key', async (t) => {
+  const { gym, sam, scanAt, waitUntil, rows } = await withSam(t)
+  waitUntil('07T10:00')
+  await gym.push([gym.scan(sam)], sam)
+  waitUntil('07T11:00')
+  await gym.push([scanAt('07T09:00'), scanAt('07T11:00')], sam)
+  assert.deepEqual(await rows(), ['120 backdated'])
+
+  const scanners = async () => (await gym.owner.get(`${gym.path}/devices`)).devices.length
+  const before = await scanners()
+  await gym.pull(sam)
+  waitUntil('07T12:00')
+  await gym.push([gym.scan(sam)], sam)
+  assert.equal(await scanners(), before + 1)
+})
+
+test('after a day offline, "Looks right" on the late shift settles the week', async (t) => {
+  const { gym, sam, scanAt, work, waitUntil, rows, january, looksRight } = await withSam(t)
+  waitUntil('07T18:00')
+  await gym.push([scanAt('07T09:00'), scanAt('07T17:30')], sam)
+  await work('08T09:00', '08T17:30', '09T09:00', '09T17:30')
+  assert.deepEqual(await rows(), ['510 arrived_late', '510 after_flagged', '510 after_flagged'])
+  await looksRight((await january()).shifts[0])
+  assert.deepEqual(await rows(), ['510', '510', '510'])
 })
 
 test('signing in anew does not hide that a punch is backdated', async (t) => {
   const { server, gym, sam, scanAt, waitUntil, rows } = await withSam(t)
-  waitUntil('07T17:00')
-  await gym.push([scanAt('07T09:00'), scanAt('07T17:00')], await signIn(server.url, sam))
-  assert.deepEqual(await rows(), ['480 backdated'])
+  waitUntil('07T11:00')
+  await gym.push([scanAt('07T09:00'), scanAt('07T11:00')], await signIn(server.url, sam))
+  assert.deepEqual(await rows(), ['120 backdated'])
 })
 
 test('an undo hours later counts but is flagged, whatever time it gives', async (t) => {

@@ -67,7 +67,7 @@ test('an open shift is apart from the total, closes after 16 hours, and yields t
 
   await punch('06T17:00')
   const late = await hours('2027-01-06', '2027-01-07')
-  assert.deepEqual([late.minutes, late.shifts[0].flags], [480, []])
+  assert.deepEqual([late.minutes, late.shifts[0].flags], [480, ['arrived_late']])
 })
 
 test('a correction keeps the original and outlasts a later upload', async (t) => {

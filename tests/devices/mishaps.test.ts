@@ -57,7 +57,7 @@ test('a wrong clock is corrected, and one that jumps while offline flags its shi
   desk.clockError = 2 * HOUR
   await desk.gym.desk.scan(sam.code, { mode: 'shift' })
   await desk.gym.sync.now()
-  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped'])
+  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped', 'arrived_late'])
 })
 
 test('a clock that ran ahead for one shift scan, and was put right before the upload, flags that shift', async (t) => {
@@ -68,7 +68,7 @@ test('a clock that ran ahead for one shift scan, and was put right before the up
   await desk.gym.desk.scan(sam.code, { mode: 'shift' })
   desk.clockError = 0
   await desk.gym.sync.now()
-  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped'])
+  assert.deepEqual((await sam.get(`${gym.path}/my-shifts`)).shifts[0].flags, ['clock_jumped', 'arrived_late'])
 })
 
 test('a clock that was set back over a restart flags the shift that it backdated', async (t) => {

@@ -8,7 +8,8 @@ import { HOUR, MINUTE } from './time.ts'
 const LONG_SHIFT = 12 * HOUR
 /** Few gyms are staffed at this hour, so a shift through it is most likely a clock-out taken for a clock-in. */
 const DEAD_OF_NIGHT = '03:00'
-const LATE_ARRIVAL = 12 * HOUR
+/** A sender that stays offline can date a punch this far back unseen. Any less, and every short outage is flagged. */
+export const LATE_ARRIVAL = 3 * HOUR
 /** Time enough to notice a wrong scan, or to send one over a poor connection. */
 export const PUNCH_GRACE = 10 * MINUTE
 

@@ -1,19 +1,31 @@
 import { can } from '@gym/domain/permissions'
 import { MINUTE } from '@gym/domain/time'
 import type { Context } from '../context.ts'
-import { putRows } from '../db/put-rows.ts'
-import { flag } from '../db/schema.ts'
+import { flag, type Flag } from '../db/schema.ts'
 import type { GymCaller } from '../http/access.ts'
 import type { GymWrite } from './write-gym.ts'
 
-/** Keeps the owner's list of scanners, with at most one write a minute. Call it before handing out keys. */
-export async function noteSync(context: Context, caller: GymCaller): Promise<void> {
-  const { gym, deviceId, personId, role, lastSyncAt } = caller
-  const hasKey = flag(can(role, 'scan'))
+/** Keeps the owner's list of scanners. Call it before handing out keys. */
+export const noteSync = (context: Context, caller: GymCaller): Promise<void> =>
+  note(context, caller, { hasKey: flag(can(caller.role, 'scan')) })
+
+/** A push hands out no key, but its sender could have sent any punch that it had by then. */
+export async function notePush(context: Context, caller: GymCaller): Promise<void> {
+  if (!caller.removed) await note(context, caller, {})
+}
+
+/** At most one write a minute, unless the key changes hands. */
+async function note(context: Context, caller: GymCaller, key: { hasKey?: Flag }): Promise<void> {
+  const { gym, deviceId, personId, lastSyncAt } = caller
   const now = context.now()
-  if (hasKey === caller.hasKey && lastSyncAt !== null && now - lastSyncAt < MINUTE) return
-  const row = { gymId: gym.id, deviceId, personId, hasKey, lastSyncAt: now, earlierSyncAt: lastSyncAt }
-  await putRows(context, 'gymDevices', [row], ['deviceId', 'gymId'])
+  const isKeyNoted = key.hasKey === undefined || key.hasKey === caller.hasKey
+  if (isKeyNoted && lastSyncAt !== null && now - lastSyncAt < MINUTE) return
+  const noted = { personId, lastSyncAt: now, earlierSyncAt: lastSyncAt, ...key }
+  await context.db
+    .insertInto('gymDevices')
+    .values({ gymId: gym.id, deviceId, hasKey: 0, ...noted })
+    .onConflict((conflict) => conflict.columns(['deviceId', 'gymId']).doUpdateSet(noted))
+    .execute()
 }
 
 /**

@@ -50,4 +50,5 @@ export const AUDIT_COLUMNS: CsvColumns<ListedChange> = {
   To: ({ to }, format) => auditValueInWords(to, { ...format, day: String }),
   Reason: ({ reason }) => reason,
   By: whoChanged,
+  'Time offset': ({ at }, format) => format.offset(at),
 }

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises'
 import type { Calendar } from '@gym/domain/calendar'
 import type { DayRange } from '@gym/domain/days'
 import { reportFileName } from '@gym/domain/report-words'
+import { MINUTE } from '@gym/domain/time'
 import Papa from 'papaparse'
 import type { Page, PageOptions } from '../db/paging.ts'
 import type { Download } from '../http/route.ts'
@@ -16,6 +17,8 @@ export interface CsvFormat {
   timeZone: string
   /** On the gym's clock, in a form that Excel reads as a date in any language. */
   dateTime(iso: string | null | undefined): string
+  /** Tells apart the two passes of the hour that repeats in autumn. */
+  offset(iso: string | null): string
   decimal(value: number): string
 }
 
@@ -30,6 +33,12 @@ const FORMULA = /^'*(\s*[=+\-@＝＋－＠]|[\t\r])/
 /** The apostrophe put before such a cell. One that has its own gets another, so that an import can take one off. */
 export const ESCAPED_FORMULA = new RegExp(`^'(?=${FORMULA.source.slice(1)})`)
 
+export const inHours = (minutes: number): string =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`
+
+const offsetInWords = (offset: number): string =>
+  `UTC${offset < 0 ? '-' : '+'}${inHours(Math.abs(offset) / MINUTE)}`
+
 /** A spreadsheet that is made as it is read, one batch at a time, so its size costs no memory. */
 export function csvStream<Row>(
   columns: CsvColumns<Row>,
@@ -40,6 +49,7 @@ export function csvStream<Row>(
   const format: CsvFormat = {
     timeZone: calendar.timeZone,
     dateTime: (iso) => (iso ? `${calendar.dayOf(Date.parse(iso))} ${calendar.timeOf(Date.parse(iso))}` : ''),
+    offset: (iso) => (iso ? offsetInWords(calendar.offsetAt(Date.parse(iso))) : ''),
     decimal: (value) => value.toFixed(2).replace('.', mark),
   }
   // Quotes keep a name whole where Excel splits on the other separator.

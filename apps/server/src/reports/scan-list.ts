@@ -128,15 +128,17 @@ const how: CsvColumns<ListedScan> = {
   'Scanned by': (scan) => scan.scannedBy,
 }
 const outcome: CsvColumns<ListedScan> = { Outcome: (scan) => OUTCOME_NAMES[scan.outcome] }
+const offset: CsvColumns<ListedScan> = { 'Time offset': ({ scannedAt }, format) => format.offset(scannedAt) }
 
 export const SCAN_COLUMNS: Record<ScanList, CsvColumns<ListedScan>> = {
-  'check-ins': { ...who, ...how },
-  attendance: { ...who, Session: (scan) => scan.sessionTitle, ...how },
+  'check-ins': { ...who, ...how, ...offset },
+  attendance: { ...who, Session: (scan) => scan.sessionTitle, ...how, ...offset },
   refused: {
     ...who,
     ...where,
     Reason: ({ reason, result }) => (reason ? REASON_MESSAGES[reason] : result),
     ...how,
+    ...offset,
   },
   overrides: {
     ...who,
@@ -144,6 +146,7 @@ export const SCAN_COLUMNS: Record<ScanList, CsvColumns<ListedScan>> = {
     Reason: (scan) => scan.note,
     'Let in by': (scan) => scan.scannedBy,
     ...outcome,
+    ...offset,
   },
   conflicts: {
     ...who,
@@ -151,5 +154,6 @@ export const SCAN_COLUMNS: Record<ScanList, CsvColumns<ListedScan>> = {
     Conflict: ({ conflict }) => conflict && CONFLICT_MESSAGES[conflict],
     Decision: ({ review }) => review ?? 'waiting',
     ...how,
+    ...offset,
   },
 }

@@ -59,4 +59,5 @@ export const SESSION_COLUMNS: CsvColumns<ListedSession> = {
   Places: ({ places }) => places,
   'Rate (%)': (session) => (session.status === 'done' ? attendanceRate([session]) : null),
   Flags: ({ overCapacity }) => (overCapacity ? 'Over capacity' : null),
+  'Start offset': ({ startsAt }, format) => format.offset(startsAt),
 }

@@ -6,7 +6,7 @@ import type { Store } from '../db/engine.ts'
 import { readPeople } from '../people/read-people.ts'
 import { distinct } from '../scans/read-scans.ts'
 
-export const isFlagged = ({ flags }: FlaggedShift): boolean => flags.length > 0
+export const isFlagged = ({ flags }: Pick<FlaggedShift, 'flags'>): boolean => flags.length > 0
 
 export const totalsOf = (shifts: FlaggedShift[], span: Span) => ({
   minutes: minutesWorked(shifts, span),

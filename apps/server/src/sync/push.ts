@@ -1,6 +1,7 @@
 import { push, scanUpload, undoUpload, type Receipt } from '@gym/domain/api/sync'
 import { toIso } from '@gym/domain/time'
 import { z } from 'zod'
+import { notePush } from '../gyms/gym-devices.ts'
 import { describeFields, fieldsOf } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import type { Answer } from '../scans/receive-scans.ts'
@@ -12,6 +13,7 @@ export const pushRoute = route(push, async ({ caller, body }, context) => {
   const scans = checkEach(body.scans, scanSchema)
   const undos = checkEach(body.undos ?? [], undoSchema)
   const answers = await context.storePush(caller, scans.valid, undos.valid)
+  await notePush(context, caller)
   return {
     outcomes: [...scans.receipts(answers.scans), ...undos.receipts(answers.undos)],
     serverTime: toIso(context.now()),

@@ -89,7 +89,7 @@ export const getMyWeek = endpoint({
 export const pressClock = endpoint({
   method: 'POST',
   path: '/gyms/:id/clock',
-  summary: 'Clock yourself in or out. Refused if you already are, so it is safe to repeat',
+  summary: 'Clock yourself in or out. Refused if you already are, unless it starts a new shift',
   access: 'scan',
   body: z
     .object({

@@ -1,6 +1,7 @@
 import type { PunchEntry, ShiftEntry } from '@gym/domain/api/shifts'
 import { DELETED_PERSON, SHIFT_FLAG_MESSAGES } from '@gym/domain/messages'
-import type { ShiftFlag } from '@gym/domain/shift-flags'
+import { LATE_ARRIVAL, type ShiftFlag } from '@gym/domain/shift-flags'
+import { HOUR } from '@gym/domain/time'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFormat, type Format } from '../../state/format'
@@ -16,7 +17,7 @@ const FLAG_EXPLANATIONS: Record<ShiftFlag, string> = {
   night: 'After a missed punch, the night between two days counts as a shift.',
   other_direction: 'The scanner said “in” where this counts “out”, or the reverse. A punch may be missing.',
   clock_jumped: 'The scanner’s time changed while it was offline, so these times may be wrong.',
-  arrived_late: 'It came over 12 hours after its time. The scanner was offline, or it was made up later.',
+  arrived_late: `It came over ${LATE_ARRIVAL / HOUR} hours after its time. The scanner was offline, or it was made up later.`,
   backdated: 'The scanner was online after this time, and did not have the punch then.',
   undone_late: 'A punch was taken back well after it was made, which changed these hours.',
   scanned_since: 'The punches for these hours have changed since. The correction is what counts.',

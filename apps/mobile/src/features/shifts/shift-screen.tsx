@@ -1,7 +1,7 @@
 import { pressClockButton } from '@gym/client/gym/clock-button'
 import { getMyWeek, type Hours } from '@gym/domain/api/shifts'
+import { minutesBetween } from '@gym/domain/clock-state'
 import { formatMinutes } from '@gym/domain/shifts'
-import { MINUTE } from '@gym/domain/time'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useAction } from '../../state/action'
@@ -72,11 +72,10 @@ function ClockedIn({ since }: { since: number }) {
   const format = useFormat()
   const now = useNow()
   const day = calendar.dayOf(since) < calendar.dayOf(now) ? ' yesterday' : ''
-  const minutes = Math.floor(now / MINUTE) - Math.floor(since / MINUTE)
   return (
     <View>
       <Text variant="title">{`Clocked in since ${format.time(since)}${day}`}</Text>
-      <Text color="muted">{formatMinutes(Math.max(0, minutes))} so far</Text>
+      <Text color="muted">{formatMinutes(minutesBetween(since, now))} so far</Text>
     </View>
   )
 }

@@ -55,7 +55,7 @@ async function punchesFromScans(db: AnyDatabase): Promise<void> {
         when conflict is null and "undoneAt" - "scannedAt" > 10 * 60000 then 'undone_late'
         else 'barred' end,
       direction, 0, "clockJumped", "receivedAt",
-      case when "receivedAt" - "scannedAt" > 12 * 3600000 then 'late' else 'prompt' end,
+      case when "receivedAt" - "scannedAt" > 3 * 3600000 then 'late' else 'prompt' end,
       "scannerPersonId"
     from scans left join undos on undos."gymId" = scans."gymId" and undos."scanId" = scans.id
     where mode = 'shift' and result = 'accepted' and "personId" is not null`.execute(db)
