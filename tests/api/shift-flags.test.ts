@@ -56,6 +56,17 @@ test("one checked night clears that person's nights and nobody else's, and can b
   assert.deepEqual(await rows(), ['480 night', '480 night'])
 })
 
+test("correcting a night porter's checked night leaves the others unflagged, while it is still a night", async (t) => {
+  const { work, rows, january, looksRight, change } = await payroll(t)
+  const first = async () => (await january()).shifts[0]
+  await work('07T22:00', '08T06:00', '09T22:00', '10T06:00')
+  await looksRight(await first())
+  await change(await first(), { clockIn: berlin('07T21:30') })
+  assert.deepEqual(await rows(), ['510', '480'])
+  await change(await first(), { clockOut: berlin('07T23:30') })
+  assert.deepEqual(await rows(), ['120', '480 night'])
+})
+
 test('a checked night that turns out to be a missed punch vouches for no other night', async (t) => {
   const { work, rows, january, looksRight, addPunch } = await payroll(t)
   await work('07T21:00', '08T08:00', '08T12:00')

@@ -1,7 +1,8 @@
 import { addShift, correctShift } from '@gym/domain/api/shifts'
+import type { Calendar } from '@gym/domain/calendar'
 import { LONGEST_SHIFT } from '@gym/domain/clock-state'
 import { recordShifts, type Correction } from '@gym/domain/recorded-shifts'
-import type { FlaggedShift } from '@gym/domain/shift-flags'
+import { isNightShift, type FlaggedShift } from '@gym/domain/shift-flags'
 import { DAY, overlap, type Span } from '@gym/domain/time'
 import { v7 as uuid } from 'uuid'
 import { audit } from '../audit/audit.ts'
@@ -15,6 +16,7 @@ import { pairAgain } from './pair-again.ts'
 import { requireShift, shiftsDuring, type OwnedShift } from './read-shifts.ts'
 import { readTimesheet } from './read-timesheets.ts'
 import { requireStaff } from './require-staff.ts'
+import { isFlagged } from './shift-views.ts'
 
 export const correctionRoutes = [
   route(addShift, ({ caller, params: { pid: personId }, body }, context) =>
@@ -70,9 +72,8 @@ async function correct(write: GymWrite, { personId, shift }: OwnedShift, changes
     end: Math.min(madeAt, settledAt + LONGEST_SHIFT),
   })
   await saveCorrection(write, personId, { ...correction, madeAt }, shift.clockIn)
-  // The owner has now seen the scans that arrived after the last correction.
-  if (shift.flags.includes('scanned_since') && clockOut !== null)
-    await saveCheck(write, await requireShift(write, id))
+  const corrected = await requireShift(write, id)
+  if (countsAsCheck(shift, corrected.shift, write.calendar)) await saveCheck(write, corrected)
 
   const to = removed ? null : auditedTimes(correction)
   await audit(write, [
@@ -84,6 +85,13 @@ async function correct(write: GymWrite, { personId, shift }: OwnedShift, changes
       reason,
     },
   ])
+}
+
+function countsAsCheck(before: FlaggedShift, after: FlaggedShift, calendar: Calendar): boolean {
+  // The owner has now seen the scans that arrived after the last correction.
+  if (before.flags.includes('scanned_since')) return after.correction?.clockOut !== null
+  // A checked night that is still a night goes on vouching for the others.
+  return before.checked && !isFlagged(after) && [before, after].every((each) => isNightShift(each, calendar))
 }
 
 /** A second correction replaces the first, and keeps what the punches said as the original. */
