@@ -225,3 +225,39 @@ test('an hour after a lost reply, the same press is meant anew', async (t) => {
   await extend()
   assert.equal((await storedMia()).membershipEndsOn, '2027-05-15')
 })
+
+test("a lost reply about one member neither refuses nor stands in for another's Extend", async (t) => {
+  for (const [ofMia, ofBen] of [
+    ['deaf', 'up'],
+    ['down', 'deaf'],
+    ['deaf', 'deaf'],
+  ]) {
+    const { gym, phone, extend } = await setUp(t)
+    const ben = await gym.add('Ben', { membershipEndsOn: '2027-03-15' })
+    const extendBen = () => phone.gym.call(extendMemberships, { body: { personIds: [ben.id], months: 1 } })
+    await unanswered(phone, extend, ofMia)
+    if (ofBen === 'deaf') await unanswered(phone, extendBen)
+    await extendBen()
+    await extend()
+    const members = (await gym.pull()).people.filter(({ role }) => role === 'member')
+    assert.deepEqual(
+      members.map(({ membershipEndsOn }) => membershipEndsOn),
+      ['2027-04-15', '2027-04-15'],
+    )
+  }
+})
+
+test('a sign-up that was answered, but could not load the account, is finished by a second press', async (t) => {
+  const server = await testServer(t)
+  const { device, ports, network } = await testDevice(t, server)
+  const signUp = (password) => device.signUp(server.url, { name: 'Ned', email: 'ned@example.com', password })
+  ports.fetch = (url, options) =>
+    url.endsWith('/me') ? Promise.reject(new TypeError()) : network.fetch(url, options)
+  await assert.rejects(signUp(PASSWORD), Unreachable)
+  ports.fetch = network.fetch
+  await assert.rejects(signUp('the next person in line'), /Wrong password/)
+  await signUp(PASSWORD)
+  assert.equal(device.state.get().account.name, 'Ned')
+  await device.signOut()
+  await assert.rejects(signUp(PASSWORD), { status: 409 })
+})

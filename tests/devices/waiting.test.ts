@@ -173,3 +173,21 @@ test('the unsent photo of a deleted person stops counting', async (t) => {
   await phone.gym.sync.now()
   assert.deepEqual(waiting().own[south.id], NOTHING)
 })
+
+test("what another account left can be discarded for good, and one's own stays", async (t) => {
+  const { north, south, tara, phone, waiting } = await withBacklog(t)
+  const mia = await north.add('Mia')
+  phone.network.set('down')
+  await phone.device.signOut()
+  await assert.rejects(phone.device.discardLeftBehind(), /Sign in first/)
+  phone.network.set('up')
+  await phone.signIn(north.owner)
+  await phone.gym.sync.now()
+  await phone.gym.desk.scan(mia.code)
+
+  await phone.device.discardLeftBehind()
+  assert.deepEqual(waiting(), { own: { [north.id]: { ...NOTHING, pending: 1 } }, others: NOTHING })
+  await phone.signIn(tara)
+  await phone.device.refreshAccount()
+  assert.equal(await south.checkIns(), 0)
+})

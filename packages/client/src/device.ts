@@ -51,6 +51,8 @@ export interface Device {
   refreshAccount(): Promise<void>
   /** Uploads all that the account has here, rejected scans too, and brings the open gym up to date. */
   syncNow(): Promise<void>
+  /** Erases what signed-out accounts left here, for when they will not sign in again. */
+  discardLeftBehind(): Promise<void>
   /** Keeps trying to upload for the gyms that are not open, until the returned function is called. */
   keepUploading(): () => void
   /** Null returns to the gym picker. */
@@ -198,6 +200,26 @@ export async function openDevice(ports: Ports): Promise<Device> {
         throw cause instanceof Unreachable ? new Unreachable('Connect once to sign in', { cause }) : cause
       })
 
+  /** The account that was made here and has not loaded yet. A second press can only sign in to it. */
+  let halfSignedUp: string | null = null
+
+  async function signUpOnce(origin: string, body: BodyOf<typeof signUp>): Promise<void> {
+    const { email, password } = body
+    const name = `${origin} ${email}`
+    const request =
+      name === halfSignedUp
+        ? publicApi(origin)(signIn, { body: { email, password, deviceName } })
+        : publicApi(origin)(signUp, { body: { ...body, deviceName } })
+    await enter(
+      origin,
+      request.then((tokens) => {
+        halfSignedUp = name
+        return tokens
+      }),
+    )
+    halfSignedUp = null
+  }
+
   /** Changes the account's list of gyms to match what the server has just confirmed. */
   const replaceGym = (id: string, joined: Membership[]): Promise<void> =>
     inTurn(async () => {
@@ -221,7 +243,7 @@ export async function openDevice(ports: Ports): Promise<Device> {
     state,
     waiting: tally.waiting,
     signIn: (origin, body) => enter(origin, publicApi(origin)(signIn, { body: { ...body, deviceName } })),
-    signUp: (origin, body) => enter(origin, publicApi(origin)(signUp, { body: { ...body, deviceName } })),
+    signUp: signUpOnce,
     adopt,
     signOut: () =>
       inTurn(async () => {
@@ -249,6 +271,11 @@ export async function openDevice(ports: Ports): Promise<Device> {
       await inTurn(() => requireSignIn().retryRejected())
       await handIn().finally(() => state.get().gym?.sync.now())
     },
+    discardLeftBehind: () =>
+      inTurn(async () => {
+        const { owner } = requireSignIn()
+        for (const other of Object.keys(facts.get().shelves)) if (other !== owner) await tally.discard(other)
+      }),
     keepUploading() {
       const loop = startRetryLoop(() => handIn().then(() => 'rest'))
       // The gym that was just left has stopped its own sync.

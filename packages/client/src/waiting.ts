@@ -25,7 +25,7 @@ export interface Tally {
   note(owner: string, gymId: string, backlog: Backlog): void
   /** Counts the gyms that have not reported, and stops tracking signed-out accounts that left nothing. */
   countTheRest(): Promise<void>
-  /** Erases what a deleted account left, which nobody can upload any more. */
+  /** Erases what an account left that will never upload it. */
   discard(owner: string): Promise<void>
 }
 

@@ -1,6 +1,9 @@
 import { countPending, isEmpty, sumBacklogs } from '@gym/client/gym/backlog'
-import { useDeviceState, useWaiting } from '../../state/device'
+import { useAction } from '../../state/action'
+import { useDevice, useDeviceState, useWaiting } from '../../state/device'
 import { Banner } from '../../ui/banner'
+import { Button } from '../../ui/button'
+import { useConfirm } from '../../ui/confirm'
 import { describeBacklog } from './describe-backlog'
 
 /** Says where the uploads wait that are not the open gym's, and what will send them. */
@@ -34,8 +37,25 @@ export function WaitingElsewhere() {
               ? 'Left by another account, which has to sign in here to upload.'
               : 'To upload, sign in with the account that was in use. No other account can.'
           }
+          action={account && <DiscardButton />}
         />
       )}
     </>
   )
+}
+
+function DiscardButton() {
+  const device = useDevice()
+  const confirm = useConfirm()
+  const { others } = useWaiting()
+  const discard = useAction(async () => {
+    const confirmed = await confirm({
+      title: 'Discard what was left here?',
+      message: `This erases ${describeBacklog(others)} for good. Visits and working hours among them will never count. Discard only if that account will not sign in here again.`,
+      confirmLabel: 'Discard for good',
+      danger: true,
+    })
+    if (confirmed) await device.discardLeftBehind()
+  })
+  return <Button label="Discard" {...discard} />
 }
