@@ -37,12 +37,21 @@ test('a desk that serves two gyms and two accounts', async (t) => {
     await desk.saw(/accepted Mia/)
     await switchTo('South Studio')
     await desk.openTab('Settings')
-    await page.reload()
     await desk.sees(/^1 pending/)
     await desk.sees('Waiting for North Studio: 1 scan.')
     await looksRight('Waiting in Settings')
     await desk.openTab('Scanner')
     await desk.sees('Offline – 1 pending')
+  })
+
+  await t.test('keeps the Tab key out of the screens that were left', async () => {
+    const hidden = []
+    for (let presses = 0; presses < 30; presses++) {
+      await page.keyboard.press('Tab')
+      const focused = page.locator('[aria-hidden=true] :focus')
+      hidden.push(...(await focused.allTextContents()))
+    }
+    assert.deepEqual(hidden, [])
   })
 
   await t.test('names the scan before each step that could strand it', async () => {
@@ -120,6 +129,19 @@ test('a desk that serves two gyms and two accounts', async (t) => {
     await desk.sees('Not uploaded yet: 1 scan.')
     await desk.press('Sign out')
     await desk.sees('Waiting on this device: 1 scan.')
+  })
+
+  await t.test('lets the next account discard it, after a question', async () => {
+    await desk.setOffline(false)
+    await desk.signIn(await south.join('Nils', 'staff'))
+    await desk.openTab('Settings')
+    await desk.sees('Left by another account')
+    await looksRight('Left behind')
+    await desk.press('Discard')
+    await desk.sees('This erases 1 scan for good.')
+    await looksRight('Discard question')
+    await desk.press('Discard for good')
+    await desk.sees(/^0 pending/)
   })
   assert.deepEqual(desk.problems, [])
 })

@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { BackHandler } from 'react-native'
 import { testGym } from '../../../tests/support/gym.ts'
 import { keysFor } from '../../../tests/support/keyboards.ts'
@@ -32,6 +32,7 @@ test('a hardware scanner is heard offline, and again after a dialog has had the 
 
   await type(`${ben.code}\n`, 'refused', 'Ben')
   await press('Let in anyway')
+  await fireEvent(await screen.findByLabelText('Reason'), 'focus')
   await fill('Reason', ben.code)
   await press('Let in')
   await screen.findByText('That is a pass. Give a reason')
@@ -76,6 +77,30 @@ test('a hardware scanner is heard under the photo and PIN dialogs, which open no
     await type(`${code}\n`, 'accepted', name)
     await press('Close')
   }
+})
+
+test('a hardware scanner is heard under Let in anyway, and under the question that ends a kiosk', async () => {
+  const gym = await testGym(server)
+  const [mia, ada] = [await gym.add('Mia'), await gym.add('Ada')]
+  const ben = await gym.add('Ben', { status: 'suspended' })
+  const windows = () => screen.container.queryAll((node) => node.type === 'Modal')
+  await openScanner(server, await gym.join('Sam Staff', 'staff'))
+  await type(`${ben.code}\n`, 'refused', 'Ben')
+  await press('Let in anyway')
+  await screen.findByText('Let Ben in anyway?')
+  expect(windows()).toEqual([])
+  await type(`${mia.code}\n`, 'accepted', 'Mia')
+  await press('Close')
+
+  await press('Kiosk mode')
+  for (const key of [...'2580', 'Next']) await press(key)
+  await screen.findByText('4 to 8 digits')
+  for (const key of [...'2580', 'Start']) await press(key)
+  await screen.findByText('Show your pass')
+  for (const key of ['Leave kiosk', ...'2580', 'Unlock', 'End kiosk mode']) await press(key)
+  await screen.findByText('End kiosk mode?')
+  expect(windows()).toEqual([])
+  await type(`${ada.code}\n`, 'accepted', 'Ada')
 })
 
 test("a drink's barcode does not turn a green into red", async () => {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { View } from 'react-native'
+import { enableScreens, screensEnabled } from 'react-native-screens'
 import { useGymState } from '../state/gym'
 import { ChoiceGroup } from '../ui/choice-group'
 import { Row } from '../ui/row'
@@ -11,6 +12,9 @@ import { NavTab } from './nav-tab'
 import { useNavigate, type TabRoutes } from './routes'
 import { ScreenSlot } from './screen-slot'
 import { destinationsFor, underMore } from './screens'
+
+// In a browser this is off by default, and tabs that were left would stay within reach of the Tab key.
+if (!screensEnabled()) enableScreens()
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
 

@@ -18,6 +18,8 @@ import type { FollowUp } from './recent-scans'
 
 interface FollowUpProps extends FollowUp {
   onVerdict(scan: Promise<ScanResult>): void
+  /** On a phone, a field that has the focus gets a hardware scanner's keys. */
+  onTyping(isTyping: boolean): void
   onClose(): void
 }
 
@@ -46,14 +48,14 @@ function UndoDialog({ scan, person, onClose }: FollowUpProps) {
   )
 }
 
-// On a phone, a hardware scanner types into whichever field is open, and a pass must never be stored.
+// On a phone, a hardware scanner types into whichever field has the focus, and a pass must never be stored.
 const letInFields = z.object({
   reason: reason.refine((text) => !/GA1\./i.test(text), 'That is a pass. Give a reason'),
 })
 
 const USUAL_REASONS = ['Paid at the desk', 'Will renew', 'Owner agreed']
 
-function LetInDialog({ scan, person, onVerdict, onClose }: FollowUpProps) {
+function LetInDialog({ scan, person, onVerdict, onTyping, onClose }: FollowUpProps) {
   const { desk } = useGym()
   const form = useForm(letInFields, { reason: '' })
   const { data: objections = [] } = useLocalQuery(['objections', scan.id], () => desk.objectionsTo(scan))
@@ -79,6 +81,8 @@ function LetInDialog({ scan, person, onVerdict, onClose }: FollowUpProps) {
           name="reason"
           label="Reason"
           hint="The owner sees this visit with your reason."
+          onFocus={() => onTyping(true)}
+          onBlur={() => onTyping(false)}
         />
         <Inline wrap>
           {USUAL_REASONS.map((usual) => (

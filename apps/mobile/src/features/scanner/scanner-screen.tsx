@@ -44,7 +44,8 @@ export function ScannerScreen() {
   const [lookUp, setLookUp] = useState<string | null>(null)
   const [followUp, setFollowUp] = useState<FollowUp | null>(null)
   const [startingKiosk, setStartingKiosk] = useState(false)
-  const typing = lookUp !== null || followUp?.kind === 'letIn'
+  const [typingReason, setTypingReason] = useState(false)
+  const typing = lookUp !== null || typingReason
   const { onCode, show, overlay } = useScanning(target, { active: focused, typing })
   // The photo dialog needs the camera.
   const hasCamera = focused && target !== null && followUp?.kind !== 'photo'
@@ -56,6 +57,11 @@ export function ScannerScreen() {
     if (target) show(gym.desk.choose(id, target))
   }
 
+  function closeFollowUp(): void {
+    setFollowUp(null)
+    setTypingReason(false)
+  }
+
   const toggle =
     lookUp === null
       ? { label: 'Look up by name', icon: Search, disabled: !takesNames, onPress: () => setLookUp('') }
@@ -63,65 +69,67 @@ export function ScannerScreen() {
   // It sits under the thumb, unless that would take a short screen's room for the camera.
   const isBesideTitle = wide || height < SHORT_SCREEN
 
-  return (
-    <>
-      <Screen
-        title="Scanner"
-        subtitle={gymName}
-        filled
-        actions={
-          <>
-            {isBesideTitle && <LesserButton {...toggle} />}
-            <MuteButton />
-            {!isKiosk && (
-              <LesserButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />
-            )}
-          </>
-        }
-        footer={!isBesideTitle && <Button {...toggle} />}
-      >
-        {isKiosk && (
-          // Its question is asked from here, where a verdict can cover it.
-          <ConfirmProvider>
-            <AttendedBanner />
-          </ConfirmProvider>
-        )}
-        <OfflineChip />
-        <StaleBanner />
-        <RejectedBanner />
-        {lookUp === null ? (
-          <View style={styles.desk}>
-            <Stack gap="md" style={styles.camera}>
-              {controls}
-              <Viewfinder
-                active={hasCamera}
-                onCode={onCode}
-                otherwise={`A USB or Bluetooth scanner works without it${takesNames ? ', and so does looking up by name' : ''}.`}
-              />
-            </Stack>
-            <RecentScans
-              takesPhotos={!isKiosk}
-              onFollowUp={setFollowUp}
-              onStartInstead={(id) => show(gym.desk.startInstead(id))}
-              style={styles.list}
+  const screen = (
+    <Screen
+      title="Scanner"
+      subtitle={gymName}
+      filled
+      actions={
+        <>
+          {isBesideTitle && <LesserButton {...toggle} />}
+          <MuteButton />
+          {!isKiosk && (
+            <LesserButton icon={Tablet} label="Kiosk mode" onPress={() => setStartingKiosk(true)} />
+          )}
+        </>
+      }
+      footer={!isBesideTitle && <Button {...toggle} />}
+    >
+      {isKiosk && <AttendedBanner />}
+      <OfflineChip />
+      <StaleBanner />
+      <RejectedBanner />
+      {lookUp === null ? (
+        <View style={styles.desk}>
+          <Stack gap="md" style={styles.camera}>
+            {controls}
+            <Viewfinder
+              active={hasCamera}
+              onCode={onCode}
+              otherwise={`A USB or Bluetooth scanner works without it${takesNames ? ', and so does looking up by name' : ''}.`}
             />
-          </View>
-        ) : (
-          <>
-            <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
-            <Text variant="small" color="muted">
-              Choosing a name checks that person in.
-            </Text>
-            <PeopleList filter={{ text: lookUp }} onPress={choose} />
-          </>
+          </Stack>
+          <RecentScans
+            takesPhotos={!isKiosk}
+            onFollowUp={setFollowUp}
+            onStartInstead={(id) => show(gym.desk.startInstead(id))}
+            style={styles.list}
+          />
+        </View>
+      ) : (
+        <>
+          <SearchInput label="Search people" value={lookUp} onChange={setLookUp} autoFocus />
+          <Text variant="small" color="muted">
+            Choosing a name checks that person in.
+          </Text>
+          <PeopleList filter={{ text: lookUp }} onPress={choose} />
+        </>
+      )}
+    </Screen>
+  )
+
+  return (
+    <KeepingKeyboard value={lookUp === null}>
+      {/* Questions are asked from here, where scans are still heard and a verdict can cover them. */}
+      <ConfirmProvider>
+        <KeepingKeyboard value={false}>{screen}</KeepingKeyboard>
+        {followUp && (
+          <FollowUpDialog {...followUp} onVerdict={show} onTyping={setTypingReason} onClose={closeFollowUp} />
         )}
-      </Screen>
-      <KeepingKeyboard value={!typing}>
-        {followUp && <FollowUpDialog {...followUp} onVerdict={show} onClose={() => setFollowUp(null)} />}
         {startingKiosk && <StartKioskDialog onClose={() => setStartingKiosk(false)} />}
-      </KeepingKeyboard>
+      </ConfirmProvider>
       {overlay}
-    </>
+    </KeepingKeyboard>
   )
 }
 

@@ -25,7 +25,9 @@ const kinds = {
 } satisfies Record<string, Partial<InputProps>>
 
 interface TextFieldProps
-  extends Omit<FieldProps, 'error'>, Pick<InputProps, 'placeholder' | 'autoFocus' | 'autoComplete'> {
+  extends
+    Omit<FieldProps, 'error'>,
+    Pick<InputProps, 'placeholder' | 'autoFocus' | 'autoComplete' | 'onFocus' | 'onBlur'> {
   /** With `number`, the form's value is a number. */
   kind?: keyof typeof kinds
 }
