@@ -42,14 +42,19 @@ for (const first of ['earlier', 'later']) {
   })
 }
 
-test('a photo taken offline does not come back after a later removal', async (t) => {
+test('a photo taken offline does not come back after a later removal, and its desk is told', async (t) => {
   const { desks, take, send, remove, shown } = await twoDesks(t)
   const [front, back] = desks
   await take(back, BLUE)
   await send(back)
   await take(front, RED)
   await remove(back)
+  const told = []
+  front.gym.photos.onDropped((message) => told.push(message))
   await send(front)
+  assert.deepEqual(told, [
+    'The photo of Mia was not saved. Their photo was changed after this one was taken.',
+  ])
   assert.deepEqual(await shown(), [null, null])
 })
 

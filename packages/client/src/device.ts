@@ -1,15 +1,15 @@
 import { deleteAccount, signOutEverywhere } from '@gym/domain/api/account'
-import { signIn, signUp, type Account, type Tokens } from '@gym/domain/api/auth'
-import type { Endpoint } from '@gym/domain/api/endpoint'
+import type { Account, Tokens } from '@gym/domain/api/auth'
 import { createGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
 import type { Membership } from '@gym/domain/api/records'
 import { connectPublicly, TOKENS_SECRET } from './connection.ts'
 import { openDeviceFacts } from './device-facts.ts'
-import { ignoreServerFailure, NotPossible, Unreachable } from './errors.ts'
+import { createEntrance, type BodyOf, type Entrance } from './entrance.ts'
+import { ignoreServerFailure, NotPossible } from './errors.ts'
 import type { GymState } from './gym/gym-state.ts'
 import type { OpenGym } from './gym/open-gym.ts'
-import type { Call, Input } from './http.ts'
+import type { Call } from './http.ts'
 import { createSignal, createStore, type Observable } from './observable.ts'
 import type { Ports } from './ports.ts'
 import { createQueue } from './queue.ts'
@@ -31,15 +31,11 @@ export interface DeviceState {
   preferences: Record<string, unknown>
 }
 
-type BodyOf<E extends Endpoint> = Input<E> extends { body?: infer Body } ? Body : never
-
 /** The app without its screens. Opening it uses no network. */
-export interface Device {
+export interface Device extends Entrance {
   state: Observable<DeviceState>
   /** Gyms that are not open are counted in the background, moments after the device opens. */
   waiting: Observable<Waiting>
-  signIn(server: string, body: BodyOf<typeof signIn>): Promise<void>
-  signUp(server: string, body: BodyOf<typeof signUp>): Promise<void>
   /** Signs in with tokens that were got another way, such as from an identity provider. */
   adopt(server: string, tokens: Tokens): Promise<void>
   signOut(): Promise<void>
@@ -193,33 +189,6 @@ export async function openDevice(ports: Ports): Promise<Device> {
 
   const publicApi = connectPublicly(ports)
 
-  const enter = (origin: string, request: Promise<Tokens>): Promise<void> =>
-    request
-      .then((tokens) => adopt(origin, tokens))
-      .catch((cause: unknown) => {
-        throw cause instanceof Unreachable ? new Unreachable('Connect once to sign in', { cause }) : cause
-      })
-
-  /** The account that was made here and has not loaded yet. A second press can only sign in to it. */
-  let halfSignedUp: string | null = null
-
-  async function signUpOnce(origin: string, body: BodyOf<typeof signUp>): Promise<void> {
-    const { email, password } = body
-    const name = `${origin} ${email}`
-    const request =
-      name === halfSignedUp
-        ? publicApi(origin)(signIn, { body: { email, password, deviceName } })
-        : publicApi(origin)(signUp, { body: { ...body, deviceName } })
-    await enter(
-      origin,
-      request.then((tokens) => {
-        halfSignedUp = name
-        return tokens
-      }),
-    )
-    halfSignedUp = null
-  }
-
   /** Changes the account's list of gyms to match what the server has just confirmed. */
   const replaceGym = (id: string, joined: Membership[]): Promise<void> =>
     inTurn(async () => {
@@ -230,7 +199,6 @@ export async function openDevice(ports: Ports): Promise<Device> {
 
   const call: Call = async (endpoint, ...input) => requireSignIn().connection.call(endpoint, ...input)
   const join = (membership: Membership): Promise<void> => replaceGym(membership.gym.id, [membership])
-  const { deviceName } = ports
 
   if (server && account && storedTokens) {
     setCurrent(begin(server, JSON.parse(storedTokens) as Tokens))
@@ -242,8 +210,7 @@ export async function openDevice(ports: Ports): Promise<Device> {
   return {
     state,
     waiting: tally.waiting,
-    signIn: (origin, body) => enter(origin, publicApi(origin)(signIn, { body: { ...body, deviceName } })),
-    signUp: signUpOnce,
+    ...createEntrance(publicApi, ports.deviceName, adopt),
     adopt,
     signOut: () =>
       inTurn(async () => {

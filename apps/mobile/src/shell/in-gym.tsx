@@ -9,6 +9,7 @@ import { useGym, useGymState, useKioskMode } from '../state/gym'
 import { createQueryClient, keepQueriesFresh } from '../state/queries'
 import { TodayProvider } from '../state/today'
 import { OverlayHost } from '../ui/overlay'
+import { useToast } from '../ui/toast'
 
 const TABS: ScreenEntry = { name: 'Tabs', title: '', path: '', component: GymTabs }
 const withSidebar = (props: StackLayoutProps) => <SidebarLayout {...props} />
@@ -18,6 +19,7 @@ export function InGym() {
   const gym = useGym()
   const { role } = useGymState()
   const kiosk = useKioskMode()
+  const toast = useToast()
   const [queries] = useState(createQueryClient)
   const screens = useMemo(() => [TABS, ...detailsFor(role)], [role])
   const tabs = useMemo(() => [...destinationsFor(role), { name: 'More' as const, path: 'more' }], [role])
@@ -26,6 +28,7 @@ export function InGym() {
   // The device stops the sync when it leaves the gym.
   useEffect(() => gym.sync.start(), [gym])
   useEffect(() => (can(role, 'scan') ? gym.photos.keepCurrent() : undefined), [gym, role])
+  useEffect(() => gym.photos.onDropped((message) => toast(message, 'bad')), [gym, toast])
 
   return (
     <QueryClientProvider client={queries}>

@@ -17,6 +17,8 @@ export interface PhotoCache {
   of(personId: string): Promise<Uint8Array | null>
   /** Listeners are told whose photo has been taken, fetched or removed. */
   onChange(listener: (personId: string) => void): () => void
+  /** Listeners get words to show when the server has turned down a photo from here for good. */
+  onDropped(listener: (message: string) => void): () => void
   /** Shows on this device at once, and on the others once the server can be reached, unless it knows a later one. */
   set(personId: string, image: Uint8Array): Promise<void>
   /** Needs the server. */
@@ -33,7 +35,7 @@ const FETCHED_AT_ONCE = 4
 const AMONG = 'person_id in (select value from json_each(?))'
 
 /** No later try or sign-in would help: the picture is faulty or overtaken, or the person or the gym is gone. */
-const isFinal = (error: unknown): boolean =>
+const isFinal = (error: unknown): error is Refused =>
   error instanceof Refused && ([400, 404, 409, 413].includes(error.status) || error.code === 'not_in_gym')
 
 /** Notes which photos a page makes wanted, and erases those that it ends. */
@@ -59,6 +61,7 @@ export function createPhotoCache(context: GymContext, people: PeopleCache, call:
   // A removal must not be overtaken by an upload that is already under way.
   const inTurn = createQueue()
   const photoChanged = createSignal<string>()
+  const dropped = createSignal<string>()
 
   async function changeUnsent(personId: string, statements: Statement[]): Promise<void> {
     await commit(database, statements)
@@ -87,6 +90,8 @@ export function createPhotoCache(context: GymContext, people: PeopleCache, call:
         if (isRefused(error, 403)) return false
         throw error
       }
+      const person = await people.byId(pid)
+      if (person) dropped.emit(`The photo of ${person.name} was not saved. ${error.message}`)
     }
     await changeUnsent(pid, statements)
     return true
@@ -127,6 +132,7 @@ export function createPhotoCache(context: GymContext, people: PeopleCache, call:
       return row?.image ?? null
     },
     onChange: photoChanged.subscribe,
+    onDropped: dropped.subscribe,
     async set(personId, image) {
       // Whatever this device's clock says, the photo is later than every change that the device has seen.
       const person = await people.byId(personId)

@@ -48,14 +48,15 @@ function DiscardButton() {
   const device = useDevice()
   const confirm = useConfirm()
   const { others } = useWaiting()
-  const discard = useAction(async () => {
+  const discard = useAction(device.discardLeftBehind)
+  async function ask(): Promise<void> {
     const confirmed = await confirm({
       title: 'Discard what was left here?',
       message: `This erases ${describeBacklog(others)} for good. Visits and working hours among them will never count. Discard only if that account will not sign in here again.`,
       confirmLabel: 'Discard for good',
       danger: true,
     })
-    if (confirmed) await device.discardLeftBehind()
-  })
-  return <Button label="Discard" {...discard} />
+    if (confirmed) discard.onPress()
+  }
+  return <Button label="Discard" busy={discard.busy} onPress={ask} />
 }
