@@ -28,5 +28,8 @@ export const LIMITS = {
   /** In pixels. The app shrinks a picture to this before it is sent. */
   photoSide: 360,
   photoBytes: 512 * 1024,
+  /** In pixels. The app shrinks a picture to this before it is sent. */
+  logoSide: 800,
+  logoBytes: 3 * 1024 * 1024,
   passwordLength: 256,
 } as const

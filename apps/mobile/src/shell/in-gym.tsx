@@ -27,6 +27,7 @@ export function InGym() {
   useEffect(() => keepQueriesFresh(queries, gym), [queries, gym])
   // The device stops the sync when it leaves the gym.
   useEffect(() => gym.sync.start(), [gym])
+  useEffect(() => gym.logo.keepCurrent(), [gym])
   useEffect(() => (can(role, 'scan') ? gym.photos.keepCurrent() : undefined), [gym, role])
   useEffect(() => gym.photos.onDropped((message) => toast(message, 'bad')), [gym, toast])
 

@@ -7,6 +7,7 @@ import * as attendance from './migrations/003-attendance.ts'
 import * as keptWrites from './migrations/004-kept-writes.ts'
 import * as photoTimes from './migrations/005-photo-times.ts'
 import * as punches from './migrations/006-punches.ts'
+import * as logos from './migrations/007-logos.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-kept-writes': keptWrites,
   '005-photo-times': photoTimes,
   '006-punches': punches,
+  '007-logos': logos,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

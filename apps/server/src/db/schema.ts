@@ -45,6 +45,9 @@ export interface GymRow {
   name: string
   timeZone: string
   weekStartsOn: number
+  colour: string | null
+  /** A `Logo` as JSON. Its file is in `logos`, since this row is read for every request. */
+  logo: string | null
   keyVersion: number
   peopleCount: number
   seq: number

@@ -17,6 +17,7 @@ export const GYM_COLUMNS: CsvColumns<GymRow> = {
   'First day of the week (1 is Monday)': (gym) => gym.weekStartsOn,
   ...timeColumns<GymRow>('Created', (gym) => gym.createdAt),
   'Gym id': (gym) => gym.id,
+  Colour: (gym) => gym.colour,
 }
 
 /** Each heading is one that the import recognises. */

@@ -19,6 +19,8 @@ export async function createGymFor(
 ): Promise<Membership> {
   const fresh = {
     id: uuid(),
+    colour: null,
+    logo: null,
     keyVersion: 1,
     peopleCount: 0,
     seq: 0,

@@ -1,20 +1,27 @@
-import type { Gym, Membership } from '@gym/domain/api/records'
+import type { Gym, GymMark, Membership } from '@gym/domain/api/records'
 import { LIMITS } from '@gym/domain/limits'
 import { toIso } from '@gym/domain/time'
 import type { Store } from '../db/engine.ts'
 import type { GymRow } from '../db/schema.ts'
 import { conflict } from '../http/errors.ts'
+import { logoOf } from '../logos/stored-logos.ts'
 import { personForMember } from '../people/person-views.ts'
 import { unsealPerson, type StoredPerson } from '../people/stored-person.ts'
 import { codeMaker } from './pass-keys.ts'
 
-export const gymView = ({ id, name, timeZone, weekStartsOn, keyVersion, createdAt }: GymRow): Gym => ({
-  id,
-  name,
-  timeZone,
-  weekStartsOn,
-  codeSecretVersion: keyVersion,
-  createdAt: toIso(createdAt),
+export const gymMarkView = (gym: GymRow): GymMark => ({
+  name: gym.name,
+  colour: gym.colour ?? undefined,
+  logo: logoOf(gym),
+})
+
+export const gymView = (gym: GymRow): Gym => ({
+  id: gym.id,
+  ...gymMarkView(gym),
+  timeZone: gym.timeZone,
+  weekStartsOn: gym.weekStartsOn,
+  codeSecretVersion: gym.keyVersion,
+  createdAt: toIso(gym.createdAt),
 })
 
 export async function membershipView(store: Store, gym: GymRow, person: StoredPerson): Promise<Membership> {

@@ -11,6 +11,7 @@ import type { GymFacts } from './gym-tables.ts'
 
 export interface GymState {
   gym: Gym
+  logoFile: GymFacts['logoFile']
   calendar: Calendar
   me: Person
   /** The role whose permissions this device has, which is `member` for suspended staff. */
@@ -41,9 +42,9 @@ export interface GymContext {
 
 /** Until the first pull, the account's list of gyms is all that the device knows. */
 export function initialState(facts: Partial<GymFacts>, membership: Membership, now: number): GymState {
-  const { gym = membership.gym, me = membership.person, keys = [] } = facts
+  const { gym = membership.gym, me = membership.person, keys = [], logoFile = null } = facts
   const calendar = createCalendar(gym.timeZone)
-  return { gym, calendar, me, keys, role: facts.role ?? actingRole(me, calendar.dayOf(now)) }
+  return { gym, logoFile, calendar, me, keys, role: facts.role ?? actingRole(me, calendar.dayOf(now)) }
 }
 
 export const isStale = ({ lastSyncAt }: SyncStatus, now: number): boolean =>

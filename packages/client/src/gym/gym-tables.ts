@@ -57,6 +57,8 @@ export const GYM_MIGRATIONS: Migrations = [
 
 export interface GymFacts {
   gym: Gym
+  /** The logo that was fetched last, as a `data:` address. Read it with `logoUriOf`. */
+  logoFile: { id: string; uri: string } | null
   me: Person
   role: Role
   keys: PassKey[]
@@ -76,7 +78,7 @@ export const CLEAR_CACHE: Statement[] = [
   'delete from sessions',
   'delete from photos',
   'delete from scans where id not in (select id from outbox)',
-  "delete from facts where name not in ('epoch', 'clockOffset', 'kiosk')",
+  "delete from facts where name not in ('epoch', 'clockOffset', 'kiosk', 'logoFile')",
 ].map((sql) => ({ sql }))
 
 export const CLEAR_OUTBOX: Statement[] = ['outbox', 'scans', 'unsent_photos'].map((table) => ({

@@ -15,6 +15,7 @@ import { createDesk, type Desk } from './desk.ts'
 import { initialState, type GymContext, type GymState, type SyncStatus } from './gym-state.ts'
 import { CLEAR_CACHE, GYM_MIGRATIONS, type GymFacts } from './gym-tables.ts'
 import { createKiosk, type Kiosk } from './kiosk.ts'
+import { createLogoCache, type LogoCache } from './logo-cache.ts'
 import { createOutbox, type Outbox } from './outbox.ts'
 import { createPeopleCache, type PeopleCache } from './people-cache.ts'
 import { createPhotoCache, type PhotoCache } from './photo-cache.ts'
@@ -38,6 +39,7 @@ export interface OpenGym {
   sessions: SessionCache
   scans: ScanCache
   photos: PhotoCache
+  logo: LogoCache
   kiosk: Kiosk
   outbox: Outbox
   local: SyncStore
@@ -107,6 +109,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     desk,
     ...caches,
     photos: createPhotoCache(context, caches.people, call as Call<'id'>),
+    logo: createLogoCache(context, connection.call),
     kiosk: createKiosk(context, connection, {
       stored: facts.kiosk,
       // A kiosk has lost the account's other gyms.

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isTimeZone } from '../calendar.ts'
 import { endpoint } from './endpoint.ts'
-import { name, withReadOnly } from './fields.ts'
+import { name, orBlank, withReadOnly } from './fields.ts'
 import { gym, membership, passKeys } from './records.ts'
 
 export const gymSettings = z.object({
@@ -11,6 +11,15 @@ export const gymSettings = z.object({
     .max(64)
     .refine(isTimeZone, 'Choose a time zone such as Europe/Berlin'),
   weekStartsOn: z.int().min(1).max(7).optional().describe('1 is Monday, the default; 7 is Sunday'),
+})
+
+export const gymColour = z.object({
+  colour: orBlank(
+    z
+      .string()
+      .regex(/^#?[\da-f]{6}$/i, 'Use six letters or digits, such as #1F6F8B')
+      .overwrite((colour) => `#${colour.slice(-6).toUpperCase()}`),
+  ).describe('As #RRGGBB, for its passes, cards, invitations and kiosk. Null for none'),
 })
 
 export const createGym = endpoint({
@@ -27,7 +36,7 @@ export const updateGym = endpoint({
   path: '/gyms/:id',
   summary: "Change the gym's settings",
   access: 'manage',
-  body: withReadOnly(gymSettings.partial(), gym),
+  body: withReadOnly(gymSettings.extend(gymColour.shape).partial(), gym),
   response: z.object({ gym }),
 })
 

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { LOGO_GROUNDS } from '../gym-colour.ts'
 import { ROLES, STATUSES } from '../person.ts'
 import { METHODS, MODES, OUTCOMES, REASONS, RESULTS } from '../scan.ts'
 import { SESSION_STATUSES, SESSION_TYPES } from '../session.ts'
@@ -6,10 +7,26 @@ import { day, id, instant } from './fields.ts'
 
 // The records that the server gives out. An optional field is one that not every role may see.
 
+const logo = z.object({
+  id: id.describe('Its PNG file is at `/logos/{logoId}`. Each new logo has a new id'),
+  width: z.int(),
+  height: z.int(),
+  ground: z.enum(LOGO_GROUNDS).describe('What it can be seen on'),
+})
+export type Logo = z.output<typeof logo>
+
+/** How a gym shows itself, on a pass or an invitation. */
+export const gymMark = z.object({
+  name: z.string(),
+  colour: z.string().optional().describe('As #RRGGBB. Left out unless the gym has one'),
+  logo: logo.optional().describe('Left out unless the gym has one'),
+})
+export type GymMark = z.output<typeof gymMark>
+
 export const gym = z
   .object({
     id,
-    name: z.string(),
+    ...gymMark.shape,
     timeZone: z.string(),
     weekStartsOn: z.int().describe('1 is Monday, 7 is Sunday'),
     codeSecretVersion: z.int(),
