@@ -23,6 +23,8 @@ function formatter(options: Intl.DateTimeFormatOptions): (at: Instant) => string
   return (at) => (format ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(at))
 }
 
+export const formatDay: Format['day'] = formatter({ ...DATE, weekday: undefined, timeZone: 'UTC' })
+
 export function useFormat(): Format {
   const { timeZone } = useGymState().gym
   return useMemo(
@@ -30,7 +32,7 @@ export function useFormat(): Format {
       time: formatter({ ...TIME, timeZone }),
       date: formatter({ ...DATE, timeZone }),
       dateTime: formatter({ ...DATE, ...TIME, timeZone }),
-      day: formatter({ ...DATE, weekday: undefined, timeZone: 'UTC' }),
+      day: formatDay,
       shortDay: formatter({ day: 'numeric', month: 'short', timeZone: 'UTC' }),
       weekday: formatter({ weekday: 'short', timeZone: 'UTC' }),
     }),

@@ -1,6 +1,6 @@
 import type { GymMark } from '@gym/domain/api/records'
 import { plateOn, textOn } from '@gym/domain/gym-colour'
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { Image, StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Text } from './text'
 import { radius, space, useTheme } from './theme'
 
@@ -9,18 +9,30 @@ const SIZES = {
   large: { logoHeight: 56, logoWidth: 168, variant: 'title', padding: space.md },
 } as const
 
+/** In a narrower window, a large logo would leave the name no room. */
+const LARGE_FROM = 600
+
 interface GymBandProps {
   gym: GymMark
   /** Until it is given, the logo's place is kept for it. */
   logoUri?: string
   size?: keyof typeof SIZES
+  /** The name is the screen's title. */
+  isTitle?: boolean
   style?: StyleProp<ViewStyle>
 }
 
 /** The gym's logo and name on its colour, or on the app's navy if it has none. */
-export function GymBand({ gym: { name, colour, logo }, logoUri, size = 'regular', style }: GymBandProps) {
+export function GymBand({
+  gym: { name, colour, logo },
+  logoUri,
+  size = 'regular',
+  isTitle,
+  style,
+}: GymBandProps) {
   const { colors } = useTheme()
-  const { logoHeight, logoWidth, variant, padding } = SIZES[size]
+  const { logoHeight, logoWidth, variant, padding } =
+    SIZES[useWindowDimensions().width < LARGE_FROM ? 'regular' : size]
   const band = colour ?? colors.nav
   const scale = logo ? Math.min(logoHeight / logo.height, logoWidth / logo.width) : 0
   const height = logoHeight + 2 * (padding + space.xs)
@@ -42,6 +54,7 @@ export function GymBand({ gym: { name, colour, logo }, logoUri, size = 'regular'
         </View>
       )}
       <Text
+        {...(isTitle && { role: 'heading', 'aria-level': 1 })}
         variant={variant}
         numberOfLines={2}
         style={[styles.name, { color: colour ? textOn(colour) : colors.onNav }]}

@@ -1,6 +1,9 @@
 import { View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
 
+/** Plainly not black, yet dark enough to scan through glare, so that the desk learns who it is and why. */
+const GREY = '#767676'
+
 interface QrCodeProps {
   value: string
   label: string
@@ -22,7 +25,7 @@ export function QrCode({ value, label, size, greyed }: QrCodeProps) {
         value={value}
         size={size}
         quietZone={size / 8}
-        color={greyed ? '#B4B4B4' : 'black'}
+        color={greyed ? GREY : 'black'}
         backgroundColor="white"
       />
     </View>

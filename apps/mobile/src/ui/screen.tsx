@@ -1,6 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { use, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { DoubleRule } from './double-rule'
 import { IconButton } from './icon-button'
@@ -23,10 +23,15 @@ interface ScreenProps {
   width?: keyof typeof maxWidths
   /** Stays in view below the content. */
   footer?: ReactNode
+  /** Drawn in place of the title's words, which it must hold as a heading. */
+  masthead?: ReactNode
+  /** Reports the part of the screen that scrolls, for content that fits itself to it. */
+  onRoomLayout?: ViewProps['onLayout']
   children: ReactNode
 }
 
-export function Screen({ title, subtitle, actions, filled, width = 'full', footer, children }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { title, subtitle, masthead, actions, filled, width = 'full', footer, onRoomLayout, children } = props
   const { colors } = useTheme()
   const { wide, gutter } = useLayout()
   const { onBack, aboveTabBar } = use(ScreenFrameContext)
@@ -46,10 +51,12 @@ export function Screen({ title, subtitle, actions, filled, width = 'full', foote
           <Inline wrap justify="space-between" style={styles.header}>
             <Inline gap="xs" style={styles.title}>
               {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} style={styles.back} />}
-              <View style={styles.shrink}>
-                <Heading level={1} numberOfLines={2}>
-                  {title}
-                </Heading>
+              <View style={masthead ? styles.fill : styles.shrink}>
+                {masthead ?? (
+                  <Heading level={1} numberOfLines={2}>
+                    {title}
+                  </Heading>
+                )}
                 {subtitle ? (
                   <Text variant="small" color="muted" numberOfLines={2}>
                     {subtitle}
@@ -66,6 +73,7 @@ export function Screen({ title, subtitle, actions, filled, width = 'full', foote
           <DoubleRule />
         </View>
         <ScrollView
+          onLayout={onRoomLayout}
           tabIndex={filled ? undefined : 0}
           alwaysBounceVertical={!filled}
           keyboardShouldPersistTaps="handled"

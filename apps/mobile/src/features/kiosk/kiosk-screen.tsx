@@ -1,13 +1,15 @@
+import { logoUriOf } from '@gym/client/gym/logo-cache'
 import { MINUTE } from '@gym/domain/time'
 import Lock from 'lucide-react-native/icons/lock'
 import { useEffect, useState } from 'react'
 import { useBackButtonOff } from '../../platform/back-button'
 import { useGym, useGymState } from '../../state/gym'
 import { Dialog, KeepingKeyboard } from '../../ui/dialog'
+import { GymBand } from '../../ui/gym-band'
 import { IconButton } from '../../ui/icon-button'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
-import { space } from '../../ui/theme'
+import { radius, space } from '../../ui/theme'
 import { OfflineChip, StaleBanner } from '../scanner/offline-notices'
 import { useScanning } from '../scanner/use-scanning'
 import { Viewfinder } from '../scanner/viewfinder'
@@ -17,7 +19,8 @@ import { PinPad } from './pin-pad'
 const ASKED_FOR = MINUTE
 
 export function KioskScreen() {
-  const { gym } = useGymState()
+  const state = useGymState()
+  const { gym } = state
   const { kiosk } = useGym()
   const [asking, setAsking] = useState(false)
   const { onCode, overlay } = useScanning({ mode: 'entry' }, { active: true, typing: false })
@@ -32,6 +35,17 @@ export function KioskScreen() {
     <>
       <Screen
         title={gym.name}
+        masthead={
+          gym.colour || gym.logo ? (
+            <GymBand
+              isTitle
+              gym={gym}
+              logoUri={logoUriOf(state)}
+              size="large"
+              style={{ borderRadius: radius }}
+            />
+          ) : null
+        }
         filled
         actions={
           <>

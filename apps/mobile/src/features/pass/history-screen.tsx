@@ -9,9 +9,10 @@ import { Screen } from '../../ui/screen'
 import { DaysTrained } from './days-trained'
 import { describeScan } from './describe-scan'
 import { useHousehold } from './household'
+import { useSwitcher } from './switcher'
 
 export function HistoryScreen() {
-  const { person, switcher } = useHousehold()
+  const { person, switcher } = useSwitcher(useHousehold())
   const format = useFormat()
   const [limit, setLimit] = useState(100)
   const history = useLocalQuery(['history', person.id], ({ scans }) => scans.history(person.id, { limit }), {

@@ -11,8 +11,11 @@ const TONES: Record<DayStatus, Tone> = {
   frozen: 'neutral',
 }
 
+export const DayStatusChip = ({ status }: { status: DayStatus }) => (
+  <Chip label={STATUS_LABELS[status]} tone={TONES[status]} />
+)
+
 /** What the door would say today. */
 export function StatusChip({ person }: { person: Cover }) {
-  const status = statusOn(person, useToday())
-  return <Chip label={STATUS_LABELS[status]} tone={TONES[status]} />
+  return <DayStatusChip status={statusOn(person, useToday())} />
 }
