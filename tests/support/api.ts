@@ -38,9 +38,9 @@ export function apiClient(url, tokens) {
   return { tokens, request, get, post, put, patch, delete: remove }
 }
 
-export async function signUp(url, name) {
+export async function signUp(url, name, invitation) {
   const email = `${randomUUID().slice(0, 8)}@example.com`
-  const tokens = await apiClient(url).post('/auth/sign-up', { name, email, password: PASSWORD })
+  const tokens = await apiClient(url).post('/auth/sign-up', { name, email, password: PASSWORD, invitation })
   return { ...apiClient(url, tokens), name, email, password: PASSWORD }
 }
 

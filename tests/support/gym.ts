@@ -3,7 +3,7 @@ import { signUp } from './api.ts'
 
 /** A gym and its owner, set up through the public API. `server` needs a `url`, and a `clock` for `scan`. */
 export async function testGym(server, { name = 'North Studio', timeZone = 'Europe/Berlin' } = {}) {
-  const account = await signUp(server.url, 'Olga Owner')
+  const account = await signUp(server.url, 'Olga Owner', await server.firstAccountToken?.())
   const { gym, person } = await account.post('/gyms', { name, timeZone })
   const owner = { ...account, id: person.id, code: person.code }
   const path = `/gyms/${gym.id}`

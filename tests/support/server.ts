@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
+import { firstAccountToken } from '@gym/server/auth/first-account'
 import { readSettings } from '@gym/server/settings'
 import { startServer } from '@gym/server/start-server'
 import pg from 'pg'
@@ -29,6 +30,7 @@ export async function freshEnvironment(t, env = {}) {
     GYM_DATA_DIR: join(folder, 'data'),
     GYM_KEY_FILE: join(folder, 'master.key'),
     GYM_LOG_LEVEL: 'error',
+    GYM_SIGN_UP: 'open',
     DATABASE_URL: usePostgres ? await throwAwayDatabase(t) : undefined,
     ...env,
   }
@@ -46,6 +48,9 @@ export async function testServer(t, { clock = testClock(), env = {} } = {}) {
     get context() {
       return running.context
     },
+    /** What its first account must bring, if anything. */
+    firstAccountToken: () =>
+      environment.GYM_SIGN_UP === 'open' ? undefined : firstAccountToken(running.context),
     async stop() {
       await running?.close()
       running = null

@@ -40,7 +40,7 @@ const variables = z.object({
   GYM_BEHIND_TLS_PROXY: z.stringbool('Must be true or false').default(false),
   GYM_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// address' }).optional(),
   GYM_MAIL_FROM: z.string().includes('@', 'Must be an e-mail address').optional(),
-  GYM_SIGN_UP: z.enum(['open', 'invited'], 'Must be open or invited').default('open'),
+  GYM_SIGN_UP: z.enum(['open', 'invited'], 'Must be open or invited').optional(),
   GYM_OIDC_ISSUER: secureUrl.optional(),
   GYM_OIDC_CLIENT_ID: z.string().optional(),
   GYM_OIDC_CLIENT_SECRET: z.string().optional(),

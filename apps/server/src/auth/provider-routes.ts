@@ -12,6 +12,7 @@ import { publicUrl, route, stagedRoute } from '../http/route.ts'
 import { createAccount } from './create-account.ts'
 import { signInDevice, withAccessToken } from './device-tokens.ts'
 import type { Attempt, Identity, Provider } from './provider.ts'
+import type { Request } from './sign-up-rule.ts'
 import { findUserByEmail } from './users.ts'
 
 // The attempt travels sealed, as a ticket that only the app that began it holds. So the server stores nothing, and
@@ -51,7 +52,7 @@ export const providerRoutes = [
       }
       const identity = await ask(context, (provider) => provider.identify(ticket, body.answer))
       return commit(async (within) => {
-        const { userId, isNew } = await accountOf(within, identity, body.invitation)
+        const { userId, isNew } = await accountOf(within, http, identity, body.invitation)
         return { ...(await signInDevice(within, userId, body.deviceName)), isNew }
       })
     },
@@ -87,6 +88,7 @@ async function ask<Answer>(
 
 async function accountOf(
   context: Context,
+  request: Request,
   identity: Identity,
   invitation?: string,
 ): Promise<{ userId: string; isNew: boolean }> {
@@ -102,5 +104,8 @@ async function accountOf(
   if (email && (await findUserByEmail(context, email))) {
     throw conflict('email_taken', `${email} already has an account here. Sign in with its password.`)
   }
-  return { userId: await createAccount(context, { name, email, identityDigest }, invitation), isNew: true }
+  return {
+    userId: await createAccount(context, request, { name, email, identityDigest }, invitation),
+    isNew: true,
+  }
 }

@@ -4,11 +4,12 @@ import { accountForKiosk } from '../gyms/lock-to-scanning.ts'
 import { listMemberships } from '../gyms/memberships.ts'
 import { HttpError } from '../http/errors.ts'
 import { route, stagedRoute } from '../http/route.ts'
-import { createAccount, needsInvitation } from './create-account.ts'
+import { createAccount } from './create-account.ts'
 import { rotateTokens, signInDevice, withAccessToken } from './device-tokens.ts'
 import { tryPassword } from './guesses.ts'
 import { hashPassword } from './passwords.ts'
 import { signOutDevice } from './revoke-devices.ts'
+import { signUpRule } from './sign-up-rule.ts'
 import { detailsOf, holdPassword, requireUser } from './users.ts'
 
 const wrongPassword = (): HttpError =>
@@ -20,8 +21,8 @@ export const authRoutes = [
     return { status: 'ok' as const, serverTime: toIso(now()) }
   }),
 
-  route(getOffers, async (_, context) => ({
-    signUp: (await needsInvitation(context, context.settings)) ? ('invited' as const) : ('open' as const),
+  route(getOffers, async ({ http }, context) => ({
+    signUp: await signUpRule(context, http),
     mail: context.mail !== null,
     provider: context.provider?.name ?? null,
     sentryDsn: context.settings.GYM_SENTRY_DSN ?? null,
@@ -33,7 +34,7 @@ export const authRoutes = [
       await rateLimits.addressAttempts.spend(http.ip)
       const user = { name, email, passwordHash: await hashPassword(password) }
       return commit(async (context) =>
-        signInDevice(context, await createAccount(context, user, invitation), deviceName),
+        signInDevice(context, await createAccount(context, http, user, invitation), deviceName),
       )
     },
     { present: (signedIn, _, context) => withAccessToken(context, signedIn) },

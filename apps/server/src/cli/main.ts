@@ -53,6 +53,11 @@ program
   .action(async (file, options) => (await import('./backup.ts')).restore(file, options))
 
 program
+  .command('first-account')
+  .description('print the link that makes the first account')
+  .action(async () => (await import('./first-account.ts')).firstAccount())
+
+program
   .command('reset-password')
   .description('print a link with which someone chooses a new password')
   .argument('<email>', 'the address that they sign in with')

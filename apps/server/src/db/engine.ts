@@ -18,7 +18,7 @@ export interface Engine {
   parameter(value: unknown): unknown
   /** The placeholder for the parameter at that position, counting from 1. */
   placeholder(position: number): string
-  /** Keeps other processes from migrating, or making a server's first account, until the transaction ends. */
+  /** Keeps other processes from migrating until the transaction ends. */
   lockSchema(transaction: Database): Promise<void>
   /** Does the work while no other server process is doing any through here. */
   inTurn(db: Database, work: () => Promise<void>): Promise<void>

@@ -20,7 +20,9 @@ export const token = z.string().min(1).max(512)
 
 export const invitation = token
   .optional()
-  .describe("An invitation's token. A new account joins its gym at once")
+  .describe(
+    "The token of an invitation, whose gym the new account joins at once, or of the first account's link",
+  )
 
 export const tokens = z.object({
   userId: id,
@@ -49,7 +51,11 @@ export const health = endpoint({
 })
 
 const serverOffers = z.object({
-  signUp: z.enum(['open', 'invited']).describe('Whether a new account needs an invitation'),
+  signUp: z
+    .enum(['open', 'invited', 'first'])
+    .describe(
+      'What a new account needs: nothing, an invitation, or the link that a server with no account prints',
+    ),
   mail: z.boolean().describe('Whether the server can send e-mail'),
   provider: z.string().nullable().describe('The name of the OpenID Connect provider, if there is one'),
   sentryDsn: z.string().nullable().describe('Set if the app should report its faults'),
