@@ -22,8 +22,10 @@ test('check 1: a new owner lands on an empty dashboard, and an invited member ge
   const link = new URL(await owner.page.getByTestId('invite-link').textContent())
 
   const member = await openProfile(t, server, { path: link.pathname })
-  await member.signUp('Zoë', 'zoe@example.com')
-  await member.press('Accept invitation')
+  await member.fill('E-mail', 'zoe@example.com')
+  await member.fill('Password', 'correct horse battery')
+  await member.press('Join')
+  await member.passPicture()
   await member.sees('Zoë Müller')
   await member.page.evaluate(() => navigator.serviceWorker.ready)
   await member.setOffline(true)

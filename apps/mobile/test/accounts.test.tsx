@@ -46,6 +46,7 @@ test('a phone signs in through the system browser, and reports a crash with no n
   await fireEvent.changeText(await screen.findByLabelText('Server address'), world.url)
   await fireEvent.press(await screen.findByRole('button', { name: 'Continue with Club ID' }))
   await fireEvent.changeText(await screen.findByLabelText('Invitation link'), link)
+  await fireEvent.press(await screen.findByRole('button', { name: 'Open invitation' }))
   await fireEvent.press(await screen.findByRole('button', { name: 'Join' }))
   await screen.findByText('Look up by name')
 

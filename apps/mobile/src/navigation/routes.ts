@@ -38,7 +38,6 @@ export type Routes = TabRoutes & {
   Scanners: undefined
   GymPicker: undefined
   CreateGym: undefined
-  Join: undefined
   Kiosk: undefined
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   Person: { id: string }

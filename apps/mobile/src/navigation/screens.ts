@@ -87,15 +87,6 @@ export const CHOOSING_GYM: ScreenEntry[] = [
   NEW_PASSWORD,
 ]
 
-export const JOINING: ScreenEntry[] = [
-  {
-    name: 'Join',
-    title: 'Invitation',
-    path: 'invitation',
-    component: load('JoinScreen', () => import('../features/gyms/join-screen')),
-  },
-]
-
 export const KIOSK: ScreenEntry[] = [
   {
     name: 'Kiosk',

@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Cover } from '../ui/cover'
 import { space } from '../ui/theme'
 import { useLayout } from '../ui/use-layout'
-import type { StackLayoutProps } from './screen-stack'
 
 /** Puts the cover beside the screens that come before a gym on a wide window. */
-export function WelcomeLayout({ children }: StackLayoutProps) {
+export function WelcomeLayout({ children }: { children: ReactNode }) {
   const { wide } = useLayout()
   return (
     <View style={styles.window}>

@@ -1,7 +1,8 @@
 import { ignoreServerFailure } from '@gym/client/errors'
 import { useEffect } from 'react'
+import { JoinScreen } from '../features/join/join-screen'
 import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
-import { CHOOSING_GYM, JOINING, SIGNED_OUT } from '../navigation/screens'
+import { CHOOSING_GYM, SIGNED_OUT } from '../navigation/screens'
 import { WelcomeLayout } from '../navigation/welcome-layout'
 import { watchNetwork } from '../platform/network'
 import { useDevice, useDeviceState } from '../state/device'
@@ -19,10 +20,16 @@ export function OnDevice() {
   const { invitation } = useInvitation()
   useCatchingUp()
 
-  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} layout={withCover} />
   // No link leads out of a kiosk.
   const isKiosk = gym && gym.kiosk.state.get().mode !== 'off'
-  if (invitation && !isKiosk) return <ScreenStack key="joining" screens={JOINING} layout={withCover} />
+  if (invitation && !isKiosk) {
+    return (
+      <WelcomeLayout>
+        <JoinScreen key={invitation.token} invitation={invitation} />
+      </WelcomeLayout>
+    )
+  }
+  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} layout={withCover} />
   if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} layout={withCover} />
   return (
     <GymContext key={gym.id} value={gym}>

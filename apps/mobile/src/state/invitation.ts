@@ -4,12 +4,17 @@ import { useProvided } from './provided'
 
 export interface Invitation {
   token: string
-  server: string | null
+  server: string
+}
+
+export interface HeldInvitation extends Invitation {
+  /** Its reader has pressed the button, so it is accepted as soon as they are signed in. */
+  agreed?: boolean
 }
 
 interface OpenedInvitation {
-  invitation: Invitation | null
-  hold(invitation: Invitation | null): void
+  invitation: HeldInvitation | null
+  hold(invitation: HeldInvitation): void
   clear(): void
 }
 
@@ -18,17 +23,17 @@ const LINK = /^(?:(https?:\/\/[^/\s]+)|gymattendance:\/)\/join\/([\w-]+)/
 /** Reads `https://<server>/join/<token>` and `gymattendance://join/<token>?server=<address>`. */
 export function parseInvitation(text: string): Invitation | null {
   const [, origin, token] = LINK.exec(text.trim()) ?? []
-  if (!token) return null
-  return { token, server: origin ?? new URLSearchParams(text.trim().split('?')[1]).get('server') }
+  const server = origin ?? new URLSearchParams(text.trim().split('?')[1]).get('server')
+  return token && server ? { token, server } : null
 }
 
 export const InvitationContext = createContext<OpenedInvitation | null>(null)
 
 export const useInvitation = (): OpenedInvitation => useProvided(InvitationContext)
 
-/** Holds on to the invitation that the app was opened with, while its reader signs in or up. */
+/** Holds on to the invitation that the app was opened with, until it is accepted or put aside. */
 export function useInvitationLinks(): OpenedInvitation {
-  const [invitation, setInvitation] = useState<Invitation | null>(null)
+  const [invitation, setInvitation] = useState<HeldInvitation | null>(null)
   useEffect(() => {
     function open(url: string | null | undefined): void {
       const opened = parseInvitation(url ?? '')

@@ -7,6 +7,7 @@ import type { GymWrite } from '../gyms/write-gym.ts'
 import { HttpError } from '../http/errors.ts'
 
 const GOOD_FOR = 14 * DAY
+const CLOSED = { expiresAt: 0 }
 
 export interface Invite {
   personId: string
@@ -36,10 +37,16 @@ export async function createInvites(
   return invites
 }
 
+/** The row stays, so that the account which used a link is known when it comes back through it. */
+export async function closeInvites({ db, engine }: Store, personIds: string[]): Promise<void> {
+  if (personIds.length === 0) return
+  await db.updateTable('invites').set(CLOSED).where(engine.among('personId', personIds)).execute()
+}
+
 /** An owner who goes may have kept the links, and could come back through one. */
 export async function voidStaffInvites({ db, gym }: GymWrite): Promise<void> {
   const staff = db.selectFrom('people').select('id').where('gymId', '=', gym.id).where('role', '<>', 'member')
-  await db.deleteFrom('invites').where('personId', 'in', staff).execute()
+  await db.updateTable('invites').set(CLOSED).where('personId', 'in', staff).execute()
 }
 
 export async function requireInvite({ db, vault }: Store, token: string, now: number): Promise<InviteRow> {

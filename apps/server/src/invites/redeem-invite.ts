@@ -1,10 +1,12 @@
 import type { Membership } from '@gym/domain/api/records'
 import type { Context } from '../context.ts'
-import { checkCanJoin, membershipView } from '../gyms/memberships.ts'
+import type { Store } from '../db/engine.ts'
+import { checkCanJoin, listMemberships, membershipView } from '../gyms/memberships.ts'
 import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
+import type { AccountCaller } from '../http/access.ts'
 import { requirePerson } from '../people/read-people.ts'
 import { savePerson } from '../people/save-people.ts'
-import { requireInvite } from './invites.ts'
+import { closeInvites, requireInvite } from './invites.ts'
 import { onJoining } from './rejoining.ts'
 
 /** Links the invited person to the account that `userIdIn` names, or creates, in the same transaction. */
@@ -19,9 +21,26 @@ export async function redeemInvite(
     await requireInvite(write, token, write.now)
     const userId = await userIdIn(write)
     await checkCanJoin(write, userId, gymId)
-    await write.db.deleteFrom('invites').where('personId', '=', personId).execute()
+    await closeInvites(write, [personId])
     const person = await requirePerson(write, gymId, personId)
     const linked = await savePerson(write, person, { ...(await onJoining(write, person)), userId })
     return { userId, membership: await membershipView(write, write.gym, linked) }
   })
+}
+
+/** What the caller joined through this link. A membership holds the pass, so a revoked device gets none. */
+export async function joinedThrough(
+  store: Store,
+  token: string,
+  { userId, shutOutOf }: AccountCaller,
+): Promise<Membership | undefined> {
+  const used = await store.db
+    .selectFrom('invites')
+    .innerJoin('people', 'people.id', 'invites.personId')
+    .select('invites.gymId')
+    .where('tokenDigest', '=', store.vault.digest('invite', token))
+    .where('people.userId', '=', userId)
+    .executeTakeFirst()
+  if (!used || shutOutOf.includes(used.gymId)) return undefined
+  return (await listMemberships(store, userId)).find(({ gym }) => gym.id === used.gymId)
 }

@@ -1,12 +1,13 @@
-import { acceptInvite } from '@gym/domain/api/invites'
+import { acceptInvite, previewInvite } from '@gym/domain/api/invites'
 import { invitePerson } from '@gym/domain/api/people'
 import { inactiveReason } from '@gym/domain/person'
+import { findUserByEmail } from '../auth/users.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { publicUrl, route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
-import { createInvites, type Invite } from './invites.ts'
-import { redeemInvite } from './redeem-invite.ts'
+import { createInvites, requireInvite, type Invite } from './invites.ts'
+import { joinedThrough, redeemInvite } from './redeem-invite.ts'
 import { onJoining } from './rejoining.ts'
 
 export const inviteRoutes = [
@@ -20,8 +21,26 @@ export const inviteRoutes = [
     }),
   ),
 
-  route(acceptInvite, async ({ caller, body }, context) => {
-    const { membership } = await redeemInvite(context, body.token, async () => caller.userId)
-    return membership
+  route(previewInvite, async ({ body, http }, context) => {
+    await context.rateLimits.addressAttempts.spend(http.ip)
+    const { gymId, personId } = await requireInvite(context, body.token, context.now())
+    const { id, name, role, email } = await requirePerson(context, gymId, personId)
+    const gym = await context.db
+      .selectFrom('gyms')
+      .selectAll()
+      .where('id', '=', gymId)
+      .executeTakeFirstOrThrow()
+    return {
+      gym: { id: gym.id, name: gym.name },
+      person: { id, name, role, email },
+      hasAccount: email !== null && (await findUserByEmail(context, email)) !== undefined,
+    }
   }),
+
+  route(
+    acceptInvite,
+    async ({ caller, body: { token } }, context) =>
+      (await joinedThrough(context, token, caller)) ??
+      (await redeemInvite(context, token, async () => caller.userId)).membership,
+  ),
 ]

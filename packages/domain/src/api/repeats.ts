@@ -3,6 +3,7 @@ import { findSuspensions } from './bulk.ts'
 import type { Endpoint } from './endpoint.ts'
 import { reportFault } from './faults.ts'
 import { previewImport } from './imports.ts'
+import { previewInvite } from './invites.ts'
 import { startProviderSignIn } from './provider.ts'
 import { push } from './sync.ts'
 
@@ -11,6 +12,7 @@ const SAFE_TO_REPEAT: readonly Endpoint[] = [
   push,
   refresh,
   previewImport,
+  previewInvite,
   findSuspensions,
   startProviderSignIn,
   reportFault,

@@ -5,7 +5,6 @@ import { z } from 'zod'
 import { serverAddress } from '../../platform/server-address'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
-import { useInvitation } from '../../state/invitation'
 import { useOffers } from '../../state/offers'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
@@ -17,7 +16,7 @@ import { Screen } from '../../ui/screen'
 import { Stack } from '../../ui/stack'
 import { radius } from '../../ui/theme'
 import { useLayout } from '../../ui/use-layout'
-import { readPasted, tokenFor } from '../gyms/invitation'
+import { readPasted } from '../join/pasted-link'
 import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { ForgotPasswordDialog } from './forgot-password-dialog'
 import { useProviderSignIn } from './use-provider-sign-in'
@@ -30,8 +29,7 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
   const device = useDevice()
   const { server: lastServer, wasSignedOut } = useDeviceState()
   const { wide } = useLayout()
-  const { invitation, clear } = useInvitation()
-  const known = serverAddress ?? invitation?.server ?? lastServer ?? ''
+  const known = serverAddress ?? lastServer ?? ''
   const form = useForm(isNew ? SIGN_UP : SIGN_IN, {
     server: known,
     link: '',
@@ -47,32 +45,25 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
   const byInvitation = offers?.signUp === 'invited'
   const [forgot, setForgot] = useState(false)
   const provider = useProviderSignIn()
-  const viaProvider = useAction(async () => provider.start(server, neededToken()))
+  const viaProvider = useAction(async () => provider.start(server, pastedToken()))
 
-  /** Where sign-up is open, an invitation waits to be accepted on its own screen. */
-  function neededToken(): string | undefined {
+  function pastedToken(): string | undefined {
     const link = form.getValues('link')
-    const given = link ? readPasted(link) : invitation
-    return byInvitation && given ? tokenFor(server, given) : undefined
+    return link ? readPasted(link, server).token : undefined
   }
 
   async function submit({ name, email, password }: z.output<typeof SIGN_IN>): Promise<void> {
     if (!isNew) return device.signIn(server, { email, password })
-    const token = neededToken()
-    await device.signUp(server, { name, email, password, invitation: token })
-    if (token) clear()
+    await device.signUp(server, { name, email, password, invitation: pastedToken() })
   }
 
   return (
     <Screen title={title} width="narrow">
-      {invitation && (
-        <Banner message="You have been invited to a gym. Sign in or create an account to accept." />
-      )}
       {wasSignedOut && <Banner tone="warn" message="You were signed out." />}
       <WaitingElsewhere />
       <Form form={form} guard={false} submitLabel={title} onSubmit={submit}>
         {!serverAddress && <TextField control={control} name="server" label="Server address" kind="url" />}
-        {isNew && byInvitation && !invitation && (
+        {isNew && byInvitation && (
           <TextField
             control={control}
             name="link"

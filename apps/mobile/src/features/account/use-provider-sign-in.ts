@@ -9,7 +9,7 @@ export interface Attempt {
   ticket: string
   /** The one that the app was opened with, which a browser would forget on the way. */
   opened: Invitation | null
-  /** The token that a new account needs, where sign-up is by invitation. */
+  /** The token that a new account joins its gym with. */
   invitation?: string
 }
 
@@ -18,22 +18,21 @@ export function useProviderSignIn(): {
   finish(returned: ProviderReturn<Attempt>): Promise<void>
 } {
   const device = useDevice()
-  const { invitation: opened, hold } = useInvitation()
+  const { invitation: held, hold } = useInvitation()
 
   async function finish({ answer, kept }: ProviderReturn<Attempt>): Promise<void> {
-    const { server, ticket, invitation } = kept
-    hold(kept.opened)
+    const { server, ticket, opened, invitation } = kept
     const body = { ticket, answer, invitation, deviceName: deviceName() }
-    const { isNew, ...tokens } = await device.publicApi(server)(finishProviderSignIn, { body })
-    if (isNew && invitation) hold(null)
+    const { isNew: _, ...tokens } = await device.publicApi(server)(finishProviderSignIn, { body })
     await device.adopt(server, tokens)
+    if (opened) hold({ ...opened, agreed: true })
   }
 
   return {
     finish,
     async start(server, invitation) {
       const { url, ticket } = await device.publicApi(server)(startProviderSignIn, { body: { app } })
-      const returned = await visitProvider(url, { server, ticket, opened, invitation })
+      const returned = await visitProvider(url, { server, ticket, opened: held, invitation })
       if (returned) await finish(returned)
     },
   }

@@ -6,6 +6,7 @@ import { z } from 'zod'
 import { useNavigate } from '../../navigation/routes'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
+import { useInvitation } from '../../state/invitation'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 import { Form } from '../../ui/form/form'
@@ -17,16 +18,16 @@ import { Section } from '../../ui/section'
 import { Text } from '../../ui/text'
 import { AccountRow } from '../account/account-row'
 import { useSignOut } from '../account/use-sign-out'
+import { readPasted } from '../join/pasted-link'
 import { ROLE_LABELS } from '../people/labels'
 import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
-import { accept, readPasted } from './invitation'
 
 const pasted = z.object({ link: z.string().min(1) })
 
 export function GymPickerScreen() {
-  const device = useDevice()
+  const { hold } = useInvitation()
   const navigation = useNavigate()
-  const { account, lostGym } = useDeviceState()
+  const { server, account, lostGym } = useDeviceState()
   const gyms = account?.gyms ?? []
   const form = useForm(pasted, { link: '' })
   const signOut = useSignOut()
@@ -68,8 +69,8 @@ export function GymPickerScreen() {
           form={form}
           guard={false}
           variant="secondary"
-          submitLabel="Join"
-          onSubmit={({ link }) => accept(device, readPasted(link))}
+          submitLabel="Open invitation"
+          onSubmit={({ link }) => hold(readPasted(link, server ?? ''))}
         >
           <TextField control={form.control} name="link" label="Invitation link" kind="url" />
         </Form>

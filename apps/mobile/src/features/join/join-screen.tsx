@@ -1,0 +1,66 @@
+import type { InvitePreview } from '@gym/domain/api/invites'
+import { useEffect } from 'react'
+import { showAddress } from '../../platform/address-bar'
+import { serverAddress } from '../../platform/server-address'
+import { useDeviceState } from '../../state/device'
+import { useInvitation, type HeldInvitation } from '../../state/invitation'
+import { useOffers } from '../../state/offers'
+import { Button } from '../../ui/button'
+import { Facts } from '../../ui/facts'
+import { Loading } from '../../ui/loading'
+import { QueryState } from '../../ui/query-state'
+import { Screen } from '../../ui/screen'
+import { ROLE_LABELS } from '../people/labels'
+import { DeadLink } from './dead-link'
+import { JoinAsAccount } from './join-as-account'
+import { JoinForm } from './join-form'
+import { useOwnLink } from './use-own-link'
+import { usePreview } from './use-preview'
+
+/** All that lies between an invitation link and the pass. */
+export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
+  const { token, server } = invitation
+  const { account } = useDeviceState()
+  const { clear } = useInvitation()
+  const query = usePreview(invitation)
+  const offers = useOffers(server)
+  const { isOwn, leave } = useOwnLink(token, query.data?.person.id)
+  useEffect(() => showAddress(`/join/${token}`), [token])
+
+  if (isOwn) return <Loading />
+  return (
+    <Screen
+      title={query.data?.gym.name ?? 'Invitation'}
+      // A phone has no address bar to say where the password goes.
+      subtitle={serverAddress ? undefined : server}
+      width="narrow"
+    >
+      <QueryState query={query}>
+        {(preview) => (
+          <>
+            {preview && <Invitee {...preview.person} />}
+            {!preview && !account && <DeadLink />}
+            {account ? (
+              <JoinAsAccount invitation={invitation} preview={preview} account={account} onJoined={leave} />
+            ) : (
+              <JoinForm
+                key={preview?.person.id}
+                invitation={invitation}
+                preview={preview}
+                provider={offers?.provider}
+                onDead={query.refetch}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      {(account || !query.data) && !query.isPending && (
+        <Button label={query.data === null ? 'Close' : 'Not now'} variant="quiet" onPress={clear} />
+      )}
+    </Screen>
+  )
+}
+
+const Invitee = ({ name, role }: InvitePreview['person']) => (
+  <Facts facts={{ 'Invitation for': name, Role: ROLE_LABELS[role] }} />
+)

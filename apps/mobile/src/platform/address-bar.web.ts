@@ -1,0 +1,1 @@
+export const showAddress = (path: string): void => history.replaceState(null, '', path)
