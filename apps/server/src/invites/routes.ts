@@ -2,6 +2,7 @@ import { acceptInvite, previewInvite } from '@gym/domain/api/invites'
 import { invitePerson } from '@gym/domain/api/people'
 import { inactiveReason } from '@gym/domain/person'
 import { findUserByEmail } from '../auth/users.ts'
+import { gymMarkView } from '../gyms/memberships.ts'
 import { writeGym } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { publicUrl, route } from '../http/route.ts'
@@ -31,7 +32,7 @@ export const inviteRoutes = [
       .where('id', '=', gymId)
       .executeTakeFirstOrThrow()
     return {
-      gym: { id: gym.id, name: gym.name },
+      gym: { id: gym.id, ...gymMarkView(gym) },
       person: { id, name, role, email },
       hasAccount: email !== null && (await findUserByEmail(context, email)) !== undefined,
     }

@@ -4,10 +4,10 @@ import { token } from './auth.ts'
 import { endpoint } from './endpoint.ts'
 import { id, withReadOnly } from './fields.ts'
 import { invite } from './people.ts'
-import { membership } from './records.ts'
+import { gymMark, membership } from './records.ts'
 
 const invitePreview = z.object({
-  gym: z.object({ id, name: z.string() }),
+  gym: gymMark.extend({ id }),
   person: z.object({ id, name: z.string(), role: z.enum(ROLES), email: z.string().nullable() }),
   hasAccount: z.boolean().describe('Whether that e-mail address already signs in with a password'),
 })

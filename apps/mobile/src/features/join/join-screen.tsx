@@ -1,5 +1,6 @@
 import type { InvitePreview } from '@gym/domain/api/invites'
 import { useEffect } from 'react'
+import { View } from 'react-native'
 import { showAddress } from '../../platform/address-bar'
 import { serverAddress } from '../../platform/server-address'
 import { useDeviceState } from '../../state/device'
@@ -7,9 +8,11 @@ import { useInvitation, type HeldInvitation } from '../../state/invitation'
 import { useOffers } from '../../state/offers'
 import { Button } from '../../ui/button'
 import { Facts } from '../../ui/facts'
+import { GymBand } from '../../ui/gym-band'
 import { Loading } from '../../ui/loading'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
+import { radius } from '../../ui/theme'
 import { ROLE_LABELS } from '../people/labels'
 import { DeadLink } from './dead-link'
 import { JoinAsAccount } from './join-as-account'
@@ -30,7 +33,7 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
   if (isOwn) return <Loading />
   return (
     <Screen
-      title={query.data?.gym.name ?? 'Invitation'}
+      title="Invitation"
       // A phone has no address bar to say where the password goes.
       subtitle={serverAddress ? undefined : server}
       width="narrow"
@@ -38,7 +41,7 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
       <QueryState query={query}>
         {(preview) => (
           <>
-            {preview && <Invitee {...preview.person} />}
+            {preview && <Invitee {...preview} />}
             {!preview && !account && <DeadLink />}
             {account ? (
               <JoinAsAccount invitation={invitation} preview={preview} account={account} onJoined={leave} />
@@ -61,6 +64,9 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
   )
 }
 
-const Invitee = ({ name, role }: InvitePreview['person']) => (
-  <Facts facts={{ 'Invitation for': name, Role: ROLE_LABELS[role] }} />
+const Invitee = ({ gym, person }: InvitePreview) => (
+  <View>
+    <GymBand gym={gym} style={{ borderRadius: radius }} />
+    <Facts facts={{ For: person.name, Role: ROLE_LABELS[person.role] }} />
+  </View>
 )
