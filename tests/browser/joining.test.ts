@@ -35,7 +35,9 @@ test('a newcomer types a password and has their pass, and their link keeps leadi
   })
 
   await t.test('a second press mends a lost reply', async () => {
-    await page.route('**/auth/sign-up', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+    await page
+      .context()
+      .route('**/auth/sign-up', (route) => route.fetch().then(() => route.abort()), { times: 1 })
     await mia.fill('Password', PASSWORD)
     await mia.press('Join')
     await page.getByRole('alert').waitFor()

@@ -59,6 +59,12 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
 
   return (
     <Screen title={title} width="narrow">
+      {offers?.signUp === 'first' && (
+        <Banner
+          message="This server has no account yet."
+          detail="Open the link that it printed when it was set up. To see the link again, run “gym-attendance first-account” on the server."
+        />
+      )}
       {wasSignedOut && <Banner tone="warn" message="You were signed out." />}
       <WaitingElsewhere />
       <Form form={form} guard={false} submitLabel={title} onSubmit={submit}>
