@@ -15,6 +15,8 @@ export const explained =
 
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host)
 
+export const defaultKeyFile = (home: string): string => join(home, '.config', 'gym-attendance', 'master.key')
+
 const path = z.string().transform((value) => resolve(value))
 
 const HTTPS_ONLY = 'Must be an https:// address'
@@ -27,7 +29,7 @@ const variables = z.object({
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// address' }).optional(),
   GYM_DATA_DIR: path.default(join(homedir(), '.local', 'share', 'gym-attendance')),
-  GYM_KEY_FILE: path.default(join(homedir(), '.config', 'gym-attendance', 'master.key')),
+  GYM_KEY_FILE: path.default(defaultKeyFile(homedir())),
   GYM_BACKUP_DIR: path.optional(),
   GYM_BACKUPS_KEPT: z.coerce.number('Must be a number of days').int().min(0).optional(),
   GYM_WEB_DIR: path.optional(),

@@ -1,4 +1,3 @@
-import { createInterface } from 'node:readline/promises'
 import type { Preview, Question } from '@gym/domain/api/imports'
 import { openContext, type Context } from '../context.ts'
 import type { GymRow } from '../db/schema.ts'
@@ -9,6 +8,7 @@ import type { List } from '../import/list/read-list.ts'
 import { SetupError } from '../settings.ts'
 import { describeLine, type ImportOptions } from './import.ts'
 import { limitMemory } from './limit-memory.ts'
+import { agrees } from './agrees.ts'
 import { serverSettings } from './server-settings.ts'
 
 /** Resolves with the questions that the file raised for this gym. */
@@ -23,7 +23,7 @@ export async function importIntoGym(list: List, options: ImportOptions): Promise
     if (preview.plan === null) return preview.questions
     say(describe(gym, preview, list))
     if (options.dryRun) return preview.questions
-    if (!options.yes && !(await agrees()))
+    if (!options.yes && !(await agrees('Import?')))
       throw new SetupError('Nothing was imported. Confirm, or add --yes.')
     await confirm(context, preview.plan, null)
     say('Imported.')
@@ -55,12 +55,4 @@ function describe({ name }: GymRow, { counts, lines }: Preview, list: List): str
     `${name}: ${count(counts.added)} to add, ${count(counts.updated)} to update, ${count(counts.unchanged)} unchanged, ${count(counts.skipped)} skipped.`,
     ...[...lines.updated, ...lines.remarks.filter((line) => !said.has(line))].map(describeLine),
   ].join('\n')
-}
-
-async function agrees(): Promise<boolean> {
-  if (!process.stdin.isTTY) return false
-  const terminal = createInterface({ input: process.stdin, output: process.stderr })
-  const reply = await terminal.question('Import? [y/N] ').catch(() => '')
-  terminal.close()
-  return /^y/i.test(reply)
 }

@@ -12,6 +12,15 @@ program
   .action(async () => (await import('./serve.ts')).serve())
 
 program
+  .command('setup')
+  .description('run it on this machine as a service, with HTTPS by Caddy; safe to repeat')
+  .argument('<host>', 'the name that points at this machine, as in gym.example.com')
+  .option('--dry-run', 'only show what would be written and run')
+  .option('--yes', 'go ahead without asking')
+  .option('--root <folder>', 'write the files under this folder, and leave the commands to you')
+  .action(async (host, options) => (await import('./setup.ts')).setup(host, options))
+
+program
   .command('demo')
   .description('serve a throw-away sample gym, with a sign-in for each role')
   .action(async () => (await import('./demo.ts')).demo())
