@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
-import { globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { globSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -39,6 +39,11 @@ for (const { name, make, installer } of SOURCES) {
     test('gives its version and its commands', async () => {
       assert.equal(await shell().run(command, '--version'), manifest.version)
       assert.match(await shell().run(command, '--help'), /\bserve\b/)
+    })
+
+    test('writes what a server needs to run as a service', async () => {
+      await shell().run(command, 'setup', 'gym.example.com', '--root', 'machine', '--yes')
+      assert.match(readFileSync(join(folder, 'machine/etc/caddy/Caddyfile'), 'utf8'), /^gym\.example\.com \{/)
     })
 
     test('names a bad setting in one line', async () => {
