@@ -8,6 +8,7 @@ import { gymRoutes } from './gyms/routes.ts'
 import { scannerRoutes } from './gyms/scanner-routes.ts'
 import type { Route } from './http/route.ts'
 import { importRoutes } from './import/routes.ts'
+import { linkedAccountRoutes } from './invites/account-routes.ts'
 import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
 import { reportFaultRoute } from './monitoring/routes.ts'
@@ -32,6 +33,7 @@ export const ROUTES: readonly Route[] = [
   ...scannerRoutes,
   ...inviteRoutes,
   ...bulkInviteRoutes,
+  ...linkedAccountRoutes,
   lockToScanningRoute,
   reportFaultRoute,
   ...peopleRoutes,

@@ -7,6 +7,7 @@ import { createVault, type Vault } from '../crypto/vault.ts'
 import type { Store } from '../db/engine.ts'
 import { newEpoch } from '../gyms/create-gym.ts'
 import { writeGymWithin } from '../gyms/write-gym.ts'
+import { CLOSED } from '../invites/invites.ts'
 import { rotatePassKey } from '../people/save-people.ts'
 import { eraseEveryAnswer } from '../repeats/kept-writes.ts'
 import type { Settings } from '../settings.ts'
@@ -76,7 +77,7 @@ async function endOldAccess(store: Store, now: number, keepSignIns: boolean): Pr
   if (keepSignIns) return
   await db.updateTable('devices').set({ endedAt: now }).where('endedAt', 'is', null).execute()
   await db.deleteFrom('gymDevices').execute()
-  await db.deleteFrom('invites').execute()
+  await db.updateTable('invites').set(CLOSED).execute()
   // They hold the tokens, links and passes that end here.
   await eraseEveryAnswer(store)
 }

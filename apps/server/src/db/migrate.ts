@@ -8,6 +8,7 @@ import * as keptWrites from './migrations/004-kept-writes.ts'
 import * as photoTimes from './migrations/005-photo-times.ts'
 import * as punches from './migrations/006-punches.ts'
 import * as logos from './migrations/007-logos.ts'
+import * as outdatedInvites from './migrations/008-outdated-invites.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-photo-times': photoTimes,
   '006-punches': punches,
   '007-logos': logos,
+  '008-outdated-invites': outdatedInvites,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

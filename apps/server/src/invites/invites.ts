@@ -7,7 +7,9 @@ import type { GymWrite } from '../gyms/write-gym.ts'
 import { HttpError } from '../http/errors.ts'
 
 const GOOD_FOR = 14 * DAY
-const CLOSED = { expiresAt: 0 }
+
+/** A used or voided link keeps its row, so that the account which used it is known when it comes back. */
+export const CLOSED = { expiresAt: 0 }
 
 export interface Invite {
   personId: string
@@ -16,28 +18,23 @@ export interface Invite {
   expiresAt: string
 }
 
+/** It works once it is saved. */
+export function newInvite(personId: string, origin: string, now: number): Invite {
+  const token = randomBytes(24).toString('base64url')
+  return { personId, token, url: `${origin}/join/${token}`, expiresAt: toIso(now + GOOD_FOR) }
+}
+
 /** Each replaces any earlier invitation of that person. Only a hash of the token is kept. */
-export async function createInvites(
-  write: GymWrite,
-  personIds: readonly string[],
-  origin: string,
-): Promise<Invite[]> {
-  const expiresAt = write.now + GOOD_FOR
-  const invites = personIds.map((personId) => {
-    const token = randomBytes(24).toString('base64url')
-    return { personId, token, url: `${origin}/join/${token}`, expiresAt: toIso(expiresAt) }
-  })
-  const rows = invites.map(({ personId, token }) => ({
+export async function saveInvites(write: GymWrite, invites: readonly Invite[]): Promise<void> {
+  const rows = invites.map(({ personId, token, expiresAt }) => ({
     personId,
     gymId: write.gym.id,
     tokenDigest: write.vault.digest('invite', token),
-    expiresAt,
+    expiresAt: Date.parse(expiresAt),
   }))
   await putRows(write, 'invites', rows, ['personId'])
-  return invites
 }
 
-/** The row stays, so that the account which used a link is known when it comes back through it. */
 export async function closeInvites({ db, engine }: Store, personIds: string[]): Promise<void> {
   if (personIds.length === 0) return
   await db.updateTable('invites').set(CLOSED).where(engine.among('personId', personIds)).execute()

@@ -1,4 +1,4 @@
-import { acceptInvite, previewInvite } from '@gym/domain/api/invites'
+import { acceptInvite, listOpenInvites, previewInvite } from '@gym/domain/api/invites'
 import { invitePerson } from '@gym/domain/api/people'
 import { inactiveReason } from '@gym/domain/person'
 import { findUserByEmail } from '../auth/users.ts'
@@ -7,7 +7,7 @@ import { writeGym } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { publicUrl, route } from '../http/route.ts'
 import { requirePerson } from '../people/read-people.ts'
-import { createInvites, requireInvite, type Invite } from './invites.ts'
+import { newInvite, requireInvite, saveInvites } from './invites.ts'
 import { joinedThrough, redeemInvite } from './redeem-invite.ts'
 import { onJoining } from './rejoining.ts'
 
@@ -16,11 +16,17 @@ export const inviteRoutes = [
     writeGym(context, caller, async (write) => {
       const person = await requirePerson(write, params.id, params.pid)
       if (person.userId) throw conflict('already_linked', 'This person already has an account.')
-      const [invite] = await createInvites(write, [person.id], publicUrl(context, http))
+      const invite = newInvite(person.id, publicUrl(context, http), write.now)
+      await saveInvites(write, [invite])
       const inactive = inactiveReason(await onJoining(write, person), write.calendar.dayOf(write.now))
-      return { ...(invite as Invite), inactive }
+      return { ...invite, inactive }
     }),
   ),
+
+  route(listOpenInvites, async ({ params }, { db, now }) => {
+    const open = db.selectFrom('invites').where('gymId', '=', params.id).where('expiresAt', '>', now())
+    return { personIds: (await open.select('personId').execute()).map(({ personId }) => personId) }
+  }),
 
   route(previewInvite, async ({ body, http }, context) => {
     await context.rateLimits.addressAttempts.spend(http.ip)

@@ -29,7 +29,8 @@ export async function checkPeople(write: GymWrite, changes: readonly PersonChang
   await checkGuardians(write, changes)
 }
 
-const runsTheGym = (person: StoredPerson | null): boolean => person?.role === 'owner' && person.holdsKey
+export const runsTheGym = (person: StoredPerson | null): boolean =>
+  person?.role === 'owner' && person.holdsKey
 
 export const losesTheGym = ({ before, after }: PersonChange): boolean =>
   runsTheGym(before) && !runsTheGym(after)

@@ -3,7 +3,7 @@ import { audit } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import { createPassKey } from '../gyms/pass-keys.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
-import { voidStaffInvites } from '../invites/invites.ts'
+import { closeInvites, voidStaffInvites } from '../invites/invites.ts'
 import { checkPeople, countPeople, losesTheGym } from './check-people.ts'
 import { requirePerson } from './read-people.ts'
 import { recordChanges, type PersonChange } from './record-changes.ts'
@@ -22,6 +22,10 @@ export async function savePeople(write: GymWrite, wanted: readonly PersonChange[
   )
   await checkPeople(write, changes)
   await recordChanges(write, changes)
+  await closeInvites(
+    write,
+    changes.flatMap(({ before, after }) => (before && before.role !== after.role ? after.id : [])),
+  )
   if (changes.some(losesTheGym)) await voidStaffInvites(write)
 
   const formerHolders = changes.flatMap(({ before, after }) =>

@@ -38,7 +38,9 @@ export function InvitationDialog({
       onClose={onClose}
       actions={<Button label="Share link" variant="primary" {...share} />}
     >
-      <Text>Send them this link, or let them scan it. It works once, for 14 days.</Text>
+      <Text>
+        Send them this link, or let them scan it. It works once, for 14 days, and replaces any earlier link.
+      </Text>
       {staysOut && (
         <Banner
           tone="warn"

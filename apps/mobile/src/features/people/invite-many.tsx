@@ -1,5 +1,6 @@
 import { getOffers } from '@gym/domain/api/auth'
 import { exportInvites, mailInvites } from '@gym/domain/api/bulk'
+import { listOpenInvites } from '@gym/domain/api/invites'
 import type { Person } from '@gym/domain/api/records'
 import { LIMITS } from '@gym/domain/limits'
 import { canBeInvited } from '@gym/domain/person'
@@ -10,6 +11,7 @@ import { csvDecimal, useDownload } from '../../state/download'
 import { useGym } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
+import { useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
 import { Progress } from '../../ui/progress'
 import { Text } from '../../ui/text'
@@ -40,13 +42,28 @@ export function InviteManyButton({ personIds }: { personIds: string[] }) {
 /** A new link replaces the last, so whoever has been mailed theirs is left out of what follows. */
 function InviteDialog({ people, canMail, onClose }: Invitees & { onClose(): void }) {
   const gym = useGym()
+  const confirm = useConfirm()
   const download = useDownload()
   const [sent, setSent] = useState<ReadonlySet<string>>(new Set())
   const [refused, setRefused] = useState(0)
   const left = people.filter(({ id }) => !sent.has(id))
   const mailable = canMail ? left.filter(({ email }) => email).map(({ id }) => id) : []
 
+  /** Asks the server each time: the earlier links may be from another day, or from another owner. */
+  async function mayReplaceLinks(ids: string[]): Promise<boolean> {
+    const open = new Set((await gym.call(listOpenInvites)).personIds)
+    const count = ids.filter((id) => open.has(id)).length
+    if (count === 0) return true
+    return confirm({
+      title: `Replace the links of ${countPeople(count)}?`,
+      message: 'The links that were saved or sent for them before stop working. They will need the new ones.',
+      confirmLabel: 'Replace links',
+      danger: true,
+    })
+  }
+
   const mail = useAction(async () => {
+    if (!(await mayReplaceLinks(mailable))) return
     setRefused(0)
     for (let start = 0; start < mailable.length; start += LIMITS.lettersPerRequest) {
       const personIds = mailable.slice(start, start + LIMITS.lettersPerRequest)
@@ -55,11 +72,11 @@ function InviteDialog({ people, canMail, onClose }: Invitees & { onClose(): void
       setRefused((before) => before + personIds.length - sentTo.length)
     }
   })
-  const save = useAction(() =>
-    download('invitations.csv', exportInvites, {
-      body: { personIds: left.map(({ id }) => id), decimal: csvDecimal() },
-    }),
-  )
+  const save = useAction(async () => {
+    const personIds = left.map(({ id }) => id)
+    if (!(await mayReplaceLinks(personIds))) return
+    await download('invitations.csv', exportInvites, { body: { personIds, decimal: csvDecimal() } })
+  })
 
   return (
     <Dialog

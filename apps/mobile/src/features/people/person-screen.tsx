@@ -21,6 +21,7 @@ import { MainButton } from '../../ui/title-buttons'
 import { FreezesSection } from '../freezes/freezes-section'
 import { describeScan } from '../pass/describe-scan'
 import { PersonPhoto } from '../photos/person-photo'
+import { AccountSection } from './account-section'
 import { ROLE_LABELS } from './labels'
 import { MembershipSection } from './membership-section'
 import { PassSection } from './pass-section'
@@ -44,6 +45,7 @@ export function PersonScreen() {
             <Details person={person} />
             <PassSection person={person} />
             <MembershipSection person={person} />
+            {person.authUid ? <AccountSection person={person} /> : null}
           </Stack>
           <Stack gap="xl">
             <FreezesSection person={person} />
