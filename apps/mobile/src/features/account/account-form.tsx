@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { serverAddress } from '../../platform/server-address'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
+import { parseInvitation, useInvitation } from '../../state/invitation'
 import { useOffers } from '../../state/offers'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
@@ -43,6 +44,8 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
   const server = useWatch({ control, name: 'server' })
   const offers = useOffers(server)
   const byInvitation = offers?.signUp === 'invited'
+  const { hold } = useInvitation()
+  const pasted = parseInvitation(server)
   const [forgot, setForgot] = useState(false)
   const provider = useProviderSignIn()
   const viaProvider = useAction(async () => provider.start(server, pastedToken()))
@@ -68,7 +71,16 @@ export function AccountForm({ isNew, children }: { isNew: boolean; children?: Re
       {wasSignedOut && <Banner tone="warn" message="You were signed out." />}
       <WaitingElsewhere />
       <Form form={form} guard={false} submitLabel={title} onSubmit={submit}>
-        {!serverAddress && <TextField control={control} name="server" label="Server address" kind="url" />}
+        {!serverAddress && (
+          <TextField
+            control={control}
+            name="server"
+            label="Server address"
+            hint="Or paste your invitation link."
+            kind="url"
+          />
+        )}
+        {pasted && <Button label="Open invitation" variant="primary" onPress={() => hold(pasted)} />}
         {isNew && byInvitation && (
           <TextField
             control={control}
