@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { isSignUpOpen } from '@gym/server/auth/sign-up-rule'
 import { readSettings } from '@gym/server/settings'
 import { apiClient, PASSWORD, signUp } from '../support/api.ts'
+import { backupOf, goBackTo } from '../support/backups.ts'
 import { testProvider } from '../support/provider.ts'
 import { rawRequest } from '../support/raw-request.ts'
 import { runCommand, serverProcess } from '../support/server-process.ts'
@@ -71,6 +72,15 @@ test('a used link stays dead when its account is deleted, and the server has a n
   const fresh = await server.firstAccountToken()
   assert.equal(await signUpAs(server, 'sam', used), 'first_link_needed')
   assert.equal(await signUpAs(server, 'olga', fresh), 'made')
+})
+
+test('a used link stays dead when a backup from before its use is restored', async (t) => {
+  const server = await testServer(t, { env: PUBLISHED })
+  const used = await server.firstAccountToken()
+  const backup = await backupOf(t, server)
+  await signUp(server.url, 'Olga', used)
+  await goBackTo(server, backup)
+  assert.equal(await signUpAs(server, 'sam', used), 'first_link_needed')
 })
 
 test('the first account needs the link through the provider too', async (t) => {

@@ -32,6 +32,7 @@ export type TabRoutes = Record<
 export type Routes = TabRoutes & {
   SignIn: undefined
   SignUp: undefined
+  FirstAccount: { token: string }
   SigningIn: undefined
   NewPassword: { token: string }
   Account: undefined

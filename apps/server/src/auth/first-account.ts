@@ -34,5 +34,9 @@ export async function spendFirstAccountToken(store: Store, token: string): Promi
   return numDeletedRows > 0
 }
 
+export async function voidFirstAccountToken({ db }: Store): Promise<void> {
+  await db.deleteFrom('serverFacts').where('name', '=', SEED).execute()
+}
+
 const isSame = (one: Buffer, other: Buffer): boolean =>
   one.length === other.length && timingSafeEqual(one, other)

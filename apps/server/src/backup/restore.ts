@@ -2,6 +2,7 @@ import { createCalendar } from '@gym/domain/calendar'
 import { toIso } from '@gym/domain/time'
 import type { Logger } from 'pino'
 import { audit } from '../audit/audit.ts'
+import { voidFirstAccountToken } from '../auth/first-account.ts'
 import { loadMasterKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
 import type { Store } from '../db/engine.ts'
@@ -72,7 +73,8 @@ export async function restoreBackup(
 
 async function endOldAccess(store: Store, now: number, keepSignIns: boolean): Promise<void> {
   const { db } = store
-  // A link for a new password may have been used since.
+  // A link for the first account or a new password may have been used since.
+  await voidFirstAccountToken(store)
   await db.updateTable('users').set({ resetDigest: null, resetExpiresAt: null }).execute()
   if (keepSignIns) return
   await db.updateTable('devices').set({ endedAt: now }).where('endedAt', 'is', null).execute()
