@@ -11,7 +11,10 @@ function noteHardware() {
     getUserMedia()
   )
   window.wakeLocks = 0
-  navigator.wakeLock.request = async () => (window.wakeLocks++, { release: () => window.wakeLocks-- })
+  navigator.wakeLock.request = async () => (
+    window.wakeLocks++,
+    { released: false, release: () => window.wakeLocks-- }
+  )
 }
 
 test("an owner's tablet as a kiosk", async (t) => {

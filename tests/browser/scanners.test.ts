@@ -81,8 +81,8 @@ test('the camera reads key tags in the common barcodes, offline', async (t) => {
 /** Notes the sounds played, the words spoken and what is asked of the camera, which is given a torch. */
 function listenIn() {
   const heard = (window.heard = { sounds: [], spoken: [], cameras: [], torch: [] })
-  HTMLMediaElement.prototype.play = async function () {
-    heard.sounds.push(await (await fetch(this.src)).text())
+  AudioBufferSourceNode.prototype.start = function () {
+    heard.sounds.push(this.buffer.getChannelData(0).join())
   }
   const { getUserMedia } = navigator.mediaDevices
   navigator.mediaDevices.getUserMedia = (wanted) => (

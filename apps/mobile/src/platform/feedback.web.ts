@@ -1,19 +1,20 @@
-import { useState } from 'react'
-import { sounds, type Feedback, type Signal } from './sounds'
+import { useEffect } from 'react'
+import type { Feedback } from './sounds'
+import { openSpeaker, type Speaker } from './speaker.web'
 
 const vibrations = { accepted: [40], duplicate: [60, 80, 60], refused: [400] }
 
-function loadFeedback(): Feedback {
-  const load = (signal: Signal): HTMLAudioElement => new Audio(String(sounds[signal]))
-  const players = { accepted: load('accepted'), duplicate: load('duplicate'), refused: load('refused') }
-  return (signal, { muted }) => {
-    // Browsers allow neither sound nor vibration until someone has touched the page.
-    if ('vibrate' in navigator && navigator.userActivation.hasBeenActive)
-      navigator.vibrate(vibrations[signal])
-    if (muted) return
-    players[signal].currentTime = 0
-    players[signal].play().catch(() => undefined)
-  }
+let speaker: Speaker | undefined
+
+const giveFeedback: Feedback = (signal, { muted }) => {
+  // Browsers allow no vibration until someone has touched the page.
+  if ('vibrate' in navigator && navigator.userActivation.hasBeenActive) navigator.vibrate(vibrations[signal])
+  if (!muted) speaker?.play(signal)
 }
 
-export const useFeedback = (): Feedback => useState(loadFeedback)[0]
+export function useFeedback(): Feedback {
+  useEffect(() => {
+    speaker ??= openSpeaker()
+  }, [])
+  return giveFeedback
+}
