@@ -15,6 +15,7 @@ export const SUITES = {
   app: ['apps/mobile/**/*.test.{ts,tsx}'],
   install: ['tests/install/*.test.ts'],
   browser: ['tests/browser/**/*.test.ts'],
+  engines: ['tests/engines/*.test.ts'],
   postgres: ['tests/postgres/**/*.test.ts', ...againstServer],
 }
 
