@@ -38,16 +38,23 @@ test('a desk tablet without a rear camera may install the app', () => {
   })
 })
 
+test('Android does not restart the app when a Bluetooth scanner connects', () => {
+  expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation', 'orientation']),
+  )
+})
+
 test('Android keeps the gym’s data out of backups', () => {
   expect(application.$['android:allowBackup']).toBe('false')
 })
 
-test('iOS is asked only for what the app uses, each time with a reason', () => {
+test('iOS has a reason for all that the app uses, and for the microphone that the App Store asks about', () => {
   const reasons = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'))
   const reason = expect.stringMatching(/^Gym Attendance /)
   expect(Object.fromEntries(reasons)).toEqual({
     NSCameraUsageDescription: reason,
     NSLocalNetworkUsageDescription: reason,
+    NSMicrophoneUsageDescription: expect.stringMatching(/^Gym Attendance .* never records/),
     NSPhotoLibraryUsageDescription: reason,
   })
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined()

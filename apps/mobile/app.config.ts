@@ -6,6 +6,9 @@ const appId = process.env.APP_ID ?? 'org.gymattendance.app'
 /** With the server's host name, its invitation links open in the app. */
 const linkHost = process.env.APP_LINK_HOST
 const cameraPermission = 'Gym Attendance uses the camera to scan passes and to take members’ photos.'
+/** The App Store wants a reason for any code that could record, which expo-audio has. */
+const microphonePermission =
+  'Gym Attendance only plays sounds. It never records, and does not need the microphone.'
 
 export default {
   name: 'Gym Attendance',
@@ -51,18 +54,17 @@ export default {
     ],
   },
   web: { output: 'single' },
+  // Otherwise whatever two lazy parts share is downloaded at the start.
+  experiments: { chunking: { mode: 'granular' } },
   plugins: [
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
+    ['expo-camera', { cameraPermission, microphonePermission, recordAudioAndroid: false }],
+    ['expo-audio', { microphonePermission, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     [
       'expo-image-picker',
       {
         cameraPermission,
         photosPermission: 'Gym Attendance uses the photo you choose so that staff can recognise a member.',
-        microphonePermission: false,
+        microphonePermission,
       },
     ],
     ['expo-font', { fonts: ['@expo-google-fonts/zilla-slab/600SemiBold/ZillaSlab_600SemiBold.ttf'] }],
@@ -70,5 +72,6 @@ export default {
     ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 120, backgroundColor: NAVY }],
     './plugins/with-databases-out-of-backups',
     './plugins/with-optional-camera',
+    './plugins/with-scanner-reconnects',
   ],
 } satisfies ExpoConfig
