@@ -15,8 +15,11 @@ function parseLetter(raw) {
   return { subject: header('Subject'), text: decoders[header('Content-Transfer-Encoding')]?.() ?? body }
 }
 
-/** A real mail server on loopback. Give `env` to `testServer`. It refuses recipients at refused.example. */
-export async function testMailServer(t) {
+/**
+ * A real mail server on loopback. Give `env` to `testServer`. It refuses recipients at refused.example.
+ * `settings` are smtp-server's.
+ */
+export async function testMailServer(t, settings = {}) {
   const letters = []
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
@@ -31,13 +34,14 @@ export async function testMailServer(t) {
       letters.push({ to: envelope.rcptTo.map(({ address }) => address), ...parseLetter(await text(stream)) })
       done()
     },
+    ...settings,
   })
   await once(smtp.listen(0, '127.0.0.1'), 'listening')
   defer(t, () => new Promise((resolve) => smtp.close(resolve)))
   const env = {
-    GYM_SMTP_URL: `smtp://gym:p%40ss@127.0.0.1:${smtp.server.address().port}`,
+    GYM_SMTP_URL: `${settings.secure ? 'smtps' : 'smtp'}://gym:p%40ss@127.0.0.1:${smtp.server.address().port}`,
     GYM_MAIL_FROM: 'North Studio <desk@gym.example>',
     GYM_PUBLIC_URL: 'https://gym.example',
   }
-  return { letters, env }
+  return { letters, env, smtp }
 }

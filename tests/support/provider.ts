@@ -8,15 +8,31 @@ import { defer } from './cleanup.ts'
 const SIGN_IN_PAGE = `<!doctype html><title>Club ID</title><form method="post">
   <label>User name <input name="subject"></label><button>Allow</button><button name="deny" value="1">Deny</button>`
 
+const SECRET = 'a-secret_1'
+
+function divert(t, { origin, host }, loopback) {
+  const send = fetch
+  t.mock.method(globalThis, 'fetch', (address, options) => {
+    if (new URL(address).origin !== origin) return send(address, options)
+    const headers = new Headers(options.headers)
+    headers.set('x-forwarded-host', host)
+    headers.set('x-forwarded-proto', 'https')
+    return send(String(address).replace(origin, loopback), { ...options, headers })
+  })
+}
+
 /**
  * A real OpenID Connect provider on loopback, which insists on PKCE. `people` holds each subject's claims.
- * Give `env` to the server, then `register` the server.
+ * Give `env` to the server, then `register` the server. `settings` are oidc-provider's, and `middleware` runs before it.
+ * With an `issuer`, this process's requests to that address arrive here instead.
  */
-export async function testProvider(t, people) {
+export async function testProvider(t, people, { issuer, settings, middleware } = {}) {
   const http = createServer()
   await once(http.listen(0, '127.0.0.1'), 'listening')
   defer(t, () => http.close().closeAllConnections())
-  const url = `http://127.0.0.1:${http.address().port}`
+  const loopback = `http://127.0.0.1:${http.address().port}`
+  const url = issuer ?? loopback
+  if (issuer) divert(t, new URL(issuer), loopback)
 
   function register(server) {
     const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 })
@@ -24,7 +40,7 @@ export async function testProvider(t, people) {
       clients: [
         {
           client_id: 'gym',
-          client_secret: 'secret',
+          client_secret: SECRET,
           redirect_uris: [`${server.url}/auth/provider/callback`],
         },
       ],
@@ -34,7 +50,10 @@ export async function testProvider(t, people) {
       features: { devInteractions: { enabled: false } },
       ttl: { AccessToken: 600, Grant: 600, IdToken: 600, Interaction: 600, Session: 600 },
       findAccount: (_, sub) => ({ accountId: sub, claims: () => ({ sub, ...people[sub] }) }),
+      ...settings,
     })
+    provider.proxy = true
+    if (middleware) provider.use(middleware)
     const handle = provider.callback()
 
     async function decide(form) {
@@ -42,7 +61,7 @@ export async function testProvider(t, people) {
       const accountId = form.get('subject')
       const grant = new provider.Grant({ accountId, clientId: 'gym' })
       grant.addOIDCScope('openid email profile')
-      return { login: { accountId }, consent: { grantId: await grant.save() } }
+      return { select_account: {}, login: { accountId }, consent: { grantId: await grant.save() } }
     }
 
     http.on('request', async (request, response) => {
@@ -56,26 +75,33 @@ export async function testProvider(t, people) {
     })
   }
 
-  /** Fills in the provider's page as a browser would, and gives the address that the gym's server sends it on to. */
-  async function visit(start, form) {
-    const cookies = new Map()
-    for (let address = new URL(start); ;) {
-      const isForm = address.pathname.startsWith('/interaction/')
-      const { headers } = await fetch(address, {
+  /**
+   * Fills in the provider's page as a browser would, and gives the address that the gym's server sends it on to.
+   * Visits with the same `cookies` are made in one browser.
+   */
+  async function visit(start, form, cookies = new Map()) {
+    for (let address = new URL(start), fields; ;) {
+      const response = await fetch(address, {
         redirect: 'manual',
         headers: { cookie: [...cookies.values()].join('; ') },
-        ...(isForm && { method: 'POST', body: new URLSearchParams(form) }),
+        ...(fields && { method: 'POST', body: new URLSearchParams(fields) }),
       })
+      const { headers } = response
       if (address.origin !== url) return headers.get('location')
       for (const cookie of headers.getSetCookie()) cookies.set(cookie.split('=')[0], cookie.split(';')[0])
-      address = new URL(headers.get('location'), address)
+      // A change of account goes through a page that submits itself.
+      const page = await response.text()
+      const action = /<form method="post" action="([^"]+)"/.exec(page)?.[1]
+      const inputs = [...page.matchAll(/name="(\w+)" value="([^"]*)"/g)].map((match) => match.slice(1))
+      address = new URL(action ?? headers.get('location'), address)
+      fields = address.pathname.startsWith('/interaction/') ? form : action && inputs
     }
   }
 
   const env = {
     GYM_OIDC_ISSUER: url,
     GYM_OIDC_CLIENT_ID: 'gym',
-    GYM_OIDC_CLIENT_SECRET: 'secret',
+    GYM_OIDC_CLIENT_SECRET: SECRET,
     GYM_OIDC_NAME: 'Club ID',
   }
   return { url, env, register, visit, stop: () => http.close().closeAllConnections() }

@@ -11,7 +11,8 @@ export interface ProviderReturn<Kept> {
 
 /** Shows the provider's page in the system browser. Null if it was closed, or if this page is being left for it. */
 export async function visitProvider<Kept>(url: string, kept: Kept): Promise<ProviderReturn<Kept> | null> {
-  const result = await openAuthSessionAsync(url, RETURN_ADDRESSES.phone)
+  // Then iOS keeps no cookie, with which the next person at a shared desk could sign in as this one.
+  const result = await openAuthSessionAsync(url, RETURN_ADDRESSES.phone, { preferEphemeralSession: true })
   return result.type === 'success' ? { answer: result.url.split(/[?#]/)[1] ?? '', kept } : null
 }
 

@@ -28,6 +28,7 @@ export interface Provider {
 }
 
 const TIMEOUT_SECONDS = 5
+const GOOGLE = 'accounts.google.com'
 
 export function createProvider(settings: Settings): Provider | null {
   const { GYM_OIDC_ISSUER, GYM_OIDC_CLIENT_ID: clientId, GYM_OIDC_CLIENT_SECRET: secret } = settings
@@ -51,7 +52,8 @@ export function createProvider(settings: Settings): Provider | null {
         redirect_uri: redirectUri,
         scope: 'openid email profile',
         // At a shared desk, the provider's cookie would let the next person in as the last one.
-        prompt: 'login',
+        // Google ignores `login`. The most it does is ask which account, and others refuse the two together.
+        prompt: new URL(GYM_OIDC_ISSUER).host === GOOGLE ? 'select_account' : 'login',
         state,
         nonce,
         code_challenge: await oidc.calculatePKCECodeChallenge(verifier),
@@ -76,16 +78,18 @@ export function createProvider(settings: Settings): Provider | null {
   }
 }
 
-/** Basic is the standard's default, and what a provider that lists no methods takes. */
+/** Google and others offer Basic, but refuse it as the standard encodes it. It is left for those that offer no POST. */
 const withSecret =
   (secret: string): oidc.ClientAuth =>
   (server, ...request) => {
-    const takesBasic = server.token_endpoint_auth_methods_supported?.includes('client_secret_basic') ?? true
-    return (takesBasic ? oidc.ClientSecretBasic : oidc.ClientSecretPost)(secret)(server, ...request)
+    const takesPost = server.token_endpoint_auth_methods_supported?.includes('client_secret_post')
+    return (takesPost ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(secret)(server, ...request)
   }
 
 function detailsIn(claims: Record<string, unknown>): UserDetails {
-  const verified = (claims.email_verified === true && email.safeParse(claims.email).data) || null
+  // Microsoft's word for it is "e-mail domain owner verified".
+  const verified =
+    ((claims.email_verified ?? claims.xms_edov) === true && email.safeParse(claims.email).data) || null
   const shown = name.safeParse(claims.name).data ?? verified?.slice(0, LIMITS.nameLength) ?? 'Unnamed'
   return { name: shown, email: verified }
 }
