@@ -32,6 +32,7 @@ async function openDialog(content) {
       </ToastProvider>
     </SafeAreaProvider>,
   )
+  await screen.findByText('Correct shift')
   const [modal] = screen.container.queryAll(({ type }) => type === 'Modal')
   return { onClose, inside: within(modal), back: () => act(async () => void modal.props.onRequestClose()) }
 }
@@ -42,7 +43,7 @@ test('Back closes a dialog that has nothing unsaved', async () => {
   expect(onClose).toHaveBeenCalledTimes(1)
 })
 
-test('unsaved changes are asked about from inside the dialog, where iOS can show the question', async () => {
+test('unsaved changes are asked about in front of the dialog', async () => {
   const { onClose, inside, back } = await openDialog(<DiscardGuard unsaved />)
   await back()
   await fireEvent.press(inside.getByRole('button', { name: 'Keep editing' }))

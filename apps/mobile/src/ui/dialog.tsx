@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x'
 import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFocusReturn } from '../platform/keyboard-focus'
 import { ListeningModal } from '../platform/listening-modal'
 import { IconButton } from './icon-button'
 import { useOverlayRegion } from './overlay'
+import { SingleModal } from './single-modal'
 import { Inline } from './stack'
 import { Heading } from './text'
 import { radius, space, useTheme } from './theme'
@@ -24,6 +25,8 @@ interface DialogProps {
 }
 
 type MayClose = () => Promise<boolean>
+
+const AppModal = Platform.OS === 'ios' ? SingleModal : Modal
 
 const ObjectionsContext = createContext<Set<MayClose> | null>(null)
 
@@ -57,7 +60,7 @@ export function Dialog({ title, onClose, actions, scroll = true, firstField, chi
     onClose()
   }
 
-  const Frame = use(KeepingKeyboard) ? ListeningModal : Modal
+  const Frame = use(KeepingKeyboard) ? ListeningModal : AppModal
   const body = <ObjectionsContext value={objections}>{children}</ObjectionsContext>
   return (
     <Frame

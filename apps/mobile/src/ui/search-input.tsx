@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { IconButton } from './icon-button'
 import { Input, type InputProps } from './input'
 
@@ -9,6 +10,15 @@ interface SearchInputProps extends Omit<InputProps, 'onChange'> {
 }
 
 export function SearchInput({ value, onChange, ...props }: SearchInputProps) {
+  // In a dialog over another, `value` comes back a render late on iOS, which would take back the last letter meanwhile.
+  const [typed, setTyped] = useState({ over: value, text: value })
+  if (typed.over !== value) setTyped({ over: value, text: value })
+
+  function type(text: string) {
+    setTyped({ over: value, text })
+    onChange(text)
+  }
+
   return (
     <Input
       role="searchbox"
@@ -19,8 +29,8 @@ export function SearchInput({ value, onChange, ...props }: SearchInputProps) {
       autoCorrect={false}
       autoComplete="off"
       {...props}
-      value={value}
-      onChangeText={onChange}
+      value={typed.text}
+      onChangeText={type}
       trailing={
         value !== '' && (
           <IconButton icon={X} label="Clear search" color="muted" onPress={() => onChange('')} />
