@@ -18,7 +18,7 @@ interface DiscardGuardProps {
 
 /** Asks before a screen, dialog or page closes on unsaved changes. A save that is under way may close the first two. */
 export function DiscardGuard(props: DiscardGuardProps) {
-  // iOS shows a second dialog only if it is rendered inside the first.
+  // Asked from here, the question is in front of this form's dialog, and goes when that does.
   return (
     <ConfirmProvider>
       <Guard {...props} />
