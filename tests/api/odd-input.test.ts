@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { changes } from '@gym/domain/api/sync'
+import { createResetLink } from '@gym/server/auth/password-resets'
 import { ROUTES } from '@gym/server/routes'
 import * as fc from 'fast-check'
 import { freePort } from '../../scripts/free-port.ts'
@@ -10,7 +11,6 @@ import { oddInput } from '../support/odd-input.ts'
 import { photoOf, RED } from '../support/pictures.ts'
 import { testProvider } from '../support/provider.ts'
 import { testServer } from '../support/server.ts'
-import { until } from '../support/until.ts'
 
 const RUNS = Number(process.env.ODD_INPUT_RUNS ?? 12)
 const YOGA = {
@@ -77,6 +77,17 @@ const LIST = Buffer.from('Name,E-mail\nAda Stone,ada@example.com\n')
 
 const FILES = { 'application/octet-stream': LIST, 'image/jpeg': photoOf(RED) }
 
+async function aResetLink({ server: { context, url, clock }, gym }) {
+  const link = await createResetLink(context, gym.owner.email, url, clock.now())
+  return { body: { token: link.split('/').at(-1) } }
+}
+
+async function anInvitation({ server }) {
+  const other = await testGym(server)
+  const { token } = await other.owner.post(`${other.path}/people/${(await other.add('Guest')).id}/invite`)
+  return { body: { token } }
+}
+
 /** What no generator can guess. Laid over an odd request, it lets the rest of that reach the code behind the check. */
 const GENUINE = {
   'POST /auth/sign-in': ({ gym: { owner } }) => ({ body: { email: owner.email, password: owner.password } }),
@@ -88,21 +99,17 @@ const GENUINE = {
   },
   'PATCH /gyms/:id/shifts/:shiftId': () => ({ body: WORKED }),
   'PUT /gyms/:id/shifts/:shiftId/check': () => ({ body: WORKED }),
-  async 'POST /auth/reset-password'({ gym: { owner }, letters }) {
-    await owner.post('/auth/forgot-password', { email: owner.email })
-    const { text } = await until(() => letters.find(({ to }) => to.includes(owner.email)))
-    return { body: { token: /\/new-password\/(\S+)/.exec(text)[1] } }
-  },
+  'POST /auth/reset-password': aResetLink,
+  'POST /auth/reset-password/check': aResetLink,
+  'POST /me/email': ({ gym }) => ({ body: { email: 'new@example.org', password: gym.owner.password } }),
+  'POST /gyms/:id/delete': ({ gym }) => ({ body: { name: gym.name, password: gym.owner.password } }),
   async 'POST /auth/provider/finish'({ gym, provider }) {
     const { url, ticket } = await gym.owner.post('/auth/provider/start', { app: 'phone' })
     const [, answer] = (await provider.visit(url, { subject: 'mia' })).split('?')
     return { body: { ticket, answer, invitation: undefined } }
   },
-  async 'POST /invites/accept'({ server }) {
-    const other = await testGym(server)
-    const { token } = await other.owner.post(`${other.path}/people/${(await other.add('Guest')).id}/invite`)
-    return { body: { token } }
-  },
+  'POST /invites/accept': anInvitation,
+  'POST /invites/preview': anInvitation,
   async 'POST /gyms/:id/import'({ gym }) {
     const { plan } = await gym.owner.post(`${gym.path}/import/preview`, LIST)
     return { query: { answers: '{}', plan } }
@@ -160,7 +167,7 @@ const wasServed = ({ status, body }) =>
 
 test('odd input gets an answer or a refusal that says why, on every route, and never a server error', async (t) => {
   const provider = await testProvider(t, { mia: { name: 'Mia Moreno' } })
-  const { env, letters } = await testMailServer(t)
+  const { env } = await testMailServer(t)
   const PORT = String(await freePort())
   const server = await testServer(t, {
     env: { ...env, ...provider.env, GYM_PUBLIC_URL: `http://127.0.0.1:${PORT}`, PORT },
@@ -183,7 +190,7 @@ test('odd input gets an answer or a refusal that says why, on every route, and n
       if (genuineFor) {
         // The first caller may have used up their guesses.
         const fresh = await callerOf(server, endpoint)
-        const { query, body } = await genuineFor({ server, gym: fresh.gym, provider, letters })
+        const { query, body } = await genuineFor({ server, gym: fresh.gym, provider })
         const [search, content] = passing[0]
         answers.push(await fresh.send({ ...Object.fromEntries(search), ...query }, { ...content, ...body }))
       }

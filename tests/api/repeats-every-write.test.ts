@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createResetLink } from '@gym/server/auth/password-resets'
+import { findUserByEmail } from '@gym/server/auth/users'
 import { ROUTES } from '@gym/server/routes'
 import { apiClient, PASSWORD, signIn, signUp } from '../support/api.ts'
 import { everyRow } from '../support/backups.ts'
@@ -16,9 +17,11 @@ import { until } from '../support/until.ts'
 const SAFE_WITHOUT_A_KEY = [
   'POST /auth/provider/start',
   'POST /auth/refresh',
+  'POST /auth/reset-password/check',
   'POST /faults',
   'POST /gyms/:id/bulk/suspensions',
   'POST /gyms/:id/import/preview',
+  'POST /invites/preview',
   'POST /sync/push',
 ]
 
@@ -52,9 +55,12 @@ const WRITES = {
   'POST /auth/sign-in': ({ gym }) => ({ body: { email: gym.owner.email, password: PASSWORD } }),
   'POST /auth/sign-out': anAccount,
   'POST /auth/sign-out-everywhere': anAccount,
-  'POST /auth/forgot-password': async ({ server, letters }) => {
+  'POST /auth/forgot-password': async ({ server }) => {
     const { email } = await signUp(server.url, 'Fay')
-    return { body: { email }, settled: () => letters.some(({ to }) => to.includes(email)) }
+    return {
+      body: { email },
+      settled: async () => (await findUserByEmail(server.context, email)).resetDigest,
+    }
   },
   'POST /auth/reset-password': async ({ server }) => {
     const { email } = await signUp(server.url, 'Fay')
@@ -66,6 +72,11 @@ const WRITES = {
     return { body: { ticket, answer: (await provider.visit(url, { subject: 'pia' })).split('?')[1] } }
   },
   'POST /me/password': (world) => anAccount(world, { password: PASSWORD, newPassword: 'another long one' }),
+  'POST /me/email': async ({ gym, letters }) => {
+    const by = await gym.join('Sam')
+    const settled = () => letters.some(({ to }) => to.includes(by.email))
+    return { by, body: { email: 'sam@example.org', password: PASSWORD }, settled }
+  },
   'POST /me/delete': (world) => anAccount(world, { password: PASSWORD }),
   'POST /gyms': () => ({ body: { name: 'South Studio', timeZone: 'UTC' } }),
   'POST /invites/accept': async ({ server, gym }) => {
@@ -73,6 +84,10 @@ const WRITES = {
     return { by: await signUp(server.url, 'Mia'), body: { token } }
   },
   'PATCH /gyms/:id': () => ({ body: { name: 'Northern Studio' } }),
+  'POST /gyms/:id/delete': async ({ server }) => {
+    const { id, name, owner } = await testGym(server)
+    return { id, by: owner, body: { name, password: PASSWORD } }
+  },
   'POST /gyms/:id/leave': anAccount,
   'POST /gyms/:id/kiosk': anAccount,
   'POST /gyms/:id/pass-key': () => ({}),
@@ -81,6 +96,7 @@ const WRITES = {
     await tablet.get(`${gym.path}/pass-key`)
     return { deviceId: tablet.tokens.deviceId }
   },
+  'DELETE /gyms/:id/people/:pid/account': async ({ gym }) => ({ pid: (await gym.join('Mia')).id }),
   'POST /gyms/:id/people': () => ({ body: { name: 'Mia', role: 'member' } }),
   'PATCH /gyms/:id/people/:pid': (world) => aPerson(world, { status: 'suspended' }),
   'DELETE /gyms/:id/people/:pid': aPerson,

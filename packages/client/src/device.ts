@@ -1,6 +1,6 @@
-import { deleteAccount, signOutEverywhere } from '@gym/domain/api/account'
+import { changeEmail, deleteAccount, signOutEverywhere } from '@gym/domain/api/account'
 import type { Account, Tokens } from '@gym/domain/api/auth'
-import { createGym, leaveGym } from '@gym/domain/api/gyms'
+import { createGym, deleteGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
 import type { Membership } from '@gym/domain/api/records'
 import { connectPublicly, TOKENS_SECRET } from './connection.ts'
@@ -41,6 +41,7 @@ export interface Device extends Entrance {
   signOut(): Promise<void>
   /** Needs the server, and uploads what waits first. */
   signOutEverywhere(): Promise<void>
+  changeEmail(body: BodyOf<typeof changeEmail>): Promise<void>
   /** Uploads what waits first, and deletes nothing if that fails. */
   deleteAccount(body: BodyOf<typeof deleteAccount>): Promise<void>
   /** Fetches the account's gyms again, and uploads what any of them has pending. */
@@ -49,6 +50,8 @@ export interface Device extends Entrance {
   syncNow(): Promise<void>
   /** Erases what signed-out accounts left here, for when they will not sign in again. */
   discardLeftBehind(): Promise<void>
+  /** Erases what waits for the gyms that this sign-in has lost, as when they were deleted. */
+  discardOutOfReach(): Promise<void>
   /** Keeps trying to upload for the gyms that are not open, until the returned function is called. */
   keepUploading(): () => void
   /** Null returns to the gym picker. */
@@ -57,6 +60,8 @@ export interface Device extends Entrance {
   acceptInvite(token: string): Promise<void>
   /** Uploads what waits first, and does not leave if that fails. */
   leaveGym(): Promise<void>
+  /** Deletes the open gym for everyone, with whatever waits for it here. */
+  deleteGym(body: BodyOf<typeof deleteGym>): Promise<void>
   /** Uploads what waits, locks this sign-in to scanning in the open gym, and erases the other gyms' caches. */
   startKiosk(pin: string): Promise<void>
   /** Calls an endpoint as the signed-in account. */
@@ -224,6 +229,12 @@ export async function openDevice(ports: Ports): Promise<Device> {
         await call(signOutEverywhere)
         await end(current, false)
       }),
+    changeEmail: (body) =>
+      inTurn(async () => {
+        await call(changeEmail, { body })
+        const { account, gymId } = facts.get()
+        if (account) await show({ ...account, email: changeEmail.body.parse(body).email }, gymId)
+      }),
     deleteAccount: (body) =>
       inTurn(async () => {
         const leaving = requireSignIn()
@@ -242,6 +253,14 @@ export async function openDevice(ports: Ports): Promise<Device> {
       inTurn(async () => {
         const { owner } = requireSignIn()
         for (const other of Object.keys(facts.get().shelves)) if (other !== owner) await tally.discard(other)
+      }),
+    discardOutOfReach: () =>
+      inTurn(async () => {
+        const { account } = facts.get()
+        if (!account) return
+        await requireSignIn().forgetLostGyms(account)
+        const lost = Object.keys(tally.waiting.get().own).filter((id) => !hasGym(account, id))
+        await tally.discard(requireSignIn().owner, lost)
       }),
     keepUploading() {
       const loop = startRetryLoop(() => handIn().then(() => 'rest'))
@@ -262,6 +281,16 @@ export async function openDevice(ports: Ports): Promise<Device> {
       await call(leaveGym, { params: { id: gym.id } })
       await replaceGym(gym.id, [])
     },
+    deleteGym: (body) =>
+      // In one turn, so that its own sync, which is refused from then on, does not report the gym as lost.
+      inTurn(async () => {
+        const { gym, account } = state.get()
+        if (!gym || !account) return
+        await call(deleteGym, { params: { id: gym.id }, body })
+        await select(null)
+        await show({ ...account, gyms: account.gyms.filter((kept) => kept.gym.id !== gym.id) }, null)
+        await tally.discard(requireSignIn().owner, [gym.id])
+      }),
     async startKiosk(pin) {
       const { gym } = state.get()
       if (!gym) return

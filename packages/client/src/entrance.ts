@@ -1,6 +1,6 @@
 import { signIn, signUp, type Tokens } from '@gym/domain/api/auth'
 import type { Endpoint } from '@gym/domain/api/endpoint'
-import { Unreachable } from './errors.ts'
+import { ifOfflineSay } from './errors.ts'
 import type { Call, Input } from './http.ts'
 import type { Ports } from './ports.ts'
 
@@ -25,7 +25,7 @@ export function createEntrance(
       await adopt(server, await request)
       halfSignedUp = null
     } catch (cause) {
-      throw cause instanceof Unreachable ? new Unreachable('Connect once to sign in', { cause }) : cause
+      throw ifOfflineSay('Connect once to sign in', cause)
     }
   }
 

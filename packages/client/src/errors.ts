@@ -14,12 +14,28 @@ export class Refused extends Error {
   }
 }
 
+/** `offline` when nothing of the server was heard. `server` when it failed, which no better connection mends. */
+export type Outage = 'offline' | 'server'
+
 /** No definite answer: no network, a time-out, a 5xx, or a page from something that is not our server. */
 export class Unreachable extends Error {
-  constructor(message = 'Could not reach the server, try again.', options?: ErrorOptions) {
-    super(message, options)
+  readonly outage: Outage
+
+  constructor(outage: Outage, cause?: unknown, message = 'Could not reach the server, try again.') {
+    super(message, { cause })
+    this.outage = outage
   }
 }
+
+/** What a request threw, as one of the two failures that callers expect. */
+export const asFailure = (cause: unknown): Refused | Unreachable =>
+  cause instanceof Refused || cause instanceof Unreachable ? cause : new Unreachable('offline', cause)
+
+/** Advises connecting only where the connection is what failed. */
+export const ifOfflineSay = (advice: string, error: unknown): unknown =>
+  error instanceof Unreachable && error.outage === 'offline'
+    ? new Unreachable('offline', error, advice)
+    : error
 
 /** The device cannot do this as things stand. The message is fit to show. */
 export class NotPossible extends Error {}

@@ -2,7 +2,7 @@ import type { Endpoint, ParametersOf, Problem, ResponseOf } from '@gym/domain/ap
 import { SECOND } from '@gym/domain/time'
 import { gzipSync, strToU8 } from 'fflate'
 import type { z } from 'zod'
-import { Refused, Unreachable } from './errors.ts'
+import { asFailure, Refused, Unreachable } from './errors.ts'
 
 type Optional<Key extends string, Value> = object extends Value
   ? { [K in Key]?: Value }
@@ -108,16 +108,19 @@ export async function send(
       return exchange()
     })
   } catch (cause) {
-    throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
+    throw asFailure(cause)
   } finally {
     clearTimeout(timer)
     input.signal?.removeEventListener('abort', abort)
   }
 }
 
-export async function failureIn(response: Response): Promise<Error> {
-  const { error } = (await response.json()) as Problem
-  return response.status < 500 && error.code ? new Refused(response.status, error) : new Error(error.message)
+export async function failureIn(response: Response): Promise<Refused | Unreachable> {
+  // A proxy whose server is down answers with a page of its own.
+  const problem = (await response.json().catch(() => null)) as Partial<Problem> | null
+  return response.status < 500 && problem?.error?.code
+    ? new Refused(response.status, problem.error)
+    : new Unreachable('server', new Error(`Status ${response.status}`))
 }
 
 function compressed(request: HttpRequest): HttpRequest {

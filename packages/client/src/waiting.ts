@@ -25,8 +25,8 @@ export interface Tally {
   note(owner: string, gymId: string, backlog: Backlog): void
   /** Counts the gyms that have not reported, and stops tracking signed-out accounts that left nothing. */
   countTheRest(): Promise<void>
-  /** Erases what an account left that will never upload it. */
-  discard(owner: string): Promise<void>
+  /** Erases what an account will never upload: for the gyms given, or else for all. None of them may be open. */
+  discard(owner: string, gymIds?: string[]): Promise<void>
 }
 
 export function createTally(ports: Ports, facts: FactStore): Tally {
@@ -76,10 +76,8 @@ export function createTally(ports: Ports, facts: FactStore): Tally {
       viewer = owner
       publish()
     },
-    async discard(owner) {
-      for (const { gym } of facts.get().shelves[owner] ?? []) {
-        await visit(owner, gym.id, (database) => commit(database, CLEAR_OUTBOX))
-      }
+    async discard(owner, gymIds = facts.get().shelves[owner]?.map(({ gym }) => gym.id) ?? []) {
+      for (const gymId of gymIds) await visit(owner, gymId, (database) => commit(database, CLEAR_OUTBOX))
     },
   }
 }

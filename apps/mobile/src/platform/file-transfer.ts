@@ -1,4 +1,4 @@
-import { Refused, Unreachable } from '@gym/client/errors'
+import { asFailure } from '@gym/client/errors'
 import { failureIn } from '@gym/client/http'
 
 export interface Download {
@@ -21,6 +21,6 @@ export async function requestFile({ url, headers, body }: Download): Promise<Res
     if (response.ok) return response
     throw await failureIn(response)
   } catch (cause) {
-    throw cause instanceof Refused ? cause : new Unreachable(undefined, { cause })
+    throw asFailure(cause)
   }
 }

@@ -1,11 +1,14 @@
-import { NotPossible, Refused, Unreachable } from '@gym/client/errors'
+import { NotPossible, Refused, Unreachable, type Outage } from '@gym/client/errors'
 
 export interface Failure {
   message: string
-  offline: boolean
+  /** Set when no definite answer came, so that a write may or may not have been made. */
+  outage: Outage | null
   /** What the server found wrong with each field. */
   fields: Record<string, string>
 }
+
+export const OUTAGE_LABELS: Record<Outage, string> = { offline: 'Offline', server: 'Server error' }
 
 /** An expected failure, with a message fit to show. Any other is a fault of the app or the device. */
 export const isWorded = (error: unknown): error is Error =>
@@ -17,7 +20,7 @@ export function describeFailure(error: unknown): Failure {
     message: isWorded(error)
       ? error.message
       : 'Something went wrong on this device. Check its free space, and try again.',
-    offline: error instanceof Unreachable,
+    outage: error instanceof Unreachable ? error.outage : null,
     fields: error instanceof Refused ? error.fields : {},
   }
 }

@@ -22,7 +22,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
 
   if (query.data === undefined) {
     if (!failure) return <Loading />
-    return failure.offline ? (
+    return failure.outage === 'offline' ? (
       <EmptyState icon={CloudOff} title="This needs a connection" message={failure.message} action={retry} />
     ) : (
       <EmptyState icon={CircleAlert} title="This did not load" message={failure.message} action={retry} />
@@ -33,7 +33,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
       {failure && (
         <Banner
           tone="warn"
-          icon={failure.offline ? CloudOff : undefined}
+          icon={failure.outage === 'offline' ? CloudOff : undefined}
           message="This may be out of date."
           detail={failure.message}
           action={retry}

@@ -18,12 +18,27 @@ import { space, useTheme } from './theme'
 
 const searchedFrom = 10
 
+/** "America/New_York" and "america new york" are the same search. */
+const wordsOf = (text: string): string =>
+  searchText(text)
+    .replace(/[\s/_-]+/g, ' ')
+    .trim()
+
 export interface SelectProps<Value> extends Choice<Value>, FieldProps {
   placeholder?: string
+  /** For a list that cannot hold every answer: the option that a search spells out in full, if it does. */
+  unlisted?(search: string): Option<Value> | null
 }
 
 /** Picks one option from a dialog, with a search when the list is long. */
-export function Select<Value>({ options, value, onChange, placeholder, ...field }: SelectProps<Value>) {
+export function Select<Value>({
+  options,
+  value,
+  onChange,
+  placeholder,
+  unlisted,
+  ...field
+}: SelectProps<Value>) {
   const [open, setOpen] = useState(false)
   const Options = options.length >= searchedFrom ? SearchedOptions : AllOptions
 
@@ -48,6 +63,7 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
           options={options}
           value={value}
           onChange={choose}
+          unlisted={unlisted}
           onClose={() => setOpen(false)}
         />
       )}
@@ -55,7 +71,7 @@ export function Select<Value>({ options, value, onChange, placeholder, ...field 
   )
 }
 
-type OptionsProps<Value> = Choice<Value> & { onClose(): void }
+type OptionsProps<Value> = Choice<Value> & Pick<SelectProps<Value>, 'unlisted'> & { onClose(): void }
 
 function AllOptions<Value>({ label, options, value, onChange, onClose }: OptionsProps<Value>) {
   return (
@@ -69,15 +85,17 @@ function AllOptions<Value>({ label, options, value, onChange, onClose }: Options
   )
 }
 
-function SearchedOptions<Value>({ label, options, value, onChange, onClose }: OptionsProps<Value>) {
+function SearchedOptions<Value>({ label, options, value, onChange, unlisted, onClose }: OptionsProps<Value>) {
   const input = useRef<ComponentRef<typeof TextInput>>(null)
   const [search, setSearch] = useState('')
   const folded = useMemo(
-    () => options.map((option) => searchText(`${option.label} ${option.detail ?? ''}`)),
+    () => options.map((option) => wordsOf(`${option.label} ${option.detail ?? ''}`)),
     [options],
   )
-  const wanted = searchText(search)
-  const matches = options.filter((_, index) => folded[index]?.includes(wanted))
+  const wanted = wordsOf(search)
+  const listed = options.filter((_, index) => folded[index]?.includes(wanted))
+  const spelt = folded.includes(wanted) ? null : unlisted?.(search)
+  const matches = spelt ? [spelt, ...listed.filter((option) => option.value !== spelt.value)] : listed
   return (
     <Dialog title={label} scroll={false} firstField={input} onClose={onClose}>
       <SearchInput

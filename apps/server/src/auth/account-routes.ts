@@ -1,28 +1,47 @@
 import {
+  changeEmail,
   changePassword,
+  checkResetLink,
   deleteAccount,
   forgotPassword,
   resetPassword,
   signOutEverywhere,
 } from '@gym/domain/api/account'
-import { conflict, deviceRevoked } from '../http/errors.ts'
+import { conflict, deviceRevoked, type HttpError } from '../http/errors.ts'
 import { publicUrl, route, stagedRoute } from '../http/route.ts'
 import { replaceAppPasses } from '../people/replace-app-passes.ts'
+import { changeNotice, saveEmail } from './change-email.ts'
 import { eraseAccount } from './delete-account.ts'
 import { confirmPassword, forgiveGuesses } from './guesses.ts'
-import { mailResetLink, redeemResetLink, withPassword } from './password-resets.ts'
+import { mailResetLink, redeemResetLink, requireResetLink, withPassword } from './password-resets.ts'
 import { revokeDevicesOf, signOutDevice } from './revoke-devices.ts'
+import { detailsOf } from './users.ts'
+
+const noPassword = (): HttpError => conflict('no_password', 'This account signs in through its provider.')
 
 export const accountRoutes = [
   stagedRoute(changePassword, async ({ caller: { userId, deviceId }, body, http }, context, commit) => {
     const user = await confirmPassword(context, userId, { ...body, ip: http.ip })
-    if (!user.passwordHash) throw conflict('no_password', 'This account signs in through its provider.')
+    if (!user.passwordHash) throw noPassword()
     const changes = await withPassword(body.newPassword)
     return commit(async (within) => {
       await within.db.updateTable('users').set(changes).where('id', '=', userId).execute()
       await revokeDevicesOf(within, userId, deviceId)
     })
   }),
+
+  stagedRoute(
+    changeEmail,
+    async ({ caller: { userId }, body: { email, password }, http }, context, commit) => {
+      const user = await confirmPassword(context, userId, { password, ip: http.ip })
+      if (!user.passwordHash) throw noPassword()
+      await context.rateLimits.emailChanges.spend(userId)
+      const { committed: oldEmail } = await commit((within) => saveEmail(within, user, email))
+      // Not awaited: the old mailbox may be the very thing that no longer works.
+      if (oldEmail) void context.mail?.send(changeNotice(oldEmail, email))
+      return { committed: undefined }
+    },
+  ),
 
   stagedRoute(forgotPassword, async ({ body: { email }, http }, context, commit) => {
     if (!context.mail) {
@@ -42,6 +61,11 @@ export const accountRoutes = [
       )
     })
     return taken
+  }),
+
+  route(checkResetLink, async ({ body: { token }, http }, context) => {
+    await context.rateLimits.addressAttempts.spend(http.ip)
+    return { email: detailsOf(context, await requireResetLink(context, token)).email }
   }),
 
   stagedRoute(resetPassword, async ({ body: { token, newPassword }, http }, context, commit) => {

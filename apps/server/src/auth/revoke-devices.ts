@@ -28,6 +28,8 @@ export async function revokeDevices(context: Context, deviceIds: readonly string
   const end = (store: Store) => liveDevices(store, deviceIds).set({ endedAt: context.now() }).execute()
   const gyms = await context.db
     .selectFrom('gymDevices')
+    // A sync that was under way can note a device after its gym was deleted.
+    .innerJoin('gyms', 'gyms.id', 'gymId')
     .select('gymId')
     .distinct()
     .where(context.engine.among('deviceId', deviceIds))

@@ -1,7 +1,7 @@
 import { v7 as uuid } from 'uuid'
 import type { Store } from '../db/engine.ts'
 import type { UserRow } from '../db/schema.ts'
-import { conflict, signedOut } from '../http/errors.ts'
+import { conflict, signedOut, type HttpError } from '../http/errors.ts'
 
 export interface UserDetails {
   name: string
@@ -11,6 +11,9 @@ export interface UserDetails {
 /** An account is found by one of the two, and never by both. */
 export type NewUser =
   { name: string; email: string; passwordHash: string } | (UserDetails & { identityDigest: string })
+
+export const emailTaken = (): HttpError =>
+  conflict('email_taken', 'This e-mail address already has an account.', 'email')
 
 /** Only accounts with a password are found this way. */
 export const findUserByEmail = ({ db, vault }: Store, email: string): Promise<UserRow | undefined> =>
@@ -53,6 +56,6 @@ export async function insertUser({ db, vault }: Store, user: NewUser, createdAt:
     .onConflict((taken) => taken.doNothing())
     .returning('id')
     .executeTakeFirst()
-  if (!created) throw conflict('email_taken', 'This e-mail address already has an account.', 'email')
+  if (!created) throw emailTaken()
   return id
 }

@@ -3,6 +3,7 @@ import type { Context } from '../context.ts'
 import type { Database, Store } from '../db/engine.ts'
 import { prepared } from '../db/prepared.ts'
 import type { GymRow } from '../db/schema.ts'
+import { notInGym } from '../http/errors.ts'
 import { inTransaction } from '../in-transaction.ts'
 
 /** A transaction that has one gym to itself. */
@@ -32,9 +33,10 @@ export const writeGym = <Result>(
   work: (write: GymWrite) => Promise<Result>,
 ): Promise<Result> =>
   inTransaction(context, async ({ db, changes }) => {
-    const { result, seq } = await writeGymWithin(db, context, writer, work)
-    changes.announce(writer.gym.id, seq)
-    return result
+    const written = await writeGymWithin(db, context, writer, work)
+    if (!written) throw notInGym()
+    changes.announce(writer.gym.id, written.seq)
+    return written.result
   })
 
 const raiseCounter = prepared(({ db }, { id }: { id: string }) =>
@@ -45,16 +47,19 @@ const raiseCounter = prepared(({ db }, { id }: { id: string }) =>
     .returningAll(),
 )
 
-/** The part of `writeGym` that is inside the transaction. Announcing the counter is left to the caller. */
+/**
+ * The part of `writeGym` that is inside the transaction. Announcing the counter is left to the caller. Null if the
+ * gym was deleted after the request was let in.
+ */
 export async function writeGymWithin<Result>(
   db: Database,
   { engine, vault, calendarOf, now }: Pick<Context, 'engine' | 'vault' | 'calendarOf' | 'now'>,
   { gym: { id }, personId }: Writer,
   work: (write: GymWrite) => Promise<Result>,
-): Promise<{ result: Result; seq: number }> {
+): Promise<{ result: Result; seq: number } | null> {
   const update = db.updateTable('gyms').where('id', '=', id)
   const [gym] = await raiseCounter({ db, engine }, { id })
-  if (!gym) throw new Error('The gym is gone')
+  if (!gym) return null
 
   let next = gym.seq
   const result = await work({

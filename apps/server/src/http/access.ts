@@ -6,7 +6,7 @@ import type { Context } from '../context.ts'
 import { prepared, type Querying } from '../db/prepared.ts'
 import type { Flag, GymRow } from '../db/schema.ts'
 import { standingOf } from '../people/stored-person.ts'
-import { deviceRevoked, forbidden, HttpError, signedOut } from './errors.ts'
+import { deviceRevoked, forbidden, HttpError, notInGym, signedOut } from './errors.ts'
 
 const HAND_IN_PERIOD = 7 * DAY
 
@@ -113,8 +113,7 @@ export async function admitToGym(
 
   const formerId = endpoint.access === 'hand-in' && (await formerScannerId(context, gymId, userId))
   if (formerId) return { ...caller, personId: formerId, role: 'member', removed: true }
-  // The same answer for another gym and for none, so that ids cannot be probed.
-  throw personId ? forbidden() : new HttpError(403, 'not_in_gym', 'You do not belong to this gym.')
+  throw personId ? forbidden() : notInGym()
 }
 
 async function formerScannerId(

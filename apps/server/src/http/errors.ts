@@ -28,6 +28,9 @@ export const deviceRevoked = (): HttpError =>
 export const forbidden = (message = 'Your role does not allow this.'): HttpError =>
   new HttpError(403, 'forbidden', message)
 
+/** The same answer for another gym and for none, so that ids cannot be probed. */
+export const notInGym = (): HttpError => new HttpError(403, 'not_in_gym', 'You do not belong to this gym.')
+
 export const notFound = (what: string): HttpError => new HttpError(404, 'not_found', `${what} was not found.`)
 
 export const conflict = (code: string, message: string, field?: string): HttpError =>

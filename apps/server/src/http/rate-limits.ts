@@ -25,6 +25,8 @@ const RATES = {
   imports: { points: 120, duration: 10 * 60 },
   /** Links for a new password, to one e-mail address. */
   resetLetters: { points: 5, duration: 60 * 60 },
+  /** Tries of one account at a new address. Each may send a letter, or tell that an address is taken. */
+  emailChanges: { points: 10, duration: 24 * 60 * 60 },
   /** Reports of the browser app's faults from one address. */
   faults: { points: 60, duration: 60 * 60 },
   /** Writes of one sign-in under an `Idempotency-Key`. Each is kept for a day. */

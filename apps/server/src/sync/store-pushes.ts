@@ -4,6 +4,7 @@ import { receiveWithStandIns } from '../backup/stand-ins.ts'
 import type { Context } from '../context.ts'
 import { writeGymWithin, type GymWrite } from '../gyms/write-gym.ts'
 import type { GymCaller } from '../http/access.ts'
+import { notInGym } from '../http/errors.ts'
 import type { Answer } from '../scans/receive-scans.ts'
 import { receiveUndos } from '../scans/receive-undos.ts'
 import { groupCommits } from './group-commit.ts'
@@ -28,24 +29,24 @@ export type StorePush = (caller: GymCaller, scans: ScanUpload[], undos: UndoUplo
  */
 export function createPushStore(context: () => Context, lockIsPer: 'gym' | 'file'): StorePush {
   const inGroup = groupCommits((pushes: Push[]) => commit(context(), pushes), RECORDS_PER_COMMIT)
-  return (caller, scans, undos) =>
-    inGroup(lockIsPer === 'gym' ? caller.gym.id : '', {
-      caller,
-      scans,
-      undos,
-      size: scans.length + undos.length,
-    })
+  return async (caller, scans, undos) => {
+    const push = { caller, scans, undos, size: scans.length + undos.length }
+    const answers = await inGroup(lockIsPer === 'gym' ? caller.gym.id : '', push)
+    if (!answers) throw notInGym()
+    return answers
+  }
 }
 
-async function commit(context: Context, pushes: Push[]): Promise<Map<Push, Answers>> {
-  const answers = new Map<Push, Answers>()
+/** A push to a gym that has just been deleted gets null, and does not fail the others. */
+async function commit(context: Context, pushes: Push[]): Promise<Map<Push, Answers | null>> {
+  const answers = new Map<Push, Answers | null>()
   const counters = new Map<string, number>()
   await context.db.transaction().execute(async (db) => {
     for (const [id, own] of Map.groupBy(pushes, ({ caller }) => caller.gym.id)) {
       const writer = { gym: { id }, personId: null }
-      const { result, seq } = await writeGymWithin(db, context, writer, (write) => receive(write, own))
-      own.forEach((push, index) => answers.set(push, result[index]!))
-      counters.set(id, seq)
+      const written = await writeGymWithin(db, context, writer, (write) => receive(write, own))
+      own.forEach((push, index) => answers.set(push, written && written.result[index]!))
+      if (written) counters.set(id, written.seq)
     }
   })
   for (const [id, seq] of counters) context.changes.announce(id, seq)

@@ -11,12 +11,29 @@ export const changePassword = endpoint({
   body: z.object({ password, newPassword }),
 })
 
+export const changeEmail = endpoint({
+  method: 'POST',
+  path: '/me/email',
+  summary: 'Change the address that the account signs in with, and end any link for a new password',
+  access: 'account',
+  body: z.object({ email, password }),
+})
+
 export const forgotPassword = endpoint({
   method: 'POST',
   path: '/auth/forgot-password',
   summary: 'E-mail a link for a new password. The answer is the same for an address with no account',
   access: 'public',
   body: z.object({ email }),
+})
+
+export const checkResetLink = endpoint({
+  method: 'POST',
+  path: '/auth/reset-password/check',
+  summary: 'Whose password a link would set. It does not use the link up',
+  access: 'public',
+  body: z.object({ token }),
+  response: z.object({ email: z.string().nullable() }),
 })
 
 export const resetPassword = endpoint({

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { isTimeZone } from '../calendar.ts'
+import { password } from './auth.ts'
 import { endpoint } from './endpoint.ts'
 import { name, orBlank, withReadOnly } from './fields.ts'
 import { gym, membership, passKeys } from './records.ts'
@@ -38,6 +39,17 @@ export const updateGym = endpoint({
   access: 'manage',
   body: withReadOnly(gymSettings.extend(gymColour.shape).partial(), gym),
   response: z.object({ gym }),
+})
+
+export const deleteGym = endpoint({
+  method: 'POST',
+  path: '/gyms/:id/delete',
+  summary: 'Erase the gym and everything in it, for everyone. Accounts stay',
+  access: 'manage',
+  body: z.object({
+    name: name.describe("The gym's name, as a confirmation"),
+    password: password.optional().describe('Needed if the account has one'),
+  }),
 })
 
 export const leaveGym = endpoint({

@@ -1,3 +1,4 @@
+import { checkResetLink } from './account.ts'
 import { refresh } from './auth.ts'
 import { findSuspensions } from './bulk.ts'
 import type { Endpoint } from './endpoint.ts'
@@ -15,6 +16,7 @@ const SAFE_TO_REPEAT: readonly Endpoint[] = [
   previewInvite,
   findSuspensions,
   startProviderSignIn,
+  checkResetLink,
   reportFault,
 ]
 

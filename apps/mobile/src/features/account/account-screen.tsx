@@ -1,6 +1,7 @@
 import { can } from '@gym/domain/permissions'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogOut from 'lucide-react-native/icons/log-out'
+import Mail from 'lucide-react-native/icons/mail'
 import UserX from 'lucide-react-native/icons/user-x'
 import { useState } from 'react'
 import { useAction } from '../../state/action'
@@ -10,6 +11,7 @@ import { Facts } from '../../ui/facts'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
+import { ChangeEmailDialog } from './change-email-dialog'
 import { ChangePasswordDialog } from './change-password-dialog'
 import { DeleteAccountDialog } from './delete-account-dialog'
 import { useSignOutWarning } from './use-sign-out'
@@ -20,7 +22,7 @@ export function AccountScreen() {
   const confirm = useConfirm()
   const waiting = useSignOutWarning()
   const scansSomewhere = account?.gyms.some(({ person }) => can(person.role, 'scan'))
-  const [dialog, setDialog] = useState<'password' | 'delete' | null>(null)
+  const [dialog, setDialog] = useState<'email' | 'password' | 'delete' | null>(null)
   const close = (): void => setDialog(null)
 
   const signOutEverywhere = useAction(async () => {
@@ -50,7 +52,10 @@ export function AccountScreen() {
       />
       <Section title="Security" flush>
         {account.hasPassword && (
-          <Row icon={KeyRound} title="Change password" onPress={() => setDialog('password')} />
+          <>
+            <Row icon={Mail} title="Change e-mail" onPress={() => setDialog('email')} />
+            <Row icon={KeyRound} title="Change password" onPress={() => setDialog('password')} />
+          </>
         )}
         <Row
           icon={LogOut}
@@ -60,6 +65,7 @@ export function AccountScreen() {
         />
         <Row icon={UserX} title="Delete my account" danger onPress={() => setDialog('delete')} />
       </Section>
+      {dialog === 'email' && <ChangeEmailDialog onClose={close} />}
       {dialog === 'password' && <ChangePasswordDialog onClose={close} />}
       {dialog === 'delete' && <DeleteAccountDialog account={account} onClose={close} />}
     </Screen>

@@ -1,12 +1,12 @@
 import { gymSettings } from '@gym/domain/api/gyms'
 import type { Gym } from '@gym/domain/api/records'
-// Hermes cannot list time zones itself.
-import timeZones from '@vvo/tzdb/time-zones-names.json'
+import { useWatch } from 'react-hook-form'
 import type { z } from 'zod'
 import { Form } from '../../ui/form/form'
 import { SelectField } from '../../ui/form/select-field'
 import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
+import { timeZoneOptions, typedTimeZone } from './time-zones'
 
 type Settings = z.output<typeof gymSettings>
 
@@ -27,14 +27,17 @@ export function GymForm({
     weekStartsOn = 1,
   } = gym ?? {}
   const form = useForm(gymSettings, { name, timeZone, weekStartsOn })
-  const zones = [...new Set([timeZone, ...timeZones])].map((value) => ({
-    value,
-    label: value.replaceAll('_', ' '),
-  }))
+  const zones = timeZoneOptions(useWatch({ control: form.control, name: 'timeZone' }))
   return (
     <Form form={form} guard={false} submitLabel={gym ? 'Save' : 'Create gym'} onSubmit={onSubmit}>
       <TextField control={form.control} name="name" label="Gym name" kind="name" />
-      <SelectField control={form.control} name="timeZone" label="Time zone" options={zones} />
+      <SelectField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        options={zones}
+        unlisted={typedTimeZone}
+      />
       <SelectField
         control={form.control}
         name="weekStartsOn"

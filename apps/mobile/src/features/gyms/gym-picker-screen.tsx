@@ -46,7 +46,7 @@ export function GymPickerScreen() {
         <Banner
           tone="warn"
           message={`You no longer have access to ${lostGym}.`}
-          detail="Nothing more is recorded there."
+          detail="It was deleted, or you no longer belong to it. Nothing more is recorded there."
         />
       )}
       <WaitingElsewhere />

@@ -7,13 +7,17 @@ import { Section } from '../../ui/section'
 import { Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
 
-export function ExportSection() {
+export function ExportButton() {
   const { now } = useGym()
   const { calendar } = useGymState()
   const download = useDownload()
   const save = useAction(() =>
     download(`gym-data-${calendar.dayOf(now())}.zip`, exportGym, { query: { decimal: csvDecimal() } }),
   )
+  return <Button label="Export all data" {...save} />
+}
+
+export function ExportSection() {
   return (
     <Section title="Your data">
       <Text color="muted">
@@ -21,7 +25,7 @@ export function ExportSection() {
         encrypted, so keep it somewhere safe.
       </Text>
       <Inline>
-        <Button label="Export all data" {...save} />
+        <ExportButton />
       </Inline>
     </Section>
   )

@@ -52,8 +52,8 @@ export function ImportScreen() {
                 <Banner
                   tone="bad"
                   message={failure.message}
-                  detail={failure.offline && !retry ? MAY_BE_DONE : undefined}
-                  action={failure.offline && retry && <Button label="Try again" onPress={retry} />}
+                  detail={failure.outage && !retry ? MAY_BE_DONE : undefined}
+                  action={failure.outage && retry && <Button label="Try again" onPress={retry} />}
                 />
               </Stack>
             )}

@@ -1,4 +1,4 @@
-import { NotPossible, Unreachable } from '@gym/client/errors'
+import { ifOfflineSay, NotPossible } from '@gym/client/errors'
 import { useState } from 'react'
 import { useDevice } from '../../state/device'
 import { Banner } from '../../ui/banner'
@@ -21,8 +21,7 @@ export function StartKioskDialog({ onClose }: { onClose(): void }) {
       throw new NotPossible('The two PINs differ. Start again.')
     }
     await device.startKiosk(pin).catch((cause: unknown) => {
-      const message = 'Connect once to start the kiosk. After that it works offline.'
-      throw cause instanceof Unreachable ? new Unreachable(message, { cause }) : cause
+      throw ifOfflineSay('Connect once to start the kiosk. After that it works offline.', cause)
     })
   }
 

@@ -1,4 +1,4 @@
-import { countPending, isEmpty, sumBacklogs } from '@gym/client/gym/backlog'
+import { countPending, isEmpty, sumBacklogs, type Backlog } from '@gym/client/gym/backlog'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState, useWaiting } from '../../state/device'
 import { Banner } from '../../ui/banner'
@@ -8,6 +8,7 @@ import { describeBacklog } from './describe-backlog'
 
 /** Says where the uploads wait that are not the open gym's, and what will send them. */
 export function WaitingElsewhere() {
+  const device = useDevice()
   const { account, gym: open } = useDeviceState()
   const { own, others } = useWaiting()
   const gyms = account?.gyms.map(({ gym }) => gym) ?? []
@@ -26,6 +27,13 @@ export function WaitingElsewhere() {
           tone="warn"
           message={`Waiting for a gym that you cannot open here: ${describeBacklog(outOfReach)}.`}
           detail="If you still belong to it, sign out and in again to upload."
+          action={
+            <DiscardButton
+              backlog={outOfReach}
+              onlyIf="that gym was deleted, or you will not return to it"
+              discard={device.discardOutOfReach}
+            />
+          }
         />
       )}
       {countPending(others) > 0 && (
@@ -37,26 +45,38 @@ export function WaitingElsewhere() {
               ? 'Left by another account, which has to sign in here to upload.'
               : 'To upload, sign in with the account that was in use. No other account can.'
           }
-          action={account && <DiscardButton />}
+          action={
+            account && (
+              <DiscardButton
+                backlog={others}
+                onlyIf="that account will not sign in here again"
+                discard={device.discardLeftBehind}
+              />
+            )
+          }
         />
       )}
     </>
   )
 }
 
-function DiscardButton() {
-  const device = useDevice()
+interface DiscardProps {
+  backlog: Backlog
+  onlyIf: string
+  discard(): Promise<void>
+}
+
+function DiscardButton({ backlog, onlyIf, discard }: DiscardProps) {
   const confirm = useConfirm()
-  const { others } = useWaiting()
-  const discard = useAction(device.discardLeftBehind)
+  const { busy, onPress } = useAction(discard)
   async function ask(): Promise<void> {
     const confirmed = await confirm({
       title: 'Discard what was left here?',
-      message: `This erases ${describeBacklog(others)} for good. Visits and working hours among them will never count. Discard only if that account will not sign in here again.`,
+      message: `This erases ${describeBacklog(backlog)} for good. Visits and working hours among them will never count. Discard only if ${onlyIf}.`,
       confirmLabel: 'Discard for good',
       danger: true,
     })
-    if (confirmed) discard.onPress()
+    if (confirmed) onPress()
   }
-  return <Button label="Discard" busy={discard.busy} onPress={ask} />
+  return <Button label="Discard" busy={busy} onPress={ask} />
 }

@@ -29,11 +29,11 @@ export function useFailure<Input extends FieldValues, Output>(
 
   return (error) => {
     monitor.report(error)
-    const { fields, offline, message } = describeFailure(error)
+    const { fields, outage, message } = describeFailure(error)
     const ours = Object.entries(fields).filter(([name]) => name in form.getValues())
     for (const [name, text] of ours)
       form.setError(name as Path<Input>, { message: text }, { shouldFocus: true })
-    if (offline) form.setError('root', { type: 'offline', message: offlineMessage ?? message })
+    if (outage) form.setError('root', { type: outage, message: offlineMessage ?? message })
     else if (ours.length === 0) form.setError('root', { message })
   }
 }
