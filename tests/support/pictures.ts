@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib'
 import jpeg from 'jpeg-js'
 
 export const CAMERA_NOTES = 'Taken at 52.5200 N 13.4050 E'
@@ -27,4 +28,23 @@ export const BLUE = [0, 0, 220]
 export function colourOf(file) {
   const [red, , blue] = jpeg.decode(file).data
   return red > blue ? RED : BLUE
+}
+
+/** A PNG file of these SVG shapes on a clear ground, with a note of its maker's after the header. */
+export async function logoOf(shapes = '<circle cx="50" cy="50" r="40" fill="#DC0000"/>', width = 100, height = width) {
+  const { svgToPng } = await import('@gym/server/cards/svg-to-png')
+  const png = svgToPng(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`)
+  const note = Buffer.from(`\0\0\0\0tEXtComment\0${CAMERA_NOTES}\0\0\0\0`)
+  note.writeUInt32BE(note.length - 12)
+  note.writeUInt32BE(crc32(note.subarray(4, -4)), note.length - 4)
+  return Buffer.concat([png.subarray(0, 33), note, png.subarray(33)])
+}
+
+/** Red, green, blue and alpha for each pixel of a PNG file. */
+export async function pixelsOf(png) {
+  const { svgToPixels } = await import('@gym/server/cards/svg-to-png')
+  const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)]
+  const size = `width="${width}" height="${height}"`
+  const image = `<image ${size} href="data:image/png;base64,${png.toString('base64')}"/>`
+  return { width, height, data: svgToPixels(`<svg xmlns="http://www.w3.org/2000/svg" ${size}>${image}</svg>`) }
 }

@@ -11,6 +11,7 @@ import { importRoutes } from './import/routes.ts'
 import { linkedAccountRoutes } from './invites/account-routes.ts'
 import { bulkInviteRoutes } from './invites/bulk-routes.ts'
 import { inviteRoutes } from './invites/routes.ts'
+import { logoRoutes } from './logos/routes.ts'
 import { reportFaultRoute } from './monitoring/routes.ts'
 import { bulkRoutes } from './people/bulk-routes.ts'
 import { peopleRoutes } from './people/routes.ts'
@@ -35,6 +36,7 @@ export const ROUTES: readonly Route[] = [
   ...bulkInviteRoutes,
   ...linkedAccountRoutes,
   lockToScanningRoute,
+  ...logoRoutes,
   reportFaultRoute,
   ...peopleRoutes,
   ...photoRoutes,

@@ -2,8 +2,8 @@
 
 export const TEXT_CONTRAST = 4.5
 
-/** Whether a logo needs a light ground to be seen, as most do, or a dark one, as white lettering does. */
-export const LOGO_GROUNDS = ['light', 'dark'] as const
+/** What a logo can be seen on. Most need `light`; a white one, anything `dark`; one in white and a colour, `black`. */
+export const LOGO_GROUNDS = ['light', 'dark', 'black'] as const
 export type LogoGround = (typeof LOGO_GROUNDS)[number]
 
 const WHITE = '#FFFFFF'
@@ -31,5 +31,5 @@ export const textOn = (colour: string): string => (contrast(WHITE, colour) >= TE
 /** What lies right behind a logo on a band of that colour. A logo is often in the band's own colour, and would vanish. */
 export function plateOn(band: string, ground: LogoGround): string {
   if (ground === 'light') return WHITE
-  return textOn(band) === WHITE ? band : BLACK
+  return ground === 'dark' && textOn(band) === WHITE ? band : BLACK
 }

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream'
 import { setImmediate } from 'node:timers/promises'
+import { plateOn, textOn } from '@gym/domain/gym-colour'
 import PDFDocument from 'pdfkit'
-import { CAPTION, COLOURS } from './pass-look.ts'
+import { CAPTION, COLOURS, placeLogo, type Box, type PrintedGym } from './pass-look.ts'
 import { qrBars } from './qr-bars.ts'
 import { type PlacedRun, type TextBox, Typesetter } from './typesetter.ts'
 
@@ -14,7 +15,7 @@ export interface Card {
 }
 
 export interface CardSheets {
-  gymName: string
+  gym: PrintedGym
   paper: 'a4' | 'letter'
   cards: Iterable<Card>
 }
@@ -40,6 +41,9 @@ const GYM_BOX: TextBox = {
   minSize: 7,
   align: 'left',
 }
+/** It stops short of the cuts, so that one that strays leaves no stripe on the next card. */
+const BAND = { x: 6, y: 6, width: CARD.width - 12, height: 32 }
+const BAND_BOX: TextBox = { ...GYM_BOX, height: 24 }
 const NAME_BOX: TextBox = {
   x: CARD.padding,
   y: 46,
@@ -56,16 +60,16 @@ export function renderCards(sheets: CardSheets): Readable {
   return Readable.from(pdfChunks(sheets), { objectMode: false })
 }
 
-async function* pdfChunks({ gymName, paper, cards }: CardSheets): AsyncGenerator<Buffer> {
+async function* pdfChunks({ gym, paper, cards }: CardSheets): AsyncGenerator<Buffer> {
   const { size, rows } = PAPERS[paper]
   const pdf = new PDFDocument({
     size,
     margin: 0,
     font: '',
-    info: { Title: `${gymName} passes` },
+    info: { Title: `${gym.name} passes` },
   })
   const typesetter = new Typesetter()
-  const heading = typesetter.fit(gymName, GYM_BOX)
+  const drawHeading = headingFor(pdf, typesetter, gym)
   const caption = typesetter.fit(CAPTION, CAPTION_BOX)
   const left = (pdf.page.width - COLUMNS * CARD.width) / 2
   const top = (pdf.page.height - rows * CARD.height) / 2
@@ -80,11 +84,7 @@ async function* pdfChunks({ gymName, paper, cards }: CardSheets): AsyncGenerator
       await setImmediate()
     }
     pdf.save().translate(left + (slot % COLUMNS) * CARD.width, top + Math.floor(slot / COLUMNS) * CARD.height)
-    drawText(pdf, heading, COLOURS.ink)
-    pdf
-      .rect(CARD.padding, RULE_Y, INNER_WIDTH, 1.2)
-      .rect(CARD.padding, RULE_Y + 2.6, INNER_WIDTH, 0.5)
-      .fill(COLOURS.ink)
+    drawHeading()
     const holder = typesetter.fit(name, NAME_BOX)
     drawText(pdf, holder, COLOURS.ink)
     const needsDetail = detail && (hasNamesake || holder.length === 0)
@@ -94,6 +94,26 @@ async function* pdfChunks({ gymName, paper, cards }: CardSheets): AsyncGenerator
   }
   pdf.end()
   yield* pdf as AsyncIterable<Buffer>
+}
+
+/** The gym's logo and name on a band of its colour, or over a double rule if it has none. */
+function headingFor(pdf: Pdf, typesetter: Typesetter, { name, colour, logo }: PrintedGym): () => void {
+  const box = colour ? BAND_BOX : GYM_BOX
+  const placed = logo && placeLogo(logo, box)
+  const words = typesetter.fit(name, placed?.name ?? box)
+  // pdfkit embeds an image once if it is given as a string, and each time if as bytes.
+  const file = logo && `data:image/png;base64,${Buffer.from(logo.png).toString('base64')}`
+  const fill = ({ x, y, width, height }: Box, paint: string): Pdf => pdf.roundedRect(x, y, width, height, 2).fill(paint)
+
+  return () => {
+    if (colour) fill(BAND, colour)
+    else pdf.rect(CARD.padding, RULE_Y, INNER_WIDTH, 1.2).rect(CARD.padding, RULE_Y + 2.6, INNER_WIDTH, 0.5).fill(COLOURS.ink)
+    if (placed && file) {
+      const { x, y, width, height } = placed.image
+      fill(placed.plate, plateOn(colour ?? COLOURS.ink, logo.ground)).image(file, x, y, { width, height })
+    }
+    drawText(pdf, words, colour ? textOn(colour) : COLOURS.ink)
+  }
 }
 
 /** Cards touch, so that one cut parts two. The marks stay in the margin, off the cards. */

@@ -1,6 +1,8 @@
-import { CAPTION, COLOURS } from './pass-look.ts'
+import { plateOn, textOn } from '@gym/domain/gym-colour'
+import { CAPTION, COLOURS, placeLogo, type PrintedGym } from './pass-look.ts'
 import { qrBars } from './qr-bars.ts'
 import type { Card } from './render-cards.ts'
+import { svgBox, svgImage } from './svg-image.ts'
 import { type PlacedRun, type TextBox, Typesetter } from './typesetter.ts'
 
 // Lengths are in pixels. Upright, to fill a phone's screen.
@@ -11,19 +13,30 @@ const NAME_BOX: TextBox = { ...GYM_BOX, y: 1055, height: 160, maxSize: 72, minSi
 const CAPTION_BOX: TextBox = { ...GYM_BOX, y: 1230, height: 40, maxSize: 30, minSize: 30 }
 
 /** One pass as a PNG, to send to its holder. */
-export async function renderPassImage({ gymName, name, code }: Card & { gymName: string }): Promise<Buffer> {
+export async function renderPassImage({ gym, name, code }: Card & { gym: PrintedGym }): Promise<Buffer> {
   const { svgToPng } = await import('./svg-to-png.ts')
   const typesetter = new Typesetter()
   return svgToPng(`
     <svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE.width}" height="${IMAGE.height}">
       <rect width="100%" height="100%" fill="${COLOURS.paper}"/>
-      <rect width="100%" height="${IMAGE.band}" fill="${COLOURS.ink}"/>
-      <rect y="${IMAGE.band}" width="100%" height="8" fill="${COLOURS.brass}"/>
-      <path fill="${COLOURS.onInk}" d="${outlines(typesetter.fit(gymName, GYM_BOX))}"/>
+      ${band(typesetter, gym)}
       <path fill="${COLOURS.code}" d="${codePath(code)}"/>
       <path fill="${COLOURS.ink}" d="${outlines(typesetter.fit(name, NAME_BOX))}"/>
       <path fill="${COLOURS.muted}" d="${outlines(typesetter.fit(CAPTION, CAPTION_BOX))}"/>
     </svg>`)
+}
+
+function band(typesetter: Typesetter, { name, colour, logo }: PrintedGym): string {
+  const paint = colour ?? COLOURS.ink
+  const placed = logo && placeLogo(logo, GYM_BOX)
+  const words = typesetter.fit(name, placed ? { ...placed.name, align: 'left' } : GYM_BOX)
+  return [
+    `<rect width="100%" height="${IMAGE.band}" fill="${paint}"/>`,
+    `<rect y="${IMAGE.band}" width="100%" height="8" fill="${colour ?? COLOURS.brass}"/>`,
+    placed && `<rect ${svgBox(placed.plate)} rx="10" fill="${plateOn(paint, logo.ground)}"/>`,
+    placed && svgImage(logo.png, placed.image),
+    `<path fill="${colour ? textOn(colour) : COLOURS.onInk}" d="${outlines(words)}"/>`,
+  ].join('')
 }
 
 /** Whole pixels to a module keep the edges sharp. */

@@ -13,14 +13,14 @@ prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } })
 const pdfium = await PDFiumLibrary.init()
 
 const SCALE = 3
-const gymName = 'Northside Boxing'
+const gym = { name: 'Northside Boxing' }
 const uuid = (n) => `0198c2f4-7b1e-7a3d-9c55-${String(n).padStart(12, '0')}`
 const cardFor = (name, n = 0) => ({ name, code: `GA1.${uuid(0)}.${uuid(n)}.1.9f86d081884c7d65` })
 const members = (count) => Array.from({ length: count }, (_, n) => cardFor(`Member ${n}`, n))
 const codesIn = async (image) => (await readBarcodes(image, { formats: ['QRCode'] })).map(({ text }) => text)
 
 async function print(cards, paper = 'a4') {
-  const document = await pdfium.loadDocument(await buffer(renderCards({ gymName, paper, cards })))
+  const document = await pdfium.loadDocument(await buffer(renderCards({ gym, paper, cards })))
   const pages = []
   for (const page of document.pages()) {
     pages.push({ text: page.getText(), image: await page.render({ scale: SCALE }) })
@@ -89,7 +89,7 @@ function countedRun(count) {
   const cards = members(count)
     .values()
     .map((card) => (progress.drawn++, card))
-  return { progress, stream: renderCards({ gymName, paper: 'a4', cards }) }
+  return { progress, stream: renderCards({ gym, paper: 'a4', cards }) }
 }
 
 test('the server gets a turn between the pages of a long print run', async () => {
@@ -112,5 +112,5 @@ test('a stalled download stalls the print run', async () => {
 
 test('a pass sent as an image scans, whatever the names hold', async () => {
   const card = cardFor('<Zoë> & "محمد"')
-  assert.deepEqual(await codesIn(await renderPassImage({ gymName: '</svg>', ...card })), [card.code])
+  assert.deepEqual(await codesIn(await renderPassImage({ gym: { name: '</svg>' }, ...card })), [card.code])
 })

@@ -4,11 +4,16 @@ import { initWasm, Resvg } from '@resvg/resvg-wasm'
 
 await initWasm(readFile(new URL(import.meta.resolve('@resvg/resvg-wasm/index_bg.wasm'))))
 
-export function svgToPng(svg: string): Buffer {
+function render(svg: string, read: (image: ReturnType<InstanceType<typeof Resvg>['render']>) => Uint8Array): Buffer {
   const drawing = new Resvg(svg)
   const image = drawing.render()
-  const png = Buffer.from(image.asPng())
+  const bytes = Buffer.from(read(image))
   image.free()
   drawing.free()
-  return png
+  return bytes
 }
+
+export const svgToPng = (svg: string): Buffer => render(svg, (image) => image.asPng())
+
+/** Red, green, blue and alpha for each pixel, with the colours multiplied by the alpha. */
+export const svgToPixels = (svg: string): Buffer => render(svg, (image) => image.pixels)

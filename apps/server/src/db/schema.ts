@@ -257,6 +257,7 @@ export interface Tables {
   users: UserRow
   devices: DeviceRow
   gyms: GymRow
+  logos: { id: string; gymId: string; image: Uint8Array }
   passKeys: PassKeyRow
   people: PersonRow
   photos: { personId: string; gymId: string; image: Sealed }

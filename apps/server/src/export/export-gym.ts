@@ -4,6 +4,7 @@ import type { Context } from '../context.ts'
 import { pageByTime } from '../db/paging.ts'
 import type { GymRow } from '../db/schema.ts'
 import { route } from '../http/route.ts'
+import { readLogo } from '../logos/stored-logos.ts'
 import { readPeople } from '../people/read-people.ts'
 import type { StoredPerson } from '../people/stored-person.ts'
 import { readPhoto } from '../photos/stored-photos.ts'
@@ -68,6 +69,9 @@ async function* files(context: Context, gym: GymRow, options: CsvOptions): Async
   const perShift = { ...ALWAYS, per: 'shift' } as const
   yield ['shifts.csv', hoursCsv(await hoursList(context, gym, perShift), { ...options, ...perShift })]
   yield ['changes.csv', csvStream(AUDIT_COLUMNS, everyPage(await auditList(context, gym, ALWAYS)), options)]
+
+  const logo = await readLogo(context, gym)
+  if (logo) yield ['logo.png', [logo.png]]
 
   const pictured = await db.selectFrom('photos').select('personId').where('gymId', '=', gym.id).execute()
   for (const { personId } of pictured) {

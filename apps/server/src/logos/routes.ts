@@ -1,0 +1,28 @@
+import { getLogo, removeLogo, setLogo } from '@gym/domain/api/logos'
+import { gymView } from '../gyms/memberships.ts'
+import { writeGym } from '../gyms/write-gym.ts'
+import { notFound } from '../http/errors.ts'
+import { route, stagedRoute } from '../http/route.ts'
+import { readUpload } from './read-upload.ts'
+import { readLogoFile, replaceLogo } from './stored-logos.ts'
+
+export const logoRoutes = [
+  route(getLogo, async ({ params, http }, context) => {
+    const content = await readLogoFile(context, params.logoId)
+    if (!content) throw notFound('That logo')
+    http.set('Cache-Control', 'private, max-age=31536000, immutable')
+    return { content }
+  }),
+
+  stagedRoute(setLogo, async ({ caller, body }, _, commit) => {
+    const logo = await readUpload(body)
+    return commit((context) =>
+      writeGym(context, caller, async (write) => {
+        await replaceLogo(write, logo)
+        return { gym: gymView(write.gym) }
+      }),
+    )
+  }),
+
+  route(removeLogo, ({ caller }, context) => writeGym(context, caller, (write) => replaceLogo(write, null))),
+]
