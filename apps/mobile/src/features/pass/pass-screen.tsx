@@ -58,7 +58,8 @@ export function PassScreen({ gym, logoUri, household, today, children }: PassScr
   )
   const code = (
     <View style={styles.ground}>
-      <View testID="pass-code">
+      {/* The browser keeps a picture of the screen while one's own pass is on it. */}
+      <View testID="pass-code" id={person === household[0] ? 'own-pass' : undefined}>
         {person.code && <QrCode value={person.code} label="Your pass" size={side} greyed={reason !== null} />}
       </View>
     </View>
