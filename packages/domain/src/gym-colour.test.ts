@@ -7,11 +7,14 @@ const colours = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(
 const forAnyColour = (holds) => fc.assert(fc.property(colours, holds), { numRuns: 5000 })
 
 test('contrast is measured as WCAG does', () => {
-  const onWhite = ['#000000', '#767676', '#FF0000', '#00FF00', '#0000FF'].map((colour) => contrast(colour, '#FFFFFF').toFixed(2))
+  const onWhite = ['#000000', '#767676', '#FF0000', '#00FF00', '#0000FF'].map((colour) =>
+    contrast(colour, '#FFFFFF').toFixed(2),
+  )
   assert.deepEqual(onWhite, ['21.00', '4.54', '4.00', '1.37', '8.59'])
 })
 
-test("the gym's name can be read on any colour", () => forAnyColour((colour) => contrast(textOn(colour), colour) >= 4.5))
+test("the gym's name can be read on any colour", () =>
+  forAnyColour((colour) => contrast(textOn(colour), colour) >= 4.5))
 
 test("a white logo, a black one, and one in the gym's own colour and white can be seen on any colour", () =>
   forAnyColour(

@@ -103,11 +103,16 @@ function headingFor(pdf: Pdf, typesetter: Typesetter, { name, colour, logo }: Pr
   const words = typesetter.fit(name, placed?.name ?? box)
   // pdfkit embeds an image once if it is given as a string, and each time if as bytes.
   const file = logo && `data:image/png;base64,${Buffer.from(logo.png).toString('base64')}`
-  const fill = ({ x, y, width, height }: Box, paint: string): Pdf => pdf.roundedRect(x, y, width, height, 2).fill(paint)
+  const fill = ({ x, y, width, height }: Box, paint: string): Pdf =>
+    pdf.roundedRect(x, y, width, height, 2).fill(paint)
 
   return () => {
     if (colour) fill(BAND, colour)
-    else pdf.rect(CARD.padding, RULE_Y, INNER_WIDTH, 1.2).rect(CARD.padding, RULE_Y + 2.6, INNER_WIDTH, 0.5).fill(COLOURS.ink)
+    else
+      pdf
+        .rect(CARD.padding, RULE_Y, INNER_WIDTH, 1.2)
+        .rect(CARD.padding, RULE_Y + 2.6, INNER_WIDTH, 0.5)
+        .fill(COLOURS.ink)
     if (placed && file) {
       const { x, y, width, height } = placed.image
       fill(placed.plate, plateOn(colour ?? COLOURS.ink, logo.ground)).image(file, x, y, { width, height })

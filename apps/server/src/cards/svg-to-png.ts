@@ -4,7 +4,10 @@ import { initWasm, Resvg } from '@resvg/resvg-wasm'
 
 await initWasm(readFile(new URL(import.meta.resolve('@resvg/resvg-wasm/index_bg.wasm'))))
 
-function render(svg: string, read: (image: ReturnType<InstanceType<typeof Resvg>['render']>) => Uint8Array): Buffer {
+function render(
+  svg: string,
+  read: (image: ReturnType<InstanceType<typeof Resvg>['render']>) => Uint8Array,
+): Buffer {
   const drawing = new Resvg(svg)
   const image = drawing.render()
   const bytes = Buffer.from(read(image))

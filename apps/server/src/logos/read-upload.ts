@@ -19,7 +19,10 @@ function measured(png: Buffer): Picture {
 
 export async function readUpload(file: Buffer): Promise<RedrawnLogo> {
   const picture = measured(file)
-  const logo = await drawApart<RedrawnLogo | null>(new URL('./redraw-logo.worker.ts', import.meta.url), picture)
+  const logo = await drawApart<RedrawnLogo | null>(
+    new URL('./redraw-logo.worker.ts', import.meta.url),
+    picture,
+  )
   if (!logo) throw invalid({ body: 'That picture is empty or damaged' })
   return logo
 }

@@ -24,6 +24,9 @@ export async function replaceLogo(write: GymWrite, redrawn: RedrawnLogo | null):
   if (!redrawn) return write.updateGym({ logo: null })
   const { png, ...looks } = redrawn
   const logo: Logo = { id: randomUUID(), ...looks }
-  await db.insertInto('logos').values({ id: logo.id, gymId: gym.id, image: Buffer.from(png) }).execute()
+  await db
+    .insertInto('logos')
+    .values({ id: logo.id, gymId: gym.id, image: Buffer.from(png) })
+    .execute()
   await write.updateGym({ logo: JSON.stringify(logo) })
 }

@@ -55,7 +55,14 @@ export function MarkDialog({ onClose }: { onClose(): void }) {
           value={colour ?? null}
           onChange={(picked) => form.setValue('colour', picked, { shouldDirty: true, shouldValidate: true })}
         />
-        <TextField control={form.control} name="colour" label="Colour code" kind="code" placeholder="#1F6F8B" optional />
+        <TextField
+          control={form.control}
+          name="colour"
+          label="Colour code"
+          kind="code"
+          placeholder="#1F6F8B"
+          optional
+        />
       </Form>
     </Dialog>
   )
@@ -79,7 +86,8 @@ function LogoButtons() {
 
   async function remove(): Promise<void> {
     const message = 'Passes will show only the name of the gym.'
-    if (await confirm({ title: 'Remove the logo?', message, confirmLabel: 'Remove', danger: true })) await call(removeLogo)
+    if (await confirm({ title: 'Remove the logo?', message, confirmLabel: 'Remove', danger: true }))
+      await call(removeLogo)
   }
 
   return (

@@ -1,9 +1,11 @@
+import { logoUriOf } from '@gym/client/gym/logo-cache'
 import { updateGym } from '@gym/domain/api/gyms'
 import { can } from '@gym/domain/permissions'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Building from 'lucide-react-native/icons/building'
 import DoorOpen from 'lucide-react-native/icons/door-open'
 import LogOut from 'lucide-react-native/icons/log-out'
+import Palette from 'lucide-react-native/icons/palette'
 import Tablet from 'lucide-react-native/icons/tablet-smartphone'
 import { useState } from 'react'
 import { useNavigate } from '../../navigation/routes'
@@ -13,9 +15,11 @@ import { useFormat } from '../../state/format'
 import { useGym, useGymState } from '../../state/gym'
 import { paragraphs, useConfirm } from '../../ui/confirm'
 import { Dialog } from '../../ui/dialog'
+import { GymBand } from '../../ui/gym-band'
 import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
 import { Section } from '../../ui/section'
+import { radius } from '../../ui/theme'
 import { useToast } from '../../ui/toast'
 import { AccountRow } from '../account/account-row'
 import { useSignOut } from '../account/use-sign-out'
@@ -24,13 +28,17 @@ import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
 import { useClockedInSince } from '../shifts/use-clocked-in-since'
 import { useWaitingWarning } from '../waiting/use-waiting-warning'
+import { MarkDialog } from './mark-dialog'
 import { SyncSection } from './sync-section'
 
 export function SettingsScreen() {
   const device = useDevice()
   const navigation = useNavigate()
-  const { gym, me, role } = useGymState()
-  const [editing, setEditing] = useState(false)
+  const state = useGymState()
+  const { gym, me, role } = state
+  const [editing, setEditing] = useState<'gym' | 'mark' | null>(null)
+  // Uploads are a scanner's concern.
+  const leadsWithSync = can(role, 'scan')
   const confirm = useConfirm()
   const format = useFormat()
   const clockedInSince = useClockedInSince().data
@@ -52,14 +60,24 @@ export function SettingsScreen() {
 
   return (
     <Screen title="Settings" width="narrow">
-      <SyncSection />
+      {leadsWithSync ? (
+        <SyncSection />
+      ) : (
+        <GymBand gym={gym} logoUri={logoUriOf(state)} style={{ borderRadius: radius }} />
+      )}
       {can(role, 'manage') && (
         <Section title="Gym" flush>
           <Row
             icon={Building}
             title={gym.name}
             subtitle="Name, time zone and first day of the week"
-            onPress={() => setEditing(true)}
+            onPress={() => setEditing('gym')}
+          />
+          <Row
+            icon={Palette}
+            title="Logo and colour"
+            subtitle="On passes, cards, invitations and the kiosk"
+            onPress={() => setEditing('mark')}
           />
           <Row
             icon={Tablet}
@@ -81,7 +99,9 @@ export function SettingsScreen() {
         <Row icon={LogOut} title="Sign out" onPress={signOut.onPress} />
         <Row icon={DoorOpen} title="Leave gym" danger onPress={leave.onPress} />
       </Section>
-      {editing && <GymDialog onClose={() => setEditing(false)} />}
+      {!leadsWithSync && <SyncSection />}
+      {editing === 'gym' && <GymDialog onClose={() => setEditing(null)} />}
+      {editing === 'mark' && <MarkDialog onClose={() => setEditing(null)} />}
     </Screen>
   )
 }

@@ -21,7 +21,13 @@ const SWATCHES = {
 }
 
 /** Colours to pick from, for an owner who does not know the code of theirs. */
-export function Swatches({ value, onChange }: { value: string | null; onChange(colour: string | null): void }) {
+export function Swatches({
+  value,
+  onChange,
+}: {
+  value: string | null
+  onChange(colour: string | null): void
+}) {
   const { colors } = useTheme()
   return (
     <ChoiceGroup role="radiogroup" arrowsChoose aria-label="Colours" style={styles.group}>
