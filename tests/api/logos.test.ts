@@ -18,7 +18,8 @@ async function openGym(t) {
   return { server, gym, setLogo, fetchLogo }
 }
 
-const box = (x, y, width, height, fill) => `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`
+const box = (x, y, width, height, fill) =>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${fill}"/>`
 
 test("a gym's colour is kept until it is taken away, and must be a colour", async (t) => {
   const { gym } = await openGym(t)
@@ -44,7 +45,8 @@ test('a logo keeps its pixels and its clear parts, and loses its margin and its 
 
 test('each kind of logo is made small, and gets a ground that it can be seen on', async (t) => {
   const { setLogo, fetchLogo } = await openGym(t)
-  const grain = '<filter id="f"><feTurbulence baseFrequency=".2"/></filter><rect width="800" height="300" filter="url(#f)"/>'
+  const grain =
+    '<filter id="f"><feTurbulence baseFrequency=".2"/></filter><rect width="800" height="300" filter="url(#f)"/>'
   for (const [shapes, ground, shape] of [
     [box(0, 0, 800, 300, '#FCFCFC') + box(50, 100, 700, 100, 'navy'), 'light', 7],
     [box(50, 100, 700, 100, 'white'), 'dark', 7],
@@ -128,7 +130,8 @@ test("cards and pass images carry the gym's colour and logo, and still scan", as
 
   for (const picture of [sheet, image]) {
     assert.ok((await codesIn(picture)).includes(mia.code))
-    for (const colour of [RED, [0, 200, 0]]) assert.ok(Buffer.from(picture.data).includes(Buffer.from([...colour, 255])))
+    for (const colour of [RED, [0, 200, 0]])
+      assert.ok(Buffer.from(picture.data).includes(Buffer.from([...colour, 255])))
   }
   assert.equal(pdf.toString('latin1').match(/\/SMask \d/g).length, 1, 'The logo is embedded once')
 })

@@ -31,9 +31,15 @@ export function colourOf(file) {
 }
 
 /** A PNG file of these SVG shapes on a clear ground, with a note of its maker's after the header. */
-export async function logoOf(shapes = '<circle cx="50" cy="50" r="40" fill="#DC0000"/>', width = 100, height = width) {
+export async function logoOf(
+  shapes = '<circle cx="50" cy="50" r="40" fill="#DC0000"/>',
+  width = 100,
+  height = width,
+) {
   const { svgToPng } = await import('@gym/server/cards/svg-to-png')
-  const png = svgToPng(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`)
+  const png = svgToPng(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`,
+  )
   const note = Buffer.from(`\0\0\0\0tEXtComment\0${CAMERA_NOTES}\0\0\0\0`)
   note.writeUInt32BE(note.length - 12)
   note.writeUInt32BE(crc32(note.subarray(4, -4)), note.length - 4)
@@ -46,5 +52,9 @@ export async function pixelsOf(png) {
   const [width, height] = [png.readUInt32BE(16), png.readUInt32BE(20)]
   const size = `width="${width}" height="${height}"`
   const image = `<image ${size} href="data:image/png;base64,${png.toString('base64')}"/>`
-  return { width, height, data: svgToPixels(`<svg xmlns="http://www.w3.org/2000/svg" ${size}>${image}</svg>`) }
+  return {
+    width,
+    height,
+    data: svgToPixels(`<svg xmlns="http://www.w3.org/2000/svg" ${size}>${image}</svg>`),
+  }
 }

@@ -5,4 +5,5 @@ const wasm = new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm'))
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } })
 
 /** What the QR codes in a PNG file, or in pixels, say. */
-export const codesIn = async (image) => (await readBarcodes(image, { formats: ['QRCode'] })).map(({ text }) => text)
+export const codesIn = async (image) =>
+  (await readBarcodes(image, { formats: ['QRCode'] })).map(({ text }) => text)
