@@ -64,7 +64,7 @@ export function PassScreen({ gym, logoUri, household, today, children }: PassScr
       </View>
     </View>
   )
-  const holder = <Holder person={person} today={today} compact={short && !sideways} />
+  const holder = <Holder person={person} today={today} compact={sideways ? reason !== null : short} />
   const card = [styles.card, { borderColor: colors.outline, backgroundColor: colors.surface }]
 
   return (
