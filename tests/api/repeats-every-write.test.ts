@@ -9,7 +9,7 @@ import { testGym } from '../support/gym.ts'
 import { importer } from '../support/imports.ts'
 import { keyedRequest } from '../support/keyed.ts'
 import { testMailServer } from '../support/mail.ts'
-import { photoOf, RED } from '../support/pictures.ts'
+import { logoOf, photoOf, RED } from '../support/pictures.ts'
 import { testProvider } from '../support/provider.ts'
 import { testServer } from '../support/server.ts'
 import { until } from '../support/until.ts'
@@ -88,6 +88,8 @@ const WRITES = {
     const { id, name, owner } = await testGym(server)
     return { id, by: owner, body: { name, password: PASSWORD } }
   },
+  'PUT /gyms/:id/logo': async () => ({ body: await logoOf() }),
+  'DELETE /gyms/:id/logo': () => ({}),
   'POST /gyms/:id/leave': anAccount,
   'POST /gyms/:id/kiosk': anAccount,
   'POST /gyms/:id/pass-key': () => ({}),

@@ -23,6 +23,7 @@ import { radius } from '../../ui/theme'
 import { useToast } from '../../ui/toast'
 import { AccountRow } from '../account/account-row'
 import { useSignOut } from '../account/use-sign-out'
+import { DeleteGymRow } from '../gyms/delete-gym-row'
 import { GymForm } from '../gyms/gym-form'
 import { ExportSection } from '../import/export-section'
 import { ROLE_LABELS } from '../people/labels'
@@ -98,6 +99,7 @@ export function SettingsScreen() {
         />
         <Row icon={LogOut} title="Sign out" onPress={signOut.onPress} />
         <Row icon={DoorOpen} title="Leave gym" danger onPress={leave.onPress} />
+        {can(role, 'manage') && <DeleteGymRow />}
       </Section>
       {!leadsWithSync && <SyncSection />}
       {editing === 'gym' && <GymDialog onClose={() => setEditing(null)} />}
