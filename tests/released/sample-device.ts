@@ -9,6 +9,7 @@ export const ADDRESS = 'https://gym.example.com'
 /** The real client on the files in `folder`. It is offline while `line.server` is null. */
 export function openSampleDevice(folder, { key, keychain }, line, clock) {
   return openDevice({
+    storage: 'kept',
     openDatabase: async (name) => openNodeDatabase(join(folder, `${name}.db`), key),
     secrets: {
       get: async (name) => keychain[name] ?? null,

@@ -40,6 +40,7 @@ export async function testDevice(t, server, account) {
   const ports = {
     openDatabase: async (name) =>
       databases.set(name, openNodeDatabase(join(folder, `${name}.db`), key)).get(name),
+    storage: 'kept',
     secrets: {
       get: async (name) => keychain.get(name) ?? null,
       set: async (name, value) => void keychain.set(name, value),

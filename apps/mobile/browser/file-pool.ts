@@ -1,6 +1,6 @@
 import type { SAHPoolUtil, Sqlite3Static } from '@evolu/sqlite-wasm'
+import { DATABASE_FOLDER } from '../src/platform/worker-contracts.ts'
 
-const DIRECTORY = 'databases'
 const RETRY_MILLISECONDS = 25
 const RETRIES = 400
 
@@ -10,7 +10,18 @@ export async function openFilePool(sqlite: Sqlite3Static): Promise<SAHPoolUtil> 
   // When it fails to start, the library deletes the pool's folder, unsent scans and all. Nothing else in
   // this worker removes files, so take that ability away.
   FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve()
-  return sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY })
+  return sqlite.installOpfsSAHPoolVfs({ directory: DATABASE_FOLDER })
+}
+
+/** A browser can close a page's files under it, as Safari does when its storage process ends. */
+export function isStillOpen(pool: SAHPoolUtil, name: string): boolean {
+  try {
+    // Any read would tell, and the log is the short one of a database's files.
+    void pool.exportFile(`/${name}.db-wal`)
+    return true
+  } catch {
+    return false
+  }
 }
 
 /** After a reload, the old page's lock can be released a moment before its files are. */

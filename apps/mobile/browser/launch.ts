@@ -1,15 +1,20 @@
-// Runs ahead of the app's bundle, so that SQLite starts on another thread while the bundle is parsed.
-const storage = new Worker(STORAGE_WORKER_URL, { type: 'module' })
+// Runs ahead of the app's bundle.
+import { showPicture } from './pass-picture.ts'
+
 new Worker(DATES_WORKER_URL)
 
-globalThis.launch = {
-  storage,
-  storageFailure: new Promise((_, reject) => {
-    storage.onerror = () =>
-      reject(new Error('Part of the app did not load. Check the connection and reload.'))
-  }),
-  decoderUrl: DECODER_WORKER_URL,
-}
+globalThis.launch = { storageUrl: STORAGE_WORKER_URL, decoderUrl: DECODER_WORKER_URL }
+
+// The app reports storage that cannot be read.
+const pictured = showPicture().catch(() => {})
+
+// Once the bundle runs, nothing is painted until it has finished.
+addEventListener('DOMContentLoaded', async () => {
+  await pictured
+  for (const { href } of document.querySelectorAll<HTMLLinkElement>('link[data-app]')) {
+    document.body.append(Object.assign(document.createElement('script'), { src: href, async: false }))
+  }
+})
 
 addEventListener('load', async () => {
   // Private windows may have no service workers. The app then needs a network to open.

@@ -1,65 +1,71 @@
 import loadSqlite from '@evolu/sqlite-wasm'
 import wasmUrl from '@evolu/sqlite-wasm/sqlite3.wasm'
-import { DEVICE_DATABASE } from '@gym/client/device-facts'
 import type { Database } from '@gym/client/ports'
-import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
-import { expose, proxy } from 'comlink'
-import type { StorageWorker } from '../src/platform/worker-contracts.ts'
-import { openEncryptedDatabase } from './encrypted-database.ts'
-import { openFilePool } from './file-pool.ts'
-import { shareConnections } from './shared-connections.ts'
-import { openVault, type Vault } from './vault.ts'
+import { awaitedLater, createQueue } from '@gym/client/queue'
+import { expose } from 'comlink'
+import { spent, type DatabasePlace, type StorageWorker } from '../src/platform/worker-contracts.ts'
+import { isStillOpen, openFilePool } from './file-pool.ts'
+import { openEncryptedDatabase, openMemoryDatabase } from './sqlite-database.ts'
 
-const KEY_NAME = 'database key'
 /** A database, its log, and the journal it uses while it is created. */
 const FILES_PER_DATABASE = 3
-/** Long enough for the worker of a page that was just reloaded to end. */
-const LOCK_PATIENCE_MILLISECONDS = 2500
+
+interface Mounted {
+  open(name: string): Promise<Database>
+  isStillOpen(name: string): boolean
+}
 
 // SQLite warns at every start that a file system this app does not use is unavailable.
 const warn = (...words: unknown[]) => String(words[0]).includes('OPFS sqlite3_vfs') || console.warn(...words)
 Object.assign(globalThis, { sqlite3ApiConfig: { warn } })
 
-// Held until this worker ends, exactly as long as its files are open.
-const lock = new Promise<void>((granted) => {
-  void navigator.locks.request('storage', () => new Promise(() => granted()))
-})
-const vault = lock.then(openVault)
-const opener = createOpener()
-// Every start needs it, and the first database takes longest. A failure shows when the page asks for it.
-opener.then((open) => open(DEVICE_DATABASE)).catch(() => {})
+const loading = awaitedLater(loadSqlite({ locateFile: () => wasmUrl }))
+// The file pool does no locking, so two connections to one database would corrupt it.
+const connections = new Map<string, Database>()
+const inTurn = createQueue()
+let mounted: Promise<Mounted>
 
-async function createOpener(): Promise<(name: string) => Promise<Database>> {
-  const [sqlite] = await Promise.all([loadSqlite({ locateFile: () => wasmUrl }), lock])
+async function mount(place: DatabasePlace): Promise<Mounted> {
+  const sqlite = await loading
+  if (place.kind === 'memory')
+    return { open: async () => openMemoryDatabase(sqlite), isStillOpen: () => true }
   const pool = await openFilePool(sqlite)
-  const key = (await (await vault).get(KEY_NAME)) ?? (await createKey(await vault, pool.getFileCount()))
-
-  return shareConnections(async (name) => {
-    await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE)
-    return openEncryptedDatabase(sqlite, name, key)
-  })
-}
-
-async function createKey(secrets: Vault, existingFiles: number): Promise<string> {
-  if (existingFiles > 0) {
-    throw new Error(
-      'The key to the data in this browser is missing. Clear this site’s data and sign in again.',
-    )
+  return {
+    async open(name) {
+      await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE)
+      return openEncryptedDatabase(sqlite, name, place.key)
+    },
+    isStillOpen: (name) => isStillOpen(pool, name),
   }
-  const key = bytesToHex(randomBytes(32))
-  await secrets.set(KEY_NAME, key)
-  return key
 }
+
+/** Fails this call and every later one, so that the page can repeat them elsewhere without doing any twice. */
+function giveUp({ message }: Error): Promise<never> {
+  const failed = awaitedLater(Promise.reject(spent(message)))
+  mounted = failed
+  return failed
+}
+
+const withDatabase = <Result>(name: string, work: (database: Database) => Promise<Result>): Promise<Result> =>
+  inTurn(async () => {
+    const { open, isStillOpen } = await mounted
+    try {
+      const database = connections.get(name) ?? (await open(name))
+      connections.set(name, database)
+      return await work(database)
+    } catch (error) {
+      if (isStillOpen(name)) throw error
+      return giveUp(error as Error)
+    }
+  })
 
 expose({
-  isOpenElsewhere: () =>
-    new Promise((resolve) => {
-      void lock.then(() => resolve(false))
-      setTimeout(resolve, LOCK_PATIENCE_MILLISECONDS, true)
+  mount: (place) => void (mounted = awaitedLater(mount(place).catch(giveUp))),
+  read: (name, sql, parameters) => withDatabase(name, (database) => database.read(sql, parameters)),
+  write: (name, statements) => withDatabase(name, (database) => database.write(statements)),
+  close: (name) =>
+    withDatabase(name, (database) => {
+      connections.delete(name)
+      return database.close()
     }),
-  ready: async () => void (await opener),
-  openDatabase: async (name) => proxy(await (await opener)(name)),
-  getSecret: async (key) => (await vault).get(key),
-  setSecret: async (key, value) => (await vault).set(key, value),
-  removeSecret: async (key) => (await vault).remove(key),
 } satisfies StorageWorker)

@@ -1,11 +1,6 @@
-import { createStore, del, get, promisifyRequest } from 'idb-keyval'
-
-/** Strings in IndexedDB, encrypted under a key that scripts can use but never read. */
-export interface Vault {
-  get(name: string): Promise<string | null>
-  set(name: string, value: string): Promise<void>
-  remove(name: string): Promise<void>
-}
+// Strings in IndexedDB, encrypted under a key that scripts can use but never read. Any tab may read them.
+// Only the tab that holds the lock writes, one at a time, so that there is never a second key.
+import { createStore, del, get, getMany, promisifyRequest } from 'idb-keyval'
 
 interface Sealed {
   iv: Uint8Array<ArrayBuffer>
@@ -16,25 +11,22 @@ interface Sealed {
 const KEY_NAME = 'vault key'
 const store = createStore('vault', 'entries')
 
-/** Call while holding the tab lock, so that two tabs never make a key each. */
-export async function openVault(): Promise<Vault> {
-  const key = (await get<CryptoKey>(KEY_NAME, store)) ?? (await createKey())
-  return {
-    async get(name) {
-      const sealed = await get<Sealed>(name, store)
-      if (!sealed) return null
-      return new TextDecoder().decode(
-        await crypto.subtle.decrypt({ name: 'AES-GCM', iv: sealed.iv }, key, sealed.data),
-      )
-    },
-    async set(name, value) {
-      const iv = crypto.getRandomValues(new Uint8Array(12))
-      const data = await crypto.subtle.encrypt({ name: 'AES-GCM', iv }, key, new TextEncoder().encode(value))
-      await putDurably(name, { iv, data })
-    },
-    remove: (name) => del(name, store),
-  }
+export async function readSecret(name: string): Promise<string | null> {
+  const [key, sealed] = (await getMany([KEY_NAME, name], store)) as [CryptoKey?, Sealed?]
+  if (!key || !sealed) return null
+  return new TextDecoder().decode(
+    await crypto.subtle.decrypt({ name: 'AES-GCM', iv: sealed.iv }, key, sealed.data),
+  )
 }
+
+export async function writeSecret(name: string, value: string): Promise<void> {
+  const key = (await get<CryptoKey>(KEY_NAME, store)) ?? (await createKey())
+  const iv = crypto.getRandomValues(new Uint8Array(12))
+  const data = await crypto.subtle.encrypt({ name: 'AES-GCM', iv }, key, new TextEncoder().encode(value))
+  await putDurably(name, { iv, data })
+}
+
+export const removeSecret = (name: string): Promise<void> => del(name, store)
 
 async function createKey(): Promise<CryptoKey> {
   const key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, ['encrypt', 'decrypt'])

@@ -1,6 +1,6 @@
 import type { Account } from '@gym/domain/api/auth'
 import type { Membership } from '@gym/domain/api/records'
-import type { Ports } from './ports.ts'
+import type { Database, Ports } from './ports.ts'
 import { commit, CREATE_FACTS, openTables, readFacts, saveFacts } from './tables.ts'
 
 /** What a device remembers outside any one gym. */
@@ -23,8 +23,6 @@ export interface FactStore {
   close(): Promise<void>
 }
 
-export const DEVICE_DATABASE = 'device'
-
 const NEW_DEVICE: DeviceFacts = {
   server: null,
   account: null,
@@ -35,14 +33,16 @@ const NEW_DEVICE: DeviceFacts = {
 }
 
 export async function openDeviceFacts(ports: Ports): Promise<FactStore> {
-  const database = await openTables(ports, DEVICE_DATABASE, [[CREATE_FACTS]])
-  let facts = { ...NEW_DEVICE, ...(await readFacts<DeviceFacts>(database)) }
+  const open = (): Promise<Database> => openTables(ports, 'device', [[CREATE_FACTS]])
+  let database = ports.storage === 'kept' ? await open() : null
+  let facts = { ...NEW_DEVICE, ...(database && (await readFacts<DeviceFacts>(database))) }
   return {
     get: () => facts,
     async save(changes) {
+      database ??= await open()
       await commit(database, [saveFacts(changes)])
       facts = { ...facts, ...changes }
     },
-    close: () => database.close(),
+    close: async () => database?.close(),
   }
 }

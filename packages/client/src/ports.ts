@@ -3,6 +3,11 @@ export interface Ports {
   /** Opens, or creates, the encrypted database of that name. Names hold only letters, digits and hyphens. */
   openDatabase(name: string): Promise<Database>
   secrets: Secrets
+  /**
+   * `blank` has never been written to, so the device starts without waiting for a database. `temporary` is blank too,
+   * and ends with the page, as in a private window, so it takes nothing that would have to wait for an upload.
+   */
+  storage: 'kept' | 'blank' | 'temporary'
   fetch: typeof fetch
   /** The device's own clock in epoch milliseconds, right or wrong. */
   now(): number

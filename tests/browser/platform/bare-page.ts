@@ -15,7 +15,7 @@ const TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.wasm': 'applic
 async function buildPage(folder, label) {
   const contents = `
     export { openStorage } from './storage.web.ts'
-    export { storageWorker } from './workers.web.ts'`
+    export { turn } from '../../browser/tabs.ts'`
   const outdir = join(folder, '_expo/static')
   await build({
     stdin: { contents, resolveDir: join(mobile, 'src/platform') },

@@ -61,9 +61,14 @@ test('a reload in the middle of a write keeps everything before it and none of i
 test('a second tab waits its turn, then finds the same data', async (t) => {
   const { site, page } = await siteWithMember(t)
   const second = await site.openTab()
-  assert.ok(await second.evaluate(async () => (await import('/platform.js')).storageWorker.isOpenElsewhere()))
+  const opened = openRoster(second)
+  await second.evaluate(async () => {
+    const { turn } = await import('/platform.js')
+    while (!turn.get().hasWaited) await new Promise((done) => setTimeout(done, 20))
+  })
+  assert.equal(await second.evaluate(() => typeof storage), 'undefined')
   await page.close()
-  await openRoster(second)
+  await opened
   assert.deepEqual(await names(second), [NAME])
 })
 
@@ -85,4 +90,79 @@ test('a missing key is never replaced while there is data that needs it', async 
     () => new Promise((done) => (indexedDB.deleteDatabase('vault').onsuccess = () => done())),
   )
   await assert.rejects(openRoster(await site.openTab()), /key to the data in this browser is missing/)
+})
+
+/** Lets `loseFiles` close the worker's files under it, as Safari does. */
+async function watchFiles(page) {
+  await page
+    .workers()
+    .findLast((worker) => worker.url().includes('storage-worker'))
+    .evaluate(() => {
+      const { prototype } = FileSystemSyncAccessHandle
+      const { write } = prototype
+      const handles = new Set()
+      prototype.write = function (...given) {
+        handles.add(this)
+        return write.apply(this, given)
+      }
+      globalThis.loseFiles = () => handles.forEach((handle) => handle.close())
+    })
+}
+
+test('files that the browser closes under an open page are opened again, and each write is made once, in order', async (t) => {
+  const { page } = await siteWithMember(t)
+  const expected = [NAME]
+  for (const round of [1, 2]) {
+    await watchFiles(page)
+    await addPerson(page, `Before ${round}`)
+    await page
+      .workers()
+      .findLast((worker) => worker.url().includes('storage-worker'))
+      .evaluate(() => loseFiles())
+    const added = ['Ada', 'Bo', 'Cy'].map((name) => `${name} ${round}`)
+    await page.evaluate(
+      (added) =>
+        Promise.all(
+          added.map((name) => db.write([{ sql: 'INSERT INTO people VALUES (?)', rows: [[name]] }])),
+        ),
+      added,
+    )
+    expected.push(`Before ${round}`, ...added)
+  }
+  await page.reload()
+  await openRoster(page)
+  assert.deepEqual(await names(page), expected)
+})
+
+test('a statement that fails does not cost the worker its files', async (t) => {
+  const { page } = await siteWithMember(t)
+  await page.evaluate(() => db.write([{ sql: 'CREATE TEMP TABLE same_connection (id)' }]))
+  await assert.rejects(
+    page.evaluate(() => db.read('SELECT * FROM nothing_there')),
+    /no such table/,
+  )
+  assert.deepEqual(await page.evaluate(() => db.read('SELECT * FROM same_connection')), [])
+})
+
+test('a passing fault is not taken for a private window once anything is stored', async (t) => {
+  const { page } = await siteWithMember(t)
+  const failFiles = () => {
+    StorageManager.prototype.getDirectory = () =>
+      Promise.reject(new DOMException('Transient', 'UnknownError'))
+  }
+  const failVault = () => {
+    IDBFactory.prototype.open = () => {
+      throw new DOMException('Connection lost', 'UnknownError')
+    }
+  }
+  await page.reload()
+  await page.evaluate(failFiles)
+  await openRoster(page)
+  assert.equal(await page.evaluate(() => storage.storage), 'kept')
+  assert.deepEqual(await names(page), [NAME])
+
+  await page.reload()
+  await page.evaluate(failFiles)
+  await page.evaluate(failVault)
+  await assert.rejects(openRoster(page), /Connection lost/)
 })

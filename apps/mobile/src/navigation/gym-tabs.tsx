@@ -3,12 +3,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { View } from 'react-native'
 import { enableScreens, screensEnabled } from 'react-native-screens'
 import { useGymState } from '../state/gym'
-import { ChoiceGroup } from '../ui/choice-group'
 import { Row } from '../ui/row'
 import { Screen } from '../ui/screen'
-import { useTheme } from '../ui/theme'
 import { useLayout } from '../ui/use-layout'
-import { NavTab } from './nav-tab'
+import { TabBar } from './frames'
 import { useNavigate, type TabRoutes } from './routes'
 import { ScreenSlot } from './screen-slot'
 import { destinationsFor, underMore } from './screens'
@@ -26,7 +24,7 @@ export function GymTabs() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => !wide && <TabBar {...props} />}
+      tabBar={(props) => !wide && <RolesTabBar {...props} />}
       screenLayout={({ route, navigation, children }) => (
         <ScreenSlot
           aboveTabBar={!wide}
@@ -44,30 +42,13 @@ export function GymTabs() {
   )
 }
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { colors } = useTheme()
+function RolesTabBar({ state, navigation }: BottomTabBarProps) {
   const { role } = useGymState()
   const hidden = underMore(role)
   const shown = destinationsFor(role).filter((each) => !hidden.includes(each))
   const open = shown.find(({ name }) => name === state.routes[state.index]?.name)?.name ?? 'More'
   const tabs = hidden.length > 0 ? [...shown, { name: 'More', title: 'More', icon: Ellipsis }] : shown
-  return (
-    <ChoiceGroup
-      role="tablist"
-      style={{ flexDirection: 'row', backgroundColor: colors.nav, paddingBottom: insets.bottom }}
-    >
-      {tabs.map(({ name, title, icon }) => (
-        <NavTab
-          key={name}
-          title={title}
-          icon={icon}
-          place="bar"
-          selected={name === open}
-          onPress={() => navigation.navigate(name)}
-        />
-      ))}
-    </ChoiceGroup>
-  )
+  return <TabBar tabs={tabs} open={open} onOpen={(name) => navigation.navigate(name)} />
 }
 
 function MoreScreen() {

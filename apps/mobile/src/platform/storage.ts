@@ -7,7 +7,7 @@ import { openSqlCipher } from './sqlcipher'
 
 const KEY_NAME = 'database-key'
 
-export async function openStorage(): Promise<Pick<Ports, 'openDatabase' | 'secrets'>> {
+export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDatabase' | 'secrets'>> {
   // Built without SQLCipher, op-sqlite ignores the key and writes plain text.
   if (!isSQLCipher())
     throw new Error('This build of the app cannot encrypt its data, so it will not store any.')
@@ -18,7 +18,11 @@ export async function openStorage(): Promise<Pick<Ports, 'openDatabase' | 'secre
   const key = getOrCreateSecret(KEY_NAME, () => createKey(folder))
   const location = decodeURIComponent(new URL(folder.uri).pathname)
 
-  return { secrets: keychain, openDatabase: (name) => openSqlCipher({ name, location, key }) }
+  return {
+    storage: 'kept',
+    secrets: keychain,
+    openDatabase: (name) => openSqlCipher({ name, location, key }),
+  }
 }
 
 function createKey(folder: Directory): string {

@@ -1,29 +1,49 @@
-import type { Ports, SqlValue } from '@gym/client/ports'
-import { storageWorker } from './workers.web'
+import type { Ports } from '@gym/client/ports'
+import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
+import { connectDatabases } from '../../browser/databases'
+import { secretsInMemory, storedSecrets } from '../../browser/secrets'
+import { DATABASE_KEY, surveyStorage } from '../../browser/survey'
+import { announceChange, holdLock, onChangeElsewhere, startAgain } from '../../browser/tabs'
+import type { DatabasePlace } from './worker-contracts'
 
-export async function openStorage(): Promise<Pick<Ports, 'openDatabase' | 'secrets'>> {
+/** Blank storage takes the lock only with its first write, so a form that is left open stands in no tab's way. */
+export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDatabase' | 'secrets'>> {
   if (!isSecureContext) {
     throw new Error(
       'The browser only allows encrypted storage over HTTPS. Open this app at its https:// address.',
     )
   }
-  await Promise.race([storageWorker.ready(), launch.storageFailure])
-  // Asks the browser not to evict unsent scans when the disk runs low. Firefox prompts, so do not wait.
-  void navigator.storage.persist()
-
-  return {
-    secrets: {
-      get: (key) => storageWorker.getSecret(key),
-      set: (key, value) => storageWorker.setSecret(key, value),
-      remove: (key) => storageWorker.removeSecret(key),
-    },
-    async openDatabase(name) {
-      const database = await storageWorker.openDatabase(name)
-      return {
-        read: <Row>(sql: string, parameters?: SqlValue[]) => database.read(sql, parameters) as Promise<Row[]>,
-        write: (statements) => database.write(statements),
-        close: () => database.close(),
-      }
-    },
+  const storage = await surveyStorage()
+  if (storage === 'temporary') {
+    const openDatabase = connectDatabases(async () => ({ kind: 'memory' }))
+    return { storage, secrets: secretsInMemory(), openDatabase }
   }
+
+  let hasKey = storage === 'kept'
+  /** A key that has come or gone means that another tab has signed in, or that the site's data was cleared. */
+  async function readKey(): Promise<string | null> {
+    const key = await storedSecrets.get(DATABASE_KEY)
+    return hasKey === (key !== null) ? key : startAgain()
+  }
+
+  async function createKey(): Promise<string> {
+    const key = bytesToHex(randomBytes(32))
+    await storedSecrets.set(DATABASE_KEY, key)
+    hasKey = true
+    announceChange()
+    return key
+  }
+
+  async function findPlace(): Promise<DatabasePlace> {
+    await holdLock()
+    // Asks the browser not to evict unsent scans when the disk runs low. Firefox prompts, so do not wait.
+    void navigator.storage.persist()
+    return { kind: 'files', key: (await readKey()) ?? (await createKey()) }
+  }
+
+  const openDatabase = connectDatabases(findPlace)
+  // Before the tokens are read, which the tab that holds the lock may still replace.
+  if (hasKey) await holdLock()
+  onChangeElsewhere(() => hasKey || readKey().catch(() => {}))
+  return { storage, secrets: storedSecrets, openDatabase }
 }

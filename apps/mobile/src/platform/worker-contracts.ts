@@ -1,16 +1,23 @@
-import type { Database } from '@gym/client/ports'
-import type { ProxyMarked } from 'comlink'
+import type { SqlValue, Statement } from '@gym/client/ports'
 
-/** What browser/storage-worker.ts offers the page. */
+/** In the origin's private file system. */
+export const DATABASE_FOLDER = 'databases'
+
+/** `key` is 32 random bytes in hex. */
+export type DatabasePlace = { kind: 'files'; key: string } | { kind: 'memory' }
+
+/** The name of the error after which a storage worker does nothing more. A new one may succeed. */
+export const WORKER_SPENT = 'WorkerSpent'
+
+export const spent = (message: string): Error => Object.assign(new Error(message), { name: WORKER_SPENT })
+
+/** What browser/storage-worker.ts offers the page. Calls run in order, and a database opens on its first use. */
 export interface StorageWorker {
-  /** True once it is plain that another tab holds the storage; false as soon as this one does. */
-  isOpenElsewhere(): Promise<boolean>
-  /** Resolves once this tab holds the storage and has opened it. */
-  ready(): Promise<void>
-  openDatabase(name: string): Promise<Database & ProxyMarked>
-  getSecret(key: string): Promise<string | null>
-  setSecret(key: string, value: string): Promise<void>
-  removeSecret(key: string): Promise<void>
+  /** Comes first. For files, the page must hold the tab lock. */
+  mount(place: DatabasePlace): void
+  read(name: string, sql: string, parameters?: SqlValue[]): Promise<unknown[]>
+  write(name: string, statements: Statement[]): Promise<void>
+  close(name: string): Promise<void>
 }
 
 /** What browser/decoder-worker.ts offers the page. */
@@ -20,5 +27,5 @@ export interface DecoderWorker {
 
 declare global {
   /** Set by browser/launch.ts, which runs ahead of the app's bundle. */
-  var launch: { storage: Worker; storageFailure: Promise<never>; decoderUrl: string }
+  var launch: { storageUrl: string; decoderUrl: string }
 }

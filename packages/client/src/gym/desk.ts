@@ -6,7 +6,7 @@ import { ENTRY_WINDOW, judge, objectionsTo, type Door, type Verdict } from '@gym
 import { NotPossible } from '../errors.ts'
 import type { Queue } from '../queue.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
-import type { GymContext } from './gym-state.ts'
+import { requireLastingStorage, type GymContext } from './gym-state.ts'
 import { createIdentifier, type Identity } from './identify.ts'
 import type { PeopleCache } from './people-cache.ts'
 import type { ScanCache } from './scan-cache.ts'
@@ -113,6 +113,7 @@ export function createDesk(context: GymContext, parts: DeskParts): Desk {
     result: ScanResult,
     more?: Pick<ScanUpload, 'note' | 'startsShift'>,
   ): Promise<ScanResult> {
+    requireLastingStorage(context)
     const { id, at, target, method, person, verdict, clockFault } = result
     const event = {
       id,
@@ -225,6 +226,7 @@ export function createDesk(context: GymContext, parts: DeskParts): Desk {
     startInstead: (clockOutId) => inTurn(() => startInstead(clockOutId)),
     undo: (scanId) =>
       inTurn(async () => {
+        requireLastingStorage(context)
         await local.push([{ kind: 'undo', event: { id: newId(), scanId, undoneAt: toIso(clock.now()) } }])
         onRecorded(false)
       }),

@@ -4,8 +4,9 @@ import type { PassKey } from '@gym/domain/pass'
 import { actingRole } from '@gym/domain/permissions'
 import type { Role } from '@gym/domain/person'
 import { DAY } from '@gym/domain/time'
+import { NotPossible } from '../errors.ts'
 import type { Signal, Store } from '../observable.ts'
-import type { Database } from '../ports.ts'
+import type { Database, Ports } from '../ports.ts'
 import type { Backlog } from './backlog.ts'
 import type { GymFacts } from './gym-tables.ts'
 
@@ -32,6 +33,7 @@ export interface SyncStatus extends Backlog {
 /** What the parts of an open gym share. */
 export interface GymContext {
   database: Database
+  storage: Ports['storage']
   state: Store<GymState>
   status: Store<SyncStatus>
   /** Told after each commit that changed what a screen may show. */
@@ -45,6 +47,12 @@ export function initialState(facts: Partial<GymFacts>, membership: Membership, n
   const { gym = membership.gym, me = membership.person, keys = [], logoFile = null } = facts
   const calendar = createCalendar(gym.timeZone)
   return { gym, logoFile, calendar, me, keys, role: facts.role ?? actingRole(me, calendar.dayOf(now)) }
+}
+
+/** Comes before anything is put aside for upload. */
+export function requireLastingStorage({ storage }: GymContext): void {
+  if (storage === 'temporary')
+    throw new NotPossible('A private window would lose this when it closes. Use a normal window.')
 }
 
 export const isStale = ({ lastSyncAt }: SyncStatus, now: number): boolean =>

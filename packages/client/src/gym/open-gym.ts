@@ -26,6 +26,7 @@ import { createSessionCache, type SessionCache } from './session-cache.ts'
 /** One account's view of one gym on this device. Its desk and its reads never use the network. */
 export interface OpenGym {
   id: string
+  storage: Ports['storage']
   state: Observable<GymState>
   status: Observable<SyncStatus>
   /**
@@ -64,6 +65,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
   const clock = await openServerClock(database, ports.now, facts)
   const context: GymContext = {
     database,
+    storage: ports.storage,
     state: createStore(initialState(facts, options.membership, clock.now())),
     status: createStore<SyncStatus>({
       ...(await countBacklog(database)),
@@ -102,6 +104,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
 
   return {
     id,
+    storage: ports.storage,
     state: context.state,
     status: context.status,
     onChange: context.changed.subscribe,

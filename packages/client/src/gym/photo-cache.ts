@@ -9,7 +9,7 @@ import { createQueue } from '../queue.ts'
 import { startRetryLoop } from '../sync/retry-loop.ts'
 import { commit } from '../tables.ts'
 import { countBacklog } from './backlog.ts'
-import type { GymContext } from './gym-state.ts'
+import { requireLastingStorage, type GymContext } from './gym-state.ts'
 import type { PeopleCache } from './people-cache.ts'
 
 /** People's photos as JPEG files, in the gym's encrypted tables. They travel apart from scans and hold none up. */
@@ -134,6 +134,7 @@ export function createPhotoCache(context: GymContext, people: PeopleCache, call:
     onChange: photoChanged.subscribe,
     onDropped: dropped.subscribe,
     async set(personId, image) {
+      requireLastingStorage(context)
       // Whatever this device's clock says, the photo is later than every change that the device has seen.
       const person = await people.byId(personId)
       const takenAt = Math.max(now(), person ? Date.parse(person.updatedAt) : 0)

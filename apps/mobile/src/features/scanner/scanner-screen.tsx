@@ -13,6 +13,7 @@ import { useGym, useGymState, useKioskMode } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { ConfirmProvider } from '../../ui/confirm'
 import { KeepingKeyboard } from '../../ui/dialog'
+import { EmptyState } from '../../ui/empty-state'
 import { Screen } from '../../ui/screen'
 import { SearchInput } from '../../ui/search-input'
 import { Stack } from '../../ui/stack'
@@ -33,6 +34,19 @@ import { Viewfinder } from './viewfinder'
 const SHORT_SCREEN = 640
 
 export function ScannerScreen() {
+  if (useGym().storage !== 'temporary') return <Scanner />
+  return (
+    <Screen title="Scanner">
+      <EmptyState
+        icon={ScanLine}
+        title="Scanning needs a normal window"
+        message="This window stores nothing, like any private one, so scans that wait for a connection would be lost. Open the app in a normal window."
+      />
+    </Screen>
+  )
+}
+
+function Scanner() {
   const gym = useGym()
   const gymName = useGymState().gym.name
   const focused = useIsFocused()

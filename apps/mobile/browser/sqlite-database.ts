@@ -1,4 +1,4 @@
-import type { PreparedStatement, Sqlite3Static } from '@evolu/sqlite-wasm'
+import type { Database as Connection, PreparedStatement, Sqlite3Static } from '@evolu/sqlite-wasm'
 import type { Database, SqlValue } from '@gym/client/ports'
 
 const CACHED_STATEMENTS = 200
@@ -29,7 +29,13 @@ export function openEncryptedDatabase(sqlite: Sqlite3Static, name: string, key: 
     db.close()
     throw error
   }
+  return asDatabase(db)
+}
 
+export const openMemoryDatabase = (sqlite: Sqlite3Static): Database =>
+  asDatabase(new sqlite.oo1.DB(':memory:'))
+
+function asDatabase(db: Connection): Database {
   const prepared = new Map<string, PreparedStatement>()
   function prepare(sql: string): PreparedStatement {
     const cached = prepared.get(sql)
