@@ -10,7 +10,7 @@ import { describeFailure } from '../../ui/failure'
 import { Loading } from '../../ui/loading'
 import { Screen } from '../../ui/screen'
 import { useToast } from '../../ui/toast'
-import { useProviderSignIn, type Attempt } from './use-provider-sign-in'
+import { RETURNING, useProviderSignIn, type Attempt } from './use-provider-sign-in'
 
 /** Where a browser comes back to from the provider. */
 export function SigningInScreen() {
@@ -19,6 +19,7 @@ export function SigningInScreen() {
   const { hold } = useInvitation()
   const { finish } = useProviderSignIn()
   const { mutate, error } = useMutation({
+    mutationKey: RETURNING,
     async mutationFn() {
       const returned = takeProviderReturn<Attempt>()
       if (!returned) throw new NotPossible('That sign-in did not begin in this tab. Start again.')

@@ -13,6 +13,9 @@ export interface Attempt {
   invitation?: string
 }
 
+/** The key of the mutation that finishes a browser's sign-in. It outlasts the screen that starts it. */
+export const RETURNING = ['returning from the provider']
+
 export function useProviderSignIn(): {
   start(server: string, invitation?: string): Promise<void>
   finish(returned: ProviderReturn<Attempt>): Promise<void>
@@ -24,8 +27,8 @@ export function useProviderSignIn(): {
     const { server, ticket, opened, invitation } = kept
     const body = { ticket, answer, invitation, deviceName: deviceName() }
     const { isNew: _, ...tokens } = await device.publicApi(server)(finishProviderSignIn, { body })
-    await device.adopt(server, tokens)
     if (opened) hold({ ...opened, agreed: true })
+    await device.adopt(server, tokens)
   }
 
   return {

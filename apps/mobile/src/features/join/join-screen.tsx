@@ -1,4 +1,8 @@
+import { describeRequest } from '@gym/client/http'
+import { parseServerAddress } from '@gym/client/server-address'
 import type { InvitePreview } from '@gym/domain/api/invites'
+import { getLogo } from '@gym/domain/api/logos'
+import { useIsMutating } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { View } from 'react-native'
 import { showAddress } from '../../platform/address-bar'
@@ -13,6 +17,7 @@ import { Loading } from '../../ui/loading'
 import { QueryState } from '../../ui/query-state'
 import { Screen } from '../../ui/screen'
 import { radius } from '../../ui/theme'
+import { RETURNING } from '../account/use-provider-sign-in'
 import { ROLE_LABELS } from '../people/labels'
 import { DeadLink } from './dead-link'
 import { JoinAsAccount } from './join-as-account'
@@ -28,9 +33,10 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
   const query = usePreview(invitation)
   const offers = useOffers(server)
   const { isOwn, leave } = useOwnLink(token, query.data?.person.id)
+  const isSigningIn = useIsMutating({ mutationKey: RETURNING }) > 0
   useEffect(() => showAddress(`/join/${token}`), [token])
 
-  if (isOwn) return <Loading />
+  if (isOwn || isSigningIn) return <Loading />
   return (
     <Screen
       title="Invitation"
@@ -41,7 +47,7 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
       <QueryState query={query}>
         {(preview) => (
           <>
-            {preview && <Invitee {...preview} />}
+            {preview && <Invitee server={server} {...preview} />}
             {!preview && !account && <DeadLink />}
             {account ? (
               <JoinAsAccount invitation={invitation} preview={preview} account={account} onJoined={leave} />
@@ -64,9 +70,13 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
   )
 }
 
-const Invitee = ({ gym, person }: InvitePreview) => (
-  <View>
-    <GymBand gym={gym} style={{ borderRadius: radius }} />
-    <Facts facts={{ For: person.name, Role: ROLE_LABELS[person.role] }} />
-  </View>
-)
+function Invitee({ server, gym, person }: InvitePreview & { server: string }) {
+  const logo =
+    gym.logo && describeRequest(parseServerAddress(server), getLogo, { params: { logoId: gym.logo.id } })
+  return (
+    <View>
+      <GymBand gym={gym} logoUri={logo?.url} size="large" style={{ borderRadius: radius }} />
+      <Facts facts={{ For: person.name, Role: ROLE_LABELS[person.role] }} />
+    </View>
+  )
+}
