@@ -38,7 +38,7 @@ export function smokeTests(name, engine) {
 
     await t.test("is green at the desk, and counts on the owner's dashboard", async (t) => {
       const owner = await openWindow(t, engine, server.url)
-      await owner.holdUp(await member.passPicture())
+      await owner.holdUp(await member.screenshot())
       await signIn(owner, gym.owner)
       await owner.sees('No check-ins yet')
       await owner.openTab('Scanner')

@@ -12,7 +12,7 @@ function locate(selector, words) {
 
 /**
  * Runs in the page: every frame of the camera is this picture, until the next load. No video plays, since
- * WebKitGTK's player, which Safari does not share, stalls or crashes on a stream drawn from a canvas.
+ * WebKitGTK's media player is not Safari's.
  */
 function pointCameraAt(png) {
   const picture = new Blob([new Uint8Array(png)])
@@ -73,7 +73,7 @@ export async function openWindow(t, engine, url, { isPrivate = false } = {}) {
       await find('[role=img]', '^Your pass$')
       await browser.sees(name)
     },
-    passPicture: async () => (await find('[data-testid=pass-code]')).takeScreenshot(),
+    screenshot: () => driver.takeScreenshot(),
     async holdUp(picture) {
       await driver.executeScript(noteVerdicts)
       await driver.executeScript(pointCameraAt, [...Buffer.from(picture, 'base64')])
