@@ -63,7 +63,8 @@ export default {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'Gym Attendance uses the photo you choose so that staff can recognise a member.',
+        photosPermission:
+          'Gym Attendance uses the picture you choose as a member’s photo or as the gym’s logo.',
         microphonePermission,
       },
     ],
