@@ -13,6 +13,7 @@ const GYM_TABLES: Record<GymTable, true> = {
   formerScanners: true,
   gymDevices: true,
   invites: true,
+  logos: true,
   passKeys: true,
   people: true,
   photos: true,
