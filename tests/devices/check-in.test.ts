@@ -42,12 +42,12 @@ test('scans made offline outlast a restart and upload on reconnecting', async (t
 
   await desk.restart()
   desk.gym.sync.start()
-  await until(() => desk.gym.status.get().offline)
+  await until(() => desk.gym.status.get().outage === 'offline')
   assert.equal(desk.gym.status.get().pending, 3)
 
   desk.network.set('up')
   desk.gym.sync.wake()
-  await until(() => desk.gym.status.get().pending === 0 && !desk.gym.status.get().offline)
+  await until(() => desk.gym.status.get().pending === 0 && desk.gym.status.get().outage === null)
   assert.equal(await gym.checkIns(), 3)
 })
 

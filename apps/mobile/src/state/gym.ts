@@ -16,10 +16,10 @@ export const useKioskMode = (): KioskMode => useObserved(useGym().kiosk.state).m
 
 /** Calls the listener each time the server is reached after it was not. Returns the way to stop. */
 export function onReconnect({ status }: OpenGym, listener: () => void): () => void {
-  let wasOffline = status.get().offline
+  let before = status.get().outage
   return status.subscribe(() => {
-    const { offline } = status.get()
-    if (wasOffline && !offline) listener()
-    wasOffline = offline
+    const { outage } = status.get()
+    if (before && !outage) listener()
+    before = outage
   })
 }

@@ -3,7 +3,7 @@ import type { ScanUpload } from '@gym/domain/api/sync'
 import type { Method, Mode, Reason } from '@gym/domain/scan'
 import { toIso } from '@gym/domain/time'
 import { ENTRY_WINDOW, judge, objectionsTo, type Door, type Verdict } from '@gym/domain/verdict'
-import { NotPossible } from '../errors.ts'
+import { NotPossible, Unreachable } from '../errors.ts'
 import type { Queue } from '../queue.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import { requireLastingStorage, type GymContext } from './gym-state.ts'
@@ -137,7 +137,10 @@ export function createDesk(context: GymContext, parts: DeskParts): Desk {
   }
 
   async function decide(identity: Identity, target: Target, note?: string): Promise<ScanResult> {
-    if (state.get().keys.length === 0) throw new NotPossible('Connect once to load this gym, then scan.')
+    if (state.get().keys.length === 0) {
+      if (context.status.get().outage === 'server') throw new Unreachable('server')
+      throw new NotPossible('Connect once to load this gym, then scan.')
+    }
     const { credential, person, needsSync = false } = identity
     const { at, fault: clockFault } = await clock.stamp()
     const { day, midnight, door } = await situation(target, person, at)

@@ -4,7 +4,7 @@ import type { PassKey } from '@gym/domain/pass'
 import { actingRole } from '@gym/domain/permissions'
 import type { Role } from '@gym/domain/person'
 import { DAY } from '@gym/domain/time'
-import { NotPossible } from '../errors.ts'
+import { NotPossible, type Outage } from '../errors.ts'
 import type { Signal, Store } from '../observable.ts'
 import type { Database, Ports } from '../ports.ts'
 import type { Backlog } from './backlog.ts'
@@ -26,8 +26,8 @@ export interface GymState {
 export interface SyncStatus extends Backlog {
   /** Null until the cache has been filled. */
   lastSyncAt: number | null
-  /** The last try to reach the server failed, whatever the platform says of the network. */
-  offline: boolean
+  /** How the last try to reach the server failed, whatever the platform says of the network. */
+  outage: Outage | null
 }
 
 /** What the parts of an open gym share. */

@@ -70,7 +70,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     status: createStore<SyncStatus>({
       ...(await countBacklog(database)),
       lastSyncAt: facts.lastSyncAt ?? null,
-      offline: false,
+      outage: null,
     }),
     changed: createSignal(),
     now: clock.now,

@@ -1,6 +1,6 @@
 import type { Changes } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
-import { isRefused, Refused, Unreachable } from '../errors.ts'
+import { isRefused, Refused, Unreachable, type Outage } from '../errors.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import type { GymFacts } from '../gym/gym-tables.ts'
 import type { Outbox } from '../gym/outbox.ts'
@@ -41,6 +41,12 @@ export interface SyncParts {
   onFault(error: unknown): void
 }
 
+/** A refusal stalls the sync as a 5xx does. A fault of the device says nothing of the server. */
+function outageOf(error: unknown): Outage | null {
+  if (error instanceof Unreachable) return error.outage
+  return error instanceof Refused ? 'server' : null
+}
+
 export function createSync(context: GymContext, parts: SyncParts): Sync {
   const { outbox, remote, onRemoved, onFault } = parts
   let { cursor, epoch } = parts.facts
@@ -52,17 +58,17 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
   const oneUploadAtATime = createQueue()
   const onePageAtATime = createQueue()
 
-  const failing = { push: false, pull: false }
+  const outages: Record<'push' | 'pull', Outage | null> = { push: null, pull: null }
   async function tracked<Result>(side: 'push' | 'pull', work: Promise<Result>, signal?: AbortSignal) {
     try {
       const result = await work
-      failing[side] = false
+      outages[side] = null
       return result
     } catch (error) {
-      if (!signal?.aborted) failing[side] = true
+      if (!signal?.aborted) outages[side] = outageOf(error)
       throw error
     } finally {
-      context.status.set({ offline: failing.push || failing.pull })
+      context.status.set({ outage: outages[side] ?? outages.push ?? outages.pull })
     }
   }
 

@@ -4,22 +4,26 @@ import { usePendingCount } from '../../state/device'
 import { useGym, useSyncStatus } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { Chip } from '../../ui/chip'
+import { OUTAGE_LABELS } from '../../ui/failure'
 
 export function OfflineChip() {
-  const { offline } = useSyncStatus()
+  const { outage } = useSyncStatus()
   const pending = usePendingCount()
-  return offline && <Chip tone="warn" icon={CloudOff} label={`Offline – ${pending} pending`} />
+  return (
+    outage && <Chip tone="warn" icon={CloudOff} label={`${OUTAGE_LABELS[outage]} – ${pending} pending`} />
+  )
 }
 
 export function StaleBanner() {
   const { now } = useGym()
-  if (!isStale(useSyncStatus(), now())) return null
+  const status = useSyncStatus()
+  if (!isStale(status, now())) return null
+  const advice =
+    status.outage === 'server'
+      ? 'The server is failing: tell whoever runs it.'
+      : 'Connect to get recent changes.'
   return (
-    <Banner
-      tone="warn"
-      message="Last synced over 24 hours ago."
-      detail="Scanning still works. Connect to get recent changes."
-    />
+    <Banner tone="warn" message="Last synced over 24 hours ago." detail={`Scanning still works. ${advice}`} />
   )
 }
 

@@ -4,6 +4,7 @@ import { useFormat } from '../../state/format'
 import { useSyncStatus } from '../../state/gym'
 import { Button } from '../../ui/button'
 import { Facts } from '../../ui/facts'
+import { OUTAGE_LABELS } from '../../ui/failure'
 import { Section } from '../../ui/section'
 import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { RejectedUploads } from './rejected-uploads'
@@ -11,14 +12,14 @@ import { RejectedUploads } from './rejected-uploads'
 export function SyncSection() {
   const device = useDevice()
   const pending = usePendingCount()
-  const { rejected, lastSyncAt, offline } = useSyncStatus()
+  const { rejected, lastSyncAt, outage } = useSyncStatus()
   const format = useFormat()
   const syncNow = useAction(device.syncNow)
   return (
     <Section title="Sync">
       <Facts
         facts={{
-          Server: offline ? 'Offline' : 'Connected',
+          Server: outage ? OUTAGE_LABELS[outage] : 'Connected',
           Uploads: `${pending} pending`,
           'Last sync': lastSyncAt ? format.dateTime(lastSyncAt) : 'Not yet',
         }}

@@ -1,3 +1,4 @@
+import type { Outage } from '@gym/client/errors'
 import { pressClockButton } from '@gym/client/gym/clock-button'
 import { getMyWeek, type Hours } from '@gym/domain/api/shifts'
 import { minutesBetween } from '@gym/domain/clock-state'
@@ -24,8 +25,13 @@ import { ShiftDetails } from './shift-details'
 import { uncheckedNote } from './unchecked-note'
 import { useClockedInSince } from './use-clocked-in-since'
 
+const NO_BUTTON: Record<Outage, string> = {
+  offline: 'The button needs a connection.',
+  server: 'Could not reach the server.',
+}
+
 export function ShiftScreen() {
-  const { offline } = useSyncStatus()
+  const { outage } = useSyncStatus()
   const openSince = useClockedInSince()
   // An automatic close changes the week without any word from the server.
   const week = useServerQuery(['my week', useToday()], ({ call }) => call(getMyWeek), {
@@ -34,7 +40,7 @@ export function ShiftScreen() {
   return (
     <Screen title="Shift" width="narrow">
       <QueryState query={openSince}>{(since) => <Clock since={since} />}</QueryState>
-      {offline && !week.data ? (
+      {outage === 'offline' && !week.data ? (
         <Text color="muted">This week’s hours appear once you are back online.</Text>
       ) : (
         <QueryState query={week}>{(hours) => <Week {...hours} />}</QueryState>
@@ -45,23 +51,28 @@ export function ShiftScreen() {
 
 function Clock({ since }: { since: number | null }) {
   const gym = useGym()
-  const { offline } = useSyncStatus()
+  const { outage } = useSyncStatus()
   const toggle = useAction(() => pressClockButton(gym, since ? 'out' : 'in'))
   const start = useAction(() => pressClockButton(gym, 'in', { startsShift: true }))
   return (
     <Stack>
       {since ? <ClockedIn since={since} /> : <Text variant="title">Clocked out</Text>}
-      <Button label={since ? 'Clock out' : 'Clock in'} variant="primary" disabled={offline} {...toggle} />
+      <Button
+        label={since ? 'Clock out' : 'Clock in'}
+        variant="primary"
+        disabled={outage !== null}
+        {...toggle}
+      />
       {since ? (
         <Stack gap="xs">
-          <Button label="I am starting now" disabled={offline} {...start} />
+          <Button label="I am starting now" disabled={outage !== null} {...start} />
           <Text variant="small" color="muted">
             If you forgot to clock out, this starts a new shift and leaves the last for the owner to correct.
           </Text>
         </Stack>
       ) : null}
-      {offline && (
-        <Banner tone="warn" message="The button needs a connection. Scan your pass in Shift mode instead." />
+      {outage && (
+        <Banner tone="warn" message={`${NO_BUTTON[outage]} Scan your pass in Shift mode instead.`} />
       )}
     </Stack>
   )
