@@ -3,7 +3,8 @@ declare const STORAGE_WORKER_URL: string
 declare const DECODER_WORKER_URL: string
 declare const DATES_WORKER_URL: string
 declare const BUILD_ID: string
-declare const BUILD_FILES: string[]
+declare const MEMBER_FILES: string[]
+declare const STAFF_FILES: string[]
 
 declare module '*.wasm' {
   const url: string

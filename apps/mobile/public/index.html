@@ -11,6 +11,7 @@
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style>
+      /* fonts */
       html,
       body,
       #root {

@@ -2,16 +2,21 @@ import { build, type BuildOptions } from 'esbuild'
 import { createHash } from 'node:crypto'
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { basename, join, relative, sep } from 'node:path'
+import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
 const SOURCES = join(import.meta.dirname, '../browser')
 const HASHED_FOLDER = '/_expo/static/browser'
-const COMPRESSIBLE = /\.(js|css|html|wasm|svg|ttf|webmanifest)$/
-/** Brotli's best, 11, takes many times as long for about a tenth less. */
-const BROTLI_QUALITY = 9
+const COMPRESSIBLE = /\.(js|css|html|wasm|svg|webmanifest)$/
+/** What a member's browser never downloads: the staff's screens, the charts, the barcode reader and its sounds. */
+const FOR_STAFF = /\/(staff-screens|chart|decoder-worker|zxing_reader)-|\/sounds\//
+/** Left to the browser, which fetches them only if a page needs them. */
+const ON_DEMAND = /-latin-ext-|\.woff$|\/@react-navigation\//
+/** Brotli's best saves a tenth and takes fifteen times as long, which only a member's first visit repays. */
+const BROTLI_QUALITY = { member: 11, staff: 9 }
 
-/** Adds the workers, the launch script and the service worker to an exported page. */
+/** Adds the font, the workers, the launch script and the service worker to an exported page. */
 export async function addBrowserFiles(output: string): Promise<void> {
   const [storage, decoder, dates] = await Promise.all([
     bundleHashed('storage-worker', output, { format: 'esm' }),
@@ -22,6 +27,8 @@ export async function addBrowserFiles(output: string): Promise<void> {
     define: literals({ STORAGE_WORKER_URL: storage, DECODER_WORKER_URL: decoder, DATES_WORKER_URL: dates }),
   })
 
+  await addFont(output)
+
   const files = await listFiles(output)
   const hash = createHash('sha256')
   for (const file of files) hash.update(file).update(await readFile(join(output, file)))
@@ -30,25 +37,44 @@ export async function addBrowserFiles(output: string): Promise<void> {
   const page = join(output, 'index.html')
   const tags = `<meta name="build" content="${id}" /><script src="${launch}"></script>`
   await writeFile(page, (await readFile(page, 'utf8')).replace('<!-- launch -->', tags))
+  const kept = files.filter((file) => !ON_DEMAND.test(file)).map(encodeURI)
   await bundle('service-worker', {
     outdir: output,
-    define: literals({ BUILD_ID: id, BUILD_FILES: files.map(encodeURI) }),
+    define: literals({ BUILD_ID: id, MEMBER_FILES: kept.filter((file) => !FOR_STAFF.test(file)), STAFF_FILES: kept.filter((file) => FOR_STAFF.test(file)) }),
   })
 }
 
 /** Writes a .br and a .gz file beside each file that gains from it. */
 export async function precompress(output: string): Promise<void> {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY }
-  const paths = (await listFiles(output))
-    .filter((file) => COMPRESSIBLE.test(file))
-    .map((file) => join(output, file))
+  const files = (await listFiles(output)).filter((file) => COMPRESSIBLE.test(file))
   await Promise.all(
-    paths.map(async (path) => {
+    files.map(async (file) => {
+      const path = join(output, file)
       const content = await readFile(path)
+      const quality = BROTLI_QUALITY[FOR_STAFF.test(file) ? 'staff' : 'member']
+      const params = { [constants.BROTLI_PARAM_QUALITY]: quality }
       await writeFile(`${path}.br`, await promisify(brotliCompress)(content, { params }))
       await writeFile(`${path}.gz`, await promisify(gzip)(content))
     }),
   )
+}
+
+/** Its rules go into the page, since a style sheet of their own would hold the first paint for a round trip. */
+async function addFont(output: string): Promise<void> {
+  const { outputFiles } = await build({
+    entryPoints: [fileURLToPath(import.meta.resolve('@fontsource/zilla-slab/600.css'))],
+    outdir: join(output, HASHED_FOLDER),
+    publicPath: HASHED_FOLDER,
+    loader: { '.woff2': 'file', '.woff': 'file' },
+    bundle: true,
+    minify: true,
+    write: false,
+  })
+  const page = join(output, 'index.html')
+  for (const file of outputFiles) {
+    if (!file.path.endsWith('.css')) await writeFile(file.path, file.contents)
+    else await writeFile(page, (await readFile(page, 'utf8')).replace('/* fonts */', file.text))
+  }
 }
 
 /** Returns the script's URL. */

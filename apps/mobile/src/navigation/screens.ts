@@ -11,7 +11,16 @@ import Settings from 'lucide-react-native/icons/settings'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import Users from 'lucide-react-native/icons/users'
 import { lazy, type ComponentType } from 'react'
+import { AccountScreen } from '../features/account/account-screen'
+import { NewPasswordScreen } from '../features/account/new-password-screen'
+import { SignInScreen } from '../features/account/sign-in-screen'
+import { SignUpScreen } from '../features/account/sign-up-screen'
+import { SigningInScreen } from '../features/account/signing-in-screen'
+import { CreateGymScreen } from '../features/gyms/create-gym-screen'
+import { GymPickerScreen } from '../features/gyms/gym-picker-screen'
+import { HistoryScreen } from '../features/pass/history-screen'
 import { MyPassScreen } from '../features/pass/my-pass-screen'
+import { SettingsScreen } from '../features/settings/settings-screen'
 import type { Glyph } from '../ui/icon'
 import type { DestinationName, Routes } from './routes'
 
@@ -28,24 +37,21 @@ export interface Destination extends ScreenEntry {
   needs: Permission
 }
 
-/** Every screen but the pass loads when it is first shown, so that a member's start pays for none of them. */
-const load = <Name extends string>(
-  name: Name,
-  from: () => Promise<Record<Name, ComponentType>>,
-): ComponentType => lazy(async () => ({ default: (await from())[name] as ComponentType }))
+const forStaff = (name: keyof typeof import('./staff-screens')): ComponentType =>
+  lazy(async () => ({ default: (await import('./staff-screens'))[name] }))
 
 const NEW_PASSWORD: ScreenEntry = {
   name: 'NewPassword',
   title: 'Choose a password',
   path: 'new-password/:token',
-  component: load('NewPasswordScreen', () => import('../features/account/new-password-screen')),
+  component: NewPasswordScreen,
 }
 
 const ACCOUNT: ScreenEntry = {
   name: 'Account',
   title: 'Account',
   path: 'settings/account',
-  component: load('AccountScreen', () => import('../features/account/account-screen')),
+  component: AccountScreen,
 }
 
 export const SIGNED_OUT: ScreenEntry[] = [
@@ -53,19 +59,19 @@ export const SIGNED_OUT: ScreenEntry[] = [
     name: 'SignIn',
     title: 'Sign in',
     path: 'sign-in',
-    component: load('SignInScreen', () => import('../features/account/sign-in-screen')),
+    component: SignInScreen,
   },
   {
     name: 'SignUp',
     title: 'Create account',
     path: 'sign-up',
-    component: load('SignUpScreen', () => import('../features/account/sign-up-screen')),
+    component: SignUpScreen,
   },
   {
     name: 'SigningIn',
     title: 'Signing in',
     path: 'signing-in',
-    component: load('SigningInScreen', () => import('../features/account/signing-in-screen')),
+    component: SigningInScreen,
   },
   NEW_PASSWORD,
 ]
@@ -75,13 +81,13 @@ export const CHOOSING_GYM: ScreenEntry[] = [
     name: 'GymPicker',
     title: 'Your gyms',
     path: 'choose-gym',
-    component: load('GymPickerScreen', () => import('../features/gyms/gym-picker-screen')),
+    component: GymPickerScreen,
   },
   {
     name: 'CreateGym',
     title: 'Create gym',
     path: 'new-gym',
-    component: load('CreateGymScreen', () => import('../features/gyms/create-gym-screen')),
+    component: CreateGymScreen,
   },
   ACCOUNT,
   NEW_PASSWORD,
@@ -92,7 +98,7 @@ export const KIOSK: ScreenEntry[] = [
     name: 'Kiosk',
     title: 'Kiosk',
     path: 'kiosk',
-    component: load('KioskScreen', () => import('../features/kiosk/kiosk-screen')),
+    component: forStaff('KioskScreen'),
   },
 ]
 
@@ -104,7 +110,7 @@ const DESTINATIONS: Destination[] = [
     path: 'dashboard',
     icon: ChartColumn,
     needs: 'manage',
-    component: load('DashboardScreen', () => import('../features/dashboard/dashboard-screen')),
+    component: forStaff('DashboardScreen'),
   },
   {
     name: 'People',
@@ -112,7 +118,7 @@ const DESTINATIONS: Destination[] = [
     path: 'people',
     icon: Users,
     needs: 'manage',
-    component: load('PeopleScreen', () => import('../features/people/people-screen')),
+    component: forStaff('PeopleScreen'),
   },
   {
     name: 'Reports',
@@ -120,7 +126,7 @@ const DESTINATIONS: Destination[] = [
     path: 'reports',
     icon: FileText,
     needs: 'manage',
-    component: load('ReportsScreen', () => import('../features/reports/reports-screen')),
+    component: forStaff('ReportsScreen'),
   },
   {
     name: 'Scanner',
@@ -128,7 +134,7 @@ const DESTINATIONS: Destination[] = [
     path: 'scanner',
     icon: ScanLine,
     needs: 'scan',
-    component: load('ScannerScreen', () => import('../features/scanner/scanner-screen')),
+    component: forStaff('ScannerScreen'),
   },
   {
     name: 'Shift',
@@ -136,7 +142,7 @@ const DESTINATIONS: Destination[] = [
     path: 'shift',
     icon: Clock,
     needs: 'scan',
-    component: load('ShiftScreen', () => import('../features/shifts/shift-screen')),
+    component: forStaff('ShiftScreen'),
   },
   {
     name: 'Sessions',
@@ -144,7 +150,7 @@ const DESTINATIONS: Destination[] = [
     path: 'sessions',
     icon: CalendarDays,
     needs: 'train',
-    component: load('SessionsScreen', () => import('../features/sessions/sessions-screen')),
+    component: forStaff('SessionsScreen'),
   },
   {
     name: 'Trends',
@@ -152,7 +158,7 @@ const DESTINATIONS: Destination[] = [
     path: 'trends',
     icon: TrendingUp,
     needs: 'train',
-    component: load('TrendsScreen', () => import('../features/trends/trends-screen')),
+    component: forStaff('TrendsScreen'),
   },
   { name: 'MyPass', title: 'My pass', path: 'pass', icon: QrCode, needs: 'belong', component: MyPassScreen },
   {
@@ -161,7 +167,7 @@ const DESTINATIONS: Destination[] = [
     path: 'history',
     icon: CalendarCheck,
     needs: 'belong',
-    component: load('HistoryScreen', () => import('../features/pass/history-screen')),
+    component: HistoryScreen,
   },
   {
     name: 'Settings',
@@ -169,7 +175,7 @@ const DESTINATIONS: Destination[] = [
     path: 'settings',
     icon: Settings,
     needs: 'belong',
-    component: load('SettingsScreen', () => import('../features/settings/settings-screen')),
+    component: SettingsScreen,
   },
 ]
 
@@ -183,49 +189,49 @@ const DETAILS: (ScreenEntry & { needs: Permission })[] = [
     title: 'Devices',
     path: 'settings/devices',
     needs: 'manage',
-    component: load('ScannersScreen', () => import('../features/settings/scanners-screen')),
+    component: forStaff('ScannersScreen'),
   },
   {
     name: 'SessionForm',
     title: 'Session',
     path: 'sessions/edit/:id?',
     needs: 'train',
-    component: load('SessionFormScreen', () => import('../features/sessions/session-form-screen')),
+    component: forStaff('SessionFormScreen'),
   },
   {
     name: 'Session',
     title: 'Session',
     path: 'sessions/:id',
     needs: 'train',
-    component: load('SessionScreen', () => import('../features/sessions/session-screen')),
+    component: forStaff('SessionScreen'),
   },
   {
     name: 'AddPerson',
     title: 'Add person',
     path: 'people/new',
     needs: 'manage',
-    component: load('AddPersonScreen', () => import('../features/people/add-person-screen')),
+    component: forStaff('AddPersonScreen'),
   },
   {
     name: 'ImportPeople',
     title: 'Import people',
     path: 'people/import',
     needs: 'manage',
-    component: load('ImportScreen', () => import('../features/import/import-screen')),
+    component: forStaff('ImportScreen'),
   },
   {
     name: 'Person',
     title: 'Person',
     path: 'people/:id',
     needs: 'manage',
-    component: load('PersonScreen', () => import('../features/people/person-screen')),
+    component: forStaff('PersonScreen'),
   },
   {
     name: 'EditPerson',
     title: 'Edit person',
     path: 'people/:id/edit',
     needs: 'manage',
-    component: load('EditPersonScreen', () => import('../features/people/edit-person-screen')),
+    component: forStaff('EditPersonScreen'),
   },
 ]
 

@@ -1,12 +1,8 @@
 import { registerRootComponent } from 'expo'
 import type { ComponentType } from 'react'
-import { preloadFonts } from './fonts.web'
 
 export function registerRoot(App: ComponentType): void {
   // Libraries make errors as they load. With a debugger attached, V8 then parses each function on the stack
   // again, so the bundle's top level, which is all of it, must have returned.
-  queueMicrotask(() => {
-    preloadFonts()
-    registerRootComponent(App)
-  })
+  queueMicrotask(() => registerRootComponent(App))
 }

@@ -5,6 +5,9 @@ import { GymTabs } from '../navigation/gym-tabs'
 import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
 import { ATTENDED_KIOSK, destinationsFor, detailsFor, KIOSK, type ScreenEntry } from '../navigation/screens'
 import { SidebarLayout } from '../navigation/sidebar-layout'
+import { watchNetwork } from '../platform/network'
+import { keepOffline } from '../platform/offline'
+import { useDeviceState } from '../state/device'
 import { useGym, useGymState, useKioskMode } from '../state/gym'
 import { createQueryClient, keepQueriesFresh } from '../state/queries'
 import { TodayProvider } from '../state/today'
@@ -24,6 +27,7 @@ export function InGym() {
   const screens = useMemo(() => [TABS, ...detailsFor(role)], [role])
   const tabs = useMemo(() => [...destinationsFor(role), { name: 'More' as const, path: 'more' }], [role])
 
+  useOfflineCopy()
   useEffect(() => keepQueriesFresh(queries, gym), [queries, gym])
   // The device stops the sync when it leaves the gym.
   useEffect(() => gym.sync.start(), [gym])
@@ -44,4 +48,17 @@ export function InGym() {
       </TodayProvider>
     </QueryClientProvider>
   )
+}
+
+/** Staff keep the whole app at hand, also while they are in a gym where they are only a member. */
+function useOfflineCopy(): void {
+  const { server, account } = useDeviceState()
+  const roles = [useGymState().role, ...(account?.gyms ?? []).map(({ person }) => person.role)]
+  const audience = roles.every((role) => role === 'member') ? 'member' : 'staff'
+
+  useEffect(() => {
+    if (!server) return
+    keepOffline(audience)
+    return watchNetwork(server, (online) => online && keepOffline(audience))
+  }, [server, audience])
 }

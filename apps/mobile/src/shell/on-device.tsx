@@ -1,23 +1,27 @@
-import { ignoreServerFailure } from '@gym/client/errors'
+import { ignoreServerFailure, Unreachable } from '@gym/client/errors'
+import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { JoinScreen } from '../features/join/join-screen'
-import { ScreenStack, type StackLayoutProps } from '../navigation/screen-stack'
-import { CHOOSING_GYM, SIGNED_OUT } from '../navigation/screens'
 import { WelcomeLayout } from '../navigation/welcome-layout'
 import { watchNetwork } from '../platform/network'
 import { useDevice, useDeviceState } from '../state/device'
-import { GymContext } from '../state/gym'
 import { useInvitation } from '../state/invitation'
 import { describeFailure } from '../ui/failure'
+import { QueryState } from '../ui/query-state'
 import { useToast } from '../ui/toast'
-import { InGym } from './in-gym'
 
-const withCover = (props: StackLayoutProps) => <WelcomeLayout {...props} />
+/** An invitation's form does not wait for the other screens, which a browser downloads while it is filled in. */
+const NAVIGATORS = {
+  queryKey: ['navigators'],
+  queryFn: () =>
+    import('./navigators').catch((cause: unknown) => Promise.reject(new Unreachable(undefined, { cause }))),
+  staleTime: 'static',
+} as const
 
-/** Chooses the screens that fit the device's state. */
 export function OnDevice() {
-  const { account, gym } = useDeviceState()
+  const { gym } = useDeviceState()
   const { invitation } = useInvitation()
+  const navigators = useQuery(NAVIGATORS)
   useCatchingUp()
 
   // No link leads out of a kiosk.
@@ -29,13 +33,7 @@ export function OnDevice() {
       </WelcomeLayout>
     )
   }
-  if (!account) return <ScreenStack key="signed-out" screens={SIGNED_OUT} layout={withCover} />
-  if (!gym) return <ScreenStack key="choosing" screens={CHOOSING_GYM} layout={withCover} />
-  return (
-    <GymContext key={gym.id} value={gym}>
-      <InGym />
-    </GymContext>
-  )
+  return <QueryState query={navigators}>{({ Navigators }) => <Navigators />}</QueryState>
 }
 
 /** Tries the server at the start, at the gym picker, on every change of network and on each return to the foreground. */
