@@ -10,7 +10,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line'
 import Settings from 'lucide-react-native/icons/settings'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import Users from 'lucide-react-native/icons/users'
-import { lazy, type ComponentType } from 'react'
+import type { ComponentType } from 'react'
 import { AccountScreen } from '../features/account/account-screen'
 import { NewPasswordScreen } from '../features/account/new-password-screen'
 import { SignInScreen } from '../features/account/sign-in-screen'
@@ -22,6 +22,7 @@ import { HistoryScreen } from '../features/pass/history-screen'
 import { MyPassScreen } from '../features/pass/my-pass-screen'
 import { SettingsScreen } from '../features/settings/settings-screen'
 import type { Glyph } from '../ui/icon'
+import { forStaff } from './for-staff'
 import type { DestinationName, Routes } from './routes'
 
 export interface ScreenEntry {
@@ -37,8 +38,6 @@ export interface Destination extends ScreenEntry {
   needs: Permission
 }
 
-const forStaff = (name: keyof typeof import('./staff-screens')): ComponentType =>
-  lazy(async () => ({ default: (await import('./staff-screens'))[name] }))
 
 const NEW_PASSWORD: ScreenEntry = {
   name: 'NewPassword',

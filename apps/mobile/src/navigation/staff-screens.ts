@@ -1,4 +1,4 @@
-// One download, which a member's browser never makes. scripts/browser-files.ts knows it by this file's name.
+// One download. scripts/browser-files.ts knows it by this file's name.
 export { DashboardScreen } from '../features/dashboard/dashboard-screen'
 export { ImportScreen } from '../features/import/import-screen'
 export { KioskScreen } from '../features/kiosk/kiosk-screen'
