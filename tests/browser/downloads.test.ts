@@ -62,6 +62,6 @@ test('a member who is made staff can scan with no network, without having opened
 
   await restartOffline(desk)
   await desk.page.goto(`${server.url}/scanner`)
-  await desk.sees('Find by name')
+  await desk.sees('Kiosk mode')
   assert.deepEqual(desk.problems, [])
 })

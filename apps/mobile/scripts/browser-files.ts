@@ -40,7 +40,11 @@ export async function addBrowserFiles(output: string): Promise<void> {
   const kept = files.filter((file) => !ON_DEMAND.test(file)).map(encodeURI)
   await bundle('service-worker', {
     outdir: output,
-    define: literals({ BUILD_ID: id, MEMBER_FILES: kept.filter((file) => !FOR_STAFF.test(file)), STAFF_FILES: kept.filter((file) => FOR_STAFF.test(file)) }),
+    define: literals({
+      BUILD_ID: id,
+      MEMBER_FILES: kept.filter((file) => !FOR_STAFF.test(file)),
+      STAFF_FILES: kept.filter((file) => FOR_STAFF.test(file)),
+    }),
   })
 }
 

@@ -38,7 +38,6 @@ export interface Destination extends ScreenEntry {
   needs: Permission
 }
 
-
 const NEW_PASSWORD: ScreenEntry = {
   name: 'NewPassword',
   title: 'Choose a password',
