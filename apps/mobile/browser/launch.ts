@@ -15,9 +15,3 @@ addEventListener('DOMContentLoaded', async () => {
     document.body.append(Object.assign(document.createElement('script'), { src: href, async: false }))
   }
 })
-
-addEventListener('load', async () => {
-  // Private windows may have no service workers. The app then needs a network to open.
-  const registration = await navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined)
-  registration?.active?.postMessage(document.querySelector<HTMLMetaElement>('meta[name=build]')?.content)
-})

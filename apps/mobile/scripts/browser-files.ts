@@ -5,6 +5,7 @@ import { basename, join, relative, sep } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { leaveScriptsToLaunch } from './app-scripts.ts'
 
 const SOURCES = join(import.meta.dirname, '../browser')
 const HASHED_FOLDER = '/_expo/static/browser'
@@ -36,7 +37,7 @@ export async function addBrowserFiles(output: string): Promise<void> {
 
   const page = join(output, 'index.html')
   const tags = `<meta name="build" content="${id}" /><script src="${launch}"></script>`
-  await writeFile(page, (await readFile(page, 'utf8')).replace('<!-- launch -->', tags))
+  await writeFile(page, leaveScriptsToLaunch(await readFile(page, 'utf8')).replace('<!-- launch -->', tags))
   const kept = files.filter((file) => !ON_DEMAND.test(file)).map(encodeURI)
   await bundle('service-worker', {
     outdir: output,

@@ -14,6 +14,7 @@ const TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.wasm': 'applic
 /** Each label makes a different build, with a lazy chunk of that name. */
 async function buildPage(folder, label) {
   const contents = `
+    export { keepOffline } from './offline.web.ts'
     export { openStorage } from './storage.web.ts'
     export { turn } from '../../browser/tabs.ts'`
   const outdir = join(folder, '_expo/static')
