@@ -10,8 +10,8 @@ import { leaveScriptsToLaunch } from './app-scripts.ts'
 const SOURCES = join(import.meta.dirname, '../browser')
 const HASHED_FOLDER = '/_expo/static/browser'
 const COMPRESSIBLE = /\.(js|css|html|wasm|svg|webmanifest)$/
-/** What a member's browser never downloads: the staff's screens, the charts, the barcode reader and its sounds. */
-const FOR_STAFF = /\/(staff-screens|chart|decoder-worker|zxing_reader)-|\/sounds\//
+/** What a member's browser never downloads: what only staff use, down to the scanner's sounds. */
+const FOR_STAFF = /\/(staff-screens|chart|gzip|decoder-worker|zxing_reader)-|\/sounds\//
 /** Left to the browser, which fetches them only if a page needs them. */
 const ON_DEMAND = /-latin-ext-|\.woff$|\/@react-navigation\//
 /** Brotli's best saves a tenth and takes fifteen times as long, which only a member's first visit repays. */

@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useColorScheme, View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ErrorBoundary } from './shell/error-boundary'
+import { NAVIGATORS } from './shell/navigators-code'
 import { OnDevice } from './shell/on-device'
 import { WithDevice } from './shell/with-device'
 import { WithMonitor } from './shell/with-monitor'
@@ -17,13 +18,15 @@ export function App() {
   const theme = themes[useColorScheme() === 'dark' ? 'dark' : 'light']
   const [queries] = useState(createQueryClient)
   const invitation = useInvitationLinks()
+  // While the device opens, not after.
+  useEffect(() => void queries.prefetchQuery(NAVIGATORS), [queries])
   return (
     <ThemeContext value={theme}>
       <SafeAreaProvider>
         <View style={{ flex: 1, justifyContent: 'center', backgroundColor: theme.colors.page }}>
           <StatusBar style="auto" />
-          <WithDevice>
-            <QueryClientProvider client={queries}>
+          <QueryClientProvider client={queries}>
+            <WithDevice>
               <InvitationContext value={invitation}>
                 <ToastProvider>
                   <ConfirmProvider>
@@ -35,8 +38,8 @@ export function App() {
                   </ConfirmProvider>
                 </ToastProvider>
               </InvitationContext>
-            </QueryClientProvider>
-          </WithDevice>
+            </WithDevice>
+          </QueryClientProvider>
         </View>
       </SafeAreaProvider>
     </ThemeContext>

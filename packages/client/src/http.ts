@@ -1,6 +1,5 @@
 import type { Endpoint, ParametersOf, Problem, ResponseOf } from '@gym/domain/api/endpoint'
 import { SECOND } from '@gym/domain/time'
-import { gzipSync, strToU8 } from 'fflate'
 import type { z } from 'zod'
 import { asFailure, Refused, Unreachable } from './errors.ts'
 
@@ -85,7 +84,7 @@ export async function send(
   input: AnyInput,
   accessToken?: string,
 ): Promise<unknown> {
-  const { url, ...request } = compressed(describeRequest(server, endpoint, input, accessToken))
+  const { url, ...request } = await compressed(describeRequest(server, endpoint, input, accessToken))
   if (input.after) await input.after
   const controller = new AbortController()
   const abort = (): void => controller.abort()
@@ -123,11 +122,13 @@ export async function failureIn(response: Response): Promise<Refused | Unreachab
     : new Unreachable('server', new Error(`Status ${response.status}`))
 }
 
-function compressed(request: HttpRequest): HttpRequest {
+async function compressed(request: HttpRequest): Promise<HttpRequest> {
   if (typeof request.body !== 'string' || request.body.length < COMPRESS_FROM) return request
+  // Only staff send this much, so a member's browser is spared the download.
+  const { gzip } = await import('./gzip.ts')
   return {
     ...request,
     headers: { ...request.headers, 'content-encoding': 'gzip' },
-    body: gzipSync(strToU8(request.body), { level: 1 }),
+    body: gzip(request.body),
   }
 }

@@ -1,10 +1,12 @@
+import { useQuery } from '@tanstack/react-query'
 import type { ComponentType } from 'react'
-import { useCode } from '../state/code'
+import { codeQuery } from '../state/code'
 import { QueryState } from '../ui/query-state'
+
+const STAFF_SCREENS = codeQuery('staff screens', () => import('./staff-screens'))
 
 /** A screen that a member's browser never downloads. */
 export const forStaff = (name: keyof typeof import('./staff-screens')): ComponentType =>
   function StaffScreen() {
-    const code = useCode('staff screens', () => import('./staff-screens'))
-    return <QueryState query={code}>{({ [name]: Screen }) => <Screen />}</QueryState>
+    return <QueryState query={useQuery(STAFF_SCREENS)}>{({ [name]: Screen }) => <Screen />}</QueryState>
   }

@@ -12,6 +12,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up'
 import Users from 'lucide-react-native/icons/users'
 import type { ComponentType } from 'react'
 import { AccountScreen } from '../features/account/account-screen'
+import { FirstAccountScreen } from '../features/account/first-account-screen'
 import { NewPasswordScreen } from '../features/account/new-password-screen'
 import { SignInScreen } from '../features/account/sign-in-screen'
 import { SignUpScreen } from '../features/account/sign-up-screen'
@@ -70,6 +71,12 @@ export const SIGNED_OUT: ScreenEntry[] = [
     title: 'Signing in',
     path: 'signing-in',
     component: SigningInScreen,
+  },
+  {
+    name: 'FirstAccount',
+    title: 'First account',
+    path: 'first-account/:token',
+    component: FirstAccountScreen,
   },
   NEW_PASSWORD,
 ]

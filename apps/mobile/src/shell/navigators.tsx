@@ -5,6 +5,8 @@ import { useDeviceState } from '../state/device'
 import { GymContext } from '../state/gym'
 import { InGym } from './in-gym'
 
+export { PassAlone } from './pass-alone'
+
 const withCover = (props: StackLayoutProps) => <WelcomeLayout {...props} />
 
 /** Chooses the screens that fit the device's state. */

@@ -1,21 +1,21 @@
 import { ignoreServerFailure } from '@gym/client/errors'
+import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { JoinScreen } from '../features/join/join-screen'
 import { WelcomeLayout } from '../navigation/welcome-layout'
 import { watchNetwork } from '../platform/network'
-import { useCode } from '../state/code'
 import { useDevice, useDeviceState } from '../state/device'
 import { useInvitation } from '../state/invitation'
 import { describeFailure } from '../ui/failure'
 import { QueryState } from '../ui/query-state'
 import { useToast } from '../ui/toast'
+import { NAVIGATORS } from './navigators-code'
 
 /** An invitation, or else the screens that fit the device's state. */
 export function OnDevice() {
   const { gym } = useDeviceState()
   const { invitation } = useInvitation()
-  // An invitation's form does not wait for these, which a browser downloads while it is filled in.
-  const navigators = useCode('navigators', () => import('./navigators'))
+  const navigators = useQuery(NAVIGATORS)
   useCatchingUp()
 
   // No link leads out of a kiosk.

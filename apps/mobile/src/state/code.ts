@@ -1,11 +1,11 @@
 import { Unreachable } from '@gym/client/errors'
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { queryOptions } from '@tanstack/react-query'
 
-/** A part of the app that a browser downloads apart. Unlike `lazy`, it can be tried again after a failure. */
-export const useCode = <Module>(name: string, load: () => Promise<Module>): UseQueryResult<Module> =>
-  useQuery({
+/** A part of the app that a browser downloads apart. Unlike `lazy`, a query can be tried again after a failure. */
+export const codeQuery = <Module>(name: string, load: () => Promise<Module>) =>
+  queryOptions({
     queryKey: ['code', name],
-    queryFn: () => load().catch((cause: unknown) => Promise.reject(new Unreachable(undefined, { cause }))),
+    queryFn: () => load().catch((cause: unknown) => Promise.reject(new Unreachable('network', cause))),
     staleTime: 'static',
     gcTime: Infinity,
   })
