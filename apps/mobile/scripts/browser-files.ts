@@ -13,7 +13,7 @@ const COMPRESSIBLE = /\.(js|css|html|wasm|svg|webmanifest)$/
 /** What a member's browser never downloads: what only staff use, down to the scanner's sounds. */
 const FOR_STAFF = /\/(staff-screens|chart|gzip|decoder-worker|zxing_reader)-|\/sounds\//
 /** Left to the browser, which fetches them only if a page needs them. */
-const ON_DEMAND = /-latin-ext-|\.woff$|\/@react-navigation\//
+const ON_DEMAND = /-latin-ext-|\.woff$|\.png$/
 /** Brotli's best saves a tenth and takes fifteen times as long, which only a member's first visit repays. */
 const BROTLI_QUALITY = { member: 11, staff: 9 }
 
