@@ -30,12 +30,9 @@ export function FirstAccountScreen() {
   const create = (details: z.output<typeof DETAILS>) =>
     device.signUp(server, { ...details, invitation: token })
 
-  // After a lost reply the account may be this form's own, and sending it again signs in.
-  const isUsed = offers?.signUp === 'invited' && form.formState.submitCount === 0
-
   return (
     <Screen title="First account" subtitle="Gym Attendance" width="narrow">
-      {isUsed ? (
+      {offers?.signUp === 'invited' ? (
         <>
           <Banner
             message="This link has been used."
