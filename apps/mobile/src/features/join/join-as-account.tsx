@@ -49,7 +49,11 @@ export function JoinAsAccount({ invitation, preview, account, onJoined }: JoinAs
   const isDead = isDeadLink(error)
   return (
     <Stack>
-      {isDead ? <DeadLink /> : accept.isError && <Banner tone="bad" message={describeFailure(error).message} />}
+      {isDead ? (
+        <DeadLink />
+      ) : (
+        accept.isError && <Banner tone="bad" message={describeFailure(error).message} />
+      )}
       {obstacle ? <Banner tone="warn" message={obstacle} /> : null}
       <Text>You are signed in as {account.email ?? account.name}.</Text>
       {!obstacle && !isDead && (
