@@ -11,6 +11,7 @@ import { WithMonitor } from './shell/with-monitor'
 import { InvitationContext, useInvitationLinks } from './state/invitation'
 import { createQueryClient } from './state/queries'
 import { ConfirmProvider } from './ui/confirm'
+import { ModalLayersProvider } from './ui/modal-layers'
 import { ThemeContext, themes } from './ui/theme'
 import { ToastProvider } from './ui/toast'
 
@@ -29,13 +30,15 @@ export function App() {
             <WithDevice>
               <InvitationContext value={invitation}>
                 <ToastProvider>
-                  <ConfirmProvider>
-                    <WithMonitor>
-                      <ErrorBoundary>
-                        <OnDevice />
-                      </ErrorBoundary>
-                    </WithMonitor>
-                  </ConfirmProvider>
+                  <ModalLayersProvider>
+                    <ConfirmProvider>
+                      <WithMonitor>
+                        <ErrorBoundary>
+                          <OnDevice />
+                        </ErrorBoundary>
+                      </WithMonitor>
+                    </ConfirmProvider>
+                  </ModalLayersProvider>
                 </ToastProvider>
               </InvitationContext>
             </WithDevice>

@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x'
 import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react'
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AppModal } from '../platform/app-modal'
 import { useFocusReturn } from '../platform/keyboard-focus'
 import { ListeningModal } from '../platform/listening-modal'
 import { IconButton } from './icon-button'
 import { useOverlayRegion } from './overlay'
-import { SingleModal } from './single-modal'
 import { Inline } from './stack'
 import { Heading } from './text'
 import { radius, space, useTheme } from './theme'
@@ -25,8 +25,6 @@ interface DialogProps {
 }
 
 type MayClose = () => Promise<boolean>
-
-const AppModal = Platform.OS === 'ios' ? SingleModal : Modal
 
 const ObjectionsContext = createContext<Set<MayClose> | null>(null)
 
