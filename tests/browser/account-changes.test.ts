@@ -30,7 +30,7 @@ test('an owner finds any time zone, changes their e-mail, and deletes the gym', 
   const desk = await signedIn(t, server, await gym.join('Sam', 'staff'))
   const owner = await signedIn(t, server, gym.owner)
   const { page } = owner
-  await owner.openTab('Settings')
+  await page.goto(`${server.url}/settings`)
 
   await t.test('time zones', async () => {
     await owner.press(/time zone/)

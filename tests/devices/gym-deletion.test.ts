@@ -10,7 +10,7 @@ import { PASSWORD } from '../support/api.ts'
 import { testDevice } from '../support/device.ts'
 import { testGym } from '../support/gym.ts'
 import { refusalOf } from '../support/keyed.ts'
-import { photoOf, RED } from '../support/pictures.ts'
+import { logoOf, photoOf, RED } from '../support/pictures.ts'
 import { testServer } from '../support/server.ts'
 import { heldSession } from '../support/sessions.ts'
 import { until } from '../support/until.ts'
@@ -41,10 +41,7 @@ async function gymWithEverything(server) {
   const [sam, mia] = [await gym.join('Sam', 'staff'), await gym.add('Mia')]
   await owner.post(`${path}/people/${mia.id}/invite`)
   await owner.put(`${path}/people/${mia.id}/photo`, photoOf(RED))
-  await server.context.db
-    .insertInto('logos')
-    .values({ id: gym.id, gymId: gym.id, image: photoOf(RED) })
-    .execute()
+  await owner.put(`${path}/logo`, await logoOf())
   await heldSession(gym, '2027-01-07')
   await gym.pull(sam)
   await gym.pull()
