@@ -20,7 +20,8 @@ test('suspended staff have a pass to keep, but not on a kiosk', async (t) => {
 
   await gym.change(sam, { status: 'suspended' })
   await Promise.allSettled([phone.gym.sync.now(), tablet.gym.sync.now()])
-  assert.equal((await keptPass(phone)).household[0].code, sam.code)
+  const { code } = (await gym.pull(sam)).people.find(({ id }) => id === sam.id)
+  assert.equal((await keptPass(phone)).household[0].code, code)
   assert.equal(tablet.gym.state.get().role, 'member')
   assert.equal(await keptPass(tablet), null)
 })
