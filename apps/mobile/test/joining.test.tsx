@@ -4,6 +4,11 @@ import { testGym } from '../../../tests/support/gym.ts'
 import { App } from '../src/app'
 import { fill, press, serverForTests } from './at-the-gym'
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+)
+
 const server = serverForTests()
 
 test('a link pasted into a new phone names the gym and its server, and a password leads to the pass', async () => {
