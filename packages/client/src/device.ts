@@ -4,75 +4,21 @@ import { createGym, deleteGym, leaveGym } from '@gym/domain/api/gyms'
 import { acceptInvite } from '@gym/domain/api/invites'
 import type { Membership } from '@gym/domain/api/records'
 import { connectPublicly, TOKENS_SECRET } from './connection.ts'
+import type { Device, DeviceState } from './device-contract.ts'
 import { openDeviceFacts } from './device-facts.ts'
-import { createEntrance, type BodyOf, type Entrance } from './entrance.ts'
+import { createEntrance } from './entrance.ts'
 import { ignoreServerFailure, NotPossible } from './errors.ts'
 import type { GymState } from './gym/gym-state.ts'
-import type { OpenGym } from './gym/open-gym.ts'
 import type { Call } from './http.ts'
-import { createSignal, createStore, type Observable } from './observable.ts'
+import { createSignal, createStore } from './observable.ts'
 import type { Ports } from './ports.ts'
 import { createQueue } from './queue.ts'
 import { parseServerAddress } from './server-address.ts'
 import { signedIn, type SignedIn } from './signed-in.ts'
 import { startRetryLoop } from './sync/retry-loop.ts'
-import { createTally, type Waiting } from './waiting.ts'
+import { createTally } from './waiting.ts'
 
-export interface DeviceState {
-  /** The last server signed in to. */
-  server: string | null
-  account: Account | null
-  /** Call `gym.sync.start()` to keep it current. */
-  gym: OpenGym | null
-  /** The name of the gym that was open when the account lost it here, until another is chosen. */
-  lostGym: string | null
-  /** The server, not the person, ended the last sign-in. */
-  wasSignedOut: boolean
-  preferences: Record<string, unknown>
-}
-
-/** The app without its screens. Opening it uses no network. */
-export interface Device extends Entrance {
-  state: Observable<DeviceState>
-  /** Gyms that are not open are counted in the background, moments after the device opens. */
-  waiting: Observable<Waiting>
-  /** Signs in with tokens that were got another way, such as from an identity provider. */
-  adopt(server: string, tokens: Tokens): Promise<void>
-  signOut(): Promise<void>
-  /** Needs the server, and uploads what waits first. */
-  signOutEverywhere(): Promise<void>
-  changeEmail(body: BodyOf<typeof changeEmail>): Promise<void>
-  /** Uploads what waits first, and deletes nothing if that fails. */
-  deleteAccount(body: BodyOf<typeof deleteAccount>): Promise<void>
-  /** Fetches the account's gyms again, and uploads what any of them has pending. */
-  refreshAccount(): Promise<void>
-  /** Uploads all that the account has here, rejected scans too, and brings the open gym up to date. */
-  syncNow(): Promise<void>
-  /** Erases what signed-out accounts left here, for when they will not sign in again. */
-  discardLeftBehind(): Promise<void>
-  /** Erases what waits for the gyms that this sign-in has lost, as when they were deleted. */
-  discardOutOfReach(): Promise<void>
-  /** Keeps trying to upload for the gyms that are not open, until the returned function is called. */
-  keepUploading(): () => void
-  /** Null returns to the gym picker. */
-  selectGym(gymId: string | null): Promise<void>
-  createGym(body: BodyOf<typeof createGym>): Promise<void>
-  acceptInvite(token: string): Promise<void>
-  /** Uploads what waits first, and does not leave if that fails. */
-  leaveGym(): Promise<void>
-  /** Deletes the open gym for everyone, with whatever waits for it here. */
-  deleteGym(body: BodyOf<typeof deleteGym>): Promise<void>
-  /** Uploads what waits, locks this sign-in to scanning in the open gym, and erases the other gyms' caches. */
-  startKiosk(pin: string): Promise<void>
-  /** Calls an endpoint as the signed-in account. */
-  call: Call
-  /** Calls endpoints that need no sign-in. */
-  publicApi(server: string): Call
-  setPreference(name: string, value: unknown): Promise<void>
-  /** Failures of background work on the device itself, such as a full disk. */
-  onFault(listener: (error: unknown) => void): () => void
-  close(): Promise<void>
-}
+export type { Device, DeviceState }
 
 const hasGym = ({ gyms }: Account, id: string | null): boolean => gyms.some(({ gym }) => gym.id === id)
 
