@@ -20,7 +20,8 @@ test('Chromium offers to install the app to the home screen', async (t) => {
 test('a member is offered the Home Screen where the browser may erase their pass', async (t) => {
   const server = await serve(t)
   const gym = await testGym(server)
-  const member = await signedIn(t, server, await gym.join('Mia Member'), {
+  const mia = await gym.join('Mia Member')
+  const member = await signedIn(t, server, mia, {
     viewport: { width: 360, height: 560 },
   })
   const { page } = member
@@ -30,8 +31,12 @@ test('a member is offered the Home Screen where the browser may erase their pass
   const setTouch = (enabled) => browser.send('Emulation.setTouchEmulationEnabled', { enabled })
   const setPersistent = (setting) =>
     browser.send('Browser.setPermission', { permission: { name: 'persistent-storage' }, setting })
-  async function reopen() {
-    await page.reload()
+  const reopen = () => page.reload().then(passIsDrawn)
+  async function passIsDrawn() {
+    // The pass shows before the device is open, and only the device has the account.
+    await member.openTab('Settings')
+    await member.sees(mia.email)
+    await member.openTab('My pass')
     await code.waitFor()
     // Answered after the app's own question.
     await page.evaluate(() => navigator.storage.persisted())
@@ -62,4 +67,13 @@ test('a member is offered the Home Screen where the browser may erase their pass
   await offer.waitFor({ state: 'detached' })
   await reopen()
   assert.equal(await offer.count(), 0, 'it is not offered twice')
+
+  await browser.send('Storage.clearDataForOrigin', { origin: server.url, storageTypes: 'all' })
+  await page.addInitScript(
+    () => (navigator.storage.getDirectory = () => Promise.reject(new Error('Refused'))),
+  )
+  await page.reload()
+  await member.signIn(mia)
+  await passIsDrawn()
+  assert.equal(await offer.count(), 0, 'a private window is meant to forget')
 })

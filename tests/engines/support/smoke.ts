@@ -25,6 +25,13 @@ async function signIn(browser, { email, password }) {
   await browser.press('^Sign in')
 }
 
+/** The pass shows without the databases too, but the account does not. */
+async function hasItsStorage(member) {
+  await member.openTab('Settings')
+  await member.sees('zoe@example.com')
+  await member.openTab('My pass')
+}
+
 export function smokeTests(name, engine) {
   test(`${name}: a member's pass`, async (t) => {
     const { server, gym } = await openGym(t, engine)
@@ -53,11 +60,13 @@ export function smokeTests(name, engine) {
       t.after(() => server.start())
       await member.reload()
       await member.seesPassOf('Zoë Müller')
+      await hasItsStorage(member)
     })
 
     await t.test('opens from the used invitation, loaded in the same tab', async () => {
       await member.goTo(link)
       await member.seesPassOf('Zoë Müller')
+      await hasItsStorage(member)
     })
 
     await t.test('opens in a second tab, and still in the first', async () => {

@@ -7,12 +7,12 @@ const STALE_AFTER_MILLISECONDS = 2000
 
 export interface Speaker {
   play(signal: Signal): void
+  close(): void
 }
 
 /**
  * Safari plays an audio element only from a tap, and a scan is none. An audio context needs one tap to start,
- * and may need another after a call or a locked screen. It lasts as long as the page, so that each screen that
- * scans does not need a tap of its own.
+ * and may need another after a call or a locked screen.
  */
 export function openSpeaker(): Speaker {
   const context = new AudioContext()
@@ -40,9 +40,14 @@ export function openSpeaker(): Speaker {
   function wake(): void {
     if (context.state !== 'running') context.resume().catch(ignore)
   }
-  onUserGesture(wake)
-  onForeground(wake)
+  const stops = [onUserGesture(wake), onForeground(wake)]
   for (const signal of Object.keys(sounds) as Signal[]) load(signal).catch(ignore)
 
-  return { play: (signal) => void play(signal).catch(ignore) }
+  return {
+    play: (signal) => void play(signal).catch(ignore),
+    close() {
+      stops.forEach((stop) => stop())
+      context.close().catch(ignore)
+    },
+  }
 }

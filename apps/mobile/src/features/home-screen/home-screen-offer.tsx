@@ -2,6 +2,7 @@ import SquarePlus from 'lucide-react-native/icons/square-plus'
 import { useHomeScreenRoute, type HomeScreenRoute } from '../../platform/home-screen'
 import { useAction } from '../../state/action'
 import { useDevice, useDeviceState } from '../../state/device'
+import { useGym } from '../../state/gym'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
 
@@ -14,9 +15,10 @@ const steps: Record<HomeScreenRoute, string> = {
 export function HomeScreenOffer() {
   const device = useDevice()
   const route = useHomeScreenRoute()
+  const isPrivateWindow = useGym().storage === 'temporary'
   const isDeclined = useDeviceState().preferences.homeScreenDeclined === true
   const decline = useAction(() => device.setPreference('homeScreenDeclined', true))
-  if (!route || isDeclined) return null
+  if (!route || isPrivateWindow || isDeclined) return null
   return (
     <Banner
       icon={SquarePlus}
