@@ -74,6 +74,8 @@ export function useKeptPass(): KeptPass | null | undefined {
 
 export function replacePicture(): () => void {
   const stop = onDrawn(() => {
+    // The screens load after the device. Until then there is neither the pass nor a failure with its button.
+    if (!document.querySelector('#own-pass, [role=button]')) return
     stop()
     removePicture()
   })
