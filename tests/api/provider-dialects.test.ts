@@ -41,6 +41,9 @@ test("Microsoft's xms_edov verifies an address, and nothing less does", async (t
   const settings = { claims: { email: ['email', 'email_verified', 'xms_edov'] }, conformIdTokenClaims: false }
   const people = {
     verified: { email: 'mia@example.com', xms_edov: true },
+    inDigits: { email: 'ida@example.com', xms_edov: '1' },
+    inWords: { email: 'max@example.com', xms_edov: 'true' },
+    unverifiedInDigits: { email: 'tom@example.com', xms_edov: '0' },
     unverified: { email: 'ben@example.com', xms_edov: false },
     unsaid: { email: 'ada@example.com' },
     denied: { email: 'eve@example.com', email_verified: false, xms_edov: true },
@@ -48,7 +51,15 @@ test("Microsoft's xms_edov verifies an address, and nothing less does", async (t
   const signIn = await signInAt(t, { settings }, people)
   const addresses = []
   for (const subject of Object.keys(people)) addresses.push((await signIn(subject)).email)
-  assert.deepEqual(addresses, ['mia@example.com', null, null, null])
+  assert.deepEqual(addresses, [
+    'mia@example.com',
+    'ida@example.com',
+    'max@example.com',
+    null,
+    null,
+    null,
+    null,
+  ])
 })
 
 test('the next person at a shared desk is asked who they are', async (t) => {

@@ -29,6 +29,8 @@ export interface Provider {
 
 const TIMEOUT_SECONDS = 5
 const GOOGLE = 'accounts.google.com'
+/** Microsoft documents a boolean, and also sends it as text. */
+const YES = new Set<unknown>([true, 'true', '1'])
 
 export function createProvider(settings: Settings): Provider | null {
   const { GYM_OIDC_ISSUER, GYM_OIDC_CLIENT_ID: clientId, GYM_OIDC_CLIENT_SECRET: secret } = settings
@@ -88,8 +90,8 @@ const withSecret =
 
 function detailsIn(claims: Record<string, unknown>): UserDetails {
   // Microsoft's word for it is "e-mail domain owner verified".
-  const verified =
-    ((claims.email_verified ?? claims.xms_edov) === true && email.safeParse(claims.email).data) || null
+  const isVerified = YES.has(claims.email_verified ?? claims.xms_edov)
+  const verified = (isVerified && email.safeParse(claims.email).data) || null
   const shown = name.safeParse(claims.name).data ?? verified?.slice(0, LIMITS.nameLength) ?? 'Unnamed'
   return { name: shown, email: verified }
 }
