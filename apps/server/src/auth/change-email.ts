@@ -3,23 +3,15 @@ import type { UserRow } from '../db/schema.ts'
 import { invalid } from '../http/errors.ts'
 import type { Letter } from '../mail/mailer.ts'
 import { NO_RESET_LINK } from './password-resets.ts'
-import {
-  detailsOf,
-  emailTaken,
-  findUserByEmail,
-  holdPassword,
-  requireUser,
-  type UserDetails,
-} from './users.ts'
+import { detailsOf, emailTaken, holdPassword, requireUser, type UserDetails } from './users.ts'
 
 /** Gives the address that it replaced. `confirmed` is the account as it was when its password was checked. */
 export async function saveEmail(context: Context, confirmed: UserRow, email: string): Promise<string | null> {
-  const { db, vault } = context
+  const { db, engine, vault } = context
   if (!(await holdPassword(context, confirmed))) throw invalid({ password: 'Wrong password' })
   const { id } = confirmed
   const before = detailsOf(context, await requireUser(context, id))
   if (before.email === email) throw invalid({ email: 'This is your address already' })
-  if (await findUserByEmail(context, email)) throw emailTaken()
   await db
     .updateTable('users')
     .set({
@@ -29,6 +21,9 @@ export async function saveEmail(context: Context, confirmed: UserRow, email: str
     })
     .where('id', '=', id)
     .execute()
+    .catch((error: unknown) => {
+      throw engine.isDuplicate(error) ? emailTaken() : error
+    })
   return before.email
 }
 

@@ -18,6 +18,8 @@ export interface Engine {
   parameter(value: unknown): unknown
   /** The placeholder for the parameter at that position, counting from 1. */
   placeholder(position: number): string
+  /** Whether a write failed because a unique column already holds its value. */
+  isDuplicate(error: unknown): boolean
   /** Keeps other processes from migrating until the transaction ends. */
   lockSchema(transaction: Database): Promise<void>
   /** Does the work while no other server process is doing any through here. */

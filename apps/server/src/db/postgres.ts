@@ -10,6 +10,7 @@ import type { Database, Engine, OpenStore } from './engine.ts'
 export const LOCKS = { schema: 4280, turn: 4281, inUse: 4282 }
 
 const FETCHED_CHARACTERS = 512 * 1024
+const UNIQUE_VIOLATION = '23505'
 
 const lock = async (transaction: Database, key: number): Promise<void> =>
   void (await sql`select pg_advisory_xact_lock(${key})`.execute(transaction))
@@ -18,6 +19,7 @@ const engine: Engine = {
   among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   parameter: (value) => value,
   placeholder: (position) => `$${position}`,
+  isDuplicate: (error) => (error as pg.DatabaseError).code === UNIQUE_VIOLATION,
   lockSchema: (transaction) => lock(transaction, LOCKS.schema),
   inTurn: (db, work) => db.transaction().execute((transaction) => lock(transaction, LOCKS.turn).then(work)),
   readSnapshot: (db, work) =>

@@ -13,6 +13,7 @@ const engine: Engine = {
     sql`${sql.ref(column)} in (select value from json_each(${engine.parameter(values)}))`,
   parameter: (value) => (Array.isArray(value) ? JSON.stringify(value) : value),
   placeholder: () => '?',
+  isDuplicate: (error) => (error as { code?: string }).code === 'SQLITE_CONSTRAINT_UNIQUE',
   // Every transaction here begins by taking the file's write lock.
   lockSchema: async () => {},
   // One server process has the file.
