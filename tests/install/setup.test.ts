@@ -5,6 +5,7 @@ import { Agent } from 'node:https'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { checkAddress } from '@gym/server/cli/setup/check-address'
+import { run } from '@gym/server/cli/setup/machine'
 import { freePort } from '../../scripts/free-port.ts'
 import { PASSWORD } from '../support/api.ts'
 import { rawRequest } from '../support/raw-request.ts'
@@ -76,6 +77,30 @@ test('settings that name no folders gain the address, and are not pointed away f
   const address = "GYM_PUBLIC_URL='https://xn--mnchen-3ya.example'\nGYM_BEHIND_TLS_PROXY='true'\n"
   assert.equal(scratch.read(SETTINGS), `PORT=5000\n${address}`)
   assert.match(scratch.read(CADDYFILE), /reverse_proxy http:\/\/127\.0\.0\.1:5000\n/)
+})
+
+test('a key and backups that were brought from another machine are given to the new user', async (t) => {
+  const scratch = scratchRoot(t, {
+    '/var/lib/gym-attendance/master.key': 'brought along',
+    '/var/backups/gym-attendance/move.gymbackup': 'brought along',
+  })
+  const { stdout } = await setup(t, scratch, HOST, '--dry-run')
+  for (const folder of ['/var/lib/gym-attendance', '/var/backups/gym-attendance']) {
+    assert.match(stdout, new RegExp(`useradd .* -m 700 ${folder}\n.*chown -R gym ${folder}\n`, 's'))
+  }
+})
+
+test('without Caddy, a folder gets its files, and a machine is left as it was', async (t) => {
+  const folder = scratchRoot(t)
+  const args = ['setup', HOST, '--root', folder.root, '--yes']
+  const { status, stderr } = await runCommand(t, args, { HOME: folder.root, PATH: folder.root })
+  assert.deepEqual([status, stderr, folder.read(UNIT)], [0, '', BY_HAND[UNIT]])
+
+  const machine = await scratchMachine(t)
+  const before = machine.contents()
+  machine.run = ([program, ...rest]) => run([join(machine.root, program), ...rest])
+  await assert.rejects(machine.setUp(HOST), /caddy was not found\. Install it/)
+  assert.deepEqual(machine.contents(), before)
 })
 
 test('what setup cannot go on from is named, and nothing is changed', async (t) => {

@@ -13,6 +13,8 @@ export async function applyPlan(machine: Machine, plan: Plan): Promise<void> {
       `The service runs ${PROGRAM}, which is not there. Install it with npm install --global --prefix /usr/local.`,
     )
   }
+  // A Caddyfile that is written before Caddy is installed would get in its package's way.
+  await machine.run(['caddy', 'version'])
   await writeFiles(machine, plan)
   for (const command of plan.commands) await machine.run(command)
 
@@ -35,6 +37,7 @@ async function addSite(machine: Machine, site: Addition): Promise<void> {
   const file = join(machine.root, site.path)
   const size = statSync(file, { throwIfNoEntry: false })?.size ?? 0
   append(machine, site)
+  if (size === 0) return
   try {
     await caddySites(machine)
   } catch (cause) {

@@ -34,8 +34,6 @@ export interface Plan {
 export async function planSetup(machine: Machine, host: string): Promise<Plan> {
   const { settings, missing } = planSettings(machine, host)
   const upstream = listeningUrl(settings, settings.PORT)
-  const hasUser = new RegExp(`^${USER}:`, 'm').test(read(machine, '/etc/passwd'))
-  const addUser: Command = ['useradd', '--system', '--home-dir', HOME, '--shell', '/usr/sbin/nologin', USER]
   return {
     host,
     upstream,
@@ -43,16 +41,29 @@ export async function planSetup(machine: Machine, host: string): Promise<Plan> {
     site: (await caddySites(machine)).includes(host) ? undefined : caddySite(host, upstream),
     files: [...(missing.text ? [missing] : []), ...[GYMCTL, UNIT].filter(({ path }) => !read(machine, path))],
     commands: [
-      ...(hasUser ? [] : [addUser]),
-      ...[HOME, BACKUPS]
-        .filter((folder) => !has(machine, folder))
-        .map((folder): Command => ['install', '-d', '-o', USER, '-m', '700', folder]),
+      ...planUser(machine),
       ['systemctl', 'daemon-reload'],
       ['systemctl', 'enable', SERVICE, 'caddy'],
       ['systemctl', 'restart', SERVICE],
       ['systemctl', 'reload-or-restart', 'caddy'],
     ],
   }
+}
+
+/** A new user is also given folders that are there before it, such as a key and backups from another machine. */
+function planUser(machine: Machine): Command[] {
+  const makeFolder = (folder: string): Command => ['install', '-d', '-o', USER, '-m', '700', folder]
+  const folders = [HOME, BACKUPS]
+  if (new RegExp(`^${USER}:`, 'm').test(read(machine, '/etc/passwd'))) {
+    return folders.filter((folder) => !has(machine, folder)).map(makeFolder)
+  }
+  return [
+    ['useradd', '--system', '--home-dir', HOME, '--shell', '/usr/sbin/nologin', USER],
+    ...folders.map(makeFolder),
+    ...folders
+      .filter((folder) => has(machine, folder))
+      .map((folder): Command => ['chown', '-R', USER, folder]),
+  ]
 }
 
 function planSettings(machine: Machine, host: string): { settings: Settings; missing: Addition } {
