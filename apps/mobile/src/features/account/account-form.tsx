@@ -20,6 +20,7 @@ import { useLayout } from '../../ui/use-layout'
 import { readPasted } from '../join/pasted-link'
 import { WaitingElsewhere } from '../waiting/waiting-elsewhere'
 import { ForgotPasswordDialog } from './forgot-password-dialog'
+import { useKnownServer } from './use-known-server'
 import { useProviderSignIn } from './use-provider-sign-in'
 
 const extras = { server: z.string().min(1), link: z.string() }
@@ -28,9 +29,9 @@ const SIGN_UP = signUp.body.extend(extras)
 
 export function AccountForm({ isNew, children }: { isNew: boolean; children?: ReactNode }) {
   const device = useDevice()
-  const { server: lastServer, wasSignedOut } = useDeviceState()
+  const { wasSignedOut } = useDeviceState()
   const { wide } = useLayout()
-  const known = serverAddress ?? lastServer ?? ''
+  const known = useKnownServer()
   const form = useForm(isNew ? SIGN_UP : SIGN_IN, {
     server: known,
     link: '',

@@ -1,9 +1,8 @@
 import { signUp } from '@gym/domain/api/auth'
 import type { z } from 'zod'
 import { useNavigate, useParams } from '../../navigation/routes'
-import { serverAddress } from '../../platform/server-address'
 import { useAction } from '../../state/action'
-import { useDevice, useDeviceState } from '../../state/device'
+import { useDevice } from '../../state/device'
 import { useOffers } from '../../state/offers'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
@@ -12,6 +11,7 @@ import { TextField } from '../../ui/form/text-field'
 import { useForm } from '../../ui/form/use-form'
 import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
+import { useKnownServer } from './use-known-server'
 import { useProviderSignIn } from './use-provider-sign-in'
 
 const DETAILS = signUp.body.pick({ name: true, email: true, password: true })
@@ -19,8 +19,7 @@ const DETAILS = signUp.body.pick({ name: true, email: true, password: true })
 /** Opened from the link that a server prints while it has no account. */
 export function FirstAccountScreen() {
   const device = useDevice()
-  const { server: lastServer } = useDeviceState()
-  const server = serverAddress ?? lastServer ?? ''
+  const server = useKnownServer()
   const { token } = useParams('FirstAccount')
   const navigation = useNavigate()
   const offers = useOffers(server)

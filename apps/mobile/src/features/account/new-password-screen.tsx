@@ -4,8 +4,7 @@ import { useQuery } from '@tanstack/react-query'
 import Unlink from 'lucide-react-native/icons/unlink'
 import { useState } from 'react'
 import { useNavigate, useParams } from '../../navigation/routes'
-import { serverAddress } from '../../platform/server-address'
-import { useDevice, useDeviceState } from '../../state/device'
+import { useDevice } from '../../state/device'
 import { Button } from '../../ui/button'
 import { EmptyState } from '../../ui/empty-state'
 import { Form } from '../../ui/form/form'
@@ -16,14 +15,14 @@ import { Screen } from '../../ui/screen'
 import { Text } from '../../ui/text'
 import { useToast } from '../../ui/toast'
 import { ForgotPasswordDialog } from './forgot-password-dialog'
+import { useKnownServer } from './use-known-server'
 
 const CHOICE = resetPassword.body.omit({ token: true })
 
 /** Opened from a link, whether or not someone is signed in here. */
 export function NewPasswordScreen() {
   const device = useDevice()
-  const { server: lastServer } = useDeviceState()
-  const server = serverAddress ?? lastServer ?? ''
+  const server = useKnownServer()
   const { token } = useParams('NewPassword')
   const link = useQuery({
     queryKey: ['reset link', token],
