@@ -2,7 +2,6 @@ import { build, type BuildOptions } from 'esbuild'
 import { createHash } from 'node:crypto'
 import { readdir, readFile, writeFile } from 'node:fs/promises'
 import { basename, join, relative, sep } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { leaveScriptsToLaunch } from './app-scripts.ts'
@@ -13,7 +12,7 @@ const COMPRESSIBLE = /\.(js|css|html|wasm|svg|webmanifest)$/
 /** What a member's browser never downloads: what only staff use, down to the scanner's sounds. */
 const FOR_STAFF = /\/(staff-screens|chart|gzip|decoder-worker|zxing_reader)-|\/sounds\//
 /** Left to the browser, which fetches them only if a page needs them. */
-const ON_DEMAND = /-latin-ext-|\.woff$|\.png$/
+const ON_DEMAND = /-latin-ext-|\.png$/
 /** Brotli's best saves a tenth and takes fifteen times as long, which only a member's first visit repays. */
 const BROTLI_QUALITY = { member: 11, staff: 9 }
 
@@ -67,10 +66,10 @@ export async function precompress(output: string): Promise<void> {
 /** Its rules go into the page, since a style sheet of their own would hold the first paint for a round trip. */
 async function addFont(output: string): Promise<void> {
   const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(import.meta.resolve('@fontsource/zilla-slab/600.css'))],
+    entryPoints: [join(SOURCES, 'fonts.css')],
     outdir: join(output, HASHED_FOLDER),
     publicPath: HASHED_FOLDER,
-    loader: { '.woff2': 'file', '.woff': 'file' },
+    loader: { '.woff': 'file' },
     bundle: true,
     minify: true,
     write: false,

@@ -5,7 +5,7 @@ import { QueryState } from '../ui/query-state'
 
 const STAFF_SCREENS = codeQuery('staff screens', () => import('./staff-screens'))
 
-/** A screen that a member's browser never downloads. */
+/** A screen, or a part of one, that a member's browser never downloads. */
 export const forStaff = (name: keyof typeof import('./staff-screens')): ComponentType =>
   function StaffScreen() {
     return <QueryState query={useQuery(STAFF_SCREENS)}>{({ [name]: Screen }) => <Screen />}</QueryState>

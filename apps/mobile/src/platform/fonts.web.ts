@@ -1,4 +1,4 @@
 import type { TextStyle } from 'react-native'
 
-/** scripts/browser-files.ts declares the face in the page. */
+/** browser/fonts.css declares the face. */
 export const slabFont: TextStyle = { fontFamily: '"Zilla Slab", Georgia, serif', fontWeight: '600' }
