@@ -36,7 +36,8 @@ export async function startSite(t) {
   let browser
 
   const server = createServer(async (request, response) => {
-    const path = extname(request.url) ? request.url : '/index.html'
+    const [asked] = request.url.split('?')
+    const path = extname(asked) ? asked : '/index.html'
     const content = await readFile(join(served, path)).catch(() => null)
     response
       .writeHead(content ? 200 : 404, { 'content-type': TYPES[extname(path)] ?? 'text/plain' })
