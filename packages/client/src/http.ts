@@ -124,11 +124,13 @@ export async function failureIn(response: Response): Promise<Refused | Unreachab
 
 async function compressed(request: HttpRequest): Promise<HttpRequest> {
   if (typeof request.body !== 'string' || request.body.length < COMPRESS_FROM) return request
-  // Only staff send this much, so a member's browser is spared the download.
-  const { gzip } = await import('./gzip.ts')
+  // Only staff send this much, so a member's browser is spared the download. No scan may depend on it: a page
+  // that has outlived its build asks for it in vain.
+  const compressor = await import('./gzip.ts').catch(() => null)
+  if (!compressor) return request
   return {
     ...request,
     headers: { ...request.headers, 'content-encoding': 'gzip' },
-    body: gzip(request.body),
+    body: compressor.gzip(request.body),
   }
 }
