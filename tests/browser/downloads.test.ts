@@ -65,3 +65,23 @@ test('a member who is made staff can scan with no network, without having opened
   await desk.sees('Kiosk mode')
   assert.deepEqual(desk.problems, [])
 })
+
+test('charts that did not download leave the dashboard standing, and come with another try', async (t) => {
+  const server = await serve(t)
+  const gym = await testGym(server)
+  await gym.push([gym.scan(await gym.add('Mia Moreno'))])
+  const owner = await openProfile(t, server, { camera: false })
+  const browser = owner.page.context()
+  await browser.route('**/chart-*.js', (route) => route.abort())
+  await owner.signIn(gym.owner)
+  await owner.sees('This needs a connection')
+  await owner.seesToday(1)
+
+  await browser.unroute('**/chart-*.js')
+  await owner.press('Try again')
+  await owner.page
+    .getByRole('img', { name: /check-ins/i })
+    .locator('svg')
+    .first()
+    .waitFor()
+})
