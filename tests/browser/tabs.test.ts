@@ -96,6 +96,23 @@ test('a second tab follows the first without ever calling the server, and loses 
   assert.deepEqual(calls, [])
 })
 
+test('in a second tab a used link shows the pass, and a new invitation does not pass for that one', async (t) => {
+  const { server, gym, page } = await withMember(t)
+  const sam = await gym.add('Sam Spouse')
+  const { token } = await gym.owner.post(`${gym.path}/people/${sam.id}/invite`)
+
+  const used = await page.context().newPage()
+  const answered = used.waitForResponse('**/invites/preview')
+  await used.goto(`${server.url}/join/${'x'.repeat(token.length)}`)
+  assert.equal((await answered).status(), 404)
+  await used.getByTestId('pass-code').waitFor()
+  await used.close()
+
+  const invited = await anotherTab(page, `${server.url}/join/${token}`)
+  await invited.getByRole('button', { name: 'Use here' }).click()
+  await invited.getByText('Sam Spouse').waitFor()
+})
+
 test('a member’s tab that is out of view hands over by itself, and stays signed in', async (t) => {
   const { server, page } = await withMember(t)
   await page.evaluate(hide)

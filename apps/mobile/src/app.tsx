@@ -27,8 +27,8 @@ export function App() {
         <View style={{ flex: 1, justifyContent: 'center', backgroundColor: theme.colors.page }}>
           <StatusBar style="auto" />
           <QueryClientProvider client={queries}>
-            <WithDevice>
-              <InvitationContext value={invitation}>
+            <InvitationContext value={invitation}>
+              <WithDevice>
                 <ToastProvider>
                   <ModalLayersProvider>
                     <ConfirmProvider>
@@ -40,8 +40,8 @@ export function App() {
                     </ConfirmProvider>
                   </ModalLayersProvider>
                 </ToastProvider>
-              </InvitationContext>
-            </WithDevice>
+              </WithDevice>
+            </InvitationContext>
           </QueryClientProvider>
         </View>
       </SafeAreaProvider>

@@ -20,7 +20,7 @@ export interface Connection {
 }
 
 /** Calls to endpoints that need no sign-in, by the server's origin. */
-export function connectPublicly(ports: Ports): (server: string) => Call {
+export function connectPublicly(ports: Pick<Ports, 'fetch' | 'now' | 'newId'>): (server: string) => Call {
   const calls = new Map<string, Call>()
   return (server) => {
     const call =

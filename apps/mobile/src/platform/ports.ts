@@ -4,15 +4,15 @@ import { deviceName } from './device-name'
 import { openStorage } from './storage'
 import { hasLetGo } from './tab-lock'
 
+export const networkPorts: Pick<Ports, 'fetch' | 'now' | 'newId'> = {
+  // Expo's global fetch takes bytes and abort signals. A page that comes back from the browser's history runs on
+  // until it has reloaded, and must stay silent: a refresh token that another tab has since replaced signs both out.
+  fetch: (input, init) => (hasLetGo() ? new Promise(() => {}) : fetch(input, init)),
+  now: () => Date.now(),
+  newId: () => v7(),
+}
+
 /** In a browser this waits for as long as another tab has the app open: see `useTabLock`. */
 export async function createPorts(): Promise<Ports> {
-  return {
-    ...(await openStorage()),
-    // Expo's global fetch takes bytes and abort signals. A page that comes back from the browser's history runs on
-    // until it has reloaded, and must stay silent: a refresh token that another tab has since replaced signs both out.
-    fetch: (input, init) => (hasLetGo() ? new Promise(() => {}) : fetch(input, init)),
-    now: () => Date.now(),
-    newId: () => v7(),
-    deviceName: deviceName(),
-  }
+  return { ...(await openStorage()), ...networkPorts, deviceName: deviceName() }
 }

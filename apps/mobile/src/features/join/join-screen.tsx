@@ -7,7 +7,7 @@ import { useEffect } from 'react'
 import { View } from 'react-native'
 import { showAddress } from '../../platform/address-bar'
 import { serverAddress } from '../../platform/server-address'
-import { useDeviceState } from '../../state/device'
+import { useDevice, useDeviceState } from '../../state/device'
 import { useInvitation, type HeldInvitation } from '../../state/invitation'
 import { useOffers } from '../../state/offers'
 import { Button } from '../../ui/button'
@@ -30,7 +30,7 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
   const { token, server } = invitation
   const { account } = useDeviceState()
   const { clear } = useInvitation()
-  const query = usePreview(invitation)
+  const query = usePreview(invitation, useDevice().publicApi)
   const offers = useOffers(server)
   const { isOwn, leave } = useOwnLink(token, query.data?.person.id)
   const isSigningIn = useIsMutating({ mutationKey: RETURNING }) > 0
