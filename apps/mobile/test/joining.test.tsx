@@ -11,6 +11,18 @@ jest.mock(
 
 const server = serverForTests()
 
+test('a phone has no Back to leave an invitation by, so it can be put aside without joining', async () => {
+  const gym = await testGym(server)
+  const sam = await gym.add('Sam Spouse')
+  const { url } = await gym.owner.post(`${gym.path}/people/${sam.id}/invite`)
+  await render(<App />)
+  await fill('Server address', url)
+  await press('Open invitation')
+  await screen.findByText('Sam Spouse')
+  await press('Not now')
+  await screen.findByLabelText('Server address')
+})
+
 test('a link pasted into a new phone names the gym and its server, and a password leads to the pass', async () => {
   const gym = await testGym(server)
   const mia = await gym.add('Mia Moreno', { email: 'mia@example.com' })

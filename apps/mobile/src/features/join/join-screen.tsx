@@ -63,7 +63,7 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
           </>
         )}
       </QueryState>
-      {(account || !query.data) && !query.isPending && (
+      {!query.isPending && (
         <Button label={query.data === null ? 'Close' : 'Not now'} variant="quiet" onPress={clear} />
       )}
     </Screen>
