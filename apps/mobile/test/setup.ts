@@ -9,6 +9,18 @@ import { sheets } from './hardware/sheets'
 import { speaker } from './hardware/speaker'
 import { sqlite } from './hardware/sqlite'
 
+// The date picker's own JavaScript runs. Only Android's dialogs are stood in for.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  __esModule: true,
+  default: { open: jest.fn() },
+}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
+  __esModule: true,
+  default: { open: jest.fn() },
+}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
+
 const { nodeNetworking } = globalThis as unknown as { nodeNetworking: { fetch: typeof fetch } }
 
 Object.assign(globalThis, nodeNetworking, {

@@ -5,18 +5,6 @@ import { Platform } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { DateInput } from './date-input'
 
-// The library's own JavaScript runs. Only Android's dialogs are stood in for.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  __esModule: true,
-  default: { open: jest.fn() },
-}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
-  __esModule: true,
-  default: { open: jest.fn() },
-}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}))
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}))
-
 const metrics = {
   frame: { x: 0, y: 0, width: 390, height: 780 },
   insets: { top: 0, left: 0, right: 0, bottom: 0 },
