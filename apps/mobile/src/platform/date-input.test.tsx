@@ -3,6 +3,7 @@ import NativeTimePicker from '@react-native-community/datetimepicker/src/specs/N
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { ModalLayersProvider } from '../ui/modal-layers'
 import { DateInput } from './date-input'
 
 const metrics = {
@@ -22,7 +23,7 @@ async function openPicker(props) {
   const dialog = (props.mode === 'date' ? NativeDatePicker : NativeTimePicker).open
     .mockReset()
     .mockReturnValue(promise)
-  const view = await render(input())
+  const view = await render(input(), { wrapper: ModalLayersProvider })
   await fireEvent.press(screen.getByRole('button', { name: /^When/ }))
   const wheels = () => screen.container.queryAll(({ type }) => type === 'RNDateTimePicker')[0]
   const turn = (timestamp) => act(async () => wheels().props.onChange({ nativeEvent: { timestamp } }))
