@@ -28,7 +28,7 @@ export function startAgain(): Promise<never> {
   return new Promise(() => {})
 }
 
-addEventListener('pageshow', ({ persisted }) => persisted && startAgain())
+window.addEventListener('pageshow', ({ persisted }) => persisted && startAgain())
 
 // Reloading frees a tab's files and its lock, and puts it at the back of the queue.
 takeOvers.onmessage = () => location.reload()
