@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@gym/domain/time'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
 import { heldSession } from '../support/sessions.ts'
+import { until } from '../support/until.ts'
 
 test('a scanner gets sessions from 7 days ago onward', async (t) => {
   const server = await testServer(t)
@@ -100,4 +101,19 @@ test('a pulled scan of someone who was suspended says that it is a conflict', as
     (await gym.pull()).scans.map(({ syncState }) => syncState),
     ['synced', 'conflict'],
   )
+})
+
+test("a member's waiting poll is answered when any of the gym's settings changes", async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const mia = await gym.join('Mia')
+  const isWaiting = () => server.context.changes.awaitedGyms().includes(gym.id)
+  let answer
+  const poll = gym.pull(mia, { cursor: (await gym.pull(mia)).cursor, wait: 25 })
+  void poll.then((page) => (answer = page))
+  await until(isWaiting)
+
+  await gym.owner.patch(gym.path, { colour: '#AA3300' })
+  await until(() => answer || isWaiting())
+  assert.equal(answer?.gym.colour.toUpperCase(), '#AA3300')
 })

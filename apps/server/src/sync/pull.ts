@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { isDeepStrictEqual } from 'node:util'
 import { pull, type Changes } from '@gym/domain/api/sync'
 import { LIMITS } from '@gym/domain/limits'
 import { can } from '@gym/domain/permissions'
@@ -6,6 +7,7 @@ import { SECOND } from '@gym/domain/time'
 import type Koa from 'koa'
 import type { Context } from '../context.ts'
 import { noteSync } from '../gyms/gym-devices.ts'
+import { gymView } from '../gyms/memberships.ts'
 import { admitToGym, type GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
 import { isCurrent, parseCursor } from './cursor.ts'
@@ -49,7 +51,7 @@ function isNews(
   if (page.reset || page.more) return true
   // Scanners are told of every write, which is what keeps the dashboard and the rosters live.
   if (can(role, 'scan')) return page.cursor !== givenCursor
-  const settingsChanged = gym.name !== admitted.gym.name || gym.timeZone !== admitted.gym.timeZone
+  const settingsChanged = !isDeepStrictEqual(gymView(gym), gymView(admitted.gym))
   return settingsChanged || page.people.length + page.scans.length > 0
 }
 
