@@ -1,9 +1,14 @@
 // Runs ahead of the app's bundle.
+import { askForInvitation } from './early-request.ts'
 import { showPicture } from './pass-picture.ts'
 
 new Worker(DATES_WORKER_URL)
 
-globalThis.launch = { storageUrl: STORAGE_WORKER_URL, decoderUrl: DECODER_WORKER_URL }
+globalThis.launch = {
+  storageUrl: STORAGE_WORKER_URL,
+  decoderUrl: DECODER_WORKER_URL,
+  request: askForInvitation(),
+}
 
 // The app reports storage that cannot be read.
 const pictured = showPicture().catch(() => {})

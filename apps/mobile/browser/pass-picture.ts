@@ -24,15 +24,27 @@ const conditions = (): string =>
   ])
 
 /** Null unless the member's own pass is in view. */
-export function takePicture(validUntil: number): string | null {
+export function copyScreen(): string | null {
   const pass = document.getElementById('own-pass')
   const screen = pass?.offsetParent && pass.closest('#gym-window')
   if (!screen) return null
   const style = document.createElement('style')
   const rules = [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules])
   style.textContent = rules.map(({ cssText }) => cssText).join('')
-  const html = style.outerHTML + screen.outerHTML
-  return JSON.stringify({ html, conditions: conditions(), validUntil } satisfies Picture)
+  return style.outerHTML + screen.outerHTML
+}
+
+export function takePicture(validUntil: number): string | null {
+  const html = copyScreen()
+  return html && JSON.stringify({ html, conditions: conditions(), validUntil } satisfies Picture)
+}
+
+export function coverWith(html: string): void {
+  // Taps and screen readers go to the app beneath, and the shadow keeps the two sets of styles apart.
+  const frame = Object.assign(document.createElement('div'), { id: PICTURE, inert: true })
+  frame.style.cssText = 'position: fixed; inset: 0; z-index: 1; display: flex'
+  frame.attachShadow({ mode: 'closed' }).innerHTML = html
+  document.documentElement.append(frame)
 }
 
 /** Resolves once the picture is painted, or at once if there is none that the app would draw the same. */
@@ -40,12 +52,7 @@ export async function showPicture(): Promise<void> {
   if (document.hidden || !['/', '/pass'].includes(location.pathname)) return
   const picture = JSON.parse((await readSecret(PICTURE)) ?? 'null') as Picture | null
   if (picture?.conditions !== conditions() || Date.now() >= picture.validUntil) return
-
-  // Taps and screen readers go to the app beneath, and the shadow keeps the two sets of styles apart.
-  const frame = Object.assign(document.createElement('div'), { id: PICTURE, inert: true })
-  frame.style.cssText = 'position: fixed; inset: 0; z-index: 1; display: flex'
-  frame.attachShadow({ mode: 'closed' }).innerHTML = picture.html
-  document.documentElement.append(frame)
+  coverWith(picture.html)
   await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)))
 }
 

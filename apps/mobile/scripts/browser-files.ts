@@ -1,3 +1,4 @@
+import { previewInvite } from '@gym/domain/api/invites'
 import { build, type BuildOptions } from 'esbuild'
 import { createHash } from 'node:crypto'
 import { readdir, readFile, writeFile } from 'node:fs/promises'
@@ -24,7 +25,12 @@ export async function addBrowserFiles(output: string): Promise<void> {
     bundleHashed('dates-worker', output, {}),
   ])
   const launch = await bundleHashed('launch', output, {
-    define: literals({ STORAGE_WORKER_URL: storage, DECODER_WORKER_URL: decoder, DATES_WORKER_URL: dates }),
+    define: literals({
+      STORAGE_WORKER_URL: storage,
+      DECODER_WORKER_URL: decoder,
+      DATES_WORKER_URL: dates,
+      PREVIEW_PATH: previewInvite.path,
+    }),
   })
 
   await addFont(output)

@@ -11,6 +11,8 @@ export interface DeviceState {
   /** The last server signed in to. */
   server: string | null
   account: Account | null
+  /** What the server has just answered to a sign-in, for as long as that is being stored. */
+  arriving: Account | null
   /** Call `gym.sync.start()` to keep it current. */
   gym: OpenGym | null
   /** The name of the gym that was open when the account lost it here, until another is chosen. */

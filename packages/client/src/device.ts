@@ -28,6 +28,7 @@ export async function openDevice(ports: Ports): Promise<Device> {
   const state = createStore<DeviceState>({
     server,
     account: null,
+    arriving: null,
     gym: null,
     lostGym: null,
     wasSignedOut: false,
@@ -131,11 +132,16 @@ export async function openDevice(ports: Ports): Promise<Device> {
     inTurn(async () => {
       const next = begin(parseServerAddress(origin), tokens)
       const fetched = await next.fetchAccount()
-      await end(current, false)
-      await facts.save({ account: null, gymId: null, lostGym: null })
-      await ports.secrets.set(TOKENS_SECRET, JSON.stringify(tokens))
-      setCurrent(next)
-      await show(fetched, null)
+      state.set({ arriving: fetched })
+      try {
+        await end(current, false)
+        await facts.save({ account: null, gymId: null, lostGym: null })
+        await ports.secrets.set(TOKENS_SECRET, JSON.stringify(tokens))
+        setCurrent(next)
+        await show(fetched, null)
+      } finally {
+        state.set({ arriving: null })
+      }
     })
 
   const publicApi = connectPublicly(ports)

@@ -57,7 +57,8 @@ export async function openProfile(t, server, { viewport = PHONE, camera = true, 
     seesVerdict: (signal, text) => page.getByTestId(`verdict-${signal}`).getByText(text).waitFor(),
     seesToday: (count) =>
       page.getByRole('group', { name: 'Today' }).getByText(String(count), { exact: true }).waitFor(),
-    passPicture: () => page.getByTestId('pass-code').screenshot(),
+    /** Waits until the pass is stored: the early one that follows Join does not count. */
+    passPicture: () => page.locator('[data-testid=pass-code]:not([data-testid=early-pass] *)').screenshot(),
     holdUp: (picture) => page.evaluate((bytes) => window.holdUp(bytes), picture && [...picture]),
     async signIn({ email, password }) {
       await profile.fill('E-mail', email)

@@ -17,7 +17,6 @@ import { NewPasswordScreen } from '../features/account/new-password-screen'
 import { SignInScreen } from '../features/account/sign-in-screen'
 import { SignUpScreen } from '../features/account/sign-up-screen'
 import { SigningInScreen } from '../features/account/signing-in-screen'
-import { CreateGymScreen } from '../features/gyms/create-gym-screen'
 import { GymPickerScreen } from '../features/gyms/gym-picker-screen'
 import { HistoryScreen } from '../features/pass/history-screen'
 import { MyPassScreen } from '../features/pass/my-pass-screen'
@@ -92,7 +91,7 @@ export const CHOOSING_GYM: ScreenEntry[] = [
     name: 'CreateGym',
     title: 'Create gym',
     path: 'new-gym',
-    component: CreateGymScreen,
+    component: forStaff('CreateGymScreen'),
   },
   ACCOUNT,
   NEW_PASSWORD,

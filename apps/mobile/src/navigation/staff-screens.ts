@@ -1,5 +1,6 @@
 // One download. scripts/browser-files.ts knows it by this file's name.
 export { DashboardScreen } from '../features/dashboard/dashboard-screen'
+export { CreateGymScreen } from '../features/gyms/create-gym-screen'
 export { DeleteGymRow } from '../features/gyms/delete-gym-row'
 export { ImportScreen } from '../features/import/import-screen'
 export { KioskScreen } from '../features/kiosk/kiosk-screen'

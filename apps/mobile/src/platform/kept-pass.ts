@@ -11,3 +11,6 @@ export const useKeptPass = (): KeptPass | null | undefined => null
 
 /** The app has something to show, so the picture of the pass that the page started with can go. */
 export const replacePicture = (): (() => void) | undefined => undefined
+
+/** Covers the page with a picture of the pass that is about to go, until what follows it has been drawn. */
+export const leavePicture = (): void => {}

@@ -5,7 +5,14 @@ import { createCalendar } from '@gym/domain/calendar'
 import { addDays, eachDay } from '@gym/domain/days'
 import { statusOn } from '@gym/domain/person'
 import { useEffect, useState } from 'react'
-import { onDrawn, PICTURE, removePicture, takePicture } from '../../browser/pass-picture'
+import {
+  copyScreen,
+  coverWith,
+  onDrawn,
+  PICTURE,
+  removePicture,
+  takePicture,
+} from '../../browser/pass-picture'
 import { storedSecrets } from '../../browser/secrets'
 import { announceChange, handOverWhenHidden, onChangeElsewhere } from '../../browser/tabs'
 import { readSecret } from '../../browser/vault'
@@ -24,8 +31,10 @@ function pictureExpiry({ gym, household: [me], clockOffset }: KeptPass): number 
 
 async function store(pass: KeptPass | null): Promise<void> {
   const text = pass && JSON.stringify(pass)
-  if (text === (await readSecret(PASS))) return
-  removePicture()
+  const before = await readSecret(PASS)
+  if (text === before) return
+  // A first pass outdates no picture.
+  if (before) removePicture()
   await storedSecrets.remove(PICTURE)
   await (text ? storedSecrets.set(PASS, text) : storedSecrets.remove(PASS))
   announceChange()
@@ -80,4 +89,11 @@ export function replacePicture(): () => void {
     removePicture()
   })
   return stop
+}
+
+export function leavePicture(): void {
+  const html = copyScreen()
+  if (!html) return
+  coverWith(html)
+  replacePicture()
 }

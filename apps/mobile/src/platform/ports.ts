@@ -1,13 +1,15 @@
 import type { Ports } from '@gym/client/ports'
 import { v7 } from 'uuid'
 import { deviceName } from './device-name'
+import { takeEarlyResponse } from './early-response'
 import { openStorage } from './storage'
 import { hasLetGo } from './tab-lock'
 
 export const networkPorts: Pick<Ports, 'fetch' | 'now' | 'newId'> = {
   // Expo's global fetch takes bytes and abort signals. A page that comes back from the browser's history runs on
   // until it has reloaded, and must stay silent: a refresh token that another tab has since replaced signs both out.
-  fetch: (input, init) => (hasLetGo() ? new Promise(() => {}) : fetch(input, init)),
+  fetch: (input, init) =>
+    hasLetGo() ? new Promise(() => {}) : (takeEarlyResponse(input, init) ?? fetch(input, init)),
   now: () => Date.now(),
   newId: () => v7(),
 }

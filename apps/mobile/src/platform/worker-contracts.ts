@@ -25,7 +25,15 @@ export interface DecoderWorker {
   decode(frame: ImageBitmap): Promise<string[]>
 }
 
+/** What browser/early-request.ts has sent on the app's behalf. */
+export interface EarlyRequest {
+  url: string
+  body: string
+  response: Promise<Response>
+  abort(): void
+}
+
 declare global {
   /** Set by browser/launch.ts, which runs ahead of the app's bundle. */
-  var launch: { storageUrl: string; decoderUrl: string }
+  var launch: { storageUrl: string; decoderUrl: string; request?: EarlyRequest }
 }

@@ -5,6 +5,7 @@ import { useDeviceState } from '../state/device'
 import { GymContext } from '../state/gym'
 import { InGym } from './in-gym'
 
+export { EarlyPass } from './early-pass'
 export { PassAlone } from './pass-alone'
 
 const withCover = (props: StackLayoutProps) => <WelcomeLayout {...props} />

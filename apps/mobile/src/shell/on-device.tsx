@@ -10,6 +10,7 @@ import { describeFailure } from '../ui/failure'
 import { QueryState } from '../ui/query-state'
 import { useToast } from '../ui/toast'
 import { NAVIGATORS } from './navigators-code'
+import { WithEarlyPass } from './with-early-pass'
 
 /** An invitation, or else the screens that fit the device's state. */
 export function OnDevice() {
@@ -22,9 +23,11 @@ export function OnDevice() {
   const isKiosk = gym && gym.kiosk.state.get().mode !== 'off'
   if (invitation && !isKiosk) {
     return (
-      <WelcomeLayout>
-        <JoinScreen key={invitation.token} invitation={invitation} />
-      </WelcomeLayout>
+      <WithEarlyPass invitation={invitation}>
+        <WelcomeLayout>
+          <JoinScreen key={invitation.token} invitation={invitation} />
+        </WelcomeLayout>
+      </WithEarlyPass>
     )
   }
   return <QueryState query={navigators}>{({ Navigators }) => <Navigators />}</QueryState>

@@ -9,7 +9,7 @@ import { destinationsFor } from '../navigation/screens'
 import { watchClock } from '../state/today'
 import { useLayout } from '../ui/use-layout'
 
-export function PassAlone({ pass, children }: { pass: KeptPass; children: ReactNode }) {
+export function PassAlone({ pass, children }: { pass: KeptPass; children?: ReactNode }) {
   const { gym, logoUri, household, clockOffset } = pass
   const { wide } = useLayout()
   const [open, onOpen] = useState('MyPass')

@@ -1,7 +1,4 @@
-import { describeRequest } from '@gym/client/http'
-import { parseServerAddress } from '@gym/client/server-address'
 import type { InvitePreview } from '@gym/domain/api/invites'
-import { getLogo } from '@gym/domain/api/logos'
 import { useIsMutating } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { View } from 'react-native'
@@ -22,6 +19,7 @@ import { ROLE_LABELS } from '../people/labels'
 import { DeadLink } from './dead-link'
 import { JoinAsAccount } from './join-as-account'
 import { JoinForm } from './join-form'
+import { logoUrlOf } from './logo-url'
 import { useOwnLink } from './use-own-link'
 import { usePreview } from './use-preview'
 
@@ -71,11 +69,9 @@ export function JoinScreen({ invitation }: { invitation: HeldInvitation }) {
 }
 
 function Invitee({ server, gym, person }: InvitePreview & { server: string }) {
-  const logo =
-    gym.logo && describeRequest(parseServerAddress(server), getLogo, { params: { logoId: gym.logo.id } })
   return (
     <View>
-      <GymBand gym={gym} logoUri={logo?.url} size="large" style={{ borderRadius: radius }} />
+      <GymBand gym={gym} logoUri={logoUrlOf(server, gym)} size="large" style={{ borderRadius: radius }} />
       <Facts facts={{ For: person.name, Role: ROLE_LABELS[person.role] }} />
     </View>
   )

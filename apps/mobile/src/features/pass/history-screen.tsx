@@ -1,11 +1,13 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import { useState } from 'react'
+import { FlatList, View } from 'react-native'
 import { useFormat } from '../../state/format'
 import { useLocalQuery } from '../../state/queries'
-import { DataList } from '../../ui/data-list'
 import { EmptyState } from '../../ui/empty-state'
 import { QueryState } from '../../ui/query-state'
+import { Row } from '../../ui/row'
 import { Screen } from '../../ui/screen'
+import { filling, space } from '../../ui/theme'
 import { DaysTrained } from './days-trained'
 import { describeScan } from './describe-scan'
 import { useHousehold } from './household'
@@ -23,22 +25,33 @@ export function HistoryScreen() {
       {switcher}
       {!!history.data?.length && <DaysTrained personId={person.id} />}
       <QueryState query={history}>
-        {(scans) => (
-          <DataList
-            label="Visits"
-            items={scans}
-            keyOf={({ id }) => id}
-            row={(scan) => describeScan(scan, format)}
-            onEndReached={() => scans.length === limit && setLimit(limit * 2)}
-            empty={
-              <EmptyState
-                icon={CalendarCheck}
-                title="No visits yet"
-                message="Show your pass at the desk, and the visit appears here."
-              />
-            }
-          />
-        )}
+        {(scans) =>
+          scans.length === 0 ? (
+            <EmptyState
+              icon={CalendarCheck}
+              title="No visits yet"
+              message="Show your pass at the desk, and the visit appears here."
+            />
+          ) : (
+            // Not a DataList, whose FlashList would be in every member's download for this list alone.
+            <FlatList
+              role="list"
+              aria-label="Visits"
+              tabIndex={0}
+              data={scans}
+              renderItem={({ item }) => (
+                <View role="listitem">
+                  <Row {...describeScan(item, format)} />
+                </View>
+              )}
+              initialNumToRender={20}
+              onEndReached={() => scans.length === limit && setLimit(limit * 2)}
+              nestedScrollEnabled
+              style={filling}
+              contentContainerStyle={{ paddingBottom: space.xl }}
+            />
+          )
+        }
       </QueryState>
     </Screen>
   )
