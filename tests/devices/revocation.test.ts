@@ -86,9 +86,8 @@ test('a lost phone gets the reissued pass by no route, even while it waits for n
     (await lost.get('/me')).gyms.map(({ gym }) => gym.id),
     [south.id],
   )
-  for (const path of ['/auth/sign-out-everywhere', '/me/delete']) {
-    assert.equal((await lost.request('POST', path, { password: lost.password })).status, 403)
-  }
+  assert.equal((await lost.request('POST', '/auth/sign-out-everywhere')).status, 403)
+  assert.equal((await lost.request('POST', '/me/delete', { password: lost.password })).status, 403)
   const replacement = apiClient(
     server.url,
     await apiClient(server.url).post('/auth/sign-in', { email: lost.email, password: lost.password }),
