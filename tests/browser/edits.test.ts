@@ -103,3 +103,18 @@ test('saving the gym’s name keeps a time zone that was changed meanwhile, and 
   await owner.sees('West Hall')
   await owner.sees('South Studio')
 })
+
+test('leaving a screen with typed text asks first, and keeps the text on "Keep editing"', async (t) => {
+  const server = await serve(t)
+  const owner = await signedIn(t, server, (await testGym(server)).owner)
+  await owner.openTab('People')
+  await owner.press('Add person')
+  await owner.fill('Name', 'Mia')
+  await owner.press('Back')
+  await owner.press('Keep editing')
+  const name = owner.page.getByLabel('Name', { exact: true })
+  assert.equal(await name.inputValue(), 'Mia')
+  await owner.press('Back')
+  await owner.press('Discard')
+  await name.waitFor({ state: 'detached' })
+})

@@ -7,7 +7,9 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { LeaveGuardContext } from '../ui/form/discard-guard'
 import { useTheme } from '../ui/theme'
+import { LeaveGuard } from './leave-guard'
 import type { Routes } from './routes'
 import { ScreenSlot } from './screen-slot'
 import type { ScreenEntry } from './screens'
@@ -61,7 +63,7 @@ export function ScreenStack({ screens, tabs, layout }: ScreenStackProps) {
         layout={layout && ((props) => layout(props as unknown as StackLayoutProps))}
         screenLayout={({ route, navigation, children }) => (
           <ScreenSlot onBack={route.name === home ? undefined : () => navigation.goBack()}>
-            {children}
+            <LeaveGuardContext value={LeaveGuard}>{children}</LeaveGuardContext>
           </ScreenSlot>
         )}
       >

@@ -2,15 +2,13 @@ import type { OpenGym } from '@gym/client/gym/open-gym'
 import { MINUTE } from '@gym/domain/time'
 import { useIsFocused } from '@react-navigation/native'
 import {
-  focusManager,
   hashKey,
-  QueryClient,
   useInfiniteQuery,
   useQuery,
+  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
-import { onForeground } from '../platform/foreground'
 import { onReconnect, useGym } from './gym'
 
 type Source = 'local' | 'server'
@@ -24,18 +22,6 @@ const PAUSES: Record<Source, number> = { local: 100, server: 500 }
 
 /** Time alone changes an answer, as sessions finish and shifts close. And a request can be lost while the sync is well. */
 const ASK_AGAIN_AFTER = MINUTE
-
-// What is in view is read again on each return to the foreground.
-focusManager.setEventListener((onFocus) => onForeground(onFocus))
-
-// Whether the network is up is only a hint, so every query and mutation is tried.
-export const createQueryClient = (): QueryClient =>
-  new QueryClient({
-    defaultOptions: {
-      queries: { networkMode: 'always', retry: false, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  })
 
 interface Options {
   /**

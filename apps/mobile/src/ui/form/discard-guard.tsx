@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { createContext, createElement, use, type ComponentType } from 'react'
 import { useUnloadGuard } from '../../platform/unload-guard'
 import { ConfirmProvider, useConfirm, type Question } from '../confirm'
 import { useBeforeDialogCloses } from '../dialog'
@@ -10,6 +10,14 @@ const DISCARD: Question = {
   cancelLabel: 'Keep editing',
   danger: true,
 }
+
+export interface LeaveGuardProps {
+  asks: boolean
+  mayLeave(): Promise<boolean>
+}
+
+/** The navigator's way to hold a screen open. An invitation's form has no navigator, and need not wait for one. */
+export const LeaveGuardContext = createContext<ComponentType<LeaveGuardProps>>(() => null)
 
 interface DiscardGuardProps {
   unsaved: boolean
@@ -26,15 +34,12 @@ export function DiscardGuard(props: DiscardGuardProps) {
   )
 }
 
-function Guard({ unsaved, saving }: DiscardGuardProps): null {
-  const navigation = useNavigation()
+function Guard({ unsaved, saving }: DiscardGuardProps) {
   const confirm = useConfirm()
   const asks = unsaved && !saving
+  const mayLeave = () => confirm(DISCARD)
 
   useUnloadGuard(unsaved)
-  useBeforeDialogCloses(asks ? () => confirm(DISCARD) : null)
-  usePreventRemove(asks, async ({ data }) => {
-    if (await confirm(DISCARD)) navigation.dispatch(data.action)
-  })
-  return null
+  useBeforeDialogCloses(asks ? mayLeave : null)
+  return createElement(use(LeaveGuardContext), { asks, mayLeave })
 }
