@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from './time.ts'
+import { HOUR, isDatedAhead, MINUTE, SECOND } from './time.ts'
 
 export const DOUBLE_PUNCH = 60 * SECOND
 export const LONGEST_SHIFT = 16 * HOUR
@@ -12,7 +12,7 @@ export interface ClockState {
 export type ClockStep = { direction: 'in' } | { direction: 'out'; since: number } | { repeats: number }
 
 export const isClockedIn = ({ openSince }: ClockState, at: number): boolean =>
-  openSince !== null && at - openSince <= LONGEST_SHIFT
+  openSince !== null && !isDatedAhead(openSince, at) && at - openSince <= LONGEST_SHIFT
 
 /** What a shift scan or button press at that instant does. */
 export function nextClockStep(state: ClockState, at: number): ClockStep {

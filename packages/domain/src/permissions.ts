@@ -14,8 +14,9 @@ const GRANTS = {
 
 export type Permission = keyof typeof GRANTS
 
-export const can = (role: Role, permission: Permission): boolean =>
-  (GRANTS[permission] as readonly Role[]).includes(role)
+export const rolesThatCan = (permission: Permission): readonly Role[] => GRANTS[permission]
+
+export const can = (role: Role, permission: Permission): boolean => rolesThatCan(permission).includes(role)
 
 /**
  * The role whose permissions a person has today. Anyone suspended, expired or past their end date keeps only

@@ -5,6 +5,12 @@ export const MINUTE = 60 * SECOND
 export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
+/** Two clocks that are both right can differ by this much. */
+const CLOCK_ALLOWANCE = 5 * MINUTE
+
+/** Whether something that has already happened bears a time that only a wrong clock can have given it. */
+export const isDatedAhead = (instant: number, now: number): boolean => instant > now + CLOCK_ALLOWANCE
+
 /** From `start` up to, but not including, `end`. */
 export interface Span {
   start: number

@@ -30,9 +30,11 @@ export async function keepDailyBackups({ settings, db, log, now, stopping }: Con
     throw error
   }
   log.info({ file: today }, 'Backed up')
-  const newestFirst = earlier
-    .filter((name) => name.endsWith(EXTENSION))
-    .sort()
-    .reverse()
+  const byDate = earlier.filter((name) => name.endsWith(EXTENSION)).sort()
+  // Any dated after today came of a clock that ran ahead, and would otherwise outlast all that are made until then.
+  const newestFirst = [
+    ...byDate.filter((name) => name > today),
+    ...byDate.filter((name) => name < today),
+  ].reverse()
   await remove(newestFirst.slice(kept - 1))
 }

@@ -1,5 +1,5 @@
 import { can } from '@gym/domain/permissions'
-import { MINUTE } from '@gym/domain/time'
+import { isDatedAhead, MINUTE } from '@gym/domain/time'
 import type { Context } from '../context.ts'
 import { flag, type Flag } from '../db/schema.ts'
 import type { GymCaller } from '../http/access.ts'
@@ -19,7 +19,7 @@ async function note(context: Context, caller: GymCaller, key: { hasKey?: Flag })
   const { gym, deviceId, personId, lastSyncAt } = caller
   const now = context.now()
   const isKeyNoted = key.hasKey === undefined || key.hasKey === caller.hasKey
-  if (isKeyNoted && lastSyncAt !== null && now - lastSyncAt < MINUTE) return
+  if (isKeyNoted && lastSyncAt !== null && Math.abs(now - lastSyncAt) < MINUTE) return
   const noted = { personId, lastSyncAt: now, earlierSyncAt: lastSyncAt, ...key }
   await context.db
     .insertInto('gymDevices')
@@ -43,5 +43,6 @@ export async function lastInTouchAt({ db, gym, now }: GymWrite, deviceId: string
     .executeTakeFirst()
   if (!device) return now
   const { createdAt, lastSyncAt, earlierSyncAt } = device
-  return (lastSyncAt !== null && now - lastSyncAt >= MINUTE ? lastSyncAt : earlierSyncAt) ?? createdAt
+  const synced = lastSyncAt !== null && now - lastSyncAt >= MINUTE ? lastSyncAt : earlierSyncAt
+  return [synced, createdAt].find((at) => at !== null && !isDatedAhead(at, now)) ?? 0
 }

@@ -1,4 +1,5 @@
 import { getPhoto, removePhoto, setPhoto } from '@gym/domain/api/photos'
+import { isDatedAhead } from '@gym/domain/time'
 import { writeGym } from '../gyms/write-gym.ts'
 import { conflict, notFound } from '../http/errors.ts'
 import { route } from '../http/route.ts'
@@ -20,7 +21,8 @@ export const photoRoutes = [
       const person = await requirePerson(write, params.id, params.pid)
       // A time in the future would shut out every photo until then.
       const takenAt = query.takenAt ? Math.min(Date.parse(query.takenAt), write.now) : write.now
-      if (query.takenAt && person.photoChangedAt !== null && takenAt < person.photoChangedAt) {
+      const changedAt = person.photoChangedAt ?? -Infinity
+      if (query.takenAt && takenAt < changedAt && !isDatedAhead(changedAt, write.now)) {
         throw conflict('photo_overtaken', 'Their photo was changed after this one was taken.')
       }
       await putPhoto(write, params.id, person.id, image)

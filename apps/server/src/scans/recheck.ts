@@ -1,14 +1,11 @@
 import type { Standing } from '@gym/domain/person'
 import { outcomeAsShown } from '@gym/domain/scan'
-import { MINUTE } from '@gym/domain/time'
+import { isDatedAhead } from '@gym/domain/time'
 import { checkHolder } from '@gym/domain/verdict'
 import { prepared } from '../db/prepared.ts'
 import type { ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { standingOf } from '../people/stored-person.ts'
-
-/** A device's clock may be this far ahead before its scans are held for the owner. */
-const CLOCK_ALLOWANCE = 5 * MINUTE
 
 export interface History {
   deleted: boolean
@@ -31,13 +28,33 @@ export async function readHistories(write: GymWrite, personIds: string[]): Promi
   const rows = await readStandings(write, { gymId: write.gym.id, personIds })
   const histories = new Map<string, History>()
   for (const [personId, own] of Map.groupBy(rows, (row) => row.personId)) {
+    const dated = withSoundTimes(own, write.now)
     histories.set(personId, {
       deleted: own.some(({ deleted }) => deleted),
       // Before a person's first row, the first applies.
-      standingAt: (instant) => standingOf(own.reduce((found, row) => (row.since <= instant ? row : found))),
+      standingAt: (instant) => standingOf(dated.reduce((found, row) => (row.since <= instant ? row : found))),
     })
   }
   return histories
+}
+
+/**
+ * The gym's counter orders the rows. One dated after the present, or after a later row, was written by a clock that ran
+ * ahead. All that is known of it is that it followed the row before, so it applies from there.
+ */
+function withSoundTimes<Row extends { since: number }>(rows: Row[], now: number): Row[] {
+  let latestPossible = now
+  const misdated = new Set<Row>()
+  for (const row of rows.toReversed()) {
+    if (isDatedAhead(row.since, latestPossible)) misdated.add(row)
+    else latestPossible = row.since
+  }
+  if (misdated.size === 0) return rows
+  let since = -Infinity
+  return rows.map((row) => {
+    if (!misdated.has(row)) since = row.since
+    return { ...row, since }
+  })
 }
 
 type Finding = Pick<ScanRow, 'outcome' | 'conflict'>
@@ -59,7 +76,7 @@ export function recheck(
   const refusal = checkHolder(history.standingAt(scannedAt), method, mode, calendar.dayOf(scannedAt))
   if (refusal?.reason === 'pass_required') return { outcome: 'refused', conflict: null }
   if (byRemovedStaff) return { outcome: 'conflict', conflict: 'removed_staff' }
-  if (scannedAt > now + CLOCK_ALLOWANCE) return { outcome: 'conflict', conflict: 'future' }
+  if (isDatedAhead(scannedAt, now)) return { outcome: 'conflict', conflict: 'future' }
   // Its time is the scanner's best guess. The true one lies between that and now, so only today's is sure of its day.
   if (clockJumped && mode !== 'shift' && calendar.dayOf(scannedAt) !== calendar.dayOf(now)) {
     return { outcome: 'conflict', conflict: 'clock' }

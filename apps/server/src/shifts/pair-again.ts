@@ -3,7 +3,7 @@ import { recordShifts } from '@gym/domain/recorded-shifts'
 import type { Outcome } from '@gym/domain/scan'
 import { basisOf } from '@gym/domain/shift-flags'
 import { settleShifts } from '@gym/domain/shifts'
-import type { Span } from '@gym/domain/time'
+import { isDatedAhead, type Span } from '@gym/domain/time'
 import { putRows } from '../db/put-rows.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { readScans } from '../scans/read-scans.ts'
@@ -20,11 +20,13 @@ export async function pairAgain(
   personId: string,
   changedAt: number,
 ): Promise<Map<string, Outcome>> {
-  const { db, gym } = write
+  const { db, gym, now } = write
   // A punch can end a shift that began this much earlier.
-  const span = { start: changedAt - LONGEST_SHIFT, end: END_OF_TIME }
+  const span = { start: Math.min(changedAt, now) - LONGEST_SHIFT, end: END_OF_TIME }
   const sheet = await readTimesheet(write, { gymId: gym.id, personId }, span)
-  const { effective, clock } = recordShifts(sheet.punches, sheet.corrections)
+  const { effective } = recordShifts(sheet.punches, sheet.corrections)
+  const untilNow = sheet.punches.filter(({ at }) => !isDatedAhead(at, now))
+  const { clock } = recordShifts(untilNow, sheet.corrections)
 
   const counted = new Set(effective)
   const outcomes = new Map<string, Outcome>(

@@ -102,6 +102,8 @@ export function createKiosk(
     unlock: (pin) =>
       inTurn(async () => {
         if (!lock) return
+        // A wait that was set while the clock ran ahead starts over.
+        if (lock.waitUntil > now() + waitAfter(lock.wrongPins)) await save(lock.pinDigest, lock.wrongPins)
         refuseWhileWaiting()
         const isRight = digest(pin) === lock.pinDigest
         // Stored before it is answered, so that a reload gives no try back.

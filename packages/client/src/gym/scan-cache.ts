@@ -8,7 +8,7 @@ import {
   type ClockState,
 } from '@gym/domain/clock-state'
 import type { Mode, Outcome } from '@gym/domain/scan'
-import { parseOrNull } from '@gym/domain/time'
+import { isDatedAhead, parseOrNull } from '@gym/domain/time'
 import type { SqlValue, Statement } from '../ports.ts'
 import type { GymContext } from './gym-state.ts'
 import { isStartInstead } from './starting-now.ts'
@@ -66,7 +66,7 @@ const toScan = ({ id, person_id: personId, outcome, body }: Row): Scan => ({
   outcome,
 })
 
-export function createScanCache({ database }: GymContext): ScanCache {
+export function createScanCache({ database, now }: GymContext): ScanCache {
   async function read(clauses: string, parameters: SqlValue[]): Promise<Scan[]> {
     const sql = `select scans.id, person_id, outcome, scans.body from ${clauses}`
     const rows = await database.read<Row>(sql, parameters)
@@ -104,15 +104,20 @@ export function createScanCache({ database }: GymContext): ScanCache {
     madeHere,
     all: () => read('scans order by scanned_at', []),
     async clockOf({ id, clock }) {
-      const lastEventAt = parseOrNull(clock?.lastEventAt ?? null)
-      const told = { openSince: parseOrNull(clock?.openSince ?? null), lastEventAt }
-      const last = lastEventAt ?? 0
+      const heard = {
+        openSince: parseOrNull(clock?.openSince ?? null),
+        lastEventAt: parseOrNull(clock?.lastEventAt ?? null),
+      }
+      const told = isDatedAhead(heard.lastEventAt ?? 0, now())
+        ? { openSince: null, lastEventAt: null }
+        : heard
+      const last = told.lastEventAt ?? 0
       const counted = await timesOf('counted', id, 'shift', last - LONGEST_SHIFT)
       const isUndone =
         (await timesOf('undone', id, 'shift', last - 1)).includes(last) && !counted.includes(last)
       const known = isUndone ? rewindClock(told, counted.filter((at) => at < last).at(-1) ?? null) : told
       return counted
-        .filter((at) => at > last)
+        .filter((at) => at > last && !isDatedAhead(at, now()))
         .reduce((state, at) => (isStartInstead(state, at) ? startClock(at) : advanceClock(state, at)), known)
     },
   }

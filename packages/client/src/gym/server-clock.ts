@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '@gym/domain/time'
-import type { Database } from '../ports.ts'
+import type { Database, Statement } from '../ports.ts'
 import { commit, saveFacts } from '../tables.ts'
 import type { GymFacts } from './gym-tables.ts'
 import { FLAG_PENDING_SHIFTS } from './outbox.ts'
@@ -8,6 +8,9 @@ const NOISE = SECOND
 const JUMP = 2 * MINUTE
 /** A clock that falls back this far was not adjusted: it has lost the date, as after a flat battery. */
 const RESET = 12 * HOUR
+
+/** The server chooses by its date what to send, so one that has gone back must be asked for everything again. */
+export const hasGoneBack = (serverTime: number, heardAt: number): boolean => serverTime < heardAt - RESET
 
 /** How far the clock has run backwards since the server was last heard. */
 export type ClockFault = 'jumped' | 'reset'
@@ -71,8 +74,13 @@ export async function openServerClock(
       const serverTime = Date.parse(answer.serverTime)
       const least = serverTime - deviceNow()
       if (offset < least - NOISE || offset > serverTime - sentAt + NOISE) {
-        const flags = Math.abs(least - offset) > JUMP ? [FLAG_PENDING_SHIFTS] : []
-        await commit(database, [saveFacts<GymFacts>({ clockOffset: least }), ...flags])
+        const shift = Math.abs(least - offset)
+        await commit(database, [
+          saveFacts<GymFacts>({ clockOffset: least }),
+          ...(shift > JUMP ? [FLAG_PENDING_SHIFTS] : []),
+          ...(shift > RESET ? [keepCopiesFrom(serverTime)] : []),
+          ...(hasGoneBack(serverTime, heardAt) ? [FORGET_LAST_SYNC] : []),
+        ])
         offset = least
       }
       heardAt = latest = Math.round(deviceNow() + offset)
@@ -82,6 +90,15 @@ export async function openServerClock(
     },
   }
 }
+
+/** When the two clocks disagree about how much time has passed, neither can say how old an uploaded copy is. */
+const keepCopiesFrom = (now: number): Statement => ({
+  sql: "update outbox set uploaded_at = ? where state = 'uploaded'",
+  rows: [[now]],
+})
+
+/** After a restart, its time would make the right one look like a clock that was reset. */
+const FORGET_LAST_SYNC: Statement = { sql: "delete from facts where name in ('lastSyncAt', 'cursor')" }
 
 /** How far the clock had got before the app was restarted. */
 async function latestWaiting(database: Database): Promise<number> {

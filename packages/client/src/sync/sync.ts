@@ -4,6 +4,7 @@ import { isRefused, Refused, Unreachable, type Outage } from '../errors.ts'
 import type { GymContext } from '../gym/gym-state.ts'
 import type { GymFacts } from '../gym/gym-tables.ts'
 import type { Outbox } from '../gym/outbox.ts'
+import { hasGoneBack } from '../gym/server-clock.ts'
 import { awaitedLater, createQueue, nextTask, type Queue } from '../queue.ts'
 import { applyChanges } from './apply-changes.ts'
 import type { HttpStore } from './http-store.ts'
@@ -84,9 +85,13 @@ export function createSync(context: GymContext, parts: SyncParts): Sync {
       pace.noteWrite(page, context.now() - start)
     })
 
-  /** False for a page that another pull has overtaken. */
+  /** False for a page that another pull has overtaken, or that cannot follow the ones before. */
   async function apply(page: Changes, after: string | undefined): Promise<boolean> {
     if (ended || cursor !== after) return false
+    if (!page.reset && hasGoneBack(Date.parse(page.serverTime), context.status.get().lastSyncAt ?? 0)) {
+      cursor = undefined
+      return false
+    }
     const restored = epoch !== undefined && epoch !== page.epoch
     // An upload under way may have been answered by the server as it was before the restore.
     await (restored ? oneUploadAtATime(() => write(page, true).then(outbox.recount)) : write(page, false))
