@@ -78,7 +78,8 @@ test('a write that outlasts its time-out is not made again by the second press',
   await assert.rejects(extend({ timeout: 300 }), Unreachable)
   givenUp.resolve()
   await otherWrite
-  await until(async () => (await storedMia()).membershipEndsOn === '2027-04-15')
+  // A row that changes during a pull is left for the next one.
+  await until(async () => (await storedMia())?.membershipEndsOn === '2027-04-15')
   await extend()
   assert.equal((await storedMia()).membershipEndsOn, '2027-04-15')
 })
