@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, HOUR, MINUTE } from '@gym/domain/time'
+import { v7 as uuid } from 'uuid'
 import { apiClient, signUp } from '../support/api.ts'
 import { backupOf, goBackTo } from '../support/backups.ts'
 import { testDevice } from '../support/device.ts'
@@ -172,4 +173,17 @@ test('an invitation that was used or replaced after the backup lets nobody in af
   await goBackTo(server, file)
   const stranger = await signUp(server.url, 'Stranger')
   assert.equal((await stranger.request('POST', '/invites/accept', missent)).status, 404)
+})
+
+test('after a restore, only its gyms take unknown ids, and later only those that it lost', async (t) => {
+  const { server, gym, file } = await backedUpGym(t)
+  const ben = await gym.add('Ben')
+  await goBackTo(server, file, { keepSignIns: true })
+  const statusIn = async (place, id) => (await place.push([place.scan({ id })]))[0].status
+  assert.equal(await statusIn(await testGym(server), crypto.randomUUID()), 'rejected')
+
+  server.clock.advance(HOUR)
+  assert.equal(await statusIn(gym, crypto.randomUUID()), 'rejected')
+  assert.equal(await statusIn(gym, uuid()), 'rejected')
+  assert.equal(await statusIn(gym, ben.id), 'stored')
 })

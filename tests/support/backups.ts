@@ -46,10 +46,13 @@ export async function fillEmptyTables({ db }) {
 export async function everyRow({ db }) {
   const tables = {}
   for (const { name } of await db.introspection.getTables()) {
+    if (name === 'losses') continue
     const rows = await db.selectFrom(name).selectAll().execute()
     tables[name] = rows
-      .filter((row) => row.action !== 'backup_restored' && row.name !== 'restoreGap')
-      .map((row) => (name === 'gyms' ? { ...row, epoch: null, seq: null } : row))
+      .filter((row) => row.action !== 'backup_restored')
+      .map((row) =>
+        name === 'gyms' ? { ...row, epoch: null, seq: null, writtenAt: null, restartedAfter: null } : row,
+      )
       .map((row) => JSON.stringify(row))
       .sort()
   }

@@ -6,6 +6,7 @@ import { createAccessTokens, type AccessTokens } from './auth/access-tokens.ts'
 import { createProvider, type Provider } from './auth/provider.ts'
 import type { Store } from './db/engine.ts'
 import { openStore } from './db/open-store.ts'
+import { noteProcessStart } from './gyms/runs.ts'
 import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
 import { createLastList, type LastList } from './import/last-list.ts'
 import { createLog } from './log.ts'
@@ -41,6 +42,7 @@ export interface Context extends Store {
 export async function openContext(settings: Settings, now: () => number = Date.now): Promise<Context> {
   const log = createLog(settings)
   const { pool, ...store } = await openStore(settings, log)
+  await noteProcessStart(store)
   let changes = createChangeFeed()
   if (settings.DATABASE_URL) changes = await relayChanges(changes, settings.DATABASE_URL, log)
   const calendars = new LRUCache<string, Calendar>({ max: 500, memoMethod: (name) => createCalendar(name) })

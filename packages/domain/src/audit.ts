@@ -23,6 +23,7 @@ export const AUDIT_ACTIONS = [
   'conflict_approved',
   'conflict_dismissed',
   'backup_restored',
+  'changes_lost',
 ] as const
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number]

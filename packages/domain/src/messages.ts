@@ -82,6 +82,7 @@ export const AUDIT_MESSAGES: Record<AuditAction, string> = {
   conflict_approved: 'Conflict approved',
   conflict_dismissed: 'Conflict dismissed',
   backup_restored: 'Backup restored',
+  changes_lost: 'The server lost the changes made after this time',
 }
 
 export const DELETED_PERSON = 'Deleted person'

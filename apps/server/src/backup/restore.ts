@@ -6,15 +6,14 @@ import { voidFirstAccountToken } from '../auth/first-account.ts'
 import { loadMasterKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
 import type { Store } from '../db/engine.ts'
-import { newEpoch } from '../gyms/create-gym.ts'
 import { writeGymWithin } from '../gyms/write-gym.ts'
 import { CLOSED } from '../invites/invites.ts'
 import { rotatePassKey } from '../people/save-people.ts'
 import { eraseEveryAnswer } from '../repeats/kept-writes.ts'
 import type { Settings } from '../settings.ts'
+import { noteLoss } from './losses.ts'
 import { checkBackup, loadBackup } from './read-backup.ts'
 import { replaceData } from './replace-data.ts'
-import { noteRestore } from './stand-ins.ts'
 
 export interface RestoreOptions {
   log: Logger
@@ -55,13 +54,12 @@ export async function restoreBackup(
     now: now(),
     async fill(store) {
       await loadBackup(store, file, manifest)
-      await noteRestore(store, madeAt, now())
       await endOldAccess(store, now(), keepSignIns)
 
       const host = { ...store, now, calendarOf: (gym: { timeZone: string }) => createCalendar(gym.timeZone) }
       for (const gym of await store.db.selectFrom('gyms').select('id').execute()) {
         await writeGymWithin(store.db, host, { gym, personId: null }, async (write) => {
-          await write.updateGym({ epoch: newEpoch() })
+          await noteLoss(write, madeAt)
           await audit(write, [{ action: 'backup_restored', personId: null, to: toIso(madeAt) }])
           if (!keepSignIns) await rotatePassKey(write)
         })

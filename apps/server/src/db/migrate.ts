@@ -9,6 +9,7 @@ import * as photoTimes from './migrations/005-photo-times.ts'
 import * as punches from './migrations/006-punches.ts'
 import * as logos from './migrations/007-logos.ts'
 import * as outdatedInvites from './migrations/008-outdated-invites.ts'
+import * as losses from './migrations/009-losses.ts'
 import type { Database, Engine } from './engine.ts'
 
 /** A released migration never changes; add another. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-punches': punches,
   '007-logos': logos,
   '008-outdated-invites': outdatedInvites,
+  '009-losses': losses,
 }
 
 export const isKnownMigration = (name: string): boolean => Object.hasOwn(MIGRATIONS, name)

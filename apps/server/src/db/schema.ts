@@ -51,9 +51,35 @@ export interface GymRow {
   keyVersion: number
   peopleCount: number
   seq: number
-  /** Replaced on a restore, which voids every cursor. */
+  /** Replaced on a restore or another loss of writes, which voids every cursor. */
   epoch: string
+  /** Of the latest write. See `gyms/runs.ts`. */
+  run: string
+  writtenAt: number
+  /** `writtenAt` again, from the start of a server process until the next write. */
+  restartedAfter: number | null
   createdAt: number
+}
+
+/** `seq` and `writtenAt` are those of the run's last write. */
+export interface EndedRunRow {
+  gymId: string
+  run: string
+  seq: number
+  writtenAt: number
+  endedAt: number
+}
+
+/** A time whose writes the gym has lost, by a restore or by damage. */
+export interface LossRow {
+  gymId: string
+  /** The one that began with it. */
+  epoch: string
+  since: number
+  until: number
+  /** The ids that were issued in that time lie between these. */
+  afterId: string
+  beforeId: string
 }
 
 export interface PassKeyRow {
@@ -257,6 +283,8 @@ export interface Tables {
   users: UserRow
   devices: DeviceRow
   gyms: GymRow
+  endedRuns: EndedRunRow
+  losses: LossRow
   logos: { id: string; gymId: string; image: Uint8Array }
   passKeys: PassKeyRow
   people: PersonRow

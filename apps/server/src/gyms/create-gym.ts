@@ -7,6 +7,7 @@ import { savePerson } from '../people/save-people.ts'
 import { newPerson } from '../people/stored-person.ts'
 import { checkCanJoin, membershipView } from './memberships.ts'
 import { createPassKey } from './pass-keys.ts'
+import { newRun } from './runs.ts'
 import { writeGym } from './write-gym.ts'
 
 export const newEpoch = (): string => randomBytes(6).toString('hex')
@@ -25,6 +26,9 @@ export async function createGymFor(
     peopleCount: 0,
     seq: 0,
     epoch: newEpoch(),
+    run: newRun(),
+    writtenAt: context.now(),
+    restartedAfter: null,
     createdAt: context.now(),
   }
   const gym = { ...fresh, name, timeZone, weekStartsOn }

@@ -10,10 +10,12 @@ type GymTable = {
 const GYM_TABLES: Record<GymTable, true> = {
   audit: true,
   checkInCounts: true,
+  endedRuns: true,
   formerScanners: true,
   gymDevices: true,
   invites: true,
   logos: true,
+  losses: true,
   passKeys: true,
   people: true,
   photos: true,

@@ -5,6 +5,7 @@ import { prepared } from '../db/prepared.ts'
 import type { GymRow } from '../db/schema.ts'
 import { notInGym } from '../http/errors.ts'
 import { inTransaction } from '../in-transaction.ts'
+import { beginRun } from './runs.ts'
 
 /** A transaction that has one gym to itself. */
 export interface GymWrite extends Store {
@@ -35,15 +36,15 @@ export const writeGym = <Result>(
   inTransaction(context, async ({ db, changes }) => {
     const written = await writeGymWithin(db, context, writer, work)
     if (!written) throw notInGym()
-    changes.announce(writer.gym.id, written.seq)
+    changes.announce(writer.gym.id, written.gym.seq)
     return written.result
   })
 
-const raiseCounter = prepared(({ db }, { id }: { id: string }) =>
+const raiseCounter = prepared(({ db }, { id, now }: { id: string; now: number }) =>
   db
     .updateTable('gyms')
     .where('id', '=', id)
-    .set((column) => ({ seq: column('seq', '+', 1) }))
+    .set((column) => ({ seq: column('seq', '+', 1), writtenAt: now }))
     .returningAll(),
 )
 
@@ -56,13 +57,13 @@ export async function writeGymWithin<Result>(
   { engine, vault, calendarOf, now }: Pick<Context, 'engine' | 'vault' | 'calendarOf' | 'now'>,
   { gym: { id }, personId }: Writer,
   work: (write: GymWrite) => Promise<Result>,
-): Promise<{ result: Result; seq: number } | null> {
+): Promise<{ result: Result; gym: GymRow } | null> {
   const update = db.updateTable('gyms').where('id', '=', id)
-  const [gym] = await raiseCounter({ db, engine }, { id })
+  const [gym] = await raiseCounter({ db, engine }, { id, now: now() })
   if (!gym) return null
 
   let next = gym.seq
-  const result = await work({
+  const write: GymWrite = {
     db,
     engine,
     vault,
@@ -75,8 +76,9 @@ export async function writeGymWithin<Result>(
       await update.set(changes).execute()
       Object.assign(gym, changes)
     },
-  })
-  const seq = Math.max(gym.seq, next - 1)
-  if (seq > gym.seq) await update.set({ seq }).execute()
-  return { result, seq }
+  }
+  if (gym.restartedAfter !== null) await beginRun(write, gym.restartedAfter)
+  const result = await work(write)
+  if (next - 1 > gym.seq) await write.updateGym({ seq: next - 1 })
+  return { result, gym }
 }

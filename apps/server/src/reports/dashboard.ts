@@ -1,8 +1,9 @@
 import { getDashboard, type Dashboard } from '@gym/domain/api/check-ins'
 import type { Calendar } from '@gym/domain/calendar'
 import { monthOf, weekOf, type Day } from '@gym/domain/days'
-import type { Span } from '@gym/domain/time'
+import { DAY, toIso, type Span } from '@gym/domain/time'
 import { sql } from 'kysely'
+import { lossesReaching } from '../backup/losses.ts'
 import { hasCheckIns } from '../check-ins/counts.ts'
 import { recentCheckIns } from '../check-ins/recent-check-ins.ts'
 import type { Context } from '../context.ts'
@@ -13,6 +14,7 @@ import { personNames, type Labels } from './labels.ts'
 import { waitingConflicts } from './scan-list.ts'
 import { listedSessions } from './session-list.ts'
 
+const LOSS_SHOWN_FOR = 7 * DAY
 const BUSIEST = 5
 const BUSIEST_FIRST = sql`attended desc, "startsAt" desc`
 
@@ -29,6 +31,7 @@ export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, co
   const { conflicts } = await waitingConflicts(context, gym.id)
     .select(({ fn }) => fn.countAll<number>().as('conflicts'))
     .executeTakeFirstOrThrow()
+  const [loss] = await lossesReaching(context, gym.id, context.now() - LOSS_SHOWN_FOR)
   return {
     hasCheckIns: await hasCheckIns(context, gym.id),
     day: { ...checkIns.day, ...(await sessionsSince({ from: today })) },
@@ -37,6 +40,7 @@ export const dashboardRoute = route(getDashboard, async ({ caller: { gym } }, co
     heat: checkIns.heat,
     hours: await staffHours(context, gym.id, names, calendar, calendar.spanOf(week)),
     conflicts,
+    lostSince: loss && toIso(loss.since),
   }
 })
 

@@ -10,20 +10,29 @@ export interface Cursor {
   people: number
   sessions: number
   scans: number
+  /** Signed; see `marks.ts`. Cursors of the first release have none. */
+  mark?: string
 }
 
-const CURSOR = /^([0-9a-f]+)\.([\w-]+)\.(\d{1,9})\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})$/
+const CURSOR = /^([0-9a-f]+)\.([\w-]+)\.(\d{1,9})\.(\d{1,15})\.(\d{1,15})\.(\d{1,15})(?:\.([\w.-]+))?$/
 
-export const formatCursor = ({ epoch, audience, keyVersion, people, sessions, scans }: Cursor): string =>
-  [epoch, audience, keyVersion, people, sessions, scans].join('.')
+export const formatCursor = ({
+  epoch,
+  audience,
+  keyVersion,
+  people,
+  sessions,
+  scans,
+  mark,
+}: Required<Cursor>): string => [epoch, audience, keyVersion, people, sessions, scans, mark].join('.')
 
 /** Whether nothing has been written to the gym since. */
 export const isCurrent = ({ epoch, people, sessions, scans }: Cursor, gym: GymRow): boolean =>
   epoch === gym.epoch && [people, sessions, scans].every((position) => position === gym.seq)
 
 export function parseCursor(text: string): Cursor {
-  const [, epoch, audience, ...numbers] = CURSOR.exec(text) ?? []
+  const [, epoch, audience, ...rest] = CURSOR.exec(text) ?? []
   if (!epoch || !audience) throw invalid({ cursor: 'Must be the cursor of an earlier pull' })
-  const [keyVersion = 0, people = 0, sessions = 0, scans = 0] = numbers.map(Number)
-  return { epoch, audience, keyVersion, people, sessions, scans }
+  const [keyVersion = 0, people = 0, sessions = 0, scans = 0] = rest.slice(0, 4).map(Number)
+  return { epoch, audience, keyVersion, people, sessions, scans, mark: rest[4] }
 }

@@ -11,6 +11,7 @@ import { gymView } from '../gyms/memberships.ts'
 import { admitToGym, type GymCaller } from '../http/access.ts'
 import { route } from '../http/route.ts'
 import { isCurrent, parseCursor } from './cursor.ts'
+import { noticeLoss } from './notice-loss.ts'
 import { readChanges } from './read-changes.ts'
 
 /** A member's poll is woken by everyone's scans and wants almost none of them. */
@@ -19,6 +20,9 @@ const MEMBER_PAUSE = SECOND
 export const pullRoute = route(pull, async ({ caller: admitted, query, http }, context) => {
   let cursor = query.cursor ? parseCursor(query.cursor) : null
   let caller = admitted
+  for (const mark of [cursor?.mark, query.mark]) {
+    caller = { ...caller, gym: await noticeLoss(context, caller.gym, mark) }
+  }
   async function readPage(largest: number = LIMITS.recordsPerPull): Promise<Changes> {
     await noteSync(context, caller)
     return readChanges(context, caller, cursor, Math.min(query.limit ?? largest, largest))

@@ -5,6 +5,8 @@ import { notePush } from '../gyms/gym-devices.ts'
 import { describeFields, fieldsOf } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import type { Answer } from '../scans/receive-scans.ts'
+import { signMark } from './marks.ts'
+import { noticeLoss } from './notice-loss.ts'
 
 const [scanSchema, undoSchema] = [z.compile(scanUpload), z.compile(undoUpload)]
 
@@ -12,10 +14,12 @@ const [scanSchema, undoSchema] = [z.compile(scanUpload), z.compile(undoUpload)]
 export const pushRoute = route(push, async ({ caller, body }, context) => {
   const scans = checkEach(body.scans, scanSchema)
   const undos = checkEach(body.undos ?? [], undoSchema)
+  await noticeLoss(context, caller.gym, body.mark)
   const answers = await context.storePush(caller, scans.valid, undos.valid)
   await notePush(context, caller)
   return {
     outcomes: [...scans.receipts(answers.scans), ...undos.receipts(answers.undos)],
+    mark: signMark(context.vault, caller.gym.id, answers.mark),
     serverTime: toIso(context.now()),
   }
 })

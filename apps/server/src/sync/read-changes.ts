@@ -12,6 +12,7 @@ import { sessionView } from '../sessions/session-view.ts'
 import { audienceOf } from './audience.ts'
 import { changedPeople, changedScans, changedSessions, peopleById, type Reading } from './changed-rows.ts'
 import { formatCursor, type Cursor } from './cursor.ts'
+import { signMark } from './marks.ts'
 
 /** One page of what the caller may see and has not yet pulled. */
 export async function readChanges(
@@ -46,9 +47,10 @@ export async function readChanges(
   }
 
   const positions = { people: people.position, sessions: sessions.position, scans: scans.position }
+  const mark = signMark(context.vault, gym.id, gym)
   const now = context.now()
   return {
-    cursor: formatCursor({ ...from, ...positions, keyVersion: gym.keyVersion }),
+    cursor: formatCursor({ ...from, ...positions, keyVersion: gym.keyVersion, mark }),
     more: Math.min(...Object.values(positions)) < gym.seq,
     reset: !continues,
     epoch: gym.epoch,

@@ -8,6 +8,7 @@ import { notInGym } from '../http/errors.ts'
 import type { Answer } from '../scans/receive-scans.ts'
 import { receiveUndos } from '../scans/receive-undos.ts'
 import { groupCommits } from './group-commit.ts'
+import type { Mark } from './marks.ts'
 
 /** SQLite holds up every other request while it commits, and this many take some tens of milliseconds. */
 const RECORDS_PER_COMMIT = 3 * LIMITS.recordsPerPush
@@ -20,8 +21,9 @@ interface Push {
 }
 
 type Answers = Record<'scans' | 'undos', Answer[]>
+type Stored = Answers & { mark: Mark }
 
-export type StorePush = (caller: GymCaller, scans: ScanUpload[], undos: UndoUpload[]) => Promise<Answers>
+export type StorePush = (caller: GymCaller, scans: ScanUpload[], undos: UndoUpload[]) => Promise<Stored>
 
 /**
  * Pushes that would queue for one lock share a transaction instead. On PostgreSQL each gym has its own lock; on
@@ -38,15 +40,17 @@ export function createPushStore(context: () => Context, lockIsPer: 'gym' | 'file
 }
 
 /** A push to a gym that has just been deleted gets null, and does not fail the others. */
-async function commit(context: Context, pushes: Push[]): Promise<Map<Push, Answers | null>> {
-  const answers = new Map<Push, Answers | null>()
+async function commit(context: Context, pushes: Push[]): Promise<Map<Push, Stored | null>> {
+  const answers = new Map<Push, Stored | null>()
   const counters = new Map<string, number>()
   await context.db.transaction().execute(async (db) => {
     for (const [id, own] of Map.groupBy(pushes, ({ caller }) => caller.gym.id)) {
       const writer = { gym: { id }, personId: null }
       const written = await writeGymWithin(db, context, writer, (write) => receive(write, own))
-      own.forEach((push, index) => answers.set(push, written && written.result[index]!))
-      if (written) counters.set(id, written.seq)
+      own.forEach((push, index) =>
+        answers.set(push, written && { ...written.result[index]!, mark: written.gym }),
+      )
+      if (written) counters.set(id, written.gym.seq)
     }
   })
   for (const [id, seq] of counters) context.changes.announce(id, seq)

@@ -67,6 +67,8 @@ export interface GymFacts {
   lastSyncAt: number | null
   /** The server's, as last seen. Another one means it was restored and may lack our uploads. */
   epoch: string
+  /** From the answer to the last push. Shown to the server, it proves a loss of what was uploaded. */
+  pushMark: string
   clockOffset: number
   kiosk: KioskLock
 }
@@ -78,7 +80,7 @@ export const CLEAR_CACHE: Statement[] = [
   'delete from sessions',
   'delete from photos',
   'delete from scans where id not in (select id from outbox)',
-  "delete from facts where name not in ('epoch', 'clockOffset', 'kiosk', 'logoFile')",
+  "delete from facts where name not in ('epoch', 'pushMark', 'clockOffset', 'kiosk', 'logoFile')",
 ].map((sql) => ({ sql }))
 
 export const CLEAR_OUTBOX: Statement[] = ['outbox', 'scans', 'unsent_photos'].map((table) => ({

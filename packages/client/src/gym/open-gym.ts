@@ -76,9 +76,10 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     now: clock.now,
   }
 
-  const outbox = createOutbox(context)
+  const pushMark = { latest: facts.pushMark }
+  const outbox = createOutbox(context, pushMark)
   const local = createLocalStore(context)
-  const remote = createHttpStore(connection.call, id, clock)
+  const remote = createHttpStore(connection.call, id, clock, pushMark)
   const sync = createSync(context, { ...options, outbox, remote, facts })
   const caches = {
     people: createPeopleCache(context),

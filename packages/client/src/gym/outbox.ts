@@ -1,10 +1,11 @@
 import type { Receipt } from '@gym/domain/api/sync'
 import type { Outcome } from '@gym/domain/scan'
 import type { Statement } from '../ports.ts'
-import type { Upload } from '../sync/sync-store.ts'
-import { commit } from '../tables.ts'
+import type { PushMark, Upload } from '../sync/sync-store.ts'
+import { commit, saveFacts } from '../tables.ts'
 import { countBacklog } from './backlog.ts'
 import type { GymContext } from './gym-state.ts'
+import type { GymFacts } from './gym-tables.ts'
 import { setOutcomes } from './scan-cache.ts'
 
 export type Queued = Upload & { position: number; madeAt: number; problem: string | null }
@@ -39,7 +40,7 @@ export const FLAG_PENDING_SHIFTS: Statement = {
 
 type Row = Omit<Queued, 'event'> & { body: string }
 
-export function createOutbox({ database, status, changed, now }: GymContext): Outbox {
+export function createOutbox({ database, status, changed, now }: GymContext, pushMark: PushMark): Outbox {
   async function read(state: 'pending' | 'rejected', limit: number, after = 0): Promise<Queued[]> {
     const rows = await database.read<Row>(
       `select position, kind, made_at as madeAt, problem, body from outbox
@@ -77,6 +78,7 @@ export function createOutbox({ database, status, changed, now }: GymContext): Ou
       },
       { sql: "update outbox set state = 'rejected', problem = ? where position = ?", rows: rejected },
       setOutcomes(uncounted),
+      saveFacts<GymFacts>(pushMark.latest ? { pushMark: pushMark.latest } : {}),
     ])
     await recount()
     if (uncounted.length > 0) changed.emit()

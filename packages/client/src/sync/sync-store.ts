@@ -2,6 +2,11 @@ import type { Changes, Receipt, ScanUpload, UndoUpload } from '@gym/domain/api/s
 
 export type Upload = { kind: 'scan'; event: ScanUpload } | { kind: 'undo'; event: UndoUpload }
 
+/** The mark of the last push that the server answered. It is stored when that push is settled. */
+export interface PushMark {
+  latest: string | undefined
+}
+
 export interface PullOptions {
   /** Seconds to hold the answer back while nothing has changed. */
   wait?: number

@@ -46,6 +46,9 @@ export const getDashboard = endpoint({
       )
       .describe('This week'),
     conflicts: z.int().describe('How many wait for the owner'),
+    lostSince: instant
+      .optional()
+      .describe('For a week after a restore or a loss of writes: the time that the data went back to'),
   }),
 })
 export type Dashboard = ResponseOf<typeof getDashboard>

@@ -50,6 +50,12 @@ const receipt = z.object({
 })
 export type Receipt = z.output<typeof receipt>
 
+const lastMark = z
+  .string()
+  .max(100)
+  .optional()
+  .describe('The `mark` of the last push that was answered. By it the server notices that it has lost writes')
+
 const tooMany = `A push holds at most ${LIMITS.recordsPerPush} records`
 
 const pushOf = (scanSchema: z.ZodType, undoSchema: z.ZodType) =>
@@ -58,6 +64,7 @@ const pushOf = (scanSchema: z.ZodType, undoSchema: z.ZodType) =>
       gymId: id,
       scans: z.array(scanSchema).max(LIMITS.recordsPerPush, tooMany),
       undos: z.array(undoSchema).optional(),
+      mark: lastMark,
     })
     .refine(({ scans, undos = [] }) => scans.length + undos.length <= LIMITS.recordsPerPush, {
       path: ['scans'],
@@ -72,14 +79,14 @@ export const push = endpoint({
   scanOnly: true,
   body: pushOf(z.unknown(), z.unknown()),
   documentedBody: pushOf(scanUpload, undoUpload),
-  response: z.object({ outcomes: z.array(receipt), serverTime: instant }),
+  response: z.object({ outcomes: z.array(receipt), mark: z.string(), serverTime: instant }),
 })
 
 export const changes = z.object({
   cursor: z.string(),
   more: z.boolean().describe('Another page is ready'),
   reset: z.boolean().describe('Drop everything pulled before this page'),
-  epoch: z.string().describe('Changes when the server is restored from a backup'),
+  epoch: z.string().describe('Changes when the server is restored from a backup, or has lost writes'),
   serverTime: instant,
   gym,
   personId: id,
@@ -103,6 +110,7 @@ export const pull = endpoint({
   query: z.object({
     gymId: id,
     cursor: z.string().max(200).optional(),
+    mark: lastMark,
     limit: z.coerce
       .number<number>()
       .int()

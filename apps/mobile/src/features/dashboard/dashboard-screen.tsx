@@ -19,7 +19,7 @@ import { Text } from '../../ui/text'
 import { useLayout } from '../../ui/use-layout'
 import { BusiestSessions, BusyHours, EndingMemberships, StaffHours } from './dashboard-sections'
 import { FirstSteps } from './first-steps'
-import { PassesOnOldKey, WaitingConflicts } from './notices'
+import { LostChanges, PassesOnOldKey, WaitingConflicts } from './notices'
 import { openingHours } from './opening-hours'
 
 const PERIODS = [
@@ -50,6 +50,7 @@ function Figures(data: Dashboard) {
   const { hasCheckIns, conflicts, hours, month } = data
   return (
     <>
+      {data.lostSince && <LostChanges since={data.lostSince} />}
       <WaitingConflicts count={conflicts} />
       {hasCheckIns ? (
         <CheckIns data={data} period={period} onPeriod={setPeriod} />

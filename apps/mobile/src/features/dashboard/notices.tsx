@@ -1,4 +1,5 @@
 import { useNavigate } from '../../navigation/routes'
+import { useFormat } from '../../state/format'
 import { useLocalQuery } from '../../state/queries'
 import { Banner } from '../../ui/banner'
 import { Button } from '../../ui/button'
@@ -13,6 +14,17 @@ export function WaitingConflicts({ count }: { count: number }) {
       action={
         <Button label="Review" onPress={() => navigation.navigate('Reports', { report: 'conflicts' })} />
       }
+    />
+  )
+}
+
+export function LostChanges({ since }: { since: string }) {
+  const format = useFormat()
+  return (
+    <Banner
+      tone="warn"
+      message={`The server went back to its data of ${format.dateTime(since)}.`}
+      detail="Scanners send their scans again. Redo other changes that it lacks, such as suspensions and shift corrections."
     />
   )
 }
