@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url'
 import { tempFolder } from '../support/cleanup.ts'
 import { testGym } from '../support/gym.ts'
 import { testServer } from '../support/server.ts'
+import { until } from '../support/until.ts'
 
 const main = fileURLToPath(import.meta.resolve('@gym/server/cli/main'))
 
@@ -46,6 +47,17 @@ test("the command imports into a running server's gym, and only once confirmed",
   assert.match(unconfirmed.stdout, /1 to add/)
   assert.equal((await command('--gym', 'North Studio', '--yes')).code, 0)
   assert.equal((await gym.pull()).people.at(-1).name, 'Ada Stone')
+})
+
+test('an import by command wakes the polls that are waiting', async (t) => {
+  const server = await testServer(t)
+  const gym = await testGym(server)
+  const { changes, db } = server.context
+  const { seq } = await db.selectFrom('gyms').select('seq').executeTakeFirst()
+  let heard = seq
+  void changes.waitPast(gym.id, seq, t.signal).then((counter) => (heard = counter))
+  assert.equal((await run(t, server.environment, 'Name\nAda Stone', '--yes')).code, 0)
+  await until(() => heard > seq)
 })
 
 test('the command lists the rows that it asks about, and takes one answer for all or one for some', async (t) => {

@@ -4,10 +4,13 @@ import http from 'node:http'
 import https from 'node:https'
 import type { AddressInfo } from 'node:net'
 import { SECOND } from '@gym/domain/time'
+import { refuseEmptiedDatabase } from './backup/refuse-emptied.ts'
 import { openContext, type Context } from './context.ts'
+import { claimFolder } from './db/claim-folder.ts'
 import { startHousekeeping } from './housekeeping.ts'
 import { createApp } from './http/app.ts'
 import { SetupError, type Settings } from './settings.ts'
+import { watchCounters } from './sync/watch-counters.ts'
 
 const SHUTDOWN_GRACE = 10 * SECOND
 
@@ -22,12 +25,17 @@ export const listeningUrl = ({ HOST, GYM_TLS_CERT }: Settings, port: number): st
   `${GYM_TLS_CERT ? 'https' : 'http'}://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`
 
 export async function startServer(settings: Settings, now?: () => number): Promise<RunningServer> {
+  await using opening = new AsyncDisposableStack()
+  if (!settings.DATABASE_URL) {
+    opening.defer(claimFolder(settings.GYM_DATA_DIR))
+    refuseEmptiedDatabase(settings)
+  }
   const context = await openContext(settings, now)
-  const server = await listen(context).catch(async (error: unknown) => {
-    await context.close()
-    throw error
-  })
+  opening.defer(context.close)
+  const server = await listen(context)
+  const opened = opening.move()
   const housekeeping = startHousekeeping(context)
+  const watching = settings.DATABASE_URL ? null : watchCounters(context)
   const { port } = server.address() as AddressInfo
 
   return {
@@ -38,10 +46,10 @@ export async function startServer(settings: Settings, now?: () => number): Promi
       const closed = once(server.close(), 'close')
       const sweep = setInterval(() => server.closeIdleConnections(), 20)
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE)
-      await Promise.all([closed, housekeeping])
+      await Promise.all([closed, housekeeping, watching])
       clearInterval(sweep)
       clearTimeout(deadline)
-      await context.close()
+      await opened.disposeAsync()
     },
   }
 }

@@ -1,4 +1,4 @@
-import { email, name } from '@gym/domain/api/fields'
+import { name, storedEmail } from '@gym/domain/api/fields'
 import { LIMITS } from '@gym/domain/limits'
 import { HOUR } from '@gym/domain/time'
 import { LRUCache } from 'lru-cache'
@@ -91,7 +91,7 @@ const withSecret =
 function detailsIn(claims: Record<string, unknown>): UserDetails {
   // Microsoft's word for it is "e-mail domain owner verified".
   const isVerified = YES.has(claims.email_verified ?? claims.xms_edov)
-  const verified = (isVerified && email.safeParse(claims.email).data) || null
+  const verified = (isVerified && storedEmail.safeParse(claims.email).data) || null
   const shown = name.safeParse(claims.name).data ?? verified?.slice(0, LIMITS.nameLength) ?? 'Unnamed'
   return { name: shown, email: verified }
 }

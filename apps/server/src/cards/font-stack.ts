@@ -17,6 +17,9 @@ const NOTO_SCRIPTS = [
 const INVISIBLE = /(?![\u200c\u200d])\p{Default_Ignorable_Code_Point}/gu
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u
 
+/** As many as real spelling puts on one letter. More would pile up over the neighbouring cards. */
+const MOST_MARKS = 4
+
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' })
 
 /** The heading typeface, then fallbacks. Plain Noto Sans has Latin, Greek, Cyrillic and Devanagari. */
@@ -40,8 +43,10 @@ export class FontStack {
       .normalize('NFC')
       .replaceAll(/[\s\p{Cc}]/gu, ' ')
       .replaceAll(INVISIBLE, '')
-    const drawable = split(plain).flatMap((whole) =>
-      isDrawable(whole) ? [whole] : [...whole].filter((part) => /\P{Cf}/u.test(part) && isDrawable(part)),
+    const drawable = withoutPiles(
+      split(plain).flatMap((whole) =>
+        isDrawable(whole) ? [whole] : [...whole].filter((part) => /\P{Cf}/u.test(part) && isDrawable(part)),
+      ),
     )
     const kept = drawable.filter((character, at) => character !== ' ' || (at > 0 && drawable[at - 1] !== ' '))
     if (kept.at(-1) === ' ') kept.pop()
@@ -53,6 +58,17 @@ export class FontStack {
       return { text: character, font: family!.fontFor(character)! }
     })
   }
+}
+
+/** Counts across characters, since the marks of a letter that was left out land on the one before it. */
+function withoutPiles(characters: string[]): string[] {
+  let marks = 0
+  function fits(part: string): boolean {
+    if (/\p{M}/u.test(part)) marks += 1
+    else if (/\P{Cf}/u.test(part)) marks = 0
+    return marks <= MOST_MARKS
+  }
+  return characters.map((character) => [...character].filter(fits).join('')).filter(Boolean)
 }
 
 const split = (text: string) => Array.from(graphemes.segment(text), ({ segment }) => segment)

@@ -27,6 +27,18 @@ test('a character that no font has is left out', () => {
   assert.deepEqual(leftToRight('𓀀'), [])
 })
 
+test('a pile of accents is cut down to what spelling needs, and real stacks stay whole', () => {
+  const accents = (count) => '\u0301'.repeat(count)
+  for (const name of [
+    `x${accents(119)}`,
+    `x${`𓀀${accents(3)}`.repeat(20)}`,
+    `x${'\u0301\u200d'.repeat(50)}`,
+  ]) {
+    assert.equal(leftToRight(name).join('').match(/\p{M}/gu).length, 4)
+  }
+  for (const name of ['น้ำผึ้ง', 'ស្រ្តី', 'श्रीकृष्ण', 'Nguyễn']) assert.equal(leftToRight(name).join(''), name)
+})
+
 test('a long name wraps at spaces and hyphens, and shrinks before it breaks a word', () => {
   assert.deepEqual(linesOf(typesetter.fit('Hannah Whitfield-Okonkwo', box)), [
     'Hannah',

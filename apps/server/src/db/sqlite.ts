@@ -1,10 +1,11 @@
-import { mkdirSync, statSync } from 'node:fs'
+import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import Sqlite from 'better-sqlite3-multiple-ciphers'
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler, type SqliteStatement } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { loadMasterKey, wrongKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
+import { flushFolder } from '../flush-folder.ts'
 import { SetupError, type Settings } from '../settings.ts'
 import type { Engine, Store } from './engine.ts'
 
@@ -63,8 +64,8 @@ export const SQLITE_FILE = 'gym.db'
 export const hasSqliteData = (folder: string): boolean =>
   Boolean(statSync(join(folder, SQLITE_FILE), { throwIfNoEntry: false })?.size)
 
-function connect(folder: string, vault: Vault, timeout: number): Sqlite.Database {
-  const connection = new Sqlite(join(folder, SQLITE_FILE), { timeout })
+function connect(file: string, vault: Vault, timeout: number): Sqlite.Database {
+  const connection = new Sqlite(file, { timeout })
   connection.pragma("cipher = 'chacha20'")
   connection.pragma(`key = 'raw:${vault.deriveKey('sqlite').toString('hex')}'`)
   return connection
@@ -80,12 +81,30 @@ export function explainSqliteError(error: unknown, { GYM_DATA_DIR, GYM_KEY_FILE 
   )
 }
 
+/** The file gets its name only once it has a header, so one of 0 bytes is never a first start that crashed. */
+function createDatabase(folder: string, vault: Vault): void {
+  const file = join(folder, SQLITE_FILE)
+  const draft = `${file}.new`
+  mkdirSync(folder, { recursive: true, mode: 0o700 })
+  // The log of a deleted database would be played into this one.
+  for (const left of [draft, `${file}-wal`, `${file}-shm`]) rmSync(left, { force: true })
+  const connection = connect(draft, vault, 0)
+  try {
+    connection.pragma('journal_mode = wal')
+  } finally {
+    connection.close()
+  }
+  renameSync(draft, file)
+  flushFolder(folder)
+}
+
 export function openSqlite(settings: Settings): Store {
   const { GYM_DATA_DIR, GYM_KEY_FILE } = settings
-  const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasSqliteData(GYM_DATA_DIR)))
-  mkdirSync(GYM_DATA_DIR, { recursive: true, mode: 0o700 })
+  const hasData = hasSqliteData(GYM_DATA_DIR)
+  const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasData))
+  if (!hasData) createDatabase(GYM_DATA_DIR, vault)
 
-  const connection = connect(GYM_DATA_DIR, vault, 30_000)
+  const connection = connect(join(GYM_DATA_DIR, SQLITE_FILE), vault, 30_000)
   try {
     connection.pragma('journal_mode = wal')
   } catch (error) {
@@ -108,7 +127,7 @@ export const openScratch = (): Omit<Store, 'vault'> => queriesOver(new Sqlite(':
 
 /** Whether anything else has the database open. That shows even when the file is damaged or has another key. */
 export function isSqliteInUse(folder: string, vault: Vault): boolean {
-  const connection = connect(folder, vault, 0)
+  const connection = connect(join(folder, SQLITE_FILE), vault, 0)
   try {
     connection.pragma('locking_mode = exclusive')
     connection.exec('begin exclusive')

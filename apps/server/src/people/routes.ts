@@ -2,13 +2,16 @@ import {
   createPerson,
   deletePerson,
   getPersonHistory,
+  newPersonFields,
   reissuePass,
   updatePerson,
+  type PersonFields,
 } from '@gym/domain/api/people'
 import { liveDeviceIds, shutOutOfGym } from '../auth/revoke-devices.ts'
 import { pageByTime } from '../db/paging.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym, type GymWrite } from '../gyms/write-gym.ts'
+import { parse } from '../http/errors.ts'
 import { route } from '../http/route.ts'
 import { scanForScanner, withSessionTitles } from '../scans/scan-views.ts'
 import { erasePerson } from './erase-person.ts'
@@ -33,6 +36,7 @@ export const peopleRoutes = [
   route(updatePerson, ({ caller, params, body }, context) =>
     writeGym(context, caller, async (write) => {
       const person = await requirePerson(write, params.id, params.pid)
+      checkChangedDetails(person, body)
       return { person: personForOwner(await savePerson(write, person, withFields(person, body))) }
     }),
   ),
@@ -59,6 +63,13 @@ export const peopleRoutes = [
     return { rows: await withSessionTitles(context, rows.map(scanForScanner)), next }
   }),
 ]
+
+const changedDetails = newPersonFields.pick({ name: true, email: true }).partial()
+
+function checkChangedDetails(person: StoredPerson, fields: Partial<PersonFields>): void {
+  const ifChanged = (field: 'name' | 'email') => (fields[field] === person[field] ? undefined : fields[field])
+  parse(changedDetails, { name: ifChanged('name'), email: ifChanged('email') }, 'body')
+}
 
 /** Everyone whose app shows this pass, except on the owner's device in hand. The lost one shows their family's too. */
 async function shutOutPassHolders(write: GymWrite, personId: string, ownDeviceId: string): Promise<void> {

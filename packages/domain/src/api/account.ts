@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { newPassword, password, token } from './auth.ts'
 import { endpoint } from './endpoint.ts'
-import { email } from './fields.ts'
+import { email, storedEmail } from './fields.ts'
 
 export const changePassword = endpoint({
   method: 'POST',
@@ -24,7 +24,7 @@ export const forgotPassword = endpoint({
   path: '/auth/forgot-password',
   summary: 'E-mail a link for a new password. The answer is the same for an address with no account',
   access: 'public',
-  body: z.object({ email }),
+  body: z.object({ email: storedEmail }),
 })
 
 export const checkResetLink = endpoint({

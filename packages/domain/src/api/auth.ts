@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
 import { endpoint } from './endpoint.ts'
-import { email, id, instant, line, name, withReadOnly } from './fields.ts'
+import { email, id, instant, line, name, storedEmail, withReadOnly } from './fields.ts'
 import { membership } from './records.ts'
 
 export const password = z
@@ -84,7 +84,7 @@ export const signIn = endpoint({
   path: '/auth/sign-in',
   summary: 'Sign in with an e-mail address and a password',
   access: 'public',
-  body: withReadOnly(z.object({ email, password, deviceName }), account),
+  body: withReadOnly(z.object({ email: storedEmail, password, deviceName }), account),
   response: tokens,
 })
 

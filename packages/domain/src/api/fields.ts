@@ -44,16 +44,38 @@ export const line = (max: number, whenMissing?: string) =>
 
 export const requiredLine = (max: number, whenEmpty: string) => line(max, whenEmpty).min(1, whenEmpty)
 
-export const name = requiredLine(LIMITS.nameLength, 'Enter a name')
+/** Any name that may be on record. A new one must be a `name`. */
+export const storedName = requiredLine(LIMITS.nameLength, 'Enter a name')
+
+/** U+2800 is the blank of Braille. */
+const VISIBLE = /[^\p{Z}\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u
+
+export const name = storedName.refine((text) => VISIBLE.test(text), 'Enter a name')
 
 export const reason = requiredLine(LIMITS.reasonLength, 'Give a reason')
 
-export const email = z
+/** Any address that may be on record, and so may sign in. A new one must be an `email`. */
+export const storedEmail = z
   .string('Enter an e-mail address')
   .trim()
   .toLowerCase()
   .max(LIMITS.emailLength, tooLong(LIMITS.emailLength))
   .check(z.email({ pattern: z.regexes.unicodeEmail, error: 'Enter an e-mail address' }))
+
+/** The unquoted mailbox of RFC 5321, in any script as RFC 6531 allows. */
+const ATOM = /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+$/u
+const LABEL = /^(?!-)[\p{L}\p{M}\p{N}-]{0,62}[\p{L}\p{M}\p{N}]$/u
+
+function takesMail(address: string): boolean {
+  const [mailbox = '', domain = ''] = address.split('@')
+  return (
+    mailbox.split('.').every((atom) => ATOM.test(atom)) &&
+    domain.split('.').every((label) => LABEL.test(label)) &&
+    /\.\p{L}[^.]+$/u.test(domain)
+  )
+}
+
+export const email = storedEmail.refine(takesMail, 'Mail cannot be sent to this address. Check it for typos')
 
 /** Forms send an empty string where programs send null. */
 export const orBlank = <Schema extends z.ZodType<string, string>>(schema: Schema) =>

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { isTimeZone } from '../calendar.ts'
 import { password } from './auth.ts'
 import { endpoint } from './endpoint.ts'
-import { name, orBlank, withReadOnly } from './fields.ts'
+import { name, orBlank, storedName, withReadOnly } from './fields.ts'
 import { gym, membership, passKeys } from './records.ts'
 
 export const gymSettings = z.object({
@@ -47,7 +47,7 @@ export const deleteGym = endpoint({
   summary: 'Erase the gym and everything in it, for everyone. Accounts stay',
   access: 'manage',
   body: z.object({
-    name: name.describe("The gym's name, as a confirmation"),
+    name: storedName.describe("The gym's name, as a confirmation"),
     password: password.optional().describe('Needed if the account has one'),
   }),
 })

@@ -2,18 +2,32 @@ import { z } from 'zod'
 import { LIMITS } from '../limits.ts'
 import { INACTIVE_REASONS, ROLES, STATUSES } from '../person.ts'
 import { endpoint } from './endpoint.ts'
-import { day, dayRange, email, id, instant, line, name, orBlank, paragraph, withReadOnly } from './fields.ts'
+import {
+  day,
+  dayRange,
+  email,
+  id,
+  instant,
+  line,
+  name,
+  orBlank,
+  paragraph,
+  storedEmail,
+  storedName,
+  withReadOnly,
+} from './fields.ts'
 import { pageOf, pageQuery } from './paging.ts'
 import { person, scan } from './records.ts'
 
+/** An edit may give back the name and address that are on record, whatever they are. */
 export const personFields = z.object({
-  name,
+  name: storedName,
   role: z.enum(ROLES),
   status: z.enum(STATUSES).optional(),
   membershipEndsOn: orBlank(day).optional().describe('The last day, as YYYY-MM-DD; null for no end'),
   freezes: z.array(dayRange).max(LIMITS.freezesPerPerson).optional(),
   note: orBlank(paragraph(LIMITS.noteLength)).optional(),
-  email: orBlank(email).optional(),
+  email: orBlank(storedEmail).optional(),
   phone: orBlank(line(LIMITS.phoneLength)).optional(),
   tag: orBlank(line(LIMITS.tagLength)).optional().describe('The number on an existing key tag'),
   memberId: orBlank(line(LIMITS.tagLength)).optional().describe("The gym's own number for them"),
@@ -21,12 +35,14 @@ export const personFields = z.object({
 })
 export type PersonFields = z.output<typeof personFields>
 
+export const newPersonFields = personFields.extend({ name, email: orBlank(email).optional() })
+
 export const createPerson = endpoint({
   method: 'POST',
   path: '/gyms/:id/people',
   summary: 'Add a person',
   access: 'manage',
-  body: withReadOnly(personFields, person),
+  body: withReadOnly(newPersonFields, person),
   response: z.object({ person, code: z.string() }),
 })
 

@@ -1,5 +1,5 @@
 import { FIELD_LABELS } from '@gym/domain/import-fields'
-import { personFields } from '@gym/domain/api/people'
+import { newPersonFields } from '@gym/domain/api/people'
 import type { Row } from '../file/sheet.ts'
 import { firstAddress, firstOfSeveral, isRounded, tidyNumber } from './cells.ts'
 import type { Listed, Report } from './listed.ts'
@@ -45,7 +45,7 @@ export function detailsReader(
     const isOwn = read.isOwn(row)
     const text = isOwn ? read.cell(row, field) : tidied(read.cell(row, field), field)
     if (!text) return undefined
-    const { data, error } = personFields.shape[field].safeParse(text)
+    const { data, error } = newPersonFields.shape[field].safeParse(text)
     const fault =
       isRounded(text) && (!isOwn || /[.,]/.test(text))
         ? 'A spreadsheet has rounded it'

@@ -1,4 +1,4 @@
-import { personFields } from '@gym/domain/api/people'
+import { newPersonFields } from '@gym/domain/api/people'
 import type { DayRange } from '@gym/domain/days'
 import type { Ask } from '../questions.ts'
 import { dateReader } from './dates.ts'
@@ -39,7 +39,7 @@ export function readRows(table: Table, ask: Ask): Rows {
       person.freezes = readFreezes(read.cell(row, 'freezes'))
       if (!person.freezes) return report('faulty', row, 'Write each freeze as 2031-07-01/2031-07-31.')
     }
-    const nameFault = personFields.shape.name.safeParse(name).error?.issues[0]?.message
+    const nameFault = newPersonFields.shape.name.safeParse(name).error?.issues[0]?.message
     if (nameFault) return report('faulty', row, `The name does not fit. ${nameFault}.`)
     result.people.push(Object.assign(person, readDetails(row)))
   })
@@ -48,5 +48,5 @@ export function readRows(table: Table, ask: Ask): Rows {
 
 function readFreezes(text: string): DayRange[] | undefined {
   const periods = (text.match(/\S+/g) ?? []).map((period) => period.split('/'))
-  return personFields.shape.freezes.safeParse(periods.map(([from, to]) => ({ from, to }))).data
+  return newPersonFields.shape.freezes.safeParse(periods.map(([from, to]) => ({ from, to }))).data
 }
