@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises'
 import type { Store } from '../db/engine.ts'
+import { isInGym } from '../db/in-gym.ts'
 import { notFound } from '../http/errors.ts'
 import { unsealPerson, type StoredPerson } from './stored-person.ts'
 
@@ -9,10 +10,14 @@ export async function readPeople(
   gymId: string,
   ids: readonly string[],
 ): Promise<Map<string, StoredPerson>> {
-  // The gym is checked here, not in the query, where it would tempt SQLite to walk all of the gym's people.
-  const rows = await db.selectFrom('people').selectAll().where(engine.among('id', ids)).execute()
-  const own = rows.filter((row) => row.gymId === gymId && row.deletedAt === null)
-  return new Map(own.map((row) => [row.id, unsealPerson(vault, row)]))
+  const rows = await db
+    .selectFrom('people')
+    .selectAll()
+    .where(engine.among('id', ids))
+    .where(isInGym(gymId))
+    .execute()
+  const present = rows.filter((row) => row.deletedAt === null)
+  return new Map(present.map((row) => [row.id, unsealPerson(vault, row)]))
 }
 
 export async function requirePerson(store: Store, gymId: string, id: string): Promise<StoredPerson> {

@@ -1,13 +1,13 @@
 import type { Store } from '../db/engine.ts'
+import { isInGym } from '../db/in-gym.ts'
 import { prepared, type Querying } from '../db/prepared.ts'
 import type { ScanRow } from '../db/schema.ts'
 
 export const distinct = (ids: (string | null | undefined)[]): string[] =>
   [...new Set(ids)].filter((id) => id != null)
 
-// The gym is checked afterwards. Here it would tempt SQLite to walk all of the gym's scans.
-const scansById = prepared(({ db, engine }, { ids }: { ids: readonly string[] }) =>
-  db.selectFrom('scans').selectAll().where(engine.among('id', ids)),
+const scansById = prepared(({ db, engine }, { gymId, ids }: { gymId: string; ids: readonly string[] }) =>
+  db.selectFrom('scans').selectAll().where(engine.among('id', ids)).where(isInGym(gymId)),
 )
 
 /** Those of the ids that are scans of this gym, by id. */
@@ -16,8 +16,8 @@ export async function readScans(
   gymId: string,
   ids: readonly string[],
 ): Promise<Map<string, ScanRow>> {
-  const rows = await scansById(store, { ids })
-  return new Map(rows.filter((row) => row.gymId === gymId).map((row) => [row.id, row]))
+  const rows = await scansById(store, { gymId, ids })
+  return new Map(rows.map((row) => [row.id, row]))
 }
 
 /** Accepted scans that nothing bars. Whether each counts depends only on the others. */

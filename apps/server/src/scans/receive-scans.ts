@@ -1,4 +1,5 @@
 import type { ScanUpload } from '@gym/domain/api/sync'
+import { isInGym } from '../db/in-gym.ts'
 import { flag, type ScanRow } from '../db/schema.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { isPunch, notePunches } from '../shifts/save-punches.ts'
@@ -60,10 +61,11 @@ async function readSessions({ db, engine, gym }: GymWrite, ids: string[]): Promi
   if (ids.length === 0) return new Map()
   const rows = await db
     .selectFrom('sessions')
-    .select(['id', 'gymId', 'deleted'])
+    .select(['id', 'deleted'])
     .where(engine.among('id', ids))
+    .where(isInGym(gym.id))
     .execute()
-  return new Map(rows.filter(({ gymId }) => gymId === gym.id).map((row) => [row.id, row]))
+  return new Map(rows.map((row) => [row.id, row]))
 }
 
 function problemWith(upload: IncomingScan, history: History | undefined, sessions: Sessions): string | null {

@@ -1,5 +1,6 @@
 import type { ScanUpload } from '@gym/domain/api/sync'
 import { arrivalOf, PUNCH_GRACE } from '@gym/domain/shift-flags'
+import { isInGym } from '../db/in-gym.ts'
 import { putRows } from '../db/put-rows.ts'
 import { flag, type PunchRow, type ScanRow } from '../db/schema.ts'
 import { lastInTouchAt } from '../gyms/gym-devices.ts'
@@ -68,8 +69,6 @@ export async function markUndoneLate(write: GymWrite, ids: readonly string[]): P
   await putRows(write, 'punches', punches, ['id', 'gymId'])
 }
 
-// The gym is checked afterwards, as for scans.
-async function readPunches({ db, engine, gym }: GymWrite, ids: readonly string[]): Promise<PunchRow[]> {
-  const rows = await db.selectFrom('punches').selectAll().where(engine.among('id', ids)).execute()
-  return rows.filter(({ gymId }) => gymId === gym.id)
+function readPunches({ db, engine, gym }: GymWrite, ids: readonly string[]): Promise<PunchRow[]> {
+  return db.selectFrom('punches').selectAll().where(engine.among('id', ids)).where(isInGym(gym.id)).execute()
 }
