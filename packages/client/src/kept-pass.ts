@@ -1,4 +1,5 @@
 import type { Gym, Person } from '@gym/domain/api/records'
+import { can } from '@gym/domain/permissions'
 import { MINUTE } from '@gym/domain/time'
 import type { Device } from './device.ts'
 import { logoUriOf } from './gym/logo-cache.ts'
@@ -17,7 +18,7 @@ export interface KeptPass {
 
 /** A gym that is open for its pass alone. A kiosk is never one, even when its account has been suspended. */
 export const isMembersGym = (gym: OpenGym): boolean =>
-  gym.state.get().role === 'member' && gym.kiosk.state.get().mode === 'off'
+  !can(gym.state.get().role, 'scan') && gym.kiosk.state.get().mode === 'off'
 
 async function readPass(open: OpenGym): Promise<KeptPass> {
   const withPasses = await open.people.withPasses()

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises'
+import { can } from '@gym/domain/permissions'
 import type { Standing } from '@gym/domain/person'
 import type { Store } from '../db/engine.ts'
 import { standingOf, type StoredPerson } from '../people/stored-person.ts'
@@ -23,7 +24,7 @@ export async function guardLaterChanges(store: Store, entries: readonly Entry[],
       const { before, after } = entry
       const fields: Compared[] = []
       // The standing of those who work here has its own question.
-      if (before.role === 'member' && takesBack(before, after, standings.get(before.id) ?? []))
+      if (!can(before.role, 'scan') && takesBack(before, after, standings.get(before.id) ?? []))
         fields.push(...MEMBERSHIP)
       if (before.tag !== after.tag && retagged.has(before.id)) fields.push('tag')
       if (fields.length > 0) undoing.push({ entry, fields })

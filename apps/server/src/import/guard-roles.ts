@@ -1,3 +1,4 @@
+import { can } from '@gym/domain/permissions'
 import { ROLES } from '@gym/domain/person'
 import { changed, describeChanges, keep, STANDING, type Entry, type Remark } from './entries.ts'
 import { count } from './file/refusals.ts'
@@ -9,9 +10,9 @@ const MOST_NAMED = 30
 export function guardRoles(entries: readonly Entry[], ask: Ask, remark: Remark): void {
   const affected = entries.filter((entry) => {
     const { before, after } = entry
-    if (!before || before.role === 'member') return after.role !== 'member'
+    if (!before || !can(before.role, 'scan')) return can(after.role, 'scan')
     if (changed(STANDING, before, after).length === 0) return false
-    if (before.role !== 'owner') return true
+    if (!can(before.role, 'manage')) return true
     keep(entry, STANDING)
     remark(entry, "An owner's role, status and end date are never changed by a file.")
     return false
@@ -29,7 +30,7 @@ export function guardRoles(entries: readonly Entry[], ask: Ask, remark: Remark):
   const message = `The file changes who works at the gym: ${named.join(', ')}${more}. Apply that?`
   if (ask('roles', message, { apply: 'Apply', ignore: 'Give and take no roles' }) !== 'ignore') return
   for (const entry of affected) {
-    if (entry.before && entry.before.role !== 'member') keep(entry, STANDING)
+    if (entry.before && can(entry.before.role, 'scan')) keep(entry, STANDING)
     else entry.after.role = 'member'
   }
 }

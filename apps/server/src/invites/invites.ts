@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto'
+import { rolesThatCan } from '@gym/domain/permissions'
 import { DAY, toIso } from '@gym/domain/time'
 import type { Store } from '../db/engine.ts'
 import { putRows } from '../db/put-rows.ts'
@@ -42,7 +43,11 @@ export async function closeInvites({ db, engine }: Store, personIds: string[]): 
 
 /** An owner who goes may have kept the links, and could come back through one. */
 export async function voidStaffInvites({ db, gym }: GymWrite): Promise<void> {
-  const staff = db.selectFrom('people').select('id').where('gymId', '=', gym.id).where('role', '<>', 'member')
+  const staff = db
+    .selectFrom('people')
+    .select('id')
+    .where('gymId', '=', gym.id)
+    .where('role', 'in', rolesThatCan('scan'))
   await db.updateTable('invites').set(CLOSED).where('personId', 'in', staff).execute()
 }
 

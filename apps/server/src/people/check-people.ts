@@ -1,4 +1,5 @@
 import { LIMITS } from '@gym/domain/limits'
+import { can, rolesThatCan } from '@gym/domain/permissions'
 import type { Store } from '../db/engine.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { conflict, invalid } from '../http/errors.ts'
@@ -30,7 +31,7 @@ export async function checkPeople(write: GymWrite, changes: readonly PersonChang
 }
 
 export const runsTheGym = (person: StoredPerson | null): boolean =>
-  person?.role === 'owner' && person.holdsKey
+  person !== null && can(person.role, 'manage') && person.holdsKey
 
 export const losesTheGym = ({ before, after }: PersonChange): boolean =>
   runsTheGym(before) && !runsTheGym(after)
@@ -40,7 +41,7 @@ export async function hasActiveOwner({ db }: Store, gymId: string, exceptId = ''
     .selectFrom('people')
     .select('id')
     .where('gymId', '=', gymId)
-    .where('role', '=', 'owner')
+    .where('role', 'in', rolesThatCan('manage'))
     .where('holdsKey', '=', 1)
     .where('id', '<>', exceptId)
     .limit(1)

@@ -1,4 +1,5 @@
 import type { Person } from '@gym/domain/api/records'
+import { can } from '@gym/domain/permissions'
 import { firstName } from '@gym/domain/person'
 import { toIso, toIsoOrNull } from '@gym/domain/time'
 import type { StoredPerson } from './stored-person.ts'
@@ -22,7 +23,7 @@ export function personForScanner(person: StoredPerson): Person {
   const view = personForMember(person)
   view.tag = person.tag
   view.photoVersion = person.photoVersion
-  if (person.role !== 'member') {
+  if (can(person.role, 'scan')) {
     view.clock = { openSince: toIsoOrNull(person.openSince), lastEventAt: toIsoOrNull(person.lastClockAt) }
   }
   return view

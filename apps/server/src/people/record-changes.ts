@@ -1,4 +1,5 @@
 import type { AuditAction } from '@gym/domain/audit'
+import { can } from '@gym/domain/permissions'
 import { audit, type AuditEntry } from '../audit/audit.ts'
 import { putRows } from '../db/put-rows.ts'
 import { flag } from '../db/schema.ts'
@@ -40,7 +41,7 @@ export async function recordChanges(write: GymWrite, changes: readonly PersonCha
 function auditEntries({ before, after }: PersonChange): AuditEntry[] {
   const personId = after.id
   if (!before)
-    return after.role === 'member' ? [] : [{ personId, action: 'role', from: null, to: after.role }]
+    return can(after.role, 'scan') ? [{ personId, action: 'role', from: null, to: after.role }] : []
   if (after.deletedAt) return [{ personId, action: 'person_deleted' }]
 
   const entries = STANDING.flatMap(([action, of]): AuditEntry[] =>

@@ -79,7 +79,7 @@ export async function rotatePassKey(write: GymWrite): Promise<void> {
 }
 
 const followsNewestKey = ({ userId, guardianId, role, passPrinted }: StoredPerson): boolean =>
-  (userId !== null && role !== 'member') || ((userId ?? guardianId) !== null && !passPrinted)
+  (userId !== null && can(role, 'scan')) || ((userId ?? guardianId) !== null && !passPrinted)
 
 function completed({ gym, calendar, now, nextSeq }: GymWrite, person: StoredPerson): StoredPerson {
   const isBehind = person.keyVersion < gym.keyVersion && followsNewestKey(person)

@@ -1,3 +1,4 @@
+import { can } from '@gym/domain/permissions'
 import type { GymWrite } from '../gyms/write-gym.ts'
 import { conflict } from '../http/errors.ts'
 import { requirePerson } from '../people/read-people.ts'
@@ -7,7 +8,7 @@ import { readHistories } from '../scans/recheck.ts'
 export async function requireStaff(write: GymWrite, personId: string, at: number): Promise<void> {
   const { role, name } = await requirePerson(write, write.gym.id, personId)
   const roleThen = (await readHistories(write, [personId])).get(personId)?.standingAt(at).role ?? role
-  if (role === 'member' && roleThen === 'member') {
+  if (!can(role, 'scan') && !can(roleThen, 'scan')) {
     throw conflict('not_staff', `${name} is a member, and members have no shifts.`)
   }
 }

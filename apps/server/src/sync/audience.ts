@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import type { Person, Scan } from '@gym/domain/api/records'
-import { can } from '@gym/domain/permissions'
+import { can, rolesThatCan } from '@gym/domain/permissions'
 import type { Store } from '../db/engine.ts'
 import { prepared } from '../db/prepared.ts'
 import type { GymCaller } from '../http/access.ts'
@@ -26,7 +26,7 @@ const wardsOf = prepared(({ db }, { personId }: { personId: string }) =>
     .select('id')
     .where('guardianId', '=', personId)
     // A staff pass clocks paid hours, so it stays with its holder.
-    .where('role', '=', 'member')
+    .where('role', 'not in', rolesThatCan('scan'))
     .orderBy('id'),
 )
 
