@@ -12,6 +12,8 @@ export const LIMITS = {
   recordsPerPush: 500,
   /** Of each kind, in one page. */
   recordsPerPull: 2000,
+  /** Of people's details in one page, and again of sessions' titles and invitees. */
+  bytesPerPull: 1024 * 1024,
   /** Of a JSON body, after decompression. */
   bodyBytes: 1024 * 1024,
   longPollSeconds: 25,

@@ -1,3 +1,4 @@
+import { LIMITS } from '@gym/domain/limits'
 import { MODES, type Mode } from '@gym/domain/scan'
 import { DAY } from '@gym/domain/time'
 import { sql } from 'kysely'
@@ -14,6 +15,8 @@ const RECENT_SCANS = 2 * DAY
 const RECENT_ATTENDANCE = SESSIONS_BACK + 2 * DAY
 /** Further behind than this, walking every scan of the gym costs more than looking for the wanted ones. */
 const FAR_BEHIND = 5000
+/** So few that reading past the end of a page of the largest rows wastes little. */
+const ROWS_AT_ONCE = 250
 const NEVER = Number.MAX_SAFE_INTEGER
 
 /** Rows changed after a position, and the position that they bring the device to. */
@@ -51,6 +54,27 @@ const pageAfter = ({ gym, pageSize }: Reading, after: number): FeedPage => ({
   upTo: gym.seq,
   size: pageSize,
 })
+
+/** A page of rows whose size has no small bound. It ends with the row that fills it, by count or by bytes. */
+async function weighedStretch<Row extends { seq: number }>(
+  reading: Reading,
+  after: number,
+  read: (page: FeedPage) => Promise<Row[]>,
+  bytesOf: (row: Row) => number,
+): Promise<Stretch<Row>> {
+  const rows: Row[] = []
+  let bytes = 0
+  for (;;) {
+    const size = Math.min(ROWS_AT_ONCE, reading.pageSize - rows.length)
+    const batch = await read({ ...pageAfter(reading, rows.at(-1)?.seq ?? after), size })
+    for (const row of batch) {
+      rows.push(row)
+      bytes += bytesOf(row)
+      if (rows.length === reading.pageSize || bytes >= LIMITS.bytesPerPull) return { rows, position: row.seq }
+    }
+    if (batch.length < size) return { rows, position: reading.gym.seq }
+  }
+}
 
 const isIn = ({ gymId, after, upTo }: FeedPage) =>
   sql<boolean>`"gymId" = ${gymId} and seq > ${after} and seq <= ${upTo}`
@@ -104,7 +128,12 @@ export async function changedPeople(reading: Reading, after: number): Promise<St
   if (after >= gym.seq) return { rows: [], position: after }
   if (!audience.isScanner)
     return { rows: await peopleById(reading, audience.household, after), position: gym.seq }
-  return stretch(reading, await peopleIn(context, pageAfter(reading, after)), gym.seq)
+  return weighedStretch(
+    reading,
+    after,
+    (page) => peopleIn(context, page),
+    ({ details }) => details.length,
+  )
 }
 
 export async function changedSessions(reading: Reading, after: number): Promise<Stretch<SessionRow>> {
@@ -112,7 +141,12 @@ export async function changedSessions(reading: Reading, after: number): Promise<
   if (after >= gym.seq || !audience.isScanner) return { rows: [], position: gym.seq }
   // A device that has pulled before must also hear of a session that was moved into the past.
   const endingAfter = after === 0 ? context.now() - SESSIONS_BACK : Number.MIN_SAFE_INTEGER
-  return stretch(reading, await sessionsIn(context, { ...pageAfter(reading, after), endingAfter }), gym.seq)
+  return weighedStretch(
+    reading,
+    after,
+    (page) => sessionsIn(context, { ...page, endingAfter }),
+    ({ title, invitedIds }) => title.length + invitedIds.length,
+  )
 }
 
 export async function changedScans(reading: Reading, after: number): Promise<Stretch<PulledScan>> {
