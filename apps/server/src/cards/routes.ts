@@ -5,42 +5,43 @@ import type { Context } from '../context.ts'
 import { gymMarkView } from '../gyms/memberships.ts'
 import { codeMaker } from '../gyms/pass-keys.ts'
 import { writeGym } from '../gyms/write-gym.ts'
+import { drawApart, streamApart } from '../heavy/draw-apart.ts'
+import { callerLeft } from '../heavy/in-turn.ts'
 import type { GymCaller } from '../http/access.ts'
-import { stagedRoute } from '../http/route.ts'
+import { queued, stagedRoute } from '../http/route.ts'
 import { readLogo } from '../logos/stored-logos.ts'
 import { changePeople } from '../people/change-people.ts'
 import { requirePeople } from '../people/read-people.ts'
 import { withNewPass } from '../people/stored-person.ts'
-import { passImage } from './pass-image.ts'
 import type { PrintedGym } from './pass-look.ts'
-import type { Card } from './render-cards.ts'
+import type { Card, CardSheets } from './render-cards.ts'
 
-export const cardRoutes = [
-  stagedRoute(
-    printCards,
-    ({ caller, body }, _, commit) =>
-      commit((context) => handOut(context, caller, body.personIds, body.renew)),
-    {
-      async present(cards, { caller, body: { paper } }, context) {
-        // The PDF library is slow to load, and most runs of the server never print.
-        const { renderCards } = await import('./render-cards.ts')
-        const gym = await printedGym(context, caller)
-        return { fileName: 'passes.pdf', content: renderCards({ gym, paper, cards }) }
-      },
+const printing = stagedRoute(
+  printCards,
+  ({ caller, body }, _, commit) => commit((context) => handOut(context, caller, body.personIds, body.renew)),
+  {
+    async present(cards, { caller, body: { paper }, http }, context) {
+      const sheets: CardSheets = { gym: await printedGym(context, caller), paper, cards }
+      const script = new URL('./cards.worker.ts', import.meta.url)
+      return { fileName: 'passes.pdf', content: streamApart(script, sheets, callerLeft(http)) }
     },
-  ),
+  },
+)
 
-  stagedRoute(
-    sendPassImage,
-    ({ caller, params }, _, commit) => commit((context) => handOut(context, caller, [params.pid])),
-    {
-      present: async ([card], { caller }, context) => ({
-        fileName: 'pass.png',
-        content: await passImage({ ...card!, gym: await printedGym(context, caller) }),
-      }),
+const sendingImage = stagedRoute(
+  sendPassImage,
+  ({ caller, params }, _, commit) => commit((context) => handOut(context, caller, [params.pid])),
+  {
+    async present([card], { caller, http }, context) {
+      const pass = { ...card!, gym: await printedGym(context, caller) }
+      const script = new URL('./pass-image.worker.ts', import.meta.url)
+      const png = await drawApart<Uint8Array>(script, pass, callerLeft(http))
+      return { fileName: 'pass.png', content: Buffer.from(png) }
     },
-  ),
-]
+  },
+)
+
+export const cardRoutes = [queued('cards', printing), queued('pictures', sendingImage)]
 
 const printedGym = async (context: Context, { gym }: GymCaller): Promise<PrintedGym> => ({
   ...gymMarkView(gym),

@@ -4,6 +4,8 @@ import { answersNothing, takesKey } from '@gym/domain/api/repeats'
 import Router, { type RouterContext } from '@koa/router'
 import { z } from 'zod'
 import type { Context } from '../context.ts'
+import { inTurn } from '../heavy/in-turn.ts'
+import { createQueues, type Queues } from '../heavy/queues.ts'
 import { inTransaction } from '../in-transaction.ts'
 import { findKeptWrite } from '../repeats/kept-writes.ts'
 import { deviceDigestOf, keyedWrite, keyOf, requestDigestOf } from '../repeats/keyed-request.ts'
@@ -19,33 +21,47 @@ const noFields = z.strictObject({}).optional()
 
 export function createApiRouter(context: Context, routes: readonly Route[]): Router {
   const router = new Router()
+  const queues = createQueues()
   for (const route of routes) {
     router.register(route.endpoint.path, [route.endpoint.method], async (http) => {
       http.set('Cache-Control', 'no-store')
-      answer(http, route.endpoint, await serve(context, route, http))
+      answer(http, route.endpoint, await serve(context, queues, route, http))
     })
   }
   return router
 }
 
 /** Checks the token, then the caller's right, then the input, so that strangers learn and cost the least. */
-async function serve(context: Context, route: Route, http: RouterContext): Promise<unknown> {
+async function serve(context: Context, queues: Queues, route: Route, http: RouterContext): Promise<unknown> {
   const { endpoint } = route
-  const { vault } = context
   const deviceId = endpoint.access === 'public' ? null : await bearerDevice(context, http)
   if (deviceId) await context.rateLimits.deviceRequests.spend(deviceId)
   const key = takesKey(endpoint) ? keyOf(http) : undefined
 
-  let request: Admitted
+  let admission: Admission
   try {
-    request = await admit(context, endpoint, http, deviceId)
+    admission = await admit(context, endpoint, http, deviceId)
   } catch (error) {
     const lostRight = error instanceof HttpError && [401, 403].includes(error.status)
     if (lostRight && key && deviceId && (await wasDoneBy(context, endpoint, http, key, deviceId))) return
     throw error
   }
 
-  const write = key && keyedWrite(vault, key, requestDigestOf(vault, key, http, request.sent), request.caller)
+  const receive = () => readInput(endpoint, http, admission)
+  const work = (request: Admitted) => perform(context, route, request, key)
+  if (!route.queue) return work(await receive())
+  return inTurn(queues[route.queue], admission.params.id!, http, receive, work)
+}
+
+async function perform(
+  context: Context,
+  route: Route,
+  request: Admitted,
+  key: string | undefined,
+): Promise<unknown> {
+  const { vault } = context
+  const { http, sent, caller } = request
+  const write = key && keyedWrite(vault, key, requestDigestOf(vault, key, http, sent), caller)
   const result = await (write ? writeOnce(context, route, request, write) : run(context, route, request))
   return route.present ? route.present(result as never, request as never, context) : result
 }
@@ -71,12 +87,15 @@ async function wasDoneBy(
   return kept.requestDigest === requestDigestOf(vault, key, http, await readBody(http, endpoint))
 }
 
+/** Its body has been read only if that is what names the gym. */
+type Admission = Pick<Admitted, 'caller' | 'sent'> & { params: Record<string, string> }
+
 async function admit(
   context: Context,
   endpoint: Endpoint,
   http: RouterContext,
   deviceId: string | null,
-): Promise<Admitted> {
+): Promise<Admission> {
   const params = parse(pathIds, http.params, 'path')
 
   let sent: unknown
@@ -89,7 +108,12 @@ async function admit(
     caller = await admitToGym(context, endpoint, deviceId, gymId)
     http.state.role = caller.role
   }
-  sent ??= await readBody(http, endpoint)
+  return { caller, params, sent }
+}
+
+async function readInput(endpoint: Endpoint, http: RouterContext, admission: Admission): Promise<Admitted> {
+  const { caller, params } = admission
+  const sent = admission.sent ?? (await readBody(http, endpoint))
 
   // Monitors and sign-in providers add parameters of their own to the addresses that anyone may read.
   const isOpenPage = endpoint.access === 'public' && endpoint.method === 'GET'

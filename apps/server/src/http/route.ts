@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream'
 import type Koa from 'koa'
 import type { z } from 'zod'
 import type { Context } from '../context.ts'
+import type { QueueName } from '../heavy/queues.ts'
 import type { AccountCaller, GymCaller } from './access.ts'
 
 /** A request that has passed its endpoint's access rule and schemas. */
@@ -47,6 +48,7 @@ type Stage<Input, Given, Output> = (input: Input, request: Given, context: Conte
 
 export interface Route {
   endpoint: Endpoint
+  queue?: QueueName
   handle(request: never, context: Context, commit: Commit): Promise<Committed<unknown>>
   followUp?: Stage<never, never, unknown>
   present?: Stage<never, never, unknown>
@@ -88,6 +90,9 @@ export function stagedRoute<E extends Endpoint, Written>(
 export function stagedRoute(endpoint: Endpoint, handle: Route['handle'], ending?: object): Route {
   return { endpoint, handle, ...ending }
 }
+
+/** For a route of a gym whose work is heavy: it runs only in that gym's turn. */
+export const queued = (queue: QueueName, heavy: Route): Route => ({ ...heavy, queue })
 
 /** The address that people reach this server at, for links. */
 export const publicUrl = ({ settings }: Context, http: Koa.Context): string =>

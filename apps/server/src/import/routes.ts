@@ -1,23 +1,25 @@
-import { locks } from 'node:worker_threads'
 import { confirmImport, previewImport } from '@gym/domain/api/imports'
 import type { Context } from '../context.ts'
+import { callerLeft } from '../heavy/in-turn.ts'
 import { HttpError } from '../http/errors.ts'
-import { route, stagedRoute, type Request } from '../http/route.ts'
+import { queued, route, stagedRoute, type Request } from '../http/route.ts'
 import { Unreadable } from './file/refusals.ts'
 import { prepareImport, type PreparedImport } from './import-people.ts'
 
-/** One import at a time in a process, so that the memory limit of one is the limit of all. */
+/** Stops between its steps if the caller has left. Once `finish` has begun to write, it goes on to the end. */
 async function importing<Result>(
-  { caller: { gym }, body, query: { answers } }: Request<typeof previewImport>,
+  { caller: { gym }, body, query: { answers }, http }: Request<typeof previewImport>,
   context: Context,
   finish: (prepared: PreparedImport) => Promise<Result>,
 ): Promise<Result> {
   await context.rateLimits.imports.spend(gym.id)
+  const left = callerLeft(http)
   try {
-    return await locks.request('import', async () => {
-      const list = await context.lastList.readOrRecall(gym.id, body, answers)
-      return finish(await prepareImport(context, gym, list, answers))
-    })
+    const list = await context.lastList.readOrRecall(gym.id, body, answers, left)
+    left.throwIfAborted()
+    const prepared = await prepareImport(context, gym, list, answers)
+    left.throwIfAborted()
+    return await finish(prepared)
   } catch (error) {
     throw error instanceof Unreadable ? new HttpError(422, 'unreadable', error.message) : error
   }
@@ -36,4 +38,4 @@ export const importRoutes = [
       return imported
     }),
   ),
-]
+].map((each) => queued('imports', each))

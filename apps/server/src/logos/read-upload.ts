@@ -1,5 +1,5 @@
 import { LIMITS } from '@gym/domain/limits'
-import { drawApart } from '../cards/draw-apart.ts'
+import { drawApart } from '../heavy/draw-apart.ts'
 import { invalid } from '../http/errors.ts'
 import type { Picture, RedrawnLogo } from './redraw-logo.ts'
 
@@ -17,11 +17,12 @@ function measured(png: Buffer): Picture {
   return { png, width, height }
 }
 
-export async function readUpload(file: Buffer): Promise<RedrawnLogo> {
+export async function readUpload(file: Buffer, signal: AbortSignal): Promise<RedrawnLogo> {
   const picture = measured(file)
   const logo = await drawApart<RedrawnLogo | null>(
     new URL('./redraw-logo.worker.ts', import.meta.url),
     picture,
+    signal,
   )
   if (!logo) throw invalid({ body: 'That picture is empty or damaged' })
   return logo

@@ -1,8 +1,9 @@
 import { getLogo, removeLogo, setLogo } from '@gym/domain/api/logos'
 import { gymView } from '../gyms/memberships.ts'
 import { writeGym } from '../gyms/write-gym.ts'
+import { callerLeft } from '../heavy/in-turn.ts'
 import { notFound } from '../http/errors.ts'
-import { route, stagedRoute } from '../http/route.ts'
+import { queued, route, stagedRoute } from '../http/route.ts'
 import { readUpload } from './read-upload.ts'
 import { readLogoFile, replaceLogo } from './stored-logos.ts'
 
@@ -14,15 +15,18 @@ export const logoRoutes = [
     return { content }
   }),
 
-  stagedRoute(setLogo, async ({ caller, body }, _, commit) => {
-    const logo = await readUpload(body)
-    return commit((context) =>
-      writeGym(context, caller, async (write) => {
-        await replaceLogo(write, logo)
-        return { gym: gymView(write.gym) }
-      }),
-    )
-  }),
+  queued(
+    'pictures',
+    stagedRoute(setLogo, async ({ caller, body, http }, _, commit) => {
+      const logo = await readUpload(body, callerLeft(http))
+      return commit((context) =>
+        writeGym(context, caller, async (write) => {
+          await replaceLogo(write, logo)
+          return { gym: gymView(write.gym) }
+        }),
+      )
+    }),
+  ),
 
   route(removeLogo, ({ caller }, context) => writeGym(context, caller, (write) => replaceLogo(write, null))),
 ]
