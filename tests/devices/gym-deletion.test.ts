@@ -3,7 +3,9 @@ import { test } from 'node:test'
 import { isEmpty } from '@gym/client/gym/backlog'
 import { push } from '@gym/domain/api/sync'
 import { revokeDevicesOf } from '@gym/server/auth/revoke-devices'
+import { noteLoss } from '@gym/server/backup/losses'
 import { noteSync } from '@gym/server/gyms/gym-devices'
+import { noteProcessStart } from '@gym/server/gyms/runs'
 import { writeGym } from '@gym/server/gyms/write-gym'
 import { admitToGym } from '@gym/server/http/access'
 import { PASSWORD } from '../support/api.ts'
@@ -54,6 +56,8 @@ async function gymWithEverything(server) {
   const { people } = await owner.get(`${path}/reports/hours?from=2027-01-04&to=2027-01-04&personId=${sam.id}`)
   await owner.put(`${path}/shifts/${people[0].shifts[0].id}/check`, times)
   await sam.post(`${path}/leave`)
+  await noteProcessStart(server.context)
+  await writeGym(server.context, { gym, personId: null }, (write) => noteLoss(write, write.now))
   return gym
 }
 

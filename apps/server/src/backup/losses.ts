@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@gym/domain/time'
 import { v7 as uuid } from 'uuid'
 import type { Store } from '../db/engine.ts'
-import type { LossRow } from '../db/schema.ts'
+import type { LossRow } from '../db/loss-schema.ts'
 import { newEpoch } from '../gyms/create-gym.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
 

@@ -2,6 +2,7 @@ import type { Role, Status } from '@gym/domain/person'
 import type { Arrival, PunchSource, PunchState } from '@gym/domain/recorded-shifts'
 import type { Conflict, Direction, Method, Mode, Outcome, Reason, Result, Review } from '@gym/domain/scan'
 import type { SessionType } from '@gym/domain/session'
+import type { EndedRunRow, LossRow } from './loss-schema.ts'
 
 // Only what both engines store alike: times are epoch milliseconds, flags are 0 or 1, lists are JSON text.
 // `seq` is the gym's counter at a row's last change, which is what a pull follows.
@@ -59,27 +60,6 @@ export interface GymRow {
   /** `writtenAt` again, from the start of a server process until the next write. */
   restartedAfter: number | null
   createdAt: number
-}
-
-/** `seq` and `writtenAt` are those of the run's last write. */
-export interface EndedRunRow {
-  gymId: string
-  run: string
-  seq: number
-  writtenAt: number
-  endedAt: number
-}
-
-/** A time whose writes the gym has lost, by a restore or by damage. */
-export interface LossRow {
-  gymId: string
-  /** The one that began with it. */
-  epoch: string
-  since: number
-  until: number
-  /** The ids that were issued in that time lie between these. */
-  afterId: string
-  beforeId: string
 }
 
 export interface PassKeyRow {
