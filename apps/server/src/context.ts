@@ -11,6 +11,7 @@ import { createRateLimits, type RateLimits } from './http/rate-limits.ts'
 import { createLastList, type LastList } from './import/last-list.ts'
 import { createLog } from './log.ts'
 import { createMailer, type Mailer } from './mail/mailer.ts'
+import { createHealth, type Health } from './monitoring/health.ts'
 import { openMonitor, type Monitor } from './monitoring/monitor.ts'
 import type { Settings } from './settings.ts'
 import { createChangeFeed, type ChangeFeed } from './sync/change-feed.ts'
@@ -23,6 +24,7 @@ export interface Context extends Store {
   settings: Settings
   log: Logger
   monitor: Monitor
+  health: Health
   now(): number
   calendarOf(gym: { timeZone: string }): Calendar
   changes: ChangeFeed
@@ -41,7 +43,7 @@ export interface Context extends Store {
 
 export async function openContext(settings: Settings, now: () => number = Date.now): Promise<Context> {
   const log = createLog(settings)
-  const { pool, ...store } = await openStore(settings, log)
+  const { pool, tryWriting, ...store } = await openStore(settings, log)
   await noteProcessStart(store)
   let changes = createChangeFeed()
   if (settings.DATABASE_URL) changes = await relayChanges(changes, settings.DATABASE_URL, log)
@@ -56,6 +58,7 @@ export async function openContext(settings: Settings, now: () => number = Date.n
     settings,
     log,
     monitor,
+    health: createHealth({ engine: store.engine, tryWriting }, now, log),
     now,
     calendarOf: ({ timeZone }) => calendars.memo(timeZone),
     changes,

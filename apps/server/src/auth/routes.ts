@@ -15,10 +15,14 @@ import { detailsOf, holdPassword, requireUser } from './users.ts'
 const wrongPassword = (): HttpError =>
   new HttpError(401, 'wrong_password', 'Wrong password or e-mail address.')
 
+const cannotWrite = (): HttpError =>
+  new HttpError(503, 'cannot_write', 'The server cannot store anything. Its disk may be full.')
+
 export const authRoutes = [
-  route(health, async (_, { db, now }) => {
-    await db.selectFrom('serverFacts').select('name').limit(1).execute()
-    return { status: 'ok' as const, serverTime: toIso(now()) }
+  route(health, async (_, context) => {
+    await context.db.selectFrom('serverFacts').select('name').limit(1).execute()
+    if (!(await context.health.canWrite())) throw cannotWrite()
+    return { status: 'ok' as const, serverTime: toIso(context.now()) }
   }),
 
   route(getOffers, async ({ http }, context) => ({

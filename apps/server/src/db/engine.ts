@@ -20,7 +20,11 @@ export interface Engine {
   placeholder(position: number): string
   /** Whether a write failed because a unique column already holds its value. */
   isDuplicate(error: unknown): boolean
-  /** Keeps other processes from migrating until the transaction ends. */
+  /** Whether a write failed because the disk is full or will not take it. */
+  isDiskFailure(error: unknown): boolean
+  /** Frees the rest of the transaction from the time-outs, which are sized for ordinary requests. */
+  allowLongWork(transaction: Database): Promise<void>
+  /** Keeps other processes from migrating until the transaction ends, however long that takes. */
   lockSchema(transaction: Database): Promise<void>
   /** Does the work while no other server process is doing any through here. */
   inTurn(db: Database, work: () => Promise<void>): Promise<void>
@@ -40,4 +44,6 @@ export interface Store {
 /** A store as it was opened. Only PostgreSQL has a pool, and other server processes beside this one. */
 export interface OpenStore extends Store {
   pool?: Pool
+  /** Rejects if the disk takes no more. It changes no data, and holds up no other write. */
+  tryWriting(): Promise<void>
 }

@@ -1,4 +1,6 @@
+import { randomBytes } from 'node:crypto'
 import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs'
+import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import Sqlite from 'better-sqlite3-multiple-ciphers'
 import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler, type SqliteStatement } from 'kysely'
@@ -7,7 +9,7 @@ import { loadMasterKey, wrongKey } from '../crypto/master-key.ts'
 import { createVault, type Vault } from '../crypto/vault.ts'
 import { flushFolder } from '../flush-folder.ts'
 import { SetupError, type Settings } from '../settings.ts'
-import type { Engine, Store } from './engine.ts'
+import type { Engine, OpenStore, Store } from './engine.ts'
 
 const engine: Engine = {
   among: (column, values) =>
@@ -15,6 +17,8 @@ const engine: Engine = {
   parameter: (value) => (Array.isArray(value) ? JSON.stringify(value) : value),
   placeholder: () => '?',
   isDuplicate: (error) => (error as { code?: string }).code === 'SQLITE_CONSTRAINT_UNIQUE',
+  isDiskFailure: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR)/.test(error.code),
+  allowLongWork: async () => {},
   // Every transaction here begins by taking the file's write lock.
   lockSchema: async () => {},
   // One server process has the file.
@@ -98,7 +102,15 @@ function createDatabase(folder: string, vault: Vault): void {
   flushFolder(folder)
 }
 
-export function openSqlite(settings: Settings): Store {
+const TRIAL_BYTES = 64 * 1024
+
+/** Not in the database, whose log is written over in place for a while after the disk has filled. */
+async function tryWritingIn(folder: string): Promise<void> {
+  const file = join(folder, 'health.tmp')
+  await writeFile(file, randomBytes(TRIAL_BYTES), { flush: true }).finally(() => rm(file, { force: true }))
+}
+
+export function openSqlite(settings: Settings): OpenStore {
   const { GYM_DATA_DIR, GYM_KEY_FILE } = settings
   const hasData = hasSqliteData(GYM_DATA_DIR)
   const vault = createVault(loadMasterKey(GYM_KEY_FILE, hasData))
@@ -119,7 +131,7 @@ export function openSqlite(settings: Settings): Store {
   connection.pragma('secure_delete = fast')
   // Temporary files are not encrypted.
   connection.pragma('temp_store = memory')
-  return { ...queriesOver(connection), vault }
+  return { ...queriesOver(connection), vault, tryWriting: () => tryWritingIn(GYM_DATA_DIR) }
 }
 
 /** An empty database in memory. */

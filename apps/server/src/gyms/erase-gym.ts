@@ -30,6 +30,7 @@ const GYM_TABLES: Record<GymTable, true> = {
 
 export async function eraseGym(write: GymWrite): Promise<void> {
   const { db, gym } = write
+  await write.engine.allowLongWork(db)
   await eraseAnswersAbout(write, gym.id)
   for (const table of Object.keys(GYM_TABLES) as GymTable[]) {
     await db.deleteFrom(table).where('gymId', '=', gym.id).execute()

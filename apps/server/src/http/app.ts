@@ -9,6 +9,7 @@ import { describeApi } from './openapi.ts'
 import { requireTls } from './require-tls.ts'
 import { securityHeaders } from './security-headers.ts'
 import { serveWebApp } from './web-app.ts'
+import { inWriteLanes } from './write-lanes.ts'
 
 export function createApp(context: Context): Koa {
   const { GYM_BEHIND_TLS_PROXY, GYM_WEB_DIR } = context.settings
@@ -16,7 +17,7 @@ export function createApp(context: Context): Koa {
   const app = new Koa({ proxy: GYM_BEHIND_TLS_PROXY, maxIpsCount: 1 })
   app.on('error', (error: unknown) => context.log.warn({ err: error }, 'An answer was cut short'))
 
-  const router = createApiRouter(context, ROUTES)
+  const router = createApiRouter(context, inWriteLanes(ROUTES))
   let description: object | undefined
   router.get('/openapi.json', (http) => {
     http.body = description ??= describeApi(ROUTES.map(({ endpoint }) => endpoint))

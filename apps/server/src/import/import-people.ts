@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 import type { Preview } from '@gym/domain/api/imports'
 import type { Answers } from '@gym/domain/import-fields'
+import { can } from '@gym/domain/permissions'
 import type { Context } from '../context.ts'
 import type { Store } from '../db/engine.ts'
 import type { GymRow } from '../db/schema.ts'
@@ -49,6 +50,7 @@ export async function prepareImport(
     preview: prepared.preview,
     confirm: (within, plan, personId) =>
       writeGym(within, { gym, personId }, async (write) => {
+        await write.engine.allowLongWork(write.db)
         const isStale = (await catchUp(write)) || write.gym.keyVersion !== gym.keyVersion
         const { preview, changes } = isStale ? await planFor(write, write.gym) : prepared
         if (preview.plan !== plan)
@@ -68,7 +70,7 @@ async function saveInTurns(write: GymWrite, changes: readonly PersonChange[]): P
   const guardians = new Set(changes.map(({ after }) => after.guardianId))
   const { linked = [], apart = [] } = Object.groupBy(changes, ({ before, after }) => {
     const isRenumbered = before && (before.tag !== after.tag || before.memberId !== after.memberId)
-    const worksHere = (before ?? after).role !== 'member'
+    const worksHere = can((before ?? after).role, 'scan')
     return isRenumbered || worksHere || after.guardianId || guardians.has(after.id) ? 'linked' : 'apart'
   })
   await savePeople(write, linked)

@@ -45,7 +45,8 @@ export type Account = z.output<typeof account>
 export const health = endpoint({
   method: 'GET',
   path: '/health',
-  summary: 'Check that the server and its database answer',
+  summary:
+    'Check that the server and its database answer, and can store more. If not, the status is 500 or 503',
   access: 'public',
   response: z.object({ status: z.literal('ok'), serverTime: instant }),
 })
