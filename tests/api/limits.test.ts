@@ -85,7 +85,10 @@ test('each field takes its longest value, and names itself at one character more
     email: 254,
   })) {
     const of = (length) => ({
-      [field]: field === 'email' ? `${'a'.repeat(60)}@`.padEnd(length - 3, 'b') + '.de' : '1'.repeat(length),
+      [field]:
+        field === 'email'
+          ? `${'a'.repeat(60)}@`.padEnd(length - 3, `${'b'.repeat(49)}.`) + '.de'
+          : '1'.repeat(length),
     })
     assert.equal((await addPerson(of(most))).status, 200, field)
     assert.deepEqual((await addPerson(of(most + 1))).body.error.fields, {
