@@ -1,7 +1,6 @@
-import { join } from 'node:path'
 import { openDevice } from '@gym/client/device'
 import { v7 as uuid } from 'uuid'
-import { openNodeDatabase } from '../support/node-database.ts'
+import { databasesIn } from '../support/node-database.ts'
 
 /** A device names its files after its server, so a sample's address must not depend on the port of the day. */
 export const ADDRESS = 'https://gym.example.com'
@@ -10,7 +9,7 @@ export const ADDRESS = 'https://gym.example.com'
 export function openSampleDevice(folder, { key, keychain }, line, clock) {
   return openDevice({
     storage: 'kept',
-    openDatabase: async (name) => openNodeDatabase(join(folder, `${name}.db`), key),
+    ...databasesIn(folder, key),
     secrets: {
       get: async (name) => keychain[name] ?? null,
       set: async (name, value) => void (keychain[name] = value),

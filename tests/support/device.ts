@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import { openDevice } from '@gym/client/device'
 import { v7 as uuid } from 'uuid'
 import { defer, tempFolder } from './cleanup.ts'
-import { openNodeDatabase } from './node-database.ts'
+import { databasesIn, openNodeDatabase } from './node-database.ts'
 
 /** `up`; `down`, as in airplane mode; `silent`, as Wi-Fi without internet; or `deaf`, which loses every reply. */
 function switchableNetwork() {
@@ -38,6 +38,7 @@ export async function testDevice(t, server, account) {
   const network = switchableNetwork()
   const databases = new Map()
   const ports = {
+    ...databasesIn(folder, key),
     openDatabase: async (name) =>
       databases.set(name, openNodeDatabase(join(folder, `${name}.db`), key)).get(name),
     storage: 'kept',

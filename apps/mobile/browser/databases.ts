@@ -1,4 +1,4 @@
-import type { Ports, SqlValue } from '@gym/client/ports'
+import type { Database, DatabasePorts, SqlValue } from '@gym/client/ports'
 import { wrap, type Remote } from 'comlink'
 import {
   spent,
@@ -54,7 +54,7 @@ function startWorker(findPlace: () => Promise<DatabasePlace>): Running {
 }
 
 /** The page's end of the storage worker. When the worker loses its files, a new one takes up the calls that waited. */
-export function connectDatabases(findPlace: () => Promise<DatabasePlace>): Ports['openDatabase'] {
+export function connectDatabases(findPlace: () => Promise<DatabasePlace>): DatabasePorts {
   let running: Running | null = startWorker(findPlace)
   const waiting = new Set<Call>()
   const users = new Map<string, Set<symbol>>()
@@ -85,7 +85,7 @@ export function connectDatabases(findPlace: () => Promise<DatabasePlace>): Ports
       send(call)
     })
 
-  return async (name) => {
+  async function openDatabase(name: string): Promise<Database> {
     const user = Symbol()
     const sharing = users.get(name) ?? new Set()
     users.set(name, sharing.add(user))
@@ -99,5 +99,11 @@ export function connectDatabases(findPlace: () => Promise<DatabasePlace>): Ports
         if (sharing.delete(user) && sharing.size === 0) await ask((worker) => worker.close(name))
       },
     }
+  }
+
+  return {
+    openDatabase,
+    listDatabases: () => ask((worker) => worker.list()),
+    removeDatabase: (name) => ask((worker) => worker.remove(name)),
   }
 }

@@ -16,8 +16,9 @@ export async function openFilePool(sqlite: Sqlite3Static): Promise<SAHPoolUtil> 
 /** A browser can close a page's files under it, as Safari does when its storage process ends. */
 export function isStillOpen(pool: SAHPoolUtil, name: string): boolean {
   try {
-    // Any read would tell, and the log is the short one of a database's files.
-    void pool.exportFile(`/${name}.db-wal`)
+    // Any read would tell, and the log is the short one of a database's files. One that did not open has none.
+    const log = `/${name}.db-wal`
+    void pool.exportFile(pool.getFileNames().includes(log) ? log : `/${name}.db`)
     return true
   } catch {
     return false

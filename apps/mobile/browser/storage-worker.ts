@@ -13,6 +13,8 @@ const FILES_PER_DATABASE = 3
 interface Mounted {
   open(name: string): Promise<Database>
   isStillOpen(name: string): boolean
+  list(): string[]
+  remove(name: string): void
 }
 
 // SQLite warns at every start that a file system this app does not use is unavailable.
@@ -28,7 +30,12 @@ let mounted: Promise<Mounted>
 async function mount(place: DatabasePlace): Promise<Mounted> {
   const sqlite = await loading
   if (place.kind === 'memory')
-    return { open: async () => openMemoryDatabase(sqlite), isStillOpen: () => true }
+    return {
+      open: async () => openMemoryDatabase(sqlite),
+      isStillOpen: () => true,
+      list: () => [],
+      remove() {},
+    }
   const pool = await openFilePool(sqlite)
   return {
     async open(name) {
@@ -36,6 +43,8 @@ async function mount(place: DatabasePlace): Promise<Mounted> {
       return openEncryptedDatabase(sqlite, name, place.key)
     },
     isStillOpen: (name) => isStillOpen(pool, name),
+    list: () => pool.getFileNames().flatMap((file) => /^\/(.+)\.db$/.exec(file)?.[1] ?? []),
+    remove: (name) => ['', '-wal', '-journal'].forEach((ending) => pool.unlink(`/${name}.db${ending}`)),
   }
 }
 
@@ -68,4 +77,6 @@ expose({
       connections.delete(name)
       return database.close()
     }),
+  list: () => inTurn(async () => (await mounted).list()),
+  remove: (name) => inTurn(async () => (await mounted).remove(name)),
 } satisfies StorageWorker)

@@ -1,10 +1,15 @@
 import type { Account } from '@gym/domain/api/auth'
 import type { Membership } from '@gym/domain/api/records'
+import { TOKENS_SECRET } from './connection.ts'
+import { isDamage } from './damage.ts'
+import { GYM_LAYOUT } from './gym/gym-layout.ts'
+import { CLEAR_CACHE } from './gym/gym-tables.ts'
+import { mend, openMended, type DamageFacts, type Layout } from './mend.ts'
 import type { Database, Ports } from './ports.ts'
-import { commit, CREATE_FACTS, openTables, readFacts, saveFacts } from './tables.ts'
+import { commit, CREATE_FACTS, readFacts, saveFacts } from './tables.ts'
 
 /** What a device remembers outside any one gym. */
-export interface DeviceFacts {
+export interface DeviceFacts extends DamageFacts {
   /** The last one signed in to. */
   server: string | null
   account: Account | null
@@ -19,6 +24,8 @@ export interface DeviceFacts {
 
 export interface FactStore {
   get(): DeviceFacts
+  /** Damage took them, which has signed the device out. */
+  wasLost: boolean
   save(changes: Partial<DeviceFacts>): Promise<void>
   close(): Promise<void>
 }
@@ -30,19 +37,51 @@ const NEW_DEVICE: DeviceFacts = {
   lostGym: null,
   shelves: {},
   preferences: {},
+  lostToDamage: false,
+}
+
+const NAME = 'device'
+
+/** These few facts share their pages, so a damaged file is not searched for them. */
+const startingOverWith = (facts: Partial<DeviceFacts>): Layout => ({
+  migrations: [[CREATE_FACTS]],
+  originals: [],
+  copies: [],
+  facts: [],
+  finish: [saveFacts(facts)],
+})
+
+/** Nothing says any more whose the gyms are. Their outboxes are found again when their account signs in. */
+async function signOutBlindly(ports: Ports): Promise<void> {
+  for (const name of await ports.listDatabases()) {
+    if (!/^gym-\w+$/.test(name)) continue
+    await openMended(ports, name, GYM_LAYOUT, (gym) => commit(gym, CLEAR_CACHE).then(gym.close))
+  }
+  await ports.secrets.remove(TOKENS_SECRET)
 }
 
 export async function openDeviceFacts(ports: Ports): Promise<FactStore> {
-  const open = (): Promise<Database> => openTables(ports, 'device', [[CREATE_FACTS]])
-  let database = ports.storage === 'kept' ? await open() : null
-  let facts = { ...NEW_DEVICE, ...(database && (await readFacts<DeviceFacts>(database))) }
-  return {
-    get: () => facts,
-    async save(changes) {
-      database ??= await open()
-      await commit(database, [saveFacts(changes)])
-      facts = { ...facts, ...changes }
-    },
-    close: async () => database?.close(),
+  let facts = NEW_DEVICE
+  let database: Database | null = null
+  const open = (): Promise<Database> =>
+    openMended(ports, NAME, startingOverWith({ lostToDamage: true }), async (opened) => {
+      facts = { ...facts, ...(await readFacts<DeviceFacts>(opened)) }
+      return opened
+    })
+
+  async function save(changes: Partial<DeviceFacts>): Promise<void> {
+    const opened = (database ??= await open())
+    await commit(opened, [saveFacts(changes)]).catch(async (error: unknown) => {
+      if (!isDamage(error)) throw error
+      database = null
+      await opened.close()
+      await mend(ports, NAME, startingOverWith({ ...facts, ...changes }))
+    })
+    facts = { ...facts, ...changes }
   }
+
+  if (ports.storage === 'kept') database = await open()
+  const wasLost = facts.lostToDamage
+  if (wasLost) await signOutBlindly(ports).then(() => save({ lostToDamage: false }))
+  return { get: () => facts, wasLost, save, close: async () => database?.close() }
 }

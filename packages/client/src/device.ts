@@ -31,7 +31,7 @@ export async function openDevice(ports: Ports): Promise<Device> {
     arriving: null,
     gym: null,
     lostGym: null,
-    wasSignedOut: false,
+    wasSignedOut: facts.wasLost,
     preferences,
   })
   const tally = createTally(ports, facts)
@@ -51,6 +51,8 @@ export async function openDevice(ports: Ports): Promise<Device> {
       onRefused: () => void inTurn(() => end(begun, true)).catch(faults.emit),
       onRemoved: () => void refreshAccount().catch(ignoreServerFailure).catch(faults.emit),
       onLearned: (learned) => void inTurn(() => learn(begun, learned)).catch(faults.emit),
+      onMended: () =>
+        void inTurn(async () => begun === current && select(facts.get().gymId)).catch(faults.emit),
       onFault: faults.emit,
     })
     return begun

@@ -1,11 +1,14 @@
 import type { Membership } from '@gym/domain/api/records'
 import type { Connection } from './connection.ts'
+import { BeingMended, watchForDamage } from './damage.ts'
 import { awaitsAnotherSignIn } from './errors.ts'
 import type { Backlog } from './gym/backlog.ts'
+import { GYM_LAYOUT } from './gym/gym-layout.ts'
 import type { GymState } from './gym/gym-state.ts'
 import { gymDatabaseName } from './gym/gym-tables.ts'
 import { openGym, type OpenGym } from './gym/open-gym.ts'
-import type { Ports } from './ports.ts'
+import { mend, openMended } from './mend.ts'
+import type { Database, Ports } from './ports.ts'
 
 /** The gyms that one account has data for on this device. Each has a database of its own. */
 export interface GymShelf {
@@ -21,14 +24,27 @@ export interface ShelfEvents {
   onRemoved(): void
   /** A pull has changed what the device knows of a gym, or of the account's place in it. */
   onLearned(state: GymState): void
+  /** A gym that was open has been replaced, after damage. */
+  onMended(): void
   onFault(error: unknown): void
 }
 
 interface ShelfOptions extends ShelfEvents {
   /** Names the server and the account. */
   owner: string
+  /** The account's latest word on a gym. */
+  detailed(membership: Membership): Membership
   onCounted(gymId: string, backlog: Backlog): void
 }
+
+/** By the second try, the mended gym has taken the damaged one's place. */
+const despiteDamage =
+  (work: (membership: Membership) => Promise<void>) =>
+  (membership: Membership): Promise<void> =>
+    work(membership).catch((error: unknown) => {
+      if (!(error instanceof BeingMended)) throw error
+      return work(membership)
+    })
 
 export function createGymShelf(ports: Ports, connection: Connection, options: ShelfOptions): GymShelf {
   const opened = new Map<string, Promise<OpenGym>>()
@@ -41,21 +57,36 @@ export function createGymShelf(ports: Ports, connection: Connection, options: Sh
     return gym
   }
 
-  function open(membership: Membership): Promise<OpenGym> {
+  function load(membership: Membership, ready?: Promise<void>): Promise<OpenGym> {
     const { id } = membership.gym
-    let gym = opened.get(id)
-    if (!gym) {
-      const databaseName = gymDatabaseName(options.owner, id)
-      gym = openGym(ports, connection, { ...options, databaseName, membership }).then(watched)
-      gym.catch(() => opened.delete(id))
-      opened.set(id, gym)
+    const databaseName = gymDatabaseName(options.owner, id)
+    const loading: Promise<OpenGym> = Promise.resolve(ready)
+      .then(() => openMended(ports, databaseName, GYM_LAYOUT, start))
+      .then(watched)
+
+    async function start(file: Database): Promise<OpenGym> {
+      // Damage that is met while the gym opens is for `openMended`.
+      let gym: OpenGym | undefined = undefined
+      const database = watchForDamage(file, () => gym && replace(gym))
+      return (gym = await openGym(ports, connection, { ...options, database, membership }))
     }
-    return gym
+
+    function replace(damaged: OpenGym): void {
+      if (opened.get(id) !== loading) return
+      const mended = damaged.close().then(() => mend(ports, databaseName, GYM_LAYOUT))
+      load(options.detailed(membership), mended).then(options.onMended, options.onFault)
+    }
+
+    loading.catch(() => opened.delete(id))
+    opened.set(id, loading)
+    return loading
   }
+
+  const open = (membership: Membership): Promise<OpenGym> => opened.get(membership.gym.id) ?? load(membership)
 
   return {
     open,
-    async handIn(membership) {
+    handIn: despiteDamage(async (membership) => {
       const opening = open(membership)
       const { id, sync, photos } = await opening
       try {
@@ -65,11 +96,13 @@ export function createGymShelf(ports: Ports, connection: Connection, options: Sh
         const wasClosedMeanwhile = opened.get(id) !== opening
         if (!wasClosedMeanwhile && !awaitsAnotherSignIn(error)) throw error
       }
-    },
-    async forget(membership) {
-      const gym = await open(membership)
-      await gym.close({ forget: true }).finally(() => opened.delete(gym.id))
-    },
+      if (opened.has(id) && opened.get(id) !== opening) throw new BeingMended()
+    }),
+    forget: despiteDamage(async (membership) => {
+      const opening = open(membership)
+      const gym = await opening
+      await gym.close({ forget: true }).finally(() => opened.get(gym.id) === opening && opened.delete(gym.id))
+    }),
     async close() {
       for (const gym of opened.values()) await (await gym).close()
       opened.clear()

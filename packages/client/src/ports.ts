@@ -2,6 +2,9 @@
 export interface Ports {
   /** Opens, or creates, the encrypted database of that name. Names hold only letters, digits and hyphens. */
   openDatabase(name: string): Promise<Database>
+  listDatabases(): Promise<string[]>
+  /** Deletes a closed database and its logs, whatever state they are in. There need not be one. */
+  removeDatabase(name: string): Promise<void>
   secrets: Secrets
   /**
    * `blank` has never been written to, so the device starts without waiting for a database. `temporary` is blank too,
@@ -16,6 +19,8 @@ export interface Ports {
   /** How the owner's list of scanners names this device, such as "Chrome on Windows". */
   deviceName: string
 }
+
+export type DatabasePorts = Pick<Ports, 'openDatabase' | 'listDatabases' | 'removeDatabase'>
 
 export type SqlValue = string | number | Uint8Array | null
 

@@ -47,6 +47,7 @@ export function signedIn(ports: Ports, server: string, tokens: Tokens, parts: Si
   const shelf = createGymShelf(ports, connection, {
     ...events,
     owner,
+    detailed: (membership) => detailed(membership),
     onCounted: (gymId, backlog) => tally.note(owner, gymId, backlog),
   })
   const shelved = (): Membership[] => facts.get().shelves[owner] ?? []

@@ -1,18 +1,14 @@
-import type { Database, Ports, Statement } from './ports.ts'
+import type { Database, Statement } from './ports.ts'
 
 /** Each entry is one version's statements. Released entries never change; add a new one. */
 export type Migrations = readonly (readonly string[])[]
 
 export const CREATE_FACTS = 'create table facts (name text primary key, value text not null) without rowid'
 
-export async function openTables(ports: Ports, name: string, migrations: Migrations): Promise<Database> {
-  const database = await ports.openDatabase(name)
-  const [row] = await database.read<{ user_version: number }>('pragma user_version')
-  const due = migrations.slice(row?.user_version ?? 0).flat()
-  if (due.length > 0) {
-    await database.write([...due, `pragma user_version = ${migrations.length}`].map((sql) => ({ sql })))
-  }
-  return database
+/** What brings a database from a version to the last of these. */
+export function migrate(migrations: Migrations, from: number): Statement[] {
+  const due = migrations.slice(from).flat()
+  return due.length > 0 ? [...due, `pragma user_version = ${migrations.length}`].map((sql) => ({ sql })) : []
 }
 
 /** Facts are a database's single values, each stored as JSON under its name. */

@@ -1,9 +1,11 @@
 import type { FactStore } from './device-facts.ts'
 import { countBacklog, isEmpty, NO_BACKLOG, sumBacklogs, type Backlog } from './gym/backlog.ts'
-import { CLEAR_OUTBOX, GYM_MIGRATIONS, gymDatabaseName } from './gym/gym-tables.ts'
+import { GYM_LAYOUT } from './gym/gym-layout.ts'
+import { CLEAR_OUTBOX, gymDatabaseName } from './gym/gym-tables.ts'
+import { openMended } from './mend.ts'
 import { createStore, type Observable } from './observable.ts'
 import type { Database, Ports } from './ports.ts'
-import { commit, openTables } from './tables.ts'
+import { commit } from './tables.ts'
 
 /** Everything on a device that the server has not taken yet. */
 export interface Waiting {
@@ -47,15 +49,12 @@ export function createTally(ports: Ports, facts: FactStore): Tally {
     publish()
   }
 
-  async function visit(owner: string, gymId: string, work?: (database: Database) => Promise<void>) {
-    const database = await openTables(ports, gymDatabaseName(owner, gymId), GYM_MIGRATIONS)
-    try {
+  const visit = (owner: string, gymId: string, work?: (database: Database) => Promise<void>): Promise<void> =>
+    openMended(ports, gymDatabaseName(owner, gymId), GYM_LAYOUT, async (database) => {
       await work?.(database)
       note(owner, gymId, await countBacklog(database))
-    } finally {
       await database.close()
-    }
-  }
+    })
 
   async function countTheRest(): Promise<void> {
     const shelves = Object.entries(facts.get().shelves)

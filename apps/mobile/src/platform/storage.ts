@@ -1,13 +1,13 @@
-import type { Ports } from '@gym/client/ports'
+import type { DatabasePorts, Ports } from '@gym/client/ports'
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
 import { isSQLCipher } from '@op-engineering/op-sqlite'
-import { Directory, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 import { getOrCreateSecret, keychain } from './keychain'
 import { openSqlCipher } from './sqlcipher'
 
 const KEY_NAME = 'database-key'
 
-export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDatabase' | 'secrets'>> {
+export async function openStorage(): Promise<DatabasePorts & Pick<Ports, 'storage' | 'secrets'>> {
   // Built without SQLCipher, op-sqlite ignores the key and writes plain text.
   if (!isSQLCipher())
     throw new Error('This build of the app cannot encrypt its data, so it will not store any.')
@@ -22,6 +22,14 @@ export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDataba
     storage: 'kept',
     secrets: keychain,
     openDatabase: (name) => openSqlCipher({ name, location, key }),
+    listDatabases: async () => folder.list().flatMap(({ uri }) => /([^/]+)\.db$/.exec(uri)?.[1] ?? []),
+    // op-sqlite deletes only through an open connection, and says nothing when a file stays.
+    async removeDatabase(name) {
+      for (const ending of ['', '-wal', '-shm', '-journal']) {
+        const file = new File(folder, `${name}.db${ending}`)
+        if (file.exists) file.delete()
+      }
+    },
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Ports } from '@gym/client/ports'
+import type { DatabasePorts, Ports } from '@gym/client/ports'
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js'
 import { connectDatabases } from '../../browser/databases'
 import { secretsInMemory, storedSecrets } from '../../browser/secrets'
@@ -7,7 +7,7 @@ import { announceChange, holdLock, onChangeElsewhere, startAgain } from '../../b
 import type { DatabasePlace } from './worker-contracts'
 
 /** Blank storage takes the lock only with its first write, so a form that is left open stands in no tab's way. */
-export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDatabase' | 'secrets'>> {
+export async function openStorage(): Promise<DatabasePorts & Pick<Ports, 'storage' | 'secrets'>> {
   if (!isSecureContext) {
     throw new Error(
       'The browser only allows encrypted storage over HTTPS. Open this app at its https:// address.',
@@ -15,8 +15,8 @@ export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDataba
   }
   const storage = await surveyStorage()
   if (storage === 'temporary') {
-    const openDatabase = connectDatabases(async () => ({ kind: 'memory' }))
-    return { storage, secrets: secretsInMemory(), openDatabase }
+    const databases = connectDatabases(async () => ({ kind: 'memory' }))
+    return { storage, secrets: secretsInMemory(), ...databases }
   }
 
   let hasKey = storage === 'kept'
@@ -41,9 +41,9 @@ export async function openStorage(): Promise<Pick<Ports, 'storage' | 'openDataba
     return { kind: 'files', key: (await readKey()) ?? (await createKey()) }
   }
 
-  const openDatabase = connectDatabases(findPlace)
+  const databases = connectDatabases(findPlace)
   // Before the tokens are read, which the tab that holds the lock may still replace.
   if (hasKey) await holdLock()
   onChangeElsewhere(() => hasKey || readKey().catch(() => {}))
-  return { storage, secrets: storedSecrets, openDatabase }
+  return { storage, secrets: storedSecrets, ...databases }
 }

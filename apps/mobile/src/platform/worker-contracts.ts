@@ -18,6 +18,8 @@ export interface StorageWorker {
   read(name: string, sql: string, parameters?: SqlValue[]): Promise<unknown[]>
   write(name: string, statements: Statement[]): Promise<void>
   close(name: string): Promise<void>
+  list(): Promise<string[]>
+  remove(name: string): Promise<void>
 }
 
 /** What browser/decoder-worker.ts offers the page. */

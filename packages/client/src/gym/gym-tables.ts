@@ -3,6 +3,7 @@ import type { PassKey } from '@gym/domain/pass'
 import type { Role } from '@gym/domain/person'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import type { DamageFacts } from '../mend.ts'
 import type { Statement } from '../ports.ts'
 import { CREATE_FACTS, type Migrations } from '../tables.ts'
 import type { KioskLock } from './kiosk.ts'
@@ -55,7 +56,7 @@ export const GYM_MIGRATIONS: Migrations = [
   ['create table deleted_people (id text primary key) without rowid'],
 ]
 
-export interface GymFacts {
+export interface GymFacts extends DamageFacts {
   gym: Gym
   /** The logo that was fetched last, as a `data:` address. Read it with `logoUriOf`. */
   logoFile: { id: string; uri: string } | null
@@ -80,7 +81,7 @@ export const CLEAR_CACHE: Statement[] = [
   'delete from sessions',
   'delete from photos',
   'delete from scans where id not in (select id from outbox)',
-  "delete from facts where name not in ('epoch', 'pushMark', 'clockOffset', 'kiosk', 'logoFile')",
+  "delete from facts where name not in ('epoch', 'pushMark', 'clockOffset', 'kiosk', 'logoFile', 'lostToDamage')",
 ].map((sql) => ({ sql }))
 
 export const CLEAR_OUTBOX: Statement[] = ['outbox', 'scans', 'unsent_photos'].map((table) => ({

@@ -4,24 +4,26 @@ import type { Connection } from '../connection.ts'
 import { ignoreServerFailure } from '../errors.ts'
 import type { AnyInput, Call, HttpRequest, InputArguments } from '../http.ts'
 import { createSignal, createStore, type Observable } from '../observable.ts'
-import type { Ports } from '../ports.ts'
+import type { Database, Ports } from '../ports.ts'
 import { createHttpStore } from '../sync/http-store.ts'
 import { createLocalStore } from '../sync/local-store.ts'
 import type { SyncStore } from '../sync/sync-store.ts'
 import { createSync, type Sync, type SyncParts } from '../sync/sync.ts'
-import { commit, openTables, readFacts } from '../tables.ts'
+import { commit, readFacts } from '../tables.ts'
 import { countBacklog } from './backlog.ts'
 import { createDesk, type Desk } from './desk.ts'
 import { initialState, type GymContext, type GymState, type SyncStatus } from './gym-state.ts'
-import { CLEAR_CACHE, GYM_MIGRATIONS, type GymFacts } from './gym-tables.ts'
+import { CLEAR_CACHE, type GymFacts } from './gym-tables.ts'
 import { createKiosk, type Kiosk } from './kiosk.ts'
 import { createLogoCache, type LogoCache } from './logo-cache.ts'
+import { createLossNotice, type LossNotice } from './loss-notice.ts'
 import { createOutbox, type Outbox } from './outbox.ts'
 import { createPeopleCache, type PeopleCache } from './people-cache.ts'
 import { createPhotoCache, type PhotoCache } from './photo-cache.ts'
 import { createScanCache, type ScanCache } from './scan-cache.ts'
 import { openServerClock } from './server-clock.ts'
 import { createSessionCache, type SessionCache } from './session-cache.ts'
+import { createSpareLock } from './spare-lock.ts'
 
 /** One account's view of one gym on this device. Its desk and its reads never use the network. */
 export interface OpenGym {
@@ -43,6 +45,7 @@ export interface OpenGym {
   logo: LogoCache
   kiosk: Kiosk
   outbox: Outbox
+  loss: LossNotice
   local: SyncStore
   sync: Sync
   /** Calls an endpoint of this gym. After a change, it resolves once the cache shows it. */
@@ -54,13 +57,13 @@ export interface OpenGym {
 }
 
 export interface GymOptions extends Pick<SyncParts, 'onRemoved' | 'onFault'> {
-  databaseName: string
+  database: Database
   membership: Membership
 }
 
 export async function openGym(ports: Ports, connection: Connection, options: GymOptions): Promise<OpenGym> {
   const { id } = options.membership.gym
-  const database = await openTables(ports, options.databaseName, GYM_MIGRATIONS)
+  const { database } = options
   const facts = await readFacts<GymFacts>(database)
   const clock = await openServerClock(database, ports.now, facts)
   const context: GymContext = {
@@ -96,6 +99,16 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     onRecorded: sync.onRecorded,
   })
 
+  const spareLock = createSpareLock(ports.secrets, database, id)
+  const kiosk = createKiosk(context, connection, {
+    stored: facts.kiosk ?? (await spareLock.read()),
+    // A kiosk has lost the account's other gyms.
+    onLateStart: options.onRemoved,
+    onFault: options.onFault,
+  })
+  kiosk.state.subscribe(() => void spareLock.renew().catch(options.onFault))
+  if (kiosk.state.get().mode === 'locked') await spareLock.renew().catch(options.onFault)
+
   const inGym = (input: AnyInput = {}): AnyInput => ({ ...input, params: { ...input.params, id } })
   async function call(endpoint: Endpoint, input?: AnyInput): Promise<unknown> {
     const answer = await connection.call(endpoint, inGym(input) as never)
@@ -114,12 +127,8 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     ...caches,
     photos: createPhotoCache(context, caches.people, call as Call<'id'>),
     logo: createLogoCache(context, connection.call),
-    kiosk: createKiosk(context, connection, {
-      stored: facts.kiosk,
-      // A kiosk has lost the account's other gyms.
-      onLateStart: options.onRemoved,
-      onFault: options.onFault,
-    }),
+    kiosk,
+    loss: createLossNotice(database, facts),
     outbox,
     local,
     sync,
@@ -128,6 +137,7 @@ export async function openGym(ports: Ports, connection: Connection, options: Gym
     async close({ forget } = { forget: false }) {
       await sync.end()
       if (forget) await commit(database, CLEAR_CACHE)
+      if (forget) await spareLock.remove()
       await database.close()
     },
   }

@@ -1,8 +1,11 @@
 import { isStale } from '@gym/client/gym/gym-state'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { useAction } from '../../state/action'
 import { usePendingCount } from '../../state/device'
 import { useGym, useSyncStatus } from '../../state/gym'
+import { useObserved } from '../../state/provided'
 import { Banner } from '../../ui/banner'
+import { Button } from '../../ui/button'
 import { Chip } from '../../ui/chip'
 import { OUTAGE_LABELS } from '../../ui/failure'
 
@@ -24,6 +27,20 @@ export function StaleBanner() {
       : 'Connect to get recent changes.'
   return (
     <Banner tone="warn" message="Last synced over 24 hours ago." detail={`Scanning still works. ${advice}`} />
+  )
+}
+
+export function LossBanner() {
+  const { loss } = useGym()
+  const dismiss = useAction(loss.dismiss)
+  if (!useObserved(loss.state).isDue) return null
+  return (
+    <Banner
+      tone="warn"
+      message="This device’s data was damaged, and not all of it could be saved."
+      detail="Scans and photos that had not been sent may be missing. Check recent check-ins and shifts."
+      action={<Button label="Dismiss" {...dismiss} />}
+    />
   )
 }
 

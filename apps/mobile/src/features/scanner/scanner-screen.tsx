@@ -25,7 +25,7 @@ import { AttendedBanner } from '../kiosk/attended-banner'
 import { StartKioskDialog } from '../kiosk/start-kiosk-dialog'
 import { PeopleList } from '../people/people-list'
 import { FollowUpDialog } from './follow-up-dialog'
-import { OfflineChip, RejectedBanner, StaleBanner } from './offline-notices'
+import { LossBanner, OfflineChip, RejectedBanner, StaleBanner } from './offline-notices'
 import { RecentScans, type FollowUp } from './recent-scans'
 import { useScanning } from './use-scanning'
 import { useTarget } from './use-target'
@@ -103,6 +103,7 @@ function Scanner() {
       <OfflineChip />
       <StaleBanner />
       <RejectedBanner />
+      <LossBanner />
       {lookUp === null ? (
         <View style={styles.desk}>
           <Stack gap="md" style={styles.camera}>
