@@ -88,3 +88,15 @@ test('a statement with no rows does not run, and bytes come back as bytes', asyn
   ])
   expect(await db.read('SELECT photo FROM people')).toEqual([{ photo }])
 })
+
+test('a database that is removed leaves no file behind, and no other is touched', async () => {
+  const ports = await createPorts()
+  await (await openRoster()).close()
+  await (await ports.openDatabase('device')).close()
+  await ports.removeDatabase('gym')
+  await ports.removeDatabase('never-made')
+  expect(await ports.listDatabases()).toEqual(['device'])
+
+  await ports.removeDatabase('device')
+  expect(disk.contents()).toHaveLength(0)
+})
