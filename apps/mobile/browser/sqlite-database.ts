@@ -72,6 +72,10 @@ function asDatabase(db: Connection): Database {
         for (const { sql, rows = [[]] } of statements) for (const row of rows) run(sql, row)
       })
     },
-    close: async () => db.close(),
+    async close() {
+      // The library means to do this and does not, which would leave the connection and its log open.
+      prepared.forEach((statement) => statement.finalize())
+      db.close()
+    },
   }
 }
