@@ -66,7 +66,7 @@ test('a used link gives the pass to its own account, but not on a lost phone or 
   assert.equal((await accept(newPhone)).status, 404)
 })
 
-test('a change of role voids the open link for good, by hand or by import, and no other change does', async (t) => {
+test('a change of role voids the open link for good, by hand or by import, and a change of name does not', async (t) => {
   const { server, gym, invite, works } = await setUp(t)
   const [ada, ben, cem] = [
     await gym.add('Ada'),
@@ -80,6 +80,15 @@ test('a change of role voids the open link for good, by hand or by import, and n
   await gym.change(cem, { role: 'member', name: 'Cem Can' })
   assert.deepEqual(await Promise.all(tokens.map(works)), [false, false, true])
   assert.deepEqual(await gym.owner.get(`${gym.path}/invites`), { personIds: [cem.id] })
+})
+
+test('correcting an e-mail voids the link that may have gone to it, and adding one does not', async (t) => {
+  const { gym, invite, works } = await setUp(t)
+  const [ada, ben] = [await gym.add('Ada', { email: 'aad@example.com' }), await gym.add('Ben')]
+  const tokens = [await invite(ada), await invite(ben)]
+  await gym.change(ada, { email: 'ada@example.com' })
+  await gym.change(ben, { email: 'ben@example.com' })
+  assert.deepEqual(await Promise.all(tokens.map(works)), [false, true])
 })
 
 test('an upgrade voids the links that were made before a change of role', async (t) => {

@@ -9,6 +9,10 @@ import { requirePerson } from './read-people.ts'
 import { recordChanges, type PersonChange } from './record-changes.ts'
 import { sealPerson, unsealPerson, withNewPass, type StoredPerson } from './stored-person.ts'
 
+/** A link is for the role that it was made for, and may have gone to an address that was wrong. */
+const outdatesInvite = ({ before, after }: PersonChange): boolean =>
+  before !== null && (before.role !== after.role || (before.email !== null && before.email !== after.email))
+
 /**
  * The one way that people are added or changed, singly or by the thousand. It keeps the gym's rules, the history
  * of standings and the audit trail, and replaces the pass key when someone who held it no longer may.
@@ -24,7 +28,7 @@ export async function savePeople(write: GymWrite, wanted: readonly PersonChange[
   await recordChanges(write, changes)
   await closeInvites(
     write,
-    changes.flatMap(({ before, after }) => (before && before.role !== after.role ? after.id : [])),
+    changes.filter(outdatesInvite).map(({ after }) => after.id),
   )
   if (changes.some(losesTheGym)) await voidStaffInvites(write)
 
