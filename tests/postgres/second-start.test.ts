@@ -27,3 +27,17 @@ test('a process that starts and restarts beside a busy one is never taken for a 
     await syncWith(first)
   }
 })
+
+test('a process starts while another is in the middle of a long write to one gym', async (t) => {
+  const first = await testServer(t)
+  const [busy, idle] = [await testGym(first), await testGym(first)]
+  const { db, engine } = first.context
+
+  await db.transaction().execute(async (importing) => {
+    await engine.allowLongWork(importing)
+    await importing.updateTable('gyms').set({ name: 'Importing' }).where('id', '=', busy.id).execute()
+    await testServer(t, { clock: first.clock, env: first.environment })
+  })
+  const restarted = await db.selectFrom('gyms').select('id').where('restartedAfter', 'is not', null).execute()
+  assert.deepEqual(restarted, [{ id: idle.id }])
+})

@@ -22,6 +22,8 @@ export interface Engine {
   isDuplicate(error: unknown): boolean
   /** Whether a write failed because the disk is full or will not take it. */
   isDiskFailure(error: unknown): boolean
+  /** Ends a select, so that it locks its rows and leaves out those that another transaction holds. */
+  unlessLocked: Expression<unknown>
   /** Frees the rest of the transaction from the time-outs, which are sized for ordinary requests. */
   allowLongWork(transaction: Database): Promise<void>
   /** Keeps other processes from migrating until the transaction ends, however long that takes. */

@@ -38,6 +38,7 @@ const engine: Engine = {
   placeholder: (position) => `$${position}`,
   isDuplicate: (error) => (error as pg.DatabaseError).code === UNIQUE_VIOLATION,
   isDiskFailure: (error) => error instanceof pg.DatabaseError && error.code === DISK_FULL,
+  unlessLocked: sql`for update skip locked`,
   allowLongWork: liftTimeOuts,
   lockSchema: (transaction) => lock(transaction, LOCKS.schema),
   // The work uses other connections, so this one is silent for as long as a backup takes.

@@ -18,6 +18,8 @@ const engine: Engine = {
   placeholder: () => '?',
   isDuplicate: (error) => (error as { code?: string }).code === 'SQLITE_CONSTRAINT_UNIQUE',
   isDiskFailure: (error) => error instanceof Sqlite.SqliteError && /^SQLITE_(FULL|IOERR)/.test(error.code),
+  // A writer has the whole file.
+  unlessLocked: sql``,
   allowLongWork: async () => {},
   // Every transaction here begins by taking the file's write lock.
   lockSchema: async () => {},

@@ -7,12 +7,20 @@ import type { GymWrite } from './write-gym.ts'
 
 export const newRun = (): string => randomBytes(6).toString('hex')
 
-/** The run is kept in the gym's row, so every process goes over to the next one together. */
-export async function noteProcessStart({ db }: Store): Promise<void> {
+/**
+ * The run is kept in the gym's row, so every process goes over to the next one together. A gym that another process
+ * is writing keeps its run: waiting for a long import would hold up this start, and every gym locked so far.
+ */
+export async function noteProcessStart({ db, engine }: Store): Promise<void> {
+  const due = db
+    .selectFrom('gyms')
+    .select('id')
+    .where('restartedAfter', 'is', null)
+    .modifyEnd(engine.unlessLocked)
   await db
     .updateTable('gyms')
     .set(({ ref }) => ({ restartedAfter: ref('writtenAt') }))
-    .where('restartedAfter', 'is', null)
+    .where('id', 'in', due)
     .execute()
 }
 
