@@ -24,7 +24,7 @@ export function LostChanges({ since }: { since: string }) {
     <Banner
       tone="warn"
       message={`The server went back to its data of ${format.dateTime(since)}.`}
-      detail="Scanners send their scans again. Redo other changes that it lacks, such as suspensions and shift corrections."
+      detail="Scanners send their scans again. If you changed anything else after that, such as a status or a shift, check that it is there."
     />
   )
 }
