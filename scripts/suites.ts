@@ -39,13 +39,7 @@ const halfTheCores = Math.max(2, Math.floor(availableParallelism() / 2))
 
 export const nodeTests = (name: string, files: string[], flags: string[], env?: Step['env']): Step => ({
   name,
-  args: [
-    '--test',
-    `--test-concurrency=${availableParallelism()}`,
-    '--test-timeout=600000',
-    ...flags,
-    ...files,
-  ],
+  args: ['--test', `--test-concurrency=${halfTheCores}`, '--test-timeout=600000', ...flags, ...files],
   // Each test file, command and import starts a Node of its own, which would strip and compile everything again.
   env: { NODE_COMPILE_CACHE: join(root, '.cache', 'node'), ...env },
 })
