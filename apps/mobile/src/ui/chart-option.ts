@@ -25,7 +25,8 @@ export function describeChart(data: ChartData): string {
 }
 
 export function chartOption(data: ChartData, colors: Colors): EChartsCoreOption {
-  const axisLabel = { color: colors.muted, fontSize: 12, hideOverlap: true }
+  // Without a line height, echarts takes the width of a Chinese character, and cuts labels off where no font has one.
+  const axisLabel = { color: colors.muted, fontSize: 12, lineHeight: 12, hideOverlap: true }
   const categories = (names: string[]) => ({
     type: 'category',
     data: names,
