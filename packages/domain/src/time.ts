@@ -6,7 +6,10 @@ export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
 /** Two clocks that are both right can differ by this much. */
-const CLOCK_ALLOWANCE = 5 * MINUTE
+export const CLOCK_ALLOWANCE = 5 * MINUTE
+
+/** Devices keep what they have uploaded this long, and a server that lost it expects it back this long. */
+export const RESEND_PERIOD = 30 * DAY
 
 /** Whether something that has already happened bears a time that only a wrong clock can have given it. */
 export const isDatedAhead = (instant: number, now: number): boolean => instant > now + CLOCK_ALLOWANCE

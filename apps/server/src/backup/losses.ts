@@ -1,13 +1,9 @@
-import { DAY, MINUTE } from '@gym/domain/time'
+import { CLOCK_ALLOWANCE } from '@gym/domain/time'
 import { v7 as uuid } from 'uuid'
 import type { Store } from '../db/engine.ts'
 import type { LossRow } from '../db/loss-schema.ts'
 import { newEpoch } from '../gyms/create-gym.ts'
 import type { GymWrite } from '../gyms/write-gym.ts'
-
-const CLOCK_ERROR = 5 * MINUTE
-/** As long as devices keep what they have uploaded. */
-export const RESEND_PERIOD = 30 * DAY
 
 /** The gym lacks what was written in that time. The new epoch has its devices send again what they keep. */
 export async function noteLoss(write: GymWrite, since: number, until = write.now): Promise<void> {
@@ -17,7 +13,7 @@ export async function noteLoss(write: GymWrite, since: number, until = write.now
     .selectFrom('audit')
     .select('id')
     .where('gymId', '=', gym.id)
-    .where('at', '<', since - CLOCK_ERROR)
+    .where('at', '<', since - CLOCK_ALLOWANCE)
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst()
@@ -41,6 +37,6 @@ export const lossesReaching = ({ db }: Store, gymId: string, time: number): Prom
 
 /** Whether a scan made then can name, by that id, a person or session that the loss took. */
 export const couldHaveTaken = (loss: LossRow, id: string, scannedAt: number): boolean =>
-  scannedAt >= loss.since - CLOCK_ERROR &&
+  scannedAt >= loss.since - CLOCK_ALLOWANCE &&
   // A scanner that stays offline goes on admitting the people whom it knows.
-  (scannedAt <= loss.until + CLOCK_ERROR || (id > loss.afterId && id < loss.beforeId))
+  (scannedAt <= loss.until + CLOCK_ALLOWANCE || (id > loss.afterId && id < loss.beforeId))

@@ -1,6 +1,6 @@
 import type { Changes } from '@gym/domain/api/sync'
 import { createCalendar } from '@gym/domain/calendar'
-import { DAY } from '@gym/domain/time'
+import { DAY, RESEND_PERIOD } from '@gym/domain/time'
 import { countBacklog } from '../gym/backlog.ts'
 import { noteDeleted } from '../gym/deleted-people.ts'
 import type { GymContext } from '../gym/gym-state.ts'
@@ -14,8 +14,6 @@ import type { Statement } from '../ports.ts'
 import { commit, saveFacts } from '../tables.ts'
 
 const KEEP_CACHED = 8 * DAY
-/** Long enough to send again what a restored backup lacks. */
-const KEEP_UPLOADED = 30 * DAY
 
 /** Commits a page together with its cursor, and only then tells the screens. */
 export async function applyChanges(context: GymContext, page: Changes, restored: boolean): Promise<void> {
@@ -60,7 +58,7 @@ export async function applyChanges(context: GymContext, page: Changes, restored:
 }
 
 const prune = (now: number): Statement[] => [
-  { sql: "delete from outbox where state = 'uploaded' and uploaded_at < ?", rows: [[now - KEEP_UPLOADED]] },
+  { sql: "delete from outbox where state = 'uploaded' and uploaded_at < ?", rows: [[now - RESEND_PERIOD]] },
   { sql: 'delete from sessions where ends_at < ?', rows: [[now - KEEP_CACHED]] },
   {
     sql: `delete from scans where scanned_at < ? and id not in (select id from outbox)
